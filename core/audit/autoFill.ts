@@ -1,0 +1,1 @@
+export const AUTO_FILL_AUDIT_TEMPLATES = {};

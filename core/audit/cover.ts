@@ -1,0 +1,1 @@
+export const COVER_AUDIT_TEMPLATES = {};

@@ -1,0 +1,15 @@
+import type { Topic } from './topics';
+
+/** The socket.io path. Only the WebSocket transport is served. */
+export const LIVE_PATH = '/live';
+
+/** Sent as socket.io's `auth` option. */
+export interface LiveCredentials {
+  token: string;
+  organisationId: string;
+}
+
+/** Events carry no data, so the app refetches and permissions are checked in one place. */
+export interface LiveEvents {
+  changed: (topics: Topic[]) => void;
+}

@@ -1,0 +1,46 @@
+import { DateTime } from 'luxon';
+import {
+  getLocalClockTime,
+  getLocalDate,
+  type Interval,
+  type PlainDate,
+} from '../rules/time';
+
+// Text that the server writes (notifications, mail, errors) is British English.
+// Screens format with the device's locale instead.
+
+function formatDate(date: PlainDate, pattern: string): string {
+  return DateTime.fromISO(date, { zone: 'utc', locale: 'en' }).toFormat(
+    pattern,
+  );
+}
+
+/** "15 January 2027" */
+export function describeDate(date: PlainDate): string {
+  return formatDate(date, 'd LLLL yyyy');
+}
+
+/** "Fri 15 Jan, 20:00–08:00" */
+export function describeInterval(
+  { start, end }: Interval,
+  timeZone: string,
+): string {
+  const day = formatDate(getLocalDate(start, timeZone), 'ccc d LLL');
+  return `${day}, ${getLocalClockTime(start, timeZone)}–${getLocalClockTime(end, timeZone)}`;
+}
+
+/** "1 shift", "3 shifts" */
+export function describeCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "Ann, Bo and Cy" */
+export function describeList(items: readonly string[]): string {
+  return items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}

@@ -1,0 +1,30 @@
+import { defineConfig } from 'vitest/config';
+
+// The rules must not depend on the machine's zone, so they run either side of UTC.
+const MACHINE_TIME_ZONES = ['America/Los_Angeles', 'Pacific/Auckland'];
+
+export default defineConfig({
+  test: {
+    // Every worker opens a connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 4,
+    projects: [
+      ...MACHINE_TIME_ZONES.map((timeZone) => ({
+        test: {
+          name: `core ${timeZone}`,
+          include: ['core/**/*.test.ts'],
+          env: { TZ: timeZone },
+        },
+      })),
+      {
+        test: {
+          name: 'server',
+          include: ['{server,dev,test,bench}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'dev/mobile/**'],
+          env: { TZ: 'America/Los_Angeles' },
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
