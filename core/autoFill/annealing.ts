@@ -1,0 +1,87 @@
+import { applyMove } from './move';
+import type { Random } from './random';
+import {
+  type DecayRange,
+  interpolateGeometrically,
+  type SearchContext,
+} from './searchContext';
+import { type Cost, Transaction } from './transaction';
+
+interface AnnealingStage {
+  objective: keyof Cost;
+  movesPerVacancy: number;
+  /** In the unit of `objective`. */
+  temperature: DecayRange;
+  /** The probability that a sweep starts a move from a shift without a vacancy. */
+  fullShiftProbability: number;
+}
+
+/** In priority order: no stage may worsen the objective of an earlier one. */
+export const ANNEALING_STAGES: readonly AnnealingStage[] = [
+  {
+    objective: 'uncoveredMinutes',
+    movesPerVacancy: 25,
+    temperature: { initial: 30, final: 15 },
+    fullShiftProbability: 0.02,
+  },
+  {
+    objective: 'overtimeMinutes',
+    movesPerVacancy: 30,
+    temperature: { initial: 70, final: 15 },
+    fullShiftProbability: 1,
+  },
+  {
+    objective: 'squaredMinutes',
+    movesPerVacancy: 15,
+    temperature: { initial: 30_000, final: 1_000 },
+    fullShiftProbability: 1,
+  },
+  {
+    objective: 'newLocationCount',
+    movesPerVacancy: 15,
+    temperature: { initial: 0.2, final: 0.02 },
+    fullShiftProbability: 1,
+  },
+];
+
+function shouldAcceptMove(
+  costDelta: Cost,
+  stage: AnnealingStage,
+  temperature: number,
+  random: Random,
+): boolean {
+  for (const { objective } of ANNEALING_STAGES) {
+    if (objective === stage.objective) break;
+    if (costDelta[objective] !== 0) return costDelta[objective] < 0;
+  }
+  const delta = costDelta[stage.objective];
+  return delta <= 0 || random.drawFraction() < Math.exp(-delta / temperature);
+}
+
+/** Sweeps the shifts until `moveLimit` moves have been tried, and finishes the last sweep. */
+export function runAnnealingStage(
+  context: SearchContext,
+  stage: AnnealingStage,
+  moveLimit: number,
+  onProgress: (fraction: number) => void,
+): void {
+  const { shifts, random, minRestMinutes, overtimeThresholdMinutes } = context;
+  let moveCount = 0;
+  while (moveCount < moveLimit) {
+    const fraction = moveCount / moveLimit;
+    const temperature = interpolateGeometrically(stage.temperature, fraction);
+    onProgress(fraction);
+
+    for (const shift of shifts) {
+      const isFull = shift.vacancyCount === 0;
+      if (isFull && random.drawFraction() >= stage.fullShiftProbability)
+        continue;
+
+      const transaction = new Transaction(overtimeThresholdMinutes);
+      applyMove({ transaction, random, minRestMinutes }, shift);
+      if (!shouldAcceptMove(transaction.costDelta, stage, temperature, random))
+        transaction.revertChanges();
+      moveCount += 1;
+    }
+  }
+}

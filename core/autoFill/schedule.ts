@@ -1,0 +1,80 @@
+import type { ShiftNode } from './graph';
+
+/** A set of compatible shifts for one worker, as a linked list from the latest shift. */
+export interface Schedule {
+  readonly minutes: number;
+  readonly profit: number;
+  readonly lastShift: ShiftNode | undefined;
+  readonly previous: Schedule | undefined;
+}
+
+/** A Pareto frontier: schedules in ascending order of both minutes and profit. */
+export type Frontier = readonly Schedule[];
+
+export const EMPTY_SCHEDULE: Schedule = {
+  minutes: 0,
+  profit: 0,
+  lastShift: undefined,
+  previous: undefined,
+};
+
+/** A frontier keeps one schedule for each bucket, which bounds its length when shift lengths are irregular. */
+const BUCKET_MINUTES = 120;
+
+function getBucketIndex(schedule: Schedule): number {
+  return Math.ceil(schedule.minutes / BUCKET_MINUTES);
+}
+
+function appendUnlessDominated(frontier: Schedule[], schedule: Schedule): void {
+  const lastIndex = frontier.length - 1;
+  const last = frontier[lastIndex] ?? EMPTY_SCHEDULE;
+  if (schedule.profit <= last.profit) return;
+  if (getBucketIndex(schedule) === getBucketIndex(last))
+    frontier[lastIndex] = schedule;
+  else frontier.push(schedule);
+}
+
+/** Merges `frontier` with every schedule of `compatibleFrontier` that `shift` extends within `maxMinutes`. */
+export function extendFrontier(
+  frontier: Frontier,
+  compatibleFrontier: Frontier,
+  shift: ShiftNode,
+  shiftProfit: number,
+  maxMinutes: number,
+): Frontier {
+  const merged = [EMPTY_SCHEDULE];
+  let index = 0;
+  let existing = frontier[index];
+
+  for (const previous of compatibleFrontier) {
+    const minutes = previous.minutes + shift.countedMinutes;
+    if (minutes > maxMinutes) break;
+    for (
+      ;
+      existing && existing.minutes <= minutes;
+      existing = frontier[++index]
+    )
+      appendUnlessDominated(merged, existing);
+    const profit = previous.profit + shiftProfit;
+    appendUnlessDominated(merged, {
+      minutes,
+      profit,
+      lastShift: shift,
+      previous,
+    });
+  }
+  for (; existing; existing = frontier[++index])
+    appendUnlessDominated(merged, existing);
+  return merged;
+}
+
+export function listScheduleShifts(schedule: Schedule): ShiftNode[] {
+  const shifts: ShiftNode[] = [];
+  for (
+    let node = schedule;
+    node.lastShift && node.previous;
+    node = node.previous
+  )
+    shifts.push(node.lastShift);
+  return shifts;
+}

@@ -1,0 +1,90 @@
+import { ANNEALING_STAGES, runAnnealingStage } from './annealing';
+import { buildGraph, type ShiftNode } from './graph';
+import type { AutoFillProblem, ProposedAssignment } from './problem';
+import { Random } from './random';
+import { buildInitialPlan } from './relaxation';
+import type { SearchContext } from './searchContext';
+
+const RELAXATION_SWEEP_COUNT = 100;
+/** The relaxation takes about half of the running time. */
+const RELAXATION_PERCENT = 50;
+
+// One shift is a larger share of a small week, so a week below this size gets
+// proportionally more sweeps and moves.
+const BASE_EFFORT_VACANCY_COUNT = 2_500;
+const MAX_EFFORT_MULTIPLIER = 10;
+
+function getEffortMultiplier(vacancyCount: number): number {
+  return Math.min(
+    Math.max(BASE_EFFORT_VACANCY_COUNT / vacancyCount, 1),
+    MAX_EFFORT_MULTIPLIER,
+  );
+}
+
+function createProgressReporter(
+  onProgress?: (percent: number) => void,
+): (percent: number) => void {
+  let reportedPercent = 0;
+  return (percent) => {
+    if (Math.floor(percent) <= reportedPercent) return;
+    reportedPercent = Math.floor(percent);
+    onProgress?.(reportedPercent);
+  };
+}
+
+function listProposals(shifts: ShiftNode[]): ProposedAssignment[] {
+  return shifts
+    .flatMap((shift) =>
+      shift.assignees.map((worker) => ({
+        shiftIndex: shift.index,
+        workerIndex: worker.index,
+      })),
+    )
+    .sort(
+      (first, second) =>
+        first.shiftIndex - second.shiftIndex ||
+        first.workerIndex - second.workerIndex,
+    );
+}
+
+/**
+ * Proposes workers for the vacancies of one week: see docs/auto-fill.md. The same `problem`
+ * gives the same plan. `onProgress` receives increasing whole percentages, ending with 100.
+ */
+export function searchPlan(
+  problem: AutoFillProblem,
+  onProgress?: (percent: number) => void,
+): ProposedAssignment[] {
+  const shifts = buildGraph(problem);
+  const context: SearchContext = {
+    shifts,
+    random: new Random(problem.seed),
+    minRestMinutes: problem.minRestMinutes,
+    overtimeThresholdMinutes: problem.overtimeThresholdMinutes,
+  };
+  const vacancyCount = shifts.reduce(
+    (sum, shift) => sum + shift.vacancyCount,
+    0,
+  );
+  const effortMultiplier = getEffortMultiplier(vacancyCount);
+  const reportProgress = createProgressReporter(onProgress);
+
+  buildInitialPlan(
+    context,
+    Math.round(RELAXATION_SWEEP_COUNT * effortMultiplier),
+    (fraction) => reportProgress(fraction * RELAXATION_PERCENT),
+  );
+
+  const stagePercent = (100 - RELAXATION_PERCENT) / ANNEALING_STAGES.length;
+  for (const [stageIndex, stage] of ANNEALING_STAGES.entries()) {
+    const moveLimit = stage.movesPerVacancy * vacancyCount * effortMultiplier;
+    runAnnealingStage(context, stage, moveLimit, (fraction) =>
+      reportProgress(
+        RELAXATION_PERCENT + (stageIndex + fraction) * stagePercent,
+      ),
+    );
+  }
+
+  reportProgress(100);
+  return listProposals(shifts);
+}
