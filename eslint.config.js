@@ -101,8 +101,8 @@ export default defineConfig(
     },
   },
   {
-    // Playwright's fixture callback is named `use`, like React's hook.
+    // A Playwright fixture must destructure its first argument, and calls a function named `use`.
     files: ['test/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
 );

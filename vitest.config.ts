@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     // Every worker opens a connection pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: 4,
+    globalSetup: 'test/support/globalSetup.ts',
     projects: [
       ...MACHINE_TIME_ZONES.map((timeZone) => ({
         test: {

@@ -13,6 +13,8 @@ import { TRANSFER_AUDIT_TEMPLATES } from './transfer';
  * placeholder names a key of the entry's `details`.
  */
 export const AUDIT_TEMPLATES = {
+  'member.self_approved':
+    '{actor} approved their own {subjectName}, as nobody else could',
   ...PEOPLE_AUDIT_TEMPLATES,
   ...SCHEDULING_AUDIT_TEMPLATES,
   ...DOCUMENTS_AUDIT_TEMPLATES,

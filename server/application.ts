@@ -1,0 +1,67 @@
+import { features } from './features';
+import type { Clock } from './platform/clock';
+import { createHttpServer } from './platform/http/httpServer';
+import { registerWebApp } from './platform/http/webApp';
+import { createNightlyHandler } from './platform/jobs/nightly';
+import { startJobRunner } from './platform/jobs/runner';
+import { deliverMailHandler } from './platform/mail/delivery';
+import {
+  closeServices,
+  openServices,
+  type Services,
+} from './platform/services';
+import type { Settings } from './platform/settings';
+
+export const routes = features.flatMap((feature) => feature.routes ?? []);
+
+export const taskHandlers = [
+  deliverMailHandler,
+  createNightlyHandler(features),
+  ...features.flatMap((feature) => feature.taskHandlers ?? []),
+];
+
+interface ApplicationOptions {
+  settings: Settings;
+  clock: Clock;
+  /** The app's web build, to serve at /app. */
+  webAppDirectory?: string;
+}
+
+export interface Application {
+  url: string;
+  services: Services;
+  /** Finishes the requests and jobs in progress, then releases every connection. */
+  stop(): Promise<void>;
+}
+
+export async function startApplication({
+  settings,
+  clock,
+  webAppDirectory,
+}: ApplicationOptions): Promise<Application> {
+  const services = await openServices(settings, clock);
+  const jobRunner =
+    settings.PROCESS_ROLE === 'api'
+      ? null
+      : await startJobRunner(services, taskHandlers);
+
+  // A jobs-only process still listens, to answer /health.
+  const httpServer = await createHttpServer(
+    services,
+    settings.PROCESS_ROLE === 'jobs' ? [] : routes,
+  );
+  if (webAppDirectory) await registerWebApp(httpServer, webAppDirectory);
+  const url = await httpServer.listen({
+    host: settings.HOST,
+    port: settings.PORT,
+  });
+
+  return {
+    url,
+    services,
+    async stop() {
+      await Promise.all([httpServer.close(), jobRunner?.stop()]);
+      await closeServices(services);
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import type {
+  Actor,
+  OrganisationContext,
+} from '../../platform/actions/context';
+import { selectLocationIds } from '../../platform/authentication';
+
+/** The organisation's active Admins and Managers. */
+export function loadManagers({
+  db,
+  orgId,
+}: OrganisationContext): Promise<Actor[]> {
+  return db
+    .selectFrom('members')
+    .select(['id', 'role', 'displayName', selectLocationIds()])
+    .where('orgId', '=', orgId)
+    .where('role', '<>', sql.lit('worker'))
+    .where('status', '=', sql.lit('active'))
+    .execute();
+}
+
+/**
+ * The Managers of any of `locationIds`, or the Admins if there is none.
+ * `excludedMemberId` is whoever caused the alert, who is never told of it.
+ */
+export function selectAlertRecipientIds(
+  managers: Actor[],
+  locationIds: readonly string[],
+  excludedMemberId?: string,
+): string[] {
+  const candidates = managers.filter(
+    (manager) => manager.id !== excludedMemberId,
+  );
+  const locationManagers = candidates.filter(
+    (manager) =>
+      manager.role === 'manager' &&
+      manager.locationIds.some((id) => locationIds.includes(id)),
+  );
+  const recipients =
+    locationManagers.length > 0
+      ? locationManagers
+      : candidates.filter((manager) => manager.role === 'admin');
+  return recipients.map((recipient) => recipient.id);
+}

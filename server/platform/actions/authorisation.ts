@@ -1,0 +1,44 @@
+import { canManageLocation } from '@rotaloom/core/rules/permissions';
+import { sql, type RawBuilder } from 'kysely';
+import { matchAnyId } from '../database/bulk';
+import { ForbiddenError } from '../errors';
+import type { MemberContext } from './context';
+
+export function assertManagesLocation(
+  { actor }: MemberContext,
+  locationId: string,
+): void {
+  if (!canManageLocation(actor, locationId))
+    throw new ForbiddenError('You do not manage this location.');
+}
+
+/** The SQL form of `canManageLocation`, for filtering lists. */
+export function matchManagedLocation(
+  { actor }: MemberContext,
+  locationIdColumn: string,
+): RawBuilder<boolean> {
+  return actor.role === 'manager'
+    ? matchAnyId(locationIdColumn, actor.locationIds)
+    : sql.lit(actor.role === 'admin');
+}
+
+/** The SQL form of `canViewMember`, for filtering lists. */
+export function matchVisibleMember(
+  context: MemberContext,
+  memberIdColumn: string,
+): RawBuilder<boolean> {
+  if (context.actor.role === 'admin') return sql.lit(true);
+  return sql<boolean>`${sql.ref(memberIdColumn)} in (
+    select member_id from member_locations
+    where org_id = ${context.orgId} and ${matchManagedLocation(context, 'memberLocations.locationId')}
+  )`;
+}
+
+/** The SQL form of `canManageMember`, for filtering lists. `membersTable` names the members table in the query. */
+export function matchManagedMember(
+  context: MemberContext,
+  membersTable = 'members',
+): RawBuilder<boolean> {
+  if (context.actor.role === 'admin') return sql.lit(true);
+  return sql<boolean>`(${sql.ref(`${membersTable}.role`)} = 'worker' and ${matchVisibleMember(context, `${membersTable}.id`)})`;
+}

@@ -1,0 +1,46 @@
+import type { Role } from '@rotaloom/core/rules/permissions';
+import type { Instant } from '@rotaloom/core/rules/time';
+import type { Selectable } from 'kysely';
+import type { Database } from '../database/connection';
+import type { Organisations } from '../database/schema.generated';
+import type { Services } from '../services';
+import type { Effects } from './effects';
+
+export interface Context {
+  /** The action's transaction. For a GET request it is the connection pool. */
+  db: Database;
+  now: Instant;
+  services: Services;
+  /** Runs `callback` once the transaction has committed, and never if it rolls back. */
+  runAfterCommit(callback: () => void | Promise<void>): void;
+}
+
+export interface PublicContext extends Context {
+  clientAddress: string;
+}
+
+export interface UserContext extends Context {
+  userId: string;
+  sessionId: string;
+}
+
+export type Organisation = Selectable<Organisations>;
+
+export interface Actor {
+  /** The member's id. */
+  id: string;
+  role: Role;
+  displayName: string;
+  locationIds: string[];
+}
+
+export interface OrganisationContext extends Context, Effects {
+  orgId: string;
+  organisation: Organisation;
+  /** Null when a background job acts. */
+  actor: Actor | null;
+}
+
+export interface MemberContext extends OrganisationContext {
+  actor: Actor;
+}

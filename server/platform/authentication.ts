@@ -1,0 +1,144 @@
+import { idSchema } from '@rotaloom/core/contract/fields';
+import {
+  addMilliseconds,
+  DAY_MS,
+  MINUTE_MS,
+  type Instant,
+} from '@rotaloom/core/rules/time';
+import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
+import type { Actor, Organisation } from './actions/context';
+import type { Database } from './database/connection';
+import { ApiError, InvalidInputError } from './errors';
+import { computeHash } from './secrets';
+
+const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+// Recording every use would turn each read into a write.
+const LAST_USE_PRECISION_MS = 5 * MINUTE_MS;
+
+export interface UserIdentity {
+  sessionId: string;
+  userId: string;
+}
+
+export interface MemberIdentity {
+  sessionId: string;
+  organisation: Organisation;
+  actor: Actor;
+}
+
+export function matchUnexpiredSession(now: Instant): RawBuilder<boolean> {
+  return sql<boolean>`(sessions.last_used_at > ${addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS)}
+    and sessions.created_at > ${addMilliseconds(now, -SESSION_LIFETIME_MS)})`;
+}
+
+/** The `locationIds` column, for a query on `members`. */
+export function selectLocationIds(): AliasedRawBuilder<
+  string[],
+  'locationIds'
+> {
+  return sql<string[]>`array(
+    select location_id from member_locations where org_id = members.org_id and member_id = members.id
+  )`.as('locationIds');
+}
+
+async function recordSessionUse(
+  db: Database,
+  now: Instant,
+  sessionId: string,
+  lastUsedAt: Instant,
+): Promise<void> {
+  if (now < addMilliseconds(lastUsedAt, LAST_USE_PRECISION_MS)) return;
+  await db
+    .updateTable('sessions')
+    .set({ lastUsedAt: now })
+    .where('id', '=', sessionId)
+    .execute();
+}
+
+export async function authenticateUser(
+  db: Database,
+  now: Instant,
+  token: string,
+): Promise<UserIdentity> {
+  const session = await db
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'lastUsedAt'])
+    .where('tokenHash', '=', computeHash(token))
+    .where(matchUnexpiredSession(now))
+    .executeTakeFirst();
+  if (!session)
+    throw new ApiError(401, 'not_signed_in', 'Sign in to continue.');
+  await recordSessionUse(db, now, session.id, session.lastUsedAt);
+  return { sessionId: session.id, userId: session.userId };
+}
+
+async function findMemberIdentity(
+  db: Database,
+  now: Instant,
+  token: string,
+  orgId: string,
+): Promise<MemberIdentity | undefined> {
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.userId', 'sessions.userId')
+    .innerJoin('organisations', 'organisations.id', 'members.orgId')
+    .selectAll('organisations')
+    .select([
+      'sessions.id as sessionId',
+      'sessions.lastUsedAt',
+      'members.id as memberId',
+      'members.role',
+      'members.displayName',
+      selectLocationIds(),
+    ])
+    .where('sessions.tokenHash', '=', computeHash(token))
+    .where(matchUnexpiredSession(now))
+    .where('members.orgId', '=', orgId)
+    .where('members.status', '=', 'active')
+    .where('organisations.closedAt', 'is', null)
+    .executeTakeFirst();
+  if (!row) return undefined;
+
+  const {
+    sessionId,
+    lastUsedAt,
+    memberId,
+    role,
+    displayName,
+    locationIds,
+    ...organisation
+  } = row;
+  await recordSessionUse(db, now, sessionId, lastUsedAt);
+  return {
+    sessionId,
+    organisation,
+    actor: { id: memberId, role, displayName, locationIds },
+  };
+}
+
+/** Membership and role are read on every request, so removal ends access at once. */
+export async function authenticateMember(
+  db: Database,
+  now: Instant,
+  token: string,
+  organisationId: unknown,
+): Promise<MemberIdentity> {
+  const { data: orgId } = idSchema.safeParse(organisationId);
+  const identity = orgId
+    ? await findMemberIdentity(db, now, token, orgId)
+    : undefined;
+  if (identity) return identity;
+
+  // A missing session takes precedence over any problem with the organisation.
+  await authenticateUser(db, now, token);
+  if (!organisationId)
+    throw new InvalidInputError({
+      'Organisation-Id': 'Send the Organisation-Id header.',
+    });
+  throw new ApiError(
+    404,
+    'organisation_not_found',
+    'You are not a member of this organisation.',
+  );
+}

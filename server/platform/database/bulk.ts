@@ -1,0 +1,67 @@
+import {
+  sql,
+  type Insertable,
+  type InsertQueryBuilder,
+  type InsertResult,
+  type RawBuilder,
+} from 'kysely';
+import type { Database } from './connection';
+import type { DB } from './schema.generated';
+
+// A statement takes at most 65,535 parameters, so these send any number of values as one.
+
+/** `column in (ids)` for a uuid column. An empty list matches nothing. */
+export function matchAnyId(
+  column: string,
+  ids: readonly string[],
+): RawBuilder<boolean> {
+  return sql<boolean>`${sql.ref(column)} = any(${ids}::uuid[])`;
+}
+
+/** pg would send an array as a PostgreSQL array, so JSON values are serialised explicitly. */
+export function toJsonb<Value>(value: Value): RawBuilder<Value> {
+  return sql<Value>`${JSON.stringify(value)}::jsonb`;
+}
+
+function toSnakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+function listColumns(rows: readonly object[]): string[] {
+  return [...new Set(rows.flatMap((row) => Object.keys(row)))];
+}
+
+/** `rows` as a table expression with the column types of `table`. An omitted key is NULL. */
+export function toRecordSet<Row extends object>(
+  table: keyof DB,
+  rows: readonly Row[],
+): RawBuilder<Row> {
+  const sqlNames = Object.fromEntries(
+    listColumns(rows).map((column) => [column, toSnakeCase(column)]),
+  );
+  const records = rows.map((row) =>
+    Object.fromEntries(
+      Object.entries(row).map(([column, value]) => [sqlNames[column], value]),
+    ),
+  );
+  return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+}
+
+/**
+ * An insert of one or more rows. A column takes its default only when every row omits it.
+ * Values of jsonb columns are passed as they are, without `toJsonb`.
+ */
+export function buildBulkInsert<Table extends keyof DB>(
+  db: Database,
+  table: Table,
+  rows: readonly Insertable<DB[Table]>[],
+): InsertQueryBuilder<DB, Table, InsertResult> {
+  if (rows.length === 0)
+    throw new Error(`Bulk insert into ${table} received no rows`);
+  const columns = listColumns(rows) as (keyof DB[Table] & string)[];
+  const columnList = sql.join(columns.map((column) => sql.ref(column)));
+  return db
+    .insertInto(table)
+    .columns(columns)
+    .expression(sql`select ${columnList} from ${toRecordSet(table, rows)}`);
+}

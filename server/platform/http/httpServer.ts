@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import {
+  fastify,
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
+import { ApiError, NotFoundError } from '../errors';
+import type { Services } from '../services';
+import { dispatchRequest } from './dispatch';
+import { handleError, MAX_BODY_BYTES } from './errorHandler';
+import { buildOpenApiDocument } from './openApi';
+import { sendResponse } from './response';
+import type { Route } from './route';
+
+// Long enough for a 10 MB upload over a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
+
+async function registerPlugins(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // Documents are fetched with the session header, then shown from blob URLs.
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        frameSrc: ['blob:'],
+        // It would break a server reached over plain HTTP.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  // Any origin is safe here: sessions are bearer tokens, which browsers never attach by themselves.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Content-Disposition', 'Retry-After'],
+    maxAge: 7200,
+  });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: 8192,
+    globalDecompression: false,
+  });
+  await app.register(multipart);
+}
+
+/** Fastify's own parser rejects an empty body, which an action with no fields may send. */
+function acceptEmptyJsonBody(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parseJson(request, body || '{}', done),
+  );
+}
+
+export async function createHttpServer(
+  services: Services,
+  routes: Route[],
+): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = services.logger;
+  const app = fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: services.settings.TRUST_PROXY,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request, reply) =>
+    handleError(new NotFoundError('address'), request, reply),
+  );
+  // The route's pattern is logged instead of the URL, which can hold a secret or a searched name.
+  app.addHook(
+    'onResponse',
+    async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+      log.info(
+        {
+          method,
+          route: routeOptions.url,
+          statusCode,
+          durationMs: Math.round(elapsedTime),
+        },
+        'Request completed',
+      );
+    },
+  );
+  acceptEmptyJsonBody(app);
+  await registerPlugins(app);
+
+  services.live.attachToHttpServer(app.server);
+  app.addHook('preClose', async () => services.live.dropConnections());
+
+  for (const route of routes) {
+    app.route({
+      method: route.endpoint.method,
+      url: route.endpoint.path,
+      handler: async (request, reply) =>
+        sendResponse(reply, await dispatchRequest(services, route, request)),
+    });
+  }
+
+  const openApiDocument = buildOpenApiDocument(
+    routes.map((route) => route.endpoint),
+    services.settings.PUBLIC_URL,
+  );
+  app.get('/openapi.json', async () => openApiDocument);
+  app.get('/health', async () => {
+    await services.pool.query('select 1').catch(() => {
+      throw new ApiError(
+        503,
+        'database_unavailable',
+        'The database does not answer.',
+      );
+    });
+    return { status: 'ok' };
+  });
+  return app;
+}

@@ -1,0 +1,30 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+// Expo puts a content hash in the name of every file under these directories.
+const HASHED_DIRECTORIES = ['_expo', 'assets'];
+
+/** Serves the app's web build at /app. Any other path below /app is a deep link into it. */
+export async function registerWebApp(
+  app: FastifyInstance,
+  buildDirectory: string,
+): Promise<void> {
+  await app.register(fastifyStatic, { root: buildDirectory, serve: false });
+
+  for (const directory of HASHED_DIRECTORIES) {
+    app.get<{ Params: { '*': string } }>(
+      `/app/${directory}/*`,
+      (request, reply) =>
+        reply.sendFile(`${directory}/${request.params['*']}`, {
+          maxAge: '1y',
+          immutable: true,
+        }),
+    );
+  }
+  app.get('/app/favicon.ico', (_request, reply) =>
+    reply.sendFile('favicon.ico'),
+  );
+  for (const path of ['/app', '/app/*'])
+    app.get(path, (_request, reply) => reply.sendFile('index.html'));
+  app.get('/', (_request, reply) => reply.redirect('/app'));
+}

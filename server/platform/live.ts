@@ -1,0 +1,122 @@
+import type { Server as HttpServer } from 'node:http';
+import { LIVE_PATH, type LiveEvents } from '@rotaloom/core/contract/live';
+import type { Topic } from '@rotaloom/core/contract/topics';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server } from 'socket.io';
+import { authenticateMember, type MemberIdentity } from './authentication';
+import { ApiError } from './errors';
+import type { Services } from './services';
+
+const MAX_CLIENT_MESSAGE_BYTES = 4096;
+
+export interface LiveAudience {
+  memberIds: string[];
+  /** Everyone who has one of these locations. */
+  locationIds: string[];
+}
+
+export interface LiveServer {
+  attachToHttpServer(httpServer: HttpServer): void;
+  publishToManagers(orgId: string, topics: Topic[]): void;
+  publishToAudience(audience: LiveAudience, topics: Topic[]): void;
+  /** Rooms are fixed at connection, so call this after removal and after a change of role, address or locations. */
+  disconnectMembers(memberIds: string[]): void;
+  disconnectOrganisation(orgId: string): void;
+  disconnectSession(sessionId: string): void;
+  /** Drops this process's sockets so that their apps reconnect to another. */
+  dropConnections(): void;
+  close(): Promise<void>;
+}
+
+function getRoom(
+  kind: 'session' | 'organisation' | 'managers' | 'member' | 'location',
+  id: string,
+): string {
+  return `${kind}:${id}`;
+}
+
+function listRooms({
+  sessionId,
+  organisation,
+  actor,
+}: MemberIdentity): string[] {
+  return [
+    getRoom('session', sessionId),
+    getRoom('organisation', organisation.id),
+    getRoom('member', actor.id),
+    ...actor.locationIds.map((locationId) => getRoom('location', locationId)),
+    ...(actor.role === 'worker' ? [] : [getRoom('managers', organisation.id)]),
+  ];
+}
+
+export function createLiveServer({
+  db,
+  pool,
+  clock,
+  logger,
+}: Pick<Services, 'db' | 'pool' | 'clock' | 'logger'>): LiveServer {
+  const io = new Server<Record<string, never>, LiveEvents>({
+    path: LIVE_PATH,
+    // HTTP polling would need sticky sessions behind a load balancer.
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
+    adapter: createAdapter(pool, {
+      errorHandler: (error) =>
+        logger.warn(`Live event was not relayed: ${error.message}`),
+    }),
+  });
+
+  io.use(async (socket, next) => {
+    const { token, organisationId } = socket.handshake.auth;
+    try {
+      await socket.join(
+        listRooms(
+          await authenticateMember(
+            db,
+            clock.getNow(),
+            String(token),
+            organisationId,
+          ),
+        ),
+      );
+      next();
+    } catch (error) {
+      next(new Error(error instanceof ApiError ? error.code : 'unavailable'));
+    }
+  });
+
+  // socket.io reads an empty list of rooms as "everyone", hence the guards.
+  function publishTopics(rooms: string[], topics: Topic[]): void {
+    if (rooms.length > 0 && topics.length > 0)
+      io.to(rooms).emit('changed', topics);
+  }
+
+  function disconnectRooms(rooms: string[]): void {
+    if (rooms.length > 0) io.in(rooms).disconnectSockets(true);
+  }
+
+  return {
+    attachToHttpServer: (httpServer) => io.attach(httpServer),
+    publishToManagers: (orgId, topics) =>
+      publishTopics([getRoom('managers', orgId)], topics),
+    publishToAudience: ({ memberIds, locationIds }, topics) =>
+      publishTopics(
+        [
+          ...memberIds.map((id) => getRoom('member', id)),
+          ...locationIds.map((id) => getRoom('location', id)),
+        ],
+        topics,
+      ),
+    disconnectMembers: (memberIds) =>
+      disconnectRooms(memberIds.map((id) => getRoom('member', id))),
+    disconnectOrganisation: (orgId) =>
+      disconnectRooms([getRoom('organisation', orgId)]),
+    disconnectSession: (sessionId) =>
+      disconnectRooms([getRoom('session', sessionId)]),
+    dropConnections: () => {
+      io.engine.close();
+    },
+    close: async () => io.sockets.adapter.close(),
+  };
+}

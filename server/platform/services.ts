@@ -1,0 +1,72 @@
+import type pg from 'pg';
+import { pino, type Logger } from 'pino';
+import type { Clock } from './clock';
+import {
+  createDatabase,
+  createPool,
+  type Database,
+} from './database/connection';
+import { migrateDatabase } from './database/migrate';
+import { createFileStore, type FileStore } from './files';
+import { migrateJobQueue } from './jobs/runner';
+import { createLiveServer, type LiveServer } from './live';
+import { createMailer, type Mailer } from './mail/mailer';
+import { SettingsError, type Settings } from './settings';
+
+const MAX_DATABASE_CONNECTIONS = 16;
+
+export interface Services {
+  settings: Settings;
+  clock: Clock;
+  logger: Logger;
+  pool: pg.Pool;
+  db: Database;
+  mailer: Mailer;
+  files: FileStore;
+  live: LiveServer;
+}
+
+/** Connects to everything that `settings` names, and migrates the database. */
+export async function openServices(
+  settings: Settings,
+  clock: Clock,
+): Promise<Services> {
+  // A PostgreSQL error's `detail` and `where` quote row values.
+  const logger = pino({
+    level: settings.LOG_LEVEL,
+    redact: ['err.detail', 'err.where'],
+  });
+  const pool = createPool(
+    settings.DATABASE_URL,
+    MAX_DATABASE_CONNECTIONS,
+    logger,
+  );
+  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+    throw new SettingsError(
+      `DATABASE_URL does not answer: ${error.message || error.code}`,
+    );
+  });
+  const db = createDatabase(pool);
+  await migrateDatabase(db);
+  await migrateJobQueue({ db, pool, logger });
+  return {
+    settings,
+    clock,
+    logger,
+    pool,
+    db,
+    mailer: createMailer(settings),
+    files: await createFileStore(settings.FILES_URL),
+    live: createLiveServer({ db, pool, clock, logger }),
+  };
+}
+
+export async function closeServices({
+  live,
+  mailer,
+  pool,
+}: Services): Promise<void> {
+  await live.close();
+  mailer.close();
+  await pool.end();
+}
