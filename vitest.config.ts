@@ -22,6 +22,7 @@ export default defineConfig({
           include: ['{server,dev,test,bench}/**/*.test.ts'],
           exclude: ['**/node_modules/**', 'dev/mobile/**'],
           env: { TZ: 'America/Los_Angeles' },
+          execArgv: ['--import', './dev/registerThreadLoader.js'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

@@ -1,7 +1,7 @@
+import type { FastifyPluginAsync } from 'fastify';
 import { features } from './features';
 import type { Clock } from './platform/clock';
 import { createHttpServer } from './platform/http/httpServer';
-import { registerWebApp } from './platform/http/webApp';
 import { createNightlyHandler } from './platform/jobs/nightly';
 import { startJobRunner } from './platform/jobs/runner';
 import { deliverMailHandler } from './platform/mail/delivery';
@@ -23,8 +23,8 @@ export const taskHandlers = [
 interface ApplicationOptions {
   settings: Settings;
   clock: Clock;
-  /** The app's web build, to serve at /app. */
-  webAppDirectory?: string;
+  /** Serves the app at /app. */
+  webApp?: FastifyPluginAsync;
 }
 
 export interface Application {
@@ -37,7 +37,7 @@ export interface Application {
 export async function startApplication({
   settings,
   clock,
-  webAppDirectory,
+  webApp,
 }: ApplicationOptions): Promise<Application> {
   const services = await openServices(settings, clock);
   const jobRunner =
@@ -50,7 +50,7 @@ export async function startApplication({
     services,
     settings.PROCESS_ROLE === 'jobs' ? [] : routes,
   );
-  if (webAppDirectory) await registerWebApp(httpServer, webAppDirectory);
+  if (webApp) await httpServer.register(webApp);
   const url = await httpServer.listen({
     host: settings.HOST,
     port: settings.PORT,

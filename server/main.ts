@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { startApplication } from './application';
 import { systemClock } from './platform/clock';
 import { runCommand } from './platform/command';
+import { registerWebApp } from './platform/http/webApp';
 
 // Relative to the bundle, server/dist/main.js.
 const webAppDirectory = fileURLToPath(
@@ -12,7 +13,7 @@ await runCommand(async (settings) => {
   const application = await startApplication({
     settings,
     clock: systemClock,
-    webAppDirectory,
+    webApp: (app) => registerWebApp(app, webAppDirectory),
   });
   await new Promise((resolve) =>
     process.on('SIGINT', resolve).on('SIGTERM', resolve),

@@ -110,6 +110,7 @@ export async function createHttpServer(
     services.settings.PUBLIC_URL,
   );
   app.get('/openapi.json', async () => openApiDocument);
+  app.get('/', (_request, reply) => reply.redirect('/app'));
   app.get('/health', async () => {
     await services.pool.query('select 1').catch(() => {
       throw new ApiError(

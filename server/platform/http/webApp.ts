@@ -26,5 +26,4 @@ export async function registerWebApp(
   );
   for (const path of ['/app', '/app/*'])
     app.get(path, (_request, reply) => reply.sendFile('index.html'));
-  app.get('/', (_request, reply) => reply.redirect('/app'));
 }

@@ -25,6 +25,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       where other_member_id is not null;
     create index audit_entries_by_shift on audit_entries (org_id, shift_id, sequence) where shift_id is not null;
 
+    -- Erasure may clear an entry's reason, or delete it with its organisation. Nothing else alters one.
+    create function reject_audit_change() returns trigger language plpgsql as $$
+    begin
+      raise exception '% on audit_entries is not allowed', tg_op;
+    end $$;
+    create trigger audit_entries_no_update before update on audit_entries for each row
+      when (new.reason is not null or to_jsonb(new) - 'reason' <> to_jsonb(old) - 'reason')
+      execute function reject_audit_change();
+    create trigger audit_entries_no_delete before delete on audit_entries for each row
+      when (pg_trigger_depth() = 0)
+      execute function reject_audit_change();
+
     -- mentioned_member_ids lets erasure find the texts that name a person.
     create table notifications (
       org_id uuid not null,
