@@ -32,19 +32,35 @@ export async function requirePostgres(): Promise<void> {
   });
 }
 
-/** Creates the database unless it exists, and returns its URL. */
-export async function ensureDatabase(name: string): Promise<string> {
+export function getDatabaseUrl(name: string): string {
+  const url = new URL(serverUrl);
+  url.pathname = name;
+  return url.href;
+}
+
+export async function hasDatabase(name: string): Promise<boolean> {
   const { rowCount } = await queryServer(
     'select 1 from pg_database where datname = $1',
     [name],
   );
-  if (rowCount === 0)
-    await queryServer(
-      `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
-    );
-  const url = new URL(serverUrl);
-  url.pathname = name;
-  return url.href;
+  return rowCount === 1;
+}
+
+/** Returns the new database's URL. */
+export async function createEmptyDatabase(name: string): Promise<string> {
+  await queryServer(
+    `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+  );
+  return getDatabaseUrl(name);
+}
+
+export async function renameDatabase(
+  oldName: string,
+  newName: string,
+): Promise<void> {
+  await queryServer(
+    `alter database ${pg.escapeIdentifier(oldName)} rename to ${pg.escapeIdentifier(newName)}`,
+  );
 }
 
 export async function dropDatabase(name: string): Promise<void> {
@@ -58,5 +74,8 @@ export async function createTemporaryDatabase(): Promise<{
   drop(): Promise<void>;
 }> {
   const name = `rotaloom_temporary_${randomBytes(6).toString('hex')}`;
-  return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
+  return {
+    url: await createEmptyDatabase(name),
+    drop: () => dropDatabase(name),
+  };
 }

@@ -1,34 +1,17 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
-import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { findFreePort, waitUntilServing } from '@rotaloom/dev/network';
 
 const SERVER_BUNDLE_PATH = fileURLToPath(
   new URL('../../server/dist/main.js', import.meta.url),
 );
-const HEALTH_POLL_INTERVAL_MS = 100;
 
 export interface ServerProcess {
   url: string;
   pid: number | undefined;
   /** Resolves with the exit code once the process has ended. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
-}
-
-async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
-}
-
-function isHealthy(url: string): Promise<boolean> {
-  return fetch(`${url}/health`).then(
-    (response) => response.ok,
-    () => false,
-  );
 }
 
 /** Runs the built server, as `npm start` does, and waits until it answers. */
@@ -51,12 +34,10 @@ export async function startServerProcess(
     },
   );
   const exit = once(child, 'exit');
-  while (!(await isHealthy(url))) {
-    if (child.exitCode !== null)
-      throw new Error(
-        `Server process exited with code ${child.exitCode} during start-up`,
-      );
-    await delay(HEALTH_POLL_INTERVAL_MS);
+  if (!(await waitUntilServing(child, `${url}/health`))) {
+    throw new Error(
+      `Server process exited with code ${child.exitCode} during start-up`,
+    );
   }
   return {
     url,
