@@ -4,10 +4,14 @@ import { defineEndpoint } from './endpoint';
 import {
   allowBlank,
   idParamsSchema,
+  moneySchema,
   nameSchema,
   timeZoneSchema,
 } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
+
+/** How long a closed organisation can be reopened before it is erased. */
+export const REOPEN_WINDOW_DAYS = 30;
 
 const currencySchema = z
   .string('Choose a currency')
@@ -15,12 +19,49 @@ const currencySchema = z
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, 'Choose a currency from the list');
 
+const PERCENT_MESSAGE = 'Enter a percentage from 0 to 100, like 12.07';
+const REST_MESSAGE = 'Enter a number of hours from 0 to 24';
+const RETENTION_MESSAGE = 'Enter a whole number of years from 0 to 50';
+
+const percentSchema = z
+  .string(PERCENT_MESSAGE)
+  .trim()
+  .regex(/^\d{1,3}(\.\d{1,4})?$/, { error: PERCENT_MESSAGE, abort: true })
+  .refine((text) => Number(text) <= 100, PERCENT_MESSAGE);
+
+const retentionYearsSchema = z
+  .int(RETENTION_MESSAGE)
+  .min(0, RETENTION_MESSAGE)
+  .max(50, RETENTION_MESSAGE);
+
+const settingsChangesSchema = z
+  .object({
+    name: nameSchema,
+    timeZone: timeZoneSchema,
+    currency: currencySchema,
+    swapNeedsApproval: z.boolean(),
+    minRestHours: z
+      .number(REST_MESSAGE)
+      .min(0, REST_MESSAGE)
+      .max(24, REST_MESSAGE),
+    holidayPayPercent: percentSchema,
+    minimumWage: allowBlank(moneySchema),
+    fileRetentionYears: retentionYearsSchema,
+    nameRetentionYears: retentionYearsSchema,
+  })
+  .partial();
+
 const organisationSchema = z.object({
   id: z.string(),
   name: z.string(),
   timeZone: z.string(),
   currency: z.string(),
   swapNeedsApproval: z.boolean(),
+  minRestHours: z.number(),
+  holidayPayPercent: z.string(),
+  minimumWage: z.string().nullable(),
+  fileRetentionYears: z.number(),
+  nameRetentionYears: z.number(),
   createdAt: z.string(),
 });
 
@@ -33,6 +74,16 @@ const membershipSchema = organisationSchema.extend({
   closedAt: z.string().nullable(),
 });
 
+const organisationDetailSchema = organisationSchema.extend({
+  setup: z.object({
+    location: z.boolean(),
+    job: z.boolean(),
+    people: z.boolean(),
+  }),
+});
+
+export type OrganisationDetail = z.output<typeof organisationDetailSchema>;
+export type SettingsChanges = z.output<typeof settingsChangesSchema>;
 export type Membership = z.output<typeof membershipSchema>;
 
 export const organisationEndpoints = {
@@ -77,6 +128,32 @@ export const organisationEndpoints = {
     }),
     response: membershipSchema,
     status: 201,
+  }),
+  get: defineEndpoint({
+    method: 'GET',
+    path: '/organisation',
+    summary: "Read the organisation's settings and setup checklist",
+    access: 'member',
+    topics: ['organisation', 'locations', 'jobs', 'members'],
+    response: organisationDetailSchema,
+  }),
+  update: defineEndpoint({
+    method: 'PATCH',
+    path: '/organisation',
+    summary: "Change the organisation's settings",
+    access: 'admin',
+    topics: ['organisation', 'locations', 'shifts'],
+    body: settingsChangesSchema,
+    response: organisationDetailSchema,
+  }),
+  close: defineEndpoint({
+    method: 'POST',
+    path: '/organisation/close',
+    summary: 'Close the organisation, confirming with its name',
+    access: 'admin',
+    topics: ['account'],
+    body: z.object({ name: nameSchema }),
+    response: membershipSchema,
   }),
   getRegionOptions: defineEndpoint({
     method: 'GET',

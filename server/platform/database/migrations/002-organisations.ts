@@ -2,6 +2,8 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
+    create extension if not exists unaccent;
+
     create type member_role as enum ('admin', 'manager', 'worker');
     create type member_status as enum ('invited', 'active', 'removed');
     create type pay_unit as enum ('hour', 'shift');
@@ -67,14 +69,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       opted_out boolean not null default false,
       unavailable jsonb not null default '[]',
       created_at timestamptz not null,
+      invitation_due boolean not null default false,
       invitation_sent_at timestamptz,
       joined_at timestamptz,
       removed_at timestamptz,
+      erased_at timestamptz,
       primary key (org_id, id),
       constraint members_unique_email unique (org_id, email),
       constraint members_unique_user unique (user_id, org_id)
     );
     create index members_by_name on members (org_id, display_name, id);
+    create index members_to_invite on members (org_id) where invitation_due;
     create index members_in_charge on members (org_id, role) where role <> 'worker' and status = 'active';
 
     create table member_jobs (
