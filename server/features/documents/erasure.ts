@@ -1,0 +1,42 @@
+import type { OrganisationContext } from '../../platform/actions/context';
+import { matchAnyId } from '../../platform/database/bulk';
+import { refreshDocuments } from './refresh';
+import { deleteOrphanFiles } from './storage';
+
+/** Erases the uploads of `memberIds` that were never approved, with their files. */
+export async function eraseUnapprovedUploads(
+  context: OrganisationContext,
+  memberIds: readonly string[],
+): Promise<void> {
+  const { db, orgId, services } = context;
+  const documents = await db
+    .selectFrom('documents')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where(matchAnyId('memberId', memberIds))
+    .forUpdate()
+    .execute();
+  const documentIds = documents.map((document) => document.id);
+  await db
+    .deleteFrom('uploads')
+    .where('orgId', '=', orgId)
+    .where(matchAnyId('documentId', documentIds))
+    .where('status', 'not in', ['approved', 'revoked'])
+    .execute();
+  await refreshDocuments(context, documentIds);
+  context.runAfterCommit(() => deleteOrphanFiles(services));
+}
+
+/** Erases every document, upload and file of `memberIds`. */
+export async function eraseDocuments(
+  context: OrganisationContext,
+  memberIds: readonly string[],
+): Promise<void> {
+  const { db, orgId, services } = context;
+  await db
+    .deleteFrom('documents')
+    .where('orgId', '=', orgId)
+    .where(matchAnyId('memberId', memberIds))
+    .execute();
+  context.runAfterCommit(() => deleteOrphanFiles(services));
+}

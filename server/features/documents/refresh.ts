@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import type { OrganisationContext } from '../../platform/actions/context';
+import { getOrganisationDate } from '../compliance/status';
+
+/** Recomputes the columns of `documents` that derive from `uploads`. Call it after every change to an upload. */
+export async function refreshDocuments(
+  context: OrganisationContext,
+  documentIds: readonly string[],
+): Promise<void> {
+  const { db, orgId } = context;
+  await sql`
+    update documents set
+      current_upload_id = newest.id,
+      covering_upload_id = covering.id,
+      covered_until = covering.expires_on,
+      status = (case
+        when newest.id is null then 'missing'
+        when newest.status = 'submitted' then 'submitted'
+        when newest.status <> 'approved' then 'rejected'
+        when newest.expires_on < ${getOrganisationDate(context)} then 'expired'
+        else 'approved'
+      end)::document_status
+    from unnest(${documentIds}::uuid[]) as changed (id)
+    left join lateral (
+      select id, status, expires_on from uploads
+      where org_id = ${orgId} and document_id = changed.id
+      order by sequence desc limit 1
+    ) newest on true
+    left join lateral (
+      select id, expires_on from uploads
+      where org_id = ${orgId} and document_id = changed.id and status = 'approved'
+      order by expires_on desc nulls first, sequence desc limit 1
+    ) covering on true
+    where documents.org_id = ${orgId} and documents.id = changed.id
+  `.execute(db);
+}

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import type { OrganisationContext } from '../../platform/actions/context';
+import { matchAnyId } from '../../platform/database/bulk';
+import {
+  acquireNamedLock,
+  acquireSharedNamedLock,
+} from '../../platform/database/locks';
+import { selectMemberJobRequirements } from '../compliance/requirements';
+
+/**
+ * Assigns `memberIds`, or every member, the types that their jobs and locations require.
+ * A document that is no longer required goes, unless it has an upload or a manager assigned it.
+ */
+export async function syncRequiredDocuments(
+  context: OrganisationContext,
+  memberIds?: readonly string[],
+): Promise<void> {
+  const { db, orgId } = context;
+  // Without the lock, a concurrent job edit and member edit would each miss the other's change.
+  const acquireLock = memberIds ? acquireSharedNamedLock : acquireNamedLock;
+  await acquireLock(db, `required_documents:${orgId}`);
+
+  const isInScope = memberIds
+    ? matchAnyId('memberId', memberIds)
+    : sql.lit(true);
+  const { rows } = await sql<{ memberId: string }>`
+    with by_job as (
+      select member_id, type_id from member_jobs
+      join ${selectMemberJobRequirements(orgId)} job_types using (job_id)
+      where org_id = ${orgId} and ${isInScope}
+    ), by_location as (
+      select member_id, type_id from member_locations
+      join location_compliance_types using (org_id, location_id)
+      where org_id = ${orgId} and ${isInScope}
+        and location_id in (select id from locations where org_id = ${orgId} and not archived)
+    ), expected as (
+      select member_id, type_id from (table by_job union table by_location) requirements
+      join members on members.org_id = ${orgId} and members.id = member_id and members.status <> 'removed'
+    ), actual as (
+      select member_id, type_id from documents where org_id = ${orgId} and required_by_rule and ${isInScope}
+    ), added as (
+      insert into documents (org_id, member_id, type_id, required_by_rule)
+      select ${orgId}, member_id, type_id, true from (table expected except table actual) additions
+      on conflict (org_id, member_id, type_id) do update set required_by_rule = true
+      returning member_id
+    ), removed as (
+      update documents set required_by_rule = false
+      where org_id = ${orgId} and (member_id, type_id) in (table actual except table expected)
+      returning member_id
+    )
+    table added union table removed
+  `.execute(db);
+
+  const changedMemberIds = rows.map((row) => row.memberId);
+  await deleteUnusedDocuments(context, changedMemberIds);
+  context.announceChange({ memberIds: changedMemberIds });
+}
+
+export async function deleteUnusedDocuments(
+  { db, orgId }: OrganisationContext,
+  memberIds: readonly string[],
+): Promise<void> {
+  await db
+    .deleteFrom('documents')
+    .where('orgId', '=', orgId)
+    .where(matchAnyId('memberId', memberIds))
+    .where('required', '=', false)
+    .where('currentUploadId', 'is', null)
+    .execute();
+}
