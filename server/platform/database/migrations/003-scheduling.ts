@@ -47,9 +47,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check (date between week_start and week_start + 6)
     );
     create index shifts_by_rota on shifts (org_id, rota_id, start, id);
+    create index shifts_by_location on shifts (org_id, location_id, start);
     create index shifts_by_start on shifts (org_id, start, id);
 
     -- week_start, start, "end" and break_minutes follow the shift through the foreign key.
+    -- offered_at stays null on a draft that is cancelled, which its member never sees.
     create table assignments (
       org_id uuid not null,
       id uuid not null default gen_random_uuid(),
@@ -66,6 +68,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       override_reason text,
       override_type_ids uuid[] not null default '{}',
       reason text,
+      no_show boolean not null default false,
       created_at timestamptz not null,
       offered_at timestamptz,
       responded_at timestamptz,

@@ -1,0 +1,161 @@
+import {
+  addDays,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  resolveLocalTime,
+  type ClockTime,
+  type PlainDate,
+} from './time';
+
+const DAY_MINUTES = 24 * 60;
+const WEEK_MINUTES = 7 * DAY_MINUTES;
+const WEEK_MS = 7 * DAY_MS;
+const FIRST_MONDAY_MS = Date.parse('1970-01-05');
+const MAX_ZONE_OFFSET_MS = 14 * HOUR_MS;
+const MAX_AVERAGE_WEEKLY_MINUTES = 48 * 60;
+
+export const AVERAGING_WEEK_COUNT = 17;
+
+/** A shift's time as plain numbers, because eligibility compares many of them. */
+export interface WorkPeriod {
+  startMs: number;
+  endMs: number;
+  weekIndex: number;
+  /** Elapsed minutes without the unpaid break. All of them count in the rota's week. */
+  paidMinutes: number;
+  /** Minutes past Sunday midnight, which count toward the next week's cap as well. */
+  nextWeekMinutes: number;
+}
+
+/** Wall-clock minutes since Monday 00:00. `endMinute` may pass the end of the week. */
+export interface WeeklyRange {
+  startMinute: number;
+  endMinute: number;
+}
+
+/** Consecutive Monday-to-Sunday weeks have consecutive indexes. */
+export function getWeekIndex(date: PlainDate): number {
+  return Math.floor((Date.parse(date) - FIRST_MONDAY_MS) / WEEK_MS);
+}
+
+function countMinutesPastWeekEnd(
+  endMs: number,
+  weekStart: PlainDate,
+  timeZone: string,
+): number {
+  // Zone look-ups are slow, and most shifts end before the week does in any zone.
+  if (endMs <= Date.parse(weekStart) + WEEK_MS - MAX_ZONE_OFFSET_MS) return 0;
+  const weekEnd = resolveLocalTime(addDays(weekStart, 7), '00:00', timeZone);
+  return Math.max(0, endMs - Date.parse(weekEnd)) / MINUTE_MS;
+}
+
+export function createWorkPeriod({
+  startMs,
+  endMs,
+  breakMinutes,
+  weekStart,
+  timeZone,
+}: {
+  startMs: number;
+  endMs: number;
+  breakMinutes: number;
+  weekStart: PlainDate;
+  timeZone: string;
+}): WorkPeriod {
+  const paidMinutes = (endMs - startMs) / MINUTE_MS - breakMinutes;
+  return {
+    startMs,
+    endMs,
+    weekIndex: getWeekIndex(weekStart),
+    paidMinutes,
+    nextWeekMinutes: Math.min(
+      paidMinutes,
+      countMinutesPastWeekEnd(endMs, weekStart, timeZone),
+    ),
+  };
+}
+
+export function sumPaidMinutes(
+  periods: readonly WorkPeriod[],
+  weekIndex: number,
+): number {
+  return periods.reduce(
+    (sum, period) =>
+      sum + (period.weekIndex === weekIndex ? period.paidMinutes : 0),
+    0,
+  );
+}
+
+/** What counts toward the weekly cap: the week's own shifts, and what ran over from the week before. */
+export function sumCappedMinutes(
+  periods: readonly WorkPeriod[],
+  weekIndex: number,
+): number {
+  return periods.reduce(
+    (sum, period) =>
+      sum + (period.weekIndex === weekIndex - 1 ? period.nextWeekMinutes : 0),
+    sumPaidMinutes(periods, weekIndex),
+  );
+}
+
+/** Negative when the periods overlap, and zero when they touch. */
+export function getGapMinutes(first: WorkPeriod, second: WorkPeriod): number {
+  return (
+    Math.max(first.startMs - second.endMs, second.startMs - first.endMs) /
+    MINUTE_MS
+  );
+}
+
+/** The most paid minutes in week `weekIndex` that keep the average at 48 hours or less. */
+export function getAverageLimitMinutes({
+  weekIndex,
+  firstWeekIndex,
+  earlierMinutes,
+}: {
+  weekIndex: number;
+  /** The week in which the member joined. */
+  firstWeekIndex: number;
+  /** Paid minutes in the 16 weeks before `weekIndex`. */
+  earlierMinutes: number;
+}): number {
+  const weekCount = Math.min(
+    Math.max(weekIndex - firstWeekIndex + 1, 1),
+    AVERAGING_WEEK_COUNT,
+  );
+  return weekCount * MAX_AVERAGE_WEEKLY_MINUTES - earlierMinutes;
+}
+
+function toMinuteOfDay(clockTime: ClockTime): number {
+  return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
+}
+
+/** An `end` at or before `start` means the next day. */
+export function toWeeklyRange({
+  weekday,
+  start,
+  end,
+}: {
+  weekday: number;
+  start: ClockTime;
+  end: ClockTime;
+}): WeeklyRange {
+  const dayStartMinute = (weekday - 1) * DAY_MINUTES;
+  return {
+    startMinute: dayStartMinute + toMinuteOfDay(start),
+    endMinute:
+      dayStartMinute + toMinuteOfDay(end) + (end <= start ? DAY_MINUTES : 0),
+  };
+}
+
+/** A range that runs past Sunday midnight wraps round to Monday. */
+export function hasWeeklyOverlap(
+  first: WeeklyRange,
+  second: WeeklyRange,
+): boolean {
+  return [-WEEK_MINUTES, 0, WEEK_MINUTES].some(
+    (offset) =>
+      first.startMinute + offset < second.endMinute &&
+      second.startMinute < first.endMinute + offset,
+  );
+}

@@ -1,0 +1,37 @@
+import { NO_EXPIRY_DATE } from '@rotaloom/core/rules/eligibilityFacts';
+import type { PlainDate } from '@rotaloom/core/rules/time';
+import { getRequired } from '@rotaloom/core/collections';
+import { sql } from 'kysely';
+import type { OrganisationContext } from '../../platform/actions/context';
+import { matchAnyId } from '../../platform/database/bulk';
+
+/** For every member of `memberIds`, the last date that an approved upload covers, by compliance type id. */
+export async function loadCoverage(
+  { db, orgId }: OrganisationContext,
+  memberIds: readonly string[],
+  typeIds: readonly string[],
+): Promise<Map<string, Map<string, PlainDate>>> {
+  const coverage = new Map(
+    memberIds.map((memberId) => [memberId, new Map<string, PlainDate>()]),
+  );
+  if (typeIds.length === 0) return coverage;
+
+  const rows = await db
+    .selectFrom('documents')
+    .select([
+      'memberId',
+      'typeId',
+      sql<PlainDate | null>`(
+        select max(coalesce(expires_on, ${NO_EXPIRY_DATE})) from uploads
+        where org_id = documents.org_id and document_id = documents.id and status = 'approved'
+      )`.as('coveredUntil'),
+    ])
+    .where('orgId', '=', orgId)
+    .where(matchAnyId('memberId', memberIds))
+    .where(matchAnyId('typeId', typeIds))
+    .execute();
+  for (const { memberId, typeId, coveredUntil } of rows) {
+    if (coveredUntil) getRequired(coverage, memberId).set(typeId, coveredUntil);
+  }
+  return coverage;
+}
