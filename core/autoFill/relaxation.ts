@@ -78,6 +78,13 @@ function getShiftProfit(
   return Math.floor(shift.countedMinutes - cost + noise);
 }
 
+function getNetProfit(
+  { profit, minutes }: Schedule,
+  regularMinutes: number,
+): number {
+  return profit - OVERTIME_WEIGHT * Math.max(minutes - regularMinutes, 0);
+}
+
 /** Weighted interval scheduling under the worker's limit, by dynamic programming. */
 function findBestSchedule(
   { random, overtimeThresholdMinutes }: SearchContext,
@@ -101,10 +108,10 @@ function findBestSchedule(
   }
 
   const regularMinutes = overtimeThresholdMinutes - worker.totalMinutes;
-  const getNetProfit = ({ profit, minutes }: Schedule): number =>
-    profit - OVERTIME_WEIGHT * Math.max(minutes - regularMinutes, 0);
   return frontier.reduce((best, schedule) =>
-    getNetProfit(schedule) > getNetProfit(best) ? schedule : best,
+    getNetProfit(schedule, regularMinutes) > getNetProfit(best, regularMinutes)
+      ? schedule
+      : best,
   );
 }
 

@@ -34,6 +34,21 @@ function appendUnlessDominated(frontier: Schedule[], schedule: Schedule): void {
   else frontier.push(schedule);
 }
 
+/** Returns the index of the first schedule of `source` that exceeds `maxMinutes`. */
+function appendUpToMinutes(
+  target: Schedule[],
+  source: Frontier,
+  startIndex: number,
+  maxMinutes: number,
+): number {
+  for (let index = startIndex; index < source.length; index += 1) {
+    const schedule = source[index];
+    if (!schedule || schedule.minutes > maxMinutes) return index;
+    appendUnlessDominated(target, schedule);
+  }
+  return source.length;
+}
+
 /** Merges `frontier` with every schedule of `compatibleFrontier` that `shift` extends within `maxMinutes`. */
 export function extendFrontier(
   frontier: Frontier,
@@ -44,18 +59,11 @@ export function extendFrontier(
 ): Frontier {
   const merged = [EMPTY_SCHEDULE];
   let index = 0;
-  let existing = frontier[index];
-
   for (const previous of compatibleFrontier) {
     const minutes = previous.minutes + shift.countedMinutes;
     if (minutes > maxMinutes) break;
-    for (
-      ;
-      existing && existing.minutes <= minutes;
-      existing = frontier[++index]
-    )
-      appendUnlessDominated(merged, existing);
     const profit = previous.profit + shiftProfit;
+    index = appendUpToMinutes(merged, frontier, index, minutes);
     appendUnlessDominated(merged, {
       minutes,
       profit,
@@ -63,8 +71,7 @@ export function extendFrontier(
       previous,
     });
   }
-  for (; existing; existing = frontier[++index])
-    appendUnlessDominated(merged, existing);
+  appendUpToMinutes(merged, frontier, index, maxMinutes);
   return merged;
 }
 
