@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ASSIGNMENT_STATUSES } from '../rules/assignments';
+import { PAY_UNITS } from '../rules/jobTree';
 
 // The records that rotas, shifts and assignments embed in each other.
 
@@ -8,7 +9,7 @@ export type OpenMode = (typeof OPEN_MODES)[number];
 
 export const ROTA_STATUSES = ['draft', 'published'] as const;
 
-const payUnitSchema = z.enum(['hour', 'shift']);
+const payUnitSchema = z.enum(PAY_UNITS);
 
 const shiftSchema = z.object({
   id: z.string(),

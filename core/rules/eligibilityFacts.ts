@@ -7,10 +7,10 @@ import {
   type PlainDate,
 } from './time';
 import {
-  createWorkPeriod,
+  createBookedPeriod,
   toWeeklyRange,
   type WeeklyRange,
-  type WorkPeriod,
+  type BookedPeriod,
 } from './workingTime';
 
 /** How long an approved upload with no expiry date covers its owner. */
@@ -23,7 +23,7 @@ export interface RequiredType {
 }
 
 /** A member's draft, offered or accepted assignment. */
-export interface Booking extends WorkPeriod {
+export interface Booking extends BookedPeriod {
   assignmentId: string;
   shiftId: string;
   locationName: string;
@@ -68,7 +68,7 @@ export interface ScheduledShift extends Interval {
   breakMinutes: number;
 }
 
-export interface ShiftFacts extends WorkPeriod, ShiftRequirements {
+export interface ShiftFacts extends BookedPeriod, ShiftRequirements {
   id: string;
   locationId: string;
   locationName: string;
@@ -97,11 +97,7 @@ export function createShiftFacts(
       end: getLocalClockTime(end, timeZone),
     }),
     ...requirements,
-    ...createWorkPeriod({
-      ...shift,
-      startMs: Date.parse(start),
-      endMs: Date.parse(end),
-    }),
+    ...createBookedPeriod(shift),
   };
 }
 

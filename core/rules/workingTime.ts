@@ -1,3 +1,4 @@
+import { getPaidMinutes, type WorkPeriod } from './pricing';
 import {
   addDays,
   DAY_MS,
@@ -7,9 +8,9 @@ import {
   type ClockTime,
   type PlainDate,
 } from './time';
+import { MINUTES_PER_DAY } from './wallClock';
 
-const DAY_MINUTES = 24 * 60;
-const WEEK_MINUTES = 7 * DAY_MINUTES;
+const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 const WEEK_MS = 7 * DAY_MS;
 const FIRST_MONDAY_MS = Date.parse('1970-01-05');
 const MAX_ZONE_OFFSET_MS = 14 * HOUR_MS;
@@ -18,7 +19,7 @@ const MAX_AVERAGE_WEEKLY_MINUTES = 48 * 60;
 export const AVERAGING_WEEK_COUNT = 17;
 
 /** A shift's time as plain numbers, because eligibility compares many of them. */
-export interface WorkPeriod {
+export interface BookedPeriod {
   startMs: number;
   endMs: number;
   weekIndex: number;
@@ -50,22 +51,14 @@ function countMinutesPastWeekEnd(
   return Math.max(0, endMs - Date.parse(weekEnd)) / MINUTE_MS;
 }
 
-export function createWorkPeriod({
-  startMs,
-  endMs,
-  breakMinutes,
-  weekStart,
-  timeZone,
-}: {
-  startMs: number;
-  endMs: number;
-  breakMinutes: number;
-  weekStart: PlainDate;
-  timeZone: string;
-}): WorkPeriod {
-  const paidMinutes = (endMs - startMs) / MINUTE_MS - breakMinutes;
+export function createBookedPeriod(
+  shift: WorkPeriod & { weekStart: PlainDate; timeZone: string },
+): BookedPeriod {
+  const { weekStart, timeZone } = shift;
+  const endMs = Date.parse(shift.end);
+  const paidMinutes = getPaidMinutes(shift);
   return {
-    startMs,
+    startMs: Date.parse(shift.start),
     endMs,
     weekIndex: getWeekIndex(weekStart),
     paidMinutes,
@@ -77,7 +70,7 @@ export function createWorkPeriod({
 }
 
 export function sumPaidMinutes(
-  periods: readonly WorkPeriod[],
+  periods: readonly BookedPeriod[],
   weekIndex: number,
 ): number {
   return periods.reduce(
@@ -89,7 +82,7 @@ export function sumPaidMinutes(
 
 /** What counts toward the weekly cap: the week's own shifts, and what ran over from the week before. */
 export function sumCappedMinutes(
-  periods: readonly WorkPeriod[],
+  periods: readonly BookedPeriod[],
   weekIndex: number,
 ): number {
   return periods.reduce(
@@ -100,7 +93,10 @@ export function sumCappedMinutes(
 }
 
 /** Negative when the periods overlap, and zero when they touch. */
-export function getGapMinutes(first: WorkPeriod, second: WorkPeriod): number {
+export function getGapMinutes(
+  first: BookedPeriod,
+  second: BookedPeriod,
+): number {
   return (
     Math.max(first.startMs - second.endMs, second.startMs - first.endMs) /
     MINUTE_MS
@@ -140,11 +136,13 @@ export function toWeeklyRange({
   start: ClockTime;
   end: ClockTime;
 }): WeeklyRange {
-  const dayStartMinute = (weekday - 1) * DAY_MINUTES;
+  const dayStartMinute = (weekday - 1) * MINUTES_PER_DAY;
   return {
     startMinute: dayStartMinute + toMinuteOfDay(start),
     endMinute:
-      dayStartMinute + toMinuteOfDay(end) + (end <= start ? DAY_MINUTES : 0),
+      dayStartMinute +
+      toMinuteOfDay(end) +
+      (end <= start ? MINUTES_PER_DAY : 0),
   };
 }
 
@@ -153,7 +151,7 @@ export function hasWeeklyOverlap(
   first: WeeklyRange,
   second: WeeklyRange,
 ): boolean {
-  return [-WEEK_MINUTES, 0, WEEK_MINUTES].some(
+  return [-MINUTES_PER_WEEK, 0, MINUTES_PER_WEEK].some(
     (offset) =>
       first.startMinute + offset < second.endMinute &&
       second.startMinute < first.endMinute + offset,

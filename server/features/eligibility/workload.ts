@@ -15,7 +15,7 @@ import {
 } from '@rotaloom/core/rules/time';
 import {
   AVERAGING_WEEK_COUNT,
-  createWorkPeriod,
+  createBookedPeriod,
 } from '@rotaloom/core/rules/workingTime';
 import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
@@ -75,12 +75,8 @@ export async function loadBookings(
       'assignments.status',
       'assignments.weekStart',
       'assignments.breakMinutes',
-      sql<number>`(extract(epoch from assignments.start) * 1000)::bigint`.as(
-        'startMs',
-      ),
-      sql<number>`(extract(epoch from assignments."end") * 1000)::bigint`.as(
-        'endMs',
-      ),
+      'assignments.start',
+      'assignments.end',
       'locations.name as locationName',
       sql<string>`coalesce(locations.time_zone, ${organisation.timeZone})`.as(
         'timeZone',
@@ -99,7 +95,7 @@ export async function loadBookings(
     memberId: row.memberId,
     locationName: row.locationName,
     isAccepted: row.status === 'accepted',
-    ...createWorkPeriod(row),
+    ...createBookedPeriod(row),
   }));
   return groupByKey(bookings, (booking) => booking.memberId);
 }

@@ -1,0 +1,55 @@
+import { ACTIVE_ASSIGNMENT_STATUSES } from '@rotaloom/core/rules/assignments';
+import type { PricingSnapshot } from '@rotaloom/core/rules/payTerms';
+import {
+  sql,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+} from 'kysely';
+import type { OrganisationContext } from '../../platform/actions/context';
+import type { Assignments, DB } from '../../platform/database/schema.generated';
+
+export interface AssignmentRow extends Selectable<Assignments> {
+  pricingSnapshot: PricingSnapshot | null;
+}
+
+export type AssignmentSelect = SelectQueryBuilder<
+  DB,
+  'assignments',
+  AssignmentRow
+>;
+
+export function selectAssignments({
+  db,
+  orgId,
+}: OrganisationContext): AssignmentSelect {
+  return db
+    .selectFrom('assignments')
+    .selectAll('assignments')
+    .where('assignments.orgId', '=', orgId)
+    .$narrowType<{ pricingSnapshot: PricingSnapshot | null }>();
+}
+
+export function selectActiveAssignments(
+  context: OrganisationContext,
+): AssignmentSelect {
+  return selectAssignments(context).where(
+    'assignments.status',
+    'in',
+    ACTIVE_ASSIGNMENT_STATUSES,
+  );
+}
+
+/** A member sees nothing of a draft, even after it is cancelled. */
+export function isVisibleToAssignee({
+  status,
+  offeredAt,
+}: AssignmentRow): boolean {
+  return status !== 'draft' && (status !== 'cancelled' || offeredAt !== null);
+}
+
+/** The SQL form of `isVisibleToAssignee`. */
+export function matchVisibleToAssignee(): RawBuilder<boolean> {
+  return sql<boolean>`(assignments.status <> 'draft'
+    and (assignments.status <> 'cancelled' or assignments.offered_at is not null))`;
+}

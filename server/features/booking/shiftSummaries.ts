@@ -1,0 +1,88 @@
+import { indexById, removeDuplicates } from '@rotaloom/core/collections';
+import { describeInterval } from '@rotaloom/core/text/messageFormat';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { OrganisationContext } from '../../platform/actions/context';
+import { matchAnyId } from '../../platform/database/bulk';
+import type {
+  DB,
+  RotaStatus,
+  Shifts,
+} from '../../platform/database/schema.generated';
+import { NotFoundError } from '../../platform/errors';
+
+export interface ShiftSummary extends Selectable<Shifts> {
+  rotaStatus: RotaStatus;
+  jobName: string;
+  locationName: string;
+  addressText: string;
+  /** The location's, or else the organisation's. */
+  timeZone: string;
+}
+
+export function selectShiftSummaries({
+  db,
+  orgId,
+  organisation,
+}: OrganisationContext): SelectQueryBuilder<
+  DB,
+  'shifts' | 'rotas' | 'jobs' | 'locations',
+  ShiftSummary
+> {
+  return db
+    .selectFrom('shifts')
+    .innerJoin('rotas', (join) =>
+      join
+        .on('rotas.orgId', '=', orgId)
+        .onRef('rotas.id', '=', 'shifts.rotaId'),
+    )
+    .innerJoin('jobs', (join) =>
+      join.on('jobs.orgId', '=', orgId).onRef('jobs.id', '=', 'shifts.jobId'),
+    )
+    .innerJoin('locations', (join) =>
+      join
+        .on('locations.orgId', '=', orgId)
+        .onRef('locations.id', '=', 'shifts.locationId'),
+    )
+    .selectAll('shifts')
+    .select([
+      'rotas.status as rotaStatus',
+      'jobs.name as jobName',
+      'locations.name as locationName',
+      'locations.addressText',
+      sql<string>`coalesce(locations.time_zone, ${organisation.timeZone})`.as(
+        'timeZone',
+      ),
+    ])
+    .where('shifts.orgId', '=', orgId);
+}
+
+export async function loadShiftSummaries(
+  context: OrganisationContext,
+  shiftIds: readonly string[],
+): Promise<Map<string, ShiftSummary>> {
+  if (shiftIds.length === 0) return new Map();
+  return indexById(
+    await selectShiftSummaries(context)
+      .where(matchAnyId('shifts.id', removeDuplicates(shiftIds)))
+      .execute(),
+  );
+}
+
+export function getShiftSummary(
+  context: OrganisationContext,
+  shiftId: string,
+): Promise<ShiftSummary> {
+  return selectShiftSummaries(context)
+    .where('shifts.id', '=', shiftId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('shift'));
+}
+
+/** "Carer at Elm House, Fri 15 Jan, 20:00–08:00" */
+export function describeShift(
+  shift: Pick<
+    ShiftSummary,
+    'jobName' | 'locationName' | 'start' | 'end' | 'timeZone'
+  >,
+): string {
+  return `${shift.jobName} at ${shift.locationName}, ${describeInterval(shift, shift.timeZone)}`;
+}
