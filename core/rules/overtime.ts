@@ -47,9 +47,9 @@ export function priceOvertime(
   if (unit === 'shift' || Number(overtimeMultiplier) === 1) return null;
   const multiplier = new Big(overtimeMultiplier).minus(1).toString();
   return {
+    kind: 'overtime',
     description: 'Overtime',
     rate,
-    unit,
     multiplier,
     minutes,
     amount: calculateHourlyAmount(rate, minutes, multiplier),

@@ -150,11 +150,10 @@ export function getChargeTariff({
   charge,
   uplifts,
   timeZone,
-}: PayTerms): Tariff | null {
+}: PayTerms): (Tariff & ChargeRate) | null {
   if (!charge) return null;
   return {
-    rate: charge.rate,
-    unit: charge.unit,
+    ...charge,
     uplifts: uplifts.filter((uplift) => uplift.chargeable),
     timeZone,
   };

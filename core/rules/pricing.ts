@@ -20,8 +20,20 @@ export interface Tariff extends Rate {
   timeZone: string;
 }
 
-export interface PriceLine extends Rate {
+export const LINE_KINDS = [
+  'basic',
+  'uplift',
+  'shift',
+  'overtime',
+  'holiday',
+] as const;
+export type LineKind = (typeof LINE_KINDS)[number];
+
+export interface PriceLine {
+  kind: LineKind;
   description: string;
+  /** Per hour, or for the kinds `shift` and `holiday` the whole amount. */
+  rate: Money;
   multiplier: Multiplier;
   minutes: number;
   amount: Money;
@@ -40,7 +52,7 @@ export function getPaidMinutes(period: WorkPeriod): number {
 }
 
 function listHourlyLines(
-  { rate, unit, uplifts, timeZone }: Tariff,
+  { rate, uplifts, timeZone }: Tariff,
   period: WorkPeriod,
 ): PriceLine[] {
   const bands = splitIntoRateBands(uplifts, toMinuteRange(period), timeZone);
@@ -52,9 +64,9 @@ function listHourlyLines(
     const minutes = bandMinutes - breakMinutes;
     if (minutes === 0) continue;
     lines.push({
-      description: upliftNames.join(', ') || 'Basic hours',
+      kind: multiplier === '1' ? 'basic' : 'uplift',
+      description: multiplier === '1' ? 'Basic hours' : upliftNames.join(', '),
       rate,
-      unit,
       multiplier,
       minutes,
       amount: calculateHourlyAmount(rate, minutes, multiplier),
@@ -63,11 +75,11 @@ function listHourlyLines(
   return lines;
 }
 
-function createShiftLine({ rate, unit }: Rate, period: WorkPeriod): PriceLine {
+function createShiftLine(rate: Money, period: WorkPeriod): PriceLine {
   return {
-    description: 'Shift',
+    kind: 'shift',
+    description: 'Shift rate',
     rate,
-    unit,
     multiplier: '1',
     minutes: getPaidMinutes(period),
     amount: rate,
@@ -82,10 +94,20 @@ export function priceWork(tariff: Tariff, period: WorkPeriod): Price {
   const lines =
     tariff.unit === 'hour'
       ? listHourlyLines(tariff, period)
-      : [createShiftLine(tariff, period)];
+      : [createShiftLine(tariff.rate, period)];
+  return { lines, ...sumLines(lines) };
+}
+
+export function isHourlyLine({ kind }: PriceLine): boolean {
+  return kind !== 'shift' && kind !== 'holiday';
+}
+
+/** An overtime line is a premium on minutes that another line already counts. */
+export function sumLines(lines: readonly PriceLine[]): Omit<Price, 'lines'> {
   return {
-    lines,
-    paidMinutes: lines.reduce((total, line) => total + line.minutes, 0),
+    paidMinutes: lines
+      .filter((line) => line.kind !== 'overtime')
+      .reduce((total, line) => total + line.minutes, 0),
     total: sumMoney(lines.map((line) => line.amount)),
   };
 }

@@ -1,0 +1,82 @@
+import { groupByKey } from '../collections';
+import { multiplyMoney, sumMoney, ZERO_MONEY } from './money';
+import { allocateOvertime, priceOvertime, type MemberWork } from './overtime';
+import { getChargeTariff, type PayTerms } from './payTerms';
+import { priceWork, type PriceLine } from './pricing';
+
+/** A run pays workers or charges clients. */
+export type RunKind = 'pay' | 'charge';
+
+export interface PricedWork extends MemberWork {
+  /** The timesheet's id. */
+  id: string;
+  terms: PayTerms;
+}
+
+export interface LedgerLine extends PriceLine {
+  timesheetId: string;
+  /** The member who is paid, or the client who is charged. */
+  accountId: string;
+}
+
+export interface DueLine extends LedgerLine {
+  /** True if an earlier run holds lines of the same timesheet. */
+  adjustment: boolean;
+}
+
+/** `work` must hold whole weeks of each worker, because overtime depends on them. */
+export function listPayLines(work: readonly PricedWork[]): LedgerLine[] {
+  const overtimeMinutes = allocateOvertime(work);
+  return work.flatMap((period) => {
+    const { id: timesheetId, memberId: accountId, terms } = period;
+    const { lines } = priceWork(terms, period);
+    const minutes = overtimeMinutes.get(period);
+    const overtimeLine = minutes && priceOvertime(terms, minutes);
+    if (overtimeLine) lines.push(overtimeLine);
+    return lines.map((line) => ({ ...line, timesheetId, accountId }));
+  });
+}
+
+export function listChargeLines(work: readonly PricedWork[]): LedgerLine[] {
+  return work.flatMap((period) => {
+    const tariff = getChargeTariff(period.terms);
+    if (!tariff) return [];
+    return priceWork(tariff, period).lines.map((line) => ({
+      ...line,
+      timesheetId: period.id,
+      accountId: tariff.clientId,
+    }));
+  });
+}
+
+function reverseLine(line: LedgerLine): LedgerLine {
+  return {
+    ...line,
+    minutes: -line.minutes,
+    amount: multiplyMoney(line.amount, -1),
+  };
+}
+
+/**
+ * The lines that take the ledger from `settled` to `expected`. Every run pays this
+ * difference, so new hours, corrections and no-shows are one case and nothing is paid twice.
+ */
+export function listDueLines(
+  expected: readonly LedgerLine[],
+  settled: readonly LedgerLine[],
+): DueLine[] {
+  const settledIds = new Set(settled.map((line) => line.timesheetId));
+  const groups = groupByKey(
+    [...expected, ...settled.map(reverseLine)],
+    (line) =>
+      `${line.timesheetId} ${line.accountId} ${line.kind} ${line.rate} ${line.multiplier}`,
+  );
+  return [...groups.values()].flatMap((lines) => {
+    const [line] = lines;
+    const minutes = lines.reduce((total, { minutes }) => total + minutes, 0);
+    const amount = sumMoney(lines.map(({ amount }) => amount));
+    if (!line || (minutes === 0 && amount === ZERO_MONEY)) return [];
+    const adjustment = settledIds.has(line.timesheetId);
+    return [{ ...line, minutes, amount, adjustment }];
+  });
+}

@@ -1,0 +1,31 @@
+import { addMilliseconds, HOUR_MS, type Instant, type Interval } from './time';
+
+/** Where a timesheet's times come from. */
+export const TIMESHEET_SOURCES = [
+  'planned',
+  'clocked',
+  'entered',
+  'corrected',
+] as const;
+export type TimesheetSource = (typeof TIMESHEET_SOURCES)[number];
+
+/** `planned`, `matching` and `differing` await approval, by how their times compare with the plan. */
+export const TIMESHEET_STATUSES = [
+  'in_progress',
+  'planned',
+  'matching',
+  'differing',
+  'queried',
+  'approved',
+] as const;
+export type TimesheetStatus = (typeof TIMESHEET_STATUSES)[number];
+
+/** A start or end this close to the plan matches it. Pay always follows the recorded times. */
+export const MATCH_TOLERANCE_MINUTES = 5;
+export const MAX_WORKED_MINUTES = 24 * 60;
+export const CLOCK_IN_LEAD_HOURS = 2;
+
+export function canClockIn(shift: Interval, at: Instant): boolean {
+  const opensAt = addMilliseconds(shift.start, -CLOCK_IN_LEAD_HOURS * HOUR_MS);
+  return opensAt <= at && at < shift.end;
+}
