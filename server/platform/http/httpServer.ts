@@ -14,6 +14,7 @@ import type { Services } from '../services';
 import { dispatchRequest } from './dispatch';
 import { handleError, MAX_BODY_BYTES } from './errorHandler';
 import { buildOpenApiDocument } from './openApi';
+import { registerRequestRateLimit } from './requestRate';
 import { sendResponse } from './response';
 import type { Route } from './route';
 
@@ -45,6 +46,7 @@ async function registerPlugins(app: FastifyInstance): Promise<void> {
     globalDecompression: false,
   });
   await app.register(multipart);
+  await registerRequestRateLimit(app);
 }
 
 /** Fastify's own parser rejects an empty body, which an action with no fields may send. */

@@ -24,6 +24,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index audit_entries_by_other_member on audit_entries (org_id, other_member_id, sequence)
       where other_member_id is not null;
     create index audit_entries_by_shift on audit_entries (org_id, shift_id, sequence) where shift_id is not null;
+    create index audit_entries_by_location on audit_entries (org_id, location_id, sequence) where location_id is not null;
+    create index audit_entries_by_time on audit_entries (org_id, created_at);
 
     -- Erasure may clear an entry's reason, or delete it with its organisation. Nothing else alters one.
     create function reject_audit_change() returns trigger language plpgsql as $$
@@ -35,6 +37,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       execute function reject_audit_change();
     create trigger audit_entries_no_delete before delete on audit_entries for each row
       when (pg_trigger_depth() = 0)
+      execute function reject_audit_change();
+    create trigger audit_entries_no_truncate before truncate on audit_entries
       execute function reject_audit_change();
 
     -- mentioned_member_ids lets erasure find the texts that name a person.
