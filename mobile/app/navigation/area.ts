@@ -1,0 +1,52 @@
+import type { MemberAccess } from '@rotaloom/core/contract/endpoint';
+import type { NotificationKind } from '@rotaloom/core/contract/notificationKinds';
+import type { Role } from '@rotaloom/core/rules/permissions';
+import type { ComponentType } from 'react';
+import type { IconName, Tone } from '@/components/common';
+import type { Destination, TabName } from './routes';
+
+export interface TabScreen {
+  component: ComponentType;
+  useBadgeCount?: () => number;
+}
+
+export interface PageScreen {
+  component: ComponentType;
+  /** The link under /app, such as `people/:memberId`. Other params go in the query string. */
+  path: string;
+  /** The browser tab's title. */
+  title: string;
+  access: MemberAccess;
+}
+
+export const MENU_GROUPS = [
+  'My work',
+  'Team',
+  'Pay',
+  'Organisation',
+  'Data',
+  'Account',
+] as const;
+
+export interface MenuEntry {
+  group: (typeof MENU_GROUPS)[number];
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  tone: Tone;
+  /** The row shows for the roles that can open this. */
+  destination: Destination;
+  /** Restricts the row further than its destination does. */
+  access?: MemberAccess;
+}
+
+/** What one area of the product adds to the app's navigation. */
+export interface Area<Routes> {
+  tabs?: Partial<Record<keyof Routes & TabName, TabScreen>>;
+  pages?: Partial<Record<Exclude<keyof Routes, TabName>, PageScreen>>;
+  menu?: MenuEntry[];
+  /** The screen that each kind of notification opens. */
+  notifications?: Partial<
+    Record<NotificationKind, (refId: string, role: Role) => Destination>
+  >;
+}

@@ -1,0 +1,7 @@
+import type { Area } from '../area';
+
+export type CoverRoutes = {
+  Home: undefined;
+};
+
+export const coverArea: Area<CoverRoutes> = {};

@@ -1,0 +1,7 @@
+import type { Area } from '../area';
+
+export type PayRoutes = {
+  Timesheets: undefined;
+};
+
+export const payArea: Area<PayRoutes> = {};

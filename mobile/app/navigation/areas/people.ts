@@ -1,0 +1,13 @@
+import type { Area } from '../area';
+
+export type PeopleRoutes = {
+  People: undefined;
+  PersonDetail: { memberId: string };
+  Profile: undefined;
+  Setup: undefined;
+  OrganisationSettings: undefined;
+  CloseOrganisation: undefined;
+  DeleteAccount: undefined;
+};
+
+export const peopleArea: Area<PeopleRoutes> = {};

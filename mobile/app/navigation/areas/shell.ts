@@ -1,0 +1,82 @@
+import { CreateOrganisationScreen } from '@/app/forms/create-organisation';
+import { NotificationsScreen } from '@/app/pages/notifications';
+import { OpenNotificationScreen } from '@/app/pages/open-notification';
+import { OrganisationsScreen } from '@/app/pages/organisations';
+import { MoreScreen } from '@/app/tabs/more';
+import type { Area } from '../area';
+
+export type ShellRoutes = {
+  More: undefined;
+  Organisations: undefined;
+  CreateOrganisation: undefined;
+  Notifications: undefined;
+  OpenNotification:
+    { organisationId?: string; kind?: string; refId?: string } | undefined;
+};
+
+export const shellArea: Area<ShellRoutes> = {
+  tabs: { More: { component: MoreScreen } },
+  pages: {
+    Organisations: {
+      component: OrganisationsScreen,
+      path: 'organisations',
+      title: 'Your organisations',
+      access: 'member',
+    },
+    CreateOrganisation: {
+      component: CreateOrganisationScreen,
+      path: 'organisations/new',
+      title: 'Create organisation',
+      access: 'member',
+    },
+    Notifications: {
+      component: NotificationsScreen,
+      path: 'notifications',
+      title: 'Notifications',
+      access: 'member',
+    },
+    OpenNotification: {
+      component: OpenNotificationScreen,
+      path: 'open',
+      title: 'Notification',
+      access: 'member',
+    },
+  },
+  menu: [
+    {
+      group: 'My work',
+      title: 'My shifts',
+      subtitle: 'Shifts you work yourself',
+      icon: 'calendar',
+      tone: 'info',
+      destination: { name: 'Shifts' },
+      access: 'manager',
+    },
+    {
+      group: 'My work',
+      title: 'Board',
+      subtitle: 'Open shifts and swaps you can take',
+      icon: 'repeat',
+      tone: 'accent',
+      destination: { name: 'Board' },
+      access: 'manager',
+    },
+    {
+      group: 'My work',
+      title: 'My documents',
+      subtitle: 'Your own checks and certificates',
+      icon: 'file-text',
+      tone: 'success',
+      destination: { name: 'Documents' },
+      access: 'manager',
+    },
+    {
+      group: 'Account',
+      title: 'Notifications',
+      subtitle: 'Everything you have been told',
+      icon: 'bell',
+      tone: 'warning',
+      destination: { name: 'Notifications' },
+    },
+  ],
+};

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import {
+  EmptyState,
+  MenuGroup,
+  MenuRow,
+  QueryView,
+  Screen,
+} from '@/components/common';
+import { MembershipCard } from '@/components/shell/MembershipCard';
+import { SignOutRow } from '@/components/shell/SignOutRow';
+import { useOrganisations } from '@/contexts/OrganisationsContext';
+import { useAppNavigation, useSession } from '@/hooks';
+
+export function OrganisationsScreen(): ReactNode {
+  const { memberships, currentMembership } = useOrganisations();
+  const { email } = useSession();
+  const { navigate } = useAppNavigation();
+  const createAction = {
+    label: 'Create organisation',
+    onPress: (): void => navigate('CreateOrganisation'),
+  };
+
+  return (
+    <Screen
+      title="Your organisations"
+      width="narrow"
+      onRefresh={memberships.refetch}
+    >
+      <QueryView query={memberships}>
+        {(items) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="briefcase"
+              title="Welcome to Rotaloom"
+              message={`If you run an agency, set it up here. If you work for one, ask them to invite ${email}.`}
+              action={createAction}
+            />
+          ) : (
+            <>
+              {items.map((membership) => (
+                <MembershipCard
+                  key={membership.id}
+                  membership={membership}
+                  isCurrent={membership.id === currentMembership?.id}
+                />
+              ))}
+              <MenuGroup>
+                <MenuRow
+                  icon="plus"
+                  title={createAction.label}
+                  subtitle="Set up another agency, as its Admin"
+                  onPress={createAction.onPress}
+                />
+              </MenuGroup>
+            </>
+          )
+        }
+      </QueryView>
+      {!currentMembership && (
+        <MenuGroup title="Account">
+          <SignOutRow />
+        </MenuGroup>
+      )}
+    </Screen>
+  );
+}

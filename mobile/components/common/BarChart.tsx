@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TONE_CLASSES, type Tone } from '@/theme/tones';
+import { joinClasses } from '@/utils/classNames';
+import { Text } from './Text';
+
+export interface Bar {
+  label: string;
+  value: number;
+  /** `value` as the user reads it, such as "£1,204.00". */
+  valueLabel: string;
+  tone?: Tone;
+}
+
+interface BarChartProps {
+  bars: readonly Bar[];
+  /** The value of a full-width bar. Defaults to the largest value. */
+  maxValue?: number;
+}
+
+/** Bars are horizontal, so long labels and large text fit on a phone. */
+export function BarChart({
+  bars,
+  maxValue = Math.max(...bars.map(({ value }) => value)),
+}: BarChartProps): ReactNode {
+  return (
+    <View className="gap-3">
+      {bars.map(({ label, value, valueLabel, tone = 'info' }, index) => (
+        <View key={index} accessible className="gap-1">
+          <View className="flex-row justify-between gap-3">
+            <Text color="muted" className="shrink">
+              {label}
+            </Text>
+            <Text variant="label">{valueLabel}</Text>
+          </View>
+          <View className="h-3 overflow-hidden rounded bg-inset">
+            <View
+              className={joinClasses(
+                'h-full rounded',
+                TONE_CLASSES[tone].solid,
+              )}
+              style={{ width: `${value > 0 ? (100 * value) / maxValue : 0}%` }}
+            />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { ColorToken } from '@/theme/tokens';
+import { joinClasses } from '@/utils/classNames';
+import { Icon, type IconName } from './Icon';
+import { Text, type TextColor } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { background: 'bg-primary', text: 'on-primary', icon: 'on-primary' },
+  secondary: { background: 'bg-inset', text: 'foreground', icon: 'foreground' },
+  tinted: { background: 'bg-info-tint', text: 'info', icon: 'info-text' },
+  plain: { background: 'bg-transparent', text: 'info', icon: 'info-text' },
+  danger: {
+    background: 'bg-destructive',
+    text: 'on-primary',
+    icon: 'on-primary',
+  },
+  dangerTinted: {
+    background: 'bg-danger-tint',
+    text: 'danger',
+    icon: 'danger-text',
+  },
+} satisfies Record<
+  string,
+  { background: string; text: TextColor; icon: ColorToken }
+>;
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface ButtonProps extends Action {
+  variant?: keyof typeof VARIANTS;
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  loading?: boolean;
+  disabled?: boolean;
+  /** For when `label` alone is ambiguous, such as "Assign" in a list of people. */
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  loading = false,
+  disabled = false,
+  accessibilityLabel,
+  className,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const style = VARIANTS[variant];
+  const isSmall = size === 'small';
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled || loading}
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={loading}
+      className={joinClasses(
+        'flex-row items-center justify-center gap-2 rounded-lg py-2',
+        isSmall ? 'min-h-11 px-3.5' : 'min-h-12 px-4',
+        style.background,
+        disabled && 'opacity-50',
+        className,
+      )}
+    >
+      {loading && (
+        <ActivityIndicator
+          aria-hidden
+          size="small"
+          color={colors[style.icon]}
+        />
+      )}
+      {!loading && icon && (
+        <Icon name={icon} size={isSmall ? 16 : 18} color={style.icon} />
+      )}
+      <Text
+        variant={isSmall ? 'label' : 'title'}
+        color={style.text}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Gives its buttons equal widths. The negative action goes first. */
+export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {Children.map(
+        children,
+        (child) =>
+          child && <View className="min-w-[120px] flex-1">{child}</View>,
+      )}
+    </View>
+  );
+}

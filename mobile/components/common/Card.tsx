@@ -1,0 +1,115 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { TONE_CLASSES, type Tone } from '@/theme/tones';
+import { joinClasses } from '@/utils/classNames';
+import { Badge, type BadgeProps } from './Badge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface CardProps extends PropsWithChildren {
+  /** The colour of the left edge. Without it the card has none. */
+  tone?: Tone;
+  title?: string;
+  /** Small text after the title, such as "ends Friday". */
+  titleNote?: string;
+  badge?: BadgeProps;
+  /** Shown to the left of the title and children, such as an avatar. */
+  leading?: ReactNode;
+  /** Shown to the right of the title. */
+  trailing?: ReactNode;
+  /** Controls go here, outside the area that `onPress` makes a button. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  /** Marks the card whose detail is open beside the list. */
+  selected?: boolean;
+  accessibilityLabel?: string;
+  className?: string;
+  testID?: string;
+}
+
+export function Card({
+  tone,
+  title,
+  titleNote,
+  badge,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  selected,
+  accessibilityLabel,
+  className,
+  testID,
+  children,
+}: CardProps): ReactNode {
+  const bodyClassName = joinClasses(
+    'grow flex-row items-center gap-3 px-4 pt-4',
+    actions ? 'pb-3' : 'pb-4',
+  );
+  const body = (
+    <>
+      {leading}
+      <View className={joinClasses('flex-1 gap-1.5', !leading && 'self-start')}>
+        {title !== undefined && (
+          <View className="flex-row items-start gap-2">
+            <Text variant="title" className="flex-1">
+              {title}
+              {titleNote ? (
+                <Text variant="caption" color="muted">{` ${titleNote}`}</Text>
+              ) : null}
+            </Text>
+            {badge && (
+              <View className="max-w-[55%]">
+                <Badge {...badge} />
+              </View>
+            )}
+            {trailing}
+          </View>
+        )}
+        {children}
+      </View>
+    </>
+  );
+
+  return (
+    <View
+      testID={testID}
+      className={joinClasses(
+        'rounded-xl border bg-card',
+        selected ? 'border-info' : 'border-border',
+        tone && `border-l-4 ${TONE_CLASSES[tone].edge}`,
+        className,
+      )}
+    >
+      {onPress ? (
+        <Touchable
+          onPress={() => onPress()}
+          aria-label={accessibilityLabel}
+          className={joinClasses('rounded-xl', bodyClassName)}
+        >
+          {body}
+        </Touchable>
+      ) : (
+        <View className={bodyClassName}>{body}</View>
+      )}
+      {actions ? <View className="gap-2 px-4 pb-4">{actions}</View> : null}
+    </View>
+  );
+}
+
+/** A plain card that spaces form fields. */
+export function FormCard({
+  title,
+  children,
+}: PropsWithChildren<{ title?: string }>): ReactNode {
+  return (
+    <View className="gap-4 rounded-xl border border-border bg-card p-4">
+      {title ? (
+        <Text variant="title" role="heading" aria-level={2}>
+          {title}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@/theme/tones';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface DetailRowProps {
+  icon: IconName;
+  text: string;
+  tone?: Tone;
+}
+
+export function DetailRow({ icon, text, tone }: DetailRowProps): ReactNode {
+  return (
+    <View className="flex-row gap-2">
+      <View className="pt-0.5">
+        <Icon name={icon} size={16} color={tone ? `${tone}-text` : 'muted'} />
+      </View>
+      <Text color={tone ?? 'muted'} className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  /** For a total. */
+  strong?: boolean;
+}
+
+export function ValueRow({ label, value, strong }: ValueRowProps): ReactNode {
+  return (
+    <View className="flex-row justify-between gap-4">
+      <Text
+        variant={strong ? 'title' : 'body'}
+        color={strong ? 'foreground' : 'muted'}
+        className="shrink"
+      >
+        {label}
+      </Text>
+      <Text
+        variant={strong ? 'title' : 'label'}
+        className="max-w-[65%] text-right"
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View className="h-px bg-border" />;
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsWide } from '@/hooks/useIsWide';
+import type { Tone } from '@/theme/tones';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** The longest value that fits a third of a phone's width at full size. */
+const MAX_LARGE_VALUE_LENGTH = 5;
+
+interface FigureProps {
+  value: string | number;
+  label: string;
+  tone?: Tone;
+  /** Centred and without a card, as above the rota grid on a phone. */
+  compact?: boolean;
+  onPress?: () => void;
+}
+
+export function Figure({
+  value,
+  label,
+  tone,
+  compact = false,
+  onPress,
+}: FigureProps): ReactNode {
+  const fitsLargeText =
+    useIsWide() || String(value).length <= MAX_LARGE_VALUE_LENGTH;
+  const className = compact
+    ? 'min-h-11 grow items-center justify-center'
+    : 'grow rounded-xl border border-border bg-card p-3';
+  const content = (
+    <>
+      <View className={compact ? undefined : 'min-h-8 justify-center'}>
+        <Text
+          variant={fitsLargeText && !compact ? 'figure' : 'title'}
+          weight="bold"
+          color={tone}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {value}
+        </Text>
+      </View>
+      <Text
+        variant="caption"
+        color="muted"
+        className={compact ? 'text-center' : undefined}
+      >
+        {label}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} className={className}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible className={className}>
+      {content}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { TONE_CLASSES, type Tone } from '@/theme/tones';
+import { joinClasses } from '@/utils/classNames';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export const TONE_ICONS: Record<Tone, IconName> = {
+  info: 'info',
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+  accent: 'repeat',
+  neutral: 'info',
+};
+
+interface NoticeProps extends PropsWithChildren {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+/** An inline message on a tint. `children` go below it. */
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon = TONE_ICONS[tone],
+  children,
+}: NoticeProps): ReactNode {
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={joinClasses(
+        'gap-2 rounded-lg px-3 py-2.5',
+        TONE_CLASSES[tone].tint,
+      )}
+    >
+      <View className="flex-row gap-2">
+        <View className="pt-0.5">
+          <Icon name={icon} size={16} color={`${tone}-text`} />
+        </View>
+        <View className="flex-1">
+          {title ? (
+            <Text variant="label" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text color={tone}>{message}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Renders nothing without a `message`. */
+export function FormError({
+  message,
+}: {
+  message: string | undefined;
+}): ReactNode {
+  return message ? <Notice tone="danger" message={message} /> : null;
+}

@@ -1,0 +1,107 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { joinClasses } from '@/utils/classNames';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface PillProps extends Action {
+  selected?: boolean;
+  /** Follows the label: `chevron-down` for a pill that opens a picker. */
+  icon?: IconName;
+  count?: number;
+  role?: 'button' | 'tab' | 'radio';
+}
+
+export function Pill({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  count,
+  role = 'button',
+}: PillProps): ReactNode {
+  const color = selected ? 'on-primary' : 'foreground';
+  return (
+    <Touchable
+      role={role}
+      aria-selected={role === 'tab' ? selected : undefined}
+      aria-checked={role === 'radio' ? selected : undefined}
+      onPress={() => onPress()}
+      className="min-h-11 max-w-full justify-center rounded-full"
+    >
+      <View
+        className={joinClasses(
+          'min-h-9 flex-row items-center gap-1.5 rounded-full px-4',
+          selected ? 'bg-primary' : 'bg-inset',
+        )}
+      >
+        <Text
+          weight="medium"
+          color={color}
+          numberOfLines={1}
+          className="shrink"
+        >
+          {label}
+        </Text>
+        {count ? (
+          <Text weight="bold" color={color}>
+            {count}
+          </Text>
+        ) : null}
+        {icon && <Icon name={icon} size={16} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** A row of pills that scrolls sideways when it overflows. */
+export function PillRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="shrink-0 grow-0"
+      contentContainerClassName="gap-2"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export interface PillOption<Value> {
+  value: Value;
+  label: string;
+  count?: number;
+}
+
+interface PillTabsProps<Value> {
+  options: readonly PillOption<Value>[];
+  value: Value;
+  onChange: (value: NoInfer<Value>) => void;
+}
+
+export function PillTabs<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: PillTabsProps<Value>): ReactNode {
+  return (
+    <PillRow>
+      <View role="tablist" className="flex-row gap-2">
+        {options.map((option) => (
+          <Pill
+            key={option.value}
+            role="tab"
+            label={option.label}
+            count={option.count}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </PillRow>
+  );
+}

@@ -1,0 +1,107 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { QueueContext } from '@/contexts/QueueContext';
+import { ScreenKindContext } from '@/contexts/ScreenKindContext';
+import { useIsWide } from '@/hooks/useIsWide';
+import { GUTTER } from '@/theme/tokens';
+import { joinClasses } from '@/utils/classNames';
+import { ContentLayoutContext, WIDTH_CLASSES } from './contentLayout';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { SyncStatus } from './SyncStatus';
+import { useRefreshControl } from './useRefreshControl';
+
+const FLOATING_BUTTON_CLEARANCE = 72;
+
+export interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
+  /** Stays under the header: search, pills, a week switcher. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  floating?: ReactNode;
+  /** Pass false when the child scrolls itself. It then fills the screen without a gutter. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** The frame of every screen: header, offline status, safe areas and keyboard avoidance. */
+export function Screen({
+  toolbar,
+  footer,
+  floating,
+  scroll = true,
+  onRefresh,
+  width = 'regular',
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const refreshControl = useRefreshControl(onRefresh);
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
+  const showsSyncStatus =
+    use(QueueContext) !== null && use(ScreenKindContext) !== 'pane';
+
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const bottomMargin = GUTTER + (footer ? 0 : bottomInset);
+  const bottomPadding =
+    bottomMargin + (floating ? FLOATING_BUTTON_CLEARANCE : 0);
+  const layout = useMemo(
+    () => ({ width, bottomPadding }),
+    [width, bottomPadding],
+  );
+  const columnClassName = WIDTH_CLASSES[width];
+
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{
+        paddingLeft: isWide ? 0 : insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <ScreenHeader width={width} {...headerProps} />
+        {showsSyncStatus && <SyncStatus className={columnClassName} />}
+        {toolbar ? (
+          <View className={joinClasses('gap-2 pt-3', columnClassName)}>
+            {toolbar}
+          </View>
+        ) : null}
+        <View className="flex-1">
+          <ContentLayoutContext value={layout}>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                refreshControl={refreshControl}
+                contentContainerStyle={{ paddingBottom: bottomPadding }}
+              >
+                <View className={joinClasses('gap-3 pt-4', columnClassName)}>
+                  {children}
+                </View>
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </ContentLayoutContext>
+          {floating ? (
+            <View className="absolute right-5" style={{ bottom: bottomMargin }}>
+              {floating}
+            </View>
+          ) : null}
+        </View>
+        {footer ? (
+          <View
+            className="border-t border-border bg-card"
+            style={{ paddingBottom: bottomInset }}
+          >
+            <View className={joinClasses('gap-2 py-3', columnClassName)}>
+              {footer}
+            </View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

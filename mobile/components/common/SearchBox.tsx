@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface SearchBoxProps {
+  /** The placeholder and the accessible name, such as "Search people". */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchBox({
+  label,
+  value,
+  onChange,
+}: SearchBoxProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View className="flex-row items-center gap-2 rounded-lg border border-transparent bg-inset pl-3 web:focus-within:border-info">
+      <Icon name="search" size={18} color="muted-inset" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors['muted-inset']}
+        value={value}
+        onChangeText={onChange}
+        maxLength={120}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        className="min-h-11 min-w-0 flex-1 text-[16px] text-foreground"
+      />
+      {value !== '' && (
+        <IconButton
+          icon="x"
+          label="Clear search"
+          color="muted-inset"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}

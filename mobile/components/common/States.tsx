@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+import {
+  ConnectionError,
+  describeError,
+  hasErrorStatus,
+} from '@/services/apiErrors';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: Action;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View className="items-center gap-2 px-5 py-12">
+      <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-inset">
+        <Icon name={icon} size={28} color="muted-inset" />
+      </View>
+      <Text
+        variant="section"
+        role="heading"
+        aria-level={2}
+        className="text-center"
+      >
+        {title}
+      </Text>
+      <Text color="muted" className="max-w-xs text-center">
+        {message}
+      </Text>
+      {action && <Button {...action} className="mt-3 min-w-[140px]" />}
+    </View>
+  );
+}
+
+function isUnavailable(error: unknown): boolean {
+  return hasErrorStatus(error, 403) || hasErrorStatus(error, 404);
+}
+
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => unknown;
+}): ReactNode {
+  const message = describeError(error);
+  if (isUnavailable(error))
+    return <EmptyState icon="slash" title="Not available" message={message} />;
+  const isConnectionError = error instanceof ConnectionError;
+  return (
+    <EmptyState
+      icon={isConnectionError ? 'wifi-off' : 'alert-circle'}
+      title={isConnectionError ? 'Can’t reach Rotaloom' : 'Couldn’t load this'}
+      message={message}
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
+  );
+}
+
+export function LoadingState(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View className="items-center py-12">
+      <ActivityIndicator
+        aria-label="Loading"
+        size="large"
+        color={colors.info}
+      />
+    </View>
+  );
+}
+
+interface QueryViewProps<Data> {
+  query: {
+    data: Data | undefined;
+    error: Error | null;
+    refetch: () => unknown;
+  };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's loading or error state until it has data. Cached data survives a failed refetch. */
+export function QueryView<Data>({
+  query: { data, error, refetch },
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  if (data !== undefined && !isUnavailable(error)) return children(data);
+  return error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    <LoadingState />
+  );
+}

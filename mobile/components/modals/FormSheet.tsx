@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import type { FormStatus } from '@/hooks/useApiForm';
+import { FormButtons } from './FormButtons';
+import { Sheet, type SheetProps } from './Sheet';
+import { useDiscardGuard } from './useDiscardGuard';
+
+interface FormSheetProps extends Omit<SheetProps, 'footer'> {
+  form: FormStatus;
+  submitLabel: string;
+  destructive?: boolean;
+}
+
+/** A sheet with Cancel and submit buttons. Closing it with unsaved changes asks first. */
+export function FormSheet({
+  form,
+  submitLabel,
+  destructive,
+  onClose,
+  children,
+  ...sheetProps
+}: FormSheetProps): ReactNode {
+  const { requestClose, discardDialog } = useDiscardGuard(
+    form.isDirty,
+    onClose,
+  );
+  return (
+    <Sheet
+      {...sheetProps}
+      onClose={requestClose}
+      footer={
+        <FormButtons
+          form={form}
+          submitLabel={submitLabel}
+          destructive={destructive}
+          onCancel={requestClose}
+        />
+      }
+    >
+      {children}
+      {discardDialog}
+    </Sheet>
+  );
+}

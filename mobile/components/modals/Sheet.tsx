@@ -1,0 +1,105 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ContentLayoutContext } from '@/components/common/contentLayout';
+import { Entrance } from '@/components/common/Entrance';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { useIsWide } from '@/hooks/useIsWide';
+import { GUTTER } from '@/theme/tokens';
+import { joinClasses } from '@/utils/classNames';
+import { ModalFrame } from './ModalFrame';
+
+const SIDE_PANEL_STYLE: ViewStyle = { width: 420, flex: 1 };
+const CONTENT_LAYOUT = { width: 'full', bottomPadding: GUTTER } as const;
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Stays under the title. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when the child is a list. The sheet then takes the full height. */
+  scroll?: boolean;
+  onClose: () => void;
+}
+
+/** Rises from the bottom on a phone and is a side panel in a wide window. It is open while it is mounted. */
+export function Sheet({
+  title,
+  subtitle,
+  toolbar,
+  footer,
+  scroll = true,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const bottomSheetStyle: ViewStyle = {
+    width: '100%',
+    maxWidth: 640,
+    marginTop: insets.top + GUTTER,
+    flexShrink: 1,
+    flexGrow: scroll ? 0 : 1,
+  };
+
+  return (
+    <ModalFrame
+      label={title}
+      onClose={onClose}
+      className={isWide ? 'items-end' : 'items-center justify-end'}
+    >
+      <Entrance
+        from={isWide ? 'right' : 'bottom'}
+        style={isWide ? SIDE_PANEL_STYLE : bottomSheetStyle}
+      >
+        <View
+          className={joinClasses(
+            'shrink grow bg-card',
+            isWide ? 'border-l border-border' : 'rounded-t-2xl',
+          )}
+          style={{
+            paddingTop: isWide ? insets.top : 0,
+            paddingBottom: insets.bottom,
+          }}
+        >
+          <View className="flex-row items-start gap-2 pl-5 pr-2.5 pt-3">
+            <View className="flex-1 pt-2">
+              <Text variant="header" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+            </View>
+            <IconButton
+              icon="x"
+              label="Close"
+              color="muted"
+              onPress={onClose}
+            />
+          </View>
+          {toolbar ? <View className="gap-2 px-5 pt-2">{toolbar}</View> : null}
+          <ContentLayoutContext value={CONTENT_LAYOUT}>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerClassName="gap-4 px-5 pb-5 pt-3"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View className="flex-1">{children}</View>
+            )}
+          </ContentLayoutContext>
+          {footer ? (
+            <View className="gap-2 border-t border-border px-5 py-3">
+              {footer}
+            </View>
+          ) : null}
+        </View>
+      </Entrance>
+    </ModalFrame>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CountBadge, Icon, Text, Touchable } from '@/components/common';
+import { getTabLabel, useTabItems, type TabItem } from './useTabItems';
+
+/** With the 60-point buttons this makes the bar 80 points high on a phone without a home bar. */
+const MIN_BOTTOM_PADDING = 19;
+
+function TabButton({
+  name,
+  icon,
+  useBadgeCount,
+  isSelected,
+  onPress,
+}: TabItem): ReactNode {
+  const badgeCount = useBadgeCount();
+  return (
+    <Touchable
+      role="tab"
+      aria-label={getTabLabel(name, badgeCount)}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="min-h-[60px] flex-1 items-center gap-1 pt-3"
+    >
+      <View>
+        <Icon
+          name={icon}
+          size={24}
+          color={isSelected ? 'info-text' : 'muted'}
+        />
+        <View className="absolute -top-1.5 left-4 w-10 items-start">
+          <CountBadge count={badgeCount} />
+        </View>
+      </View>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={isSelected ? 'info' : 'muted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({
+  focusedName,
+}: {
+  focusedName: string | undefined;
+}): ReactNode {
+  const insets = useSafeAreaInsets();
+  const items = useTabItems(focusedName);
+  return (
+    <View
+      role="tablist"
+      aria-label="Main"
+      className="flex-row border-t border-border bg-card"
+      style={{
+        paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING),
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      {items.map((item) => (
+        <TabButton key={item.name} {...item} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { removeDuplicates } from '@rotaloom/core/collections';
+import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
+import { useMemo } from 'react';
+import type { Option } from '@/components/modals';
+import { getDeviceTimeZone } from '@/utils/format';
+import { useApiQuery } from './useApiQuery';
+
+/** "America/Los_Angeles" is labelled "Los Angeles", with the description "America". */
+export function toTimeZoneOption(timeZone: string): Option {
+  const segments = timeZone.replaceAll('_', ' ').split('/');
+  return {
+    value: timeZone,
+    label: segments.at(-1) ?? timeZone,
+    description: segments.slice(0, -1).join(' · '),
+  };
+}
+
+/** The time zones, with the device's first, and the currencies, for a `<SelectField>`. */
+export function useRegionOptions(): {
+  timeZones: Option[];
+  currencies: Option[];
+} {
+  const { data } = useApiQuery(organisationEndpoints.getRegionOptions, {});
+  return useMemo(
+    () => ({
+      timeZones: removeDuplicates([
+        getDeviceTimeZone(),
+        ...(data?.timeZones ?? []),
+      ]).map(toTimeZoneOption),
+      currencies: (data?.currencies ?? []).map(({ code, name }) => ({
+        value: code,
+        label: name,
+        description: code,
+      })),
+    }),
+    [data],
+  );
+}

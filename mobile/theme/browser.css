@@ -1,0 +1,53 @@
+/* Metro applies plain stylesheets to the web build only. */
+
+:root {
+  color-scheme: light;
+  background: var(--color-page);
+}
+
+:root.dark {
+  color-scheme: dark;
+}
+
+* {
+  scrollbar-width: thin;
+}
+
+:root :focus-visible {
+  outline: 2px solid var(--color-info-text);
+  outline-offset: -2px;
+}
+
+/* The frame around a text input shows its focus. */
+:root :is(input:not([type='checkbox']), textarea):focus-visible {
+  outline: none;
+}
+
+@keyframes entrance {
+  from {
+    opacity: 0;
+    transform: var(--entrance-transform);
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .entrance {
+    animation: entrance 160ms ease-out;
+  }
+}
+
+.entrance-bottom {
+  --entrance-transform: translateY(32px);
+}
+
+.entrance-top {
+  --entrance-transform: translateY(-16px);
+}
+
+.entrance-right {
+  --entrance-transform: translateX(32px);
+}
+
+.entrance-center {
+  --entrance-transform: scale(0.97);
+}
