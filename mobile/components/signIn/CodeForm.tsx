@@ -51,7 +51,7 @@ export function CodeForm({
       <TextField
         control={form.control}
         name="code"
-        label="Sign-in code"
+        label="Code"
         hint="It works once, for 10 minutes."
         kind="integer"
         icon="key"
