@@ -17,6 +17,8 @@ export const DOCUMENTS_AUDIT_TEMPLATES = {
   'document.revoked':
     '{actor} revoked the approval of {complianceType} for {member}',
   'document.expired': '{complianceType} expired for {member}',
+  'document.reminders_sent':
+    '{actor} reminded {people} to upload their documents',
   'site_rule.type_added':
     '{actor} made {complianceType} required at {location}',
   'site_rule.type_removed':

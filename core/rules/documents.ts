@@ -31,6 +31,13 @@ export const COMPLIANCE_STATUSES = [
 ] as const;
 export type ComplianceStatus = (typeof COMPLIANCE_STATUSES)[number];
 
+/** The statuses that call for a new upload. */
+export const ACTIONABLE_COMPLIANCE_STATUSES: readonly ComplianceStatus[] = [
+  'expired',
+  'missing',
+  'expiring',
+];
+
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
 export const FILE_EXTENSIONS_BY_MIME: Record<string, string> = {

@@ -36,3 +36,17 @@ export async function assertComplianceTypesExist(
   if (types.length < new Set(typeIds).size)
     throw new NotFoundError('compliance type');
 }
+
+/** Inside a transaction, the type cannot be deleted until that transaction ends. */
+export function getComplianceType(
+  { db, orgId }: OrganisationContext,
+  typeId: string,
+): Promise<ComplianceType> {
+  return db
+    .selectFrom('complianceTypes')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('id', '=', typeId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new NotFoundError('compliance type'));
+}

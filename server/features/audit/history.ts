@@ -1,0 +1,75 @@
+import type { AuditDetails } from '@rotaloom/core/audit/actions';
+import type { AuditEntry, AuditFilter } from '@rotaloom/core/contract/audit';
+import type { Page } from '@rotaloom/core/contract/pagination';
+import { canManageMember } from '@rotaloom/core/rules/permissions';
+import { sql } from 'kysely';
+import { assertManagesLocation } from '../../platform/actions/authorisation';
+import type { MemberContext } from '../../platform/actions/context';
+import { fetchPage } from '../../platform/database/pagination';
+import { ForbiddenError } from '../../platform/errors';
+import { getShiftSummary } from '../booking/shiftSummaries';
+import { getManagedLocation } from '../compliance/managedLocation';
+import { getOwner } from '../documents/access';
+import {
+  selectAuditEntries,
+  selectEntryLocationId,
+  type AuditQuery,
+} from './entryQuery';
+import { toAuditEntry } from './sentences';
+
+async function fetchEntryPage(
+  { db }: MemberContext,
+  query: AuditQuery,
+  cursor: string | undefined,
+  overrides?: AuditDetails,
+): Promise<Page<AuditEntry>> {
+  const page = await fetchPage(db, query, {
+    cursor,
+    sortKeys: [['sequence', 'bigint']],
+    direction: 'desc',
+  });
+  return {
+    ...page,
+    items: page.items.map((row) => toAuditEntry(row, overrides)),
+  };
+}
+
+export async function listAuditEntries(
+  context: MemberContext,
+  { cursor, ...filter }: AuditFilter & { cursor?: string },
+): Promise<Page<AuditEntry>> {
+  if (filter.actorId) await getOwner(context, filter.actorId);
+  if (filter.memberId) await getOwner(context, filter.memberId);
+  if (filter.locationId) await getManagedLocation(context, filter.locationId);
+  return fetchEntryPage(context, selectAuditEntries(context, filter), cursor);
+}
+
+export async function listShiftHistory(
+  context: MemberContext,
+  shiftId: string,
+  cursor: string | undefined,
+): Promise<Page<AuditEntry>> {
+  const shift = await getShiftSummary(context, shiftId);
+  assertManagesLocation(context, shift.locationId);
+  const query = selectAuditEntries(context).where('shiftId', '=', shiftId);
+  return fetchEntryPage(context, query, cursor, { shift: 'this shift' });
+}
+
+/** A Manager does not see what happened at locations that they do not manage. */
+export async function listMemberHistory(
+  context: MemberContext,
+  memberId: string,
+  cursor: string | undefined,
+): Promise<Page<AuditEntry>> {
+  const { actor } = context;
+  if (!canManageMember(actor, await getOwner(context, memberId)))
+    throw new ForbiddenError('You do not manage this person.');
+  const query = selectAuditEntries(context, { memberId }).$if(
+    actor.role !== 'admin',
+    (builder) =>
+      builder.where(
+        sql<boolean>`coalesce(${selectEntryLocationId()} = any (${actor.locationIds}::uuid[]), true)`,
+      ),
+  );
+  return fetchEntryPage(context, query, cursor);
+}

@@ -1,0 +1,81 @@
+import { groupByKey, removeDuplicates } from '@rotaloom/core/collections';
+import {
+  describeCount,
+  describeInterval,
+  describeList,
+} from '@rotaloom/core/text/messageFormat';
+import { sql } from 'kysely';
+import type { OrganisationContext } from '../../platform/actions/context';
+import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { selectBookingRisks, type BookingRiskRow } from './risks';
+
+/** Returns the risks that were not yet recorded. A resolved one is forgotten, so it alerts again if it returns. */
+async function recordNewRisks(
+  context: OrganisationContext,
+  memberId: string | undefined,
+): Promise<BookingRiskRow[]> {
+  const { db, orgId } = context;
+  const isInScope = memberId ? sql`member_id = ${memberId}` : sql.lit(true);
+  const { rows } = await sql<BookingRiskRow>`
+    with risks as (
+      select * from ${selectBookingRisks(context)} risks where ${isInScope}
+    ), gaps as (
+      select assignment_id, unnest(type_ids) as type_id from risks
+    ), resolved as (
+      delete from booking_risk_alerts alerts using assignments
+      where alerts.org_id = ${orgId} and assignments.org_id = ${orgId} and assignments.id = assignment_id
+        and ${isInScope} and (assignment_id, type_id) not in (table gaps)
+    ), added as (
+      insert into booking_risk_alerts (org_id, assignment_id, type_id)
+      select ${orgId}, assignment_id, type_id from gaps order by assignment_id, type_id
+      on conflict do nothing
+      returning assignment_id
+    )
+    select * from risks where assignment_id in (table added) order by start
+  `.execute(db);
+  return rows;
+}
+
+function describeRisks(
+  firstRisk: BookingRiskRow,
+  laterRisks: BookingRiskRow[],
+): string {
+  const { memberName, locationName, timeZone } = firstRisk;
+  const typeNames = removeDuplicates(
+    [firstRisk, ...laterRisks].flatMap((risk) => risk.typeNames),
+  );
+  const laterShifts =
+    laterRisks.length > 0
+      ? ` and ${describeCount(laterRisks.length, 'later shift')}`
+      : '';
+  return `${memberName} is booked for ${describeInterval(firstRisk, timeZone)} at ${locationName}${laterShifts} without valid ${describeList(typeNames)}.`;
+}
+
+/** Tells each location's managers once of every booking at risk, in one notification per worker. */
+export async function alertBookingRisks(
+  context: OrganisationContext,
+  memberId?: string,
+): Promise<void> {
+  const risks = await recordNewRisks(context, memberId);
+  if (risks.length === 0) return;
+  const managers = await loadManagers(context);
+  const alerts = risks.flatMap((risk) =>
+    selectAlertRecipientIds(managers, [risk.locationId], risk.memberId).map(
+      (recipientId) => ({ ...risk, recipientId }),
+    ),
+  );
+  const alertGroups = groupByKey(
+    alerts,
+    (alert) => `${alert.recipientId} ${alert.memberId}`,
+  );
+  for (const [firstAlert, ...laterAlerts] of alertGroups.values()) {
+    if (!firstAlert) continue;
+    context.notifyMember({
+      memberId: firstAlert.recipientId,
+      kind: 'booking_at_risk',
+      refId: firstAlert.memberId,
+      text: describeRisks(firstAlert, laterAlerts),
+      mentionedMemberIds: [firstAlert.memberId],
+    });
+  }
+}

@@ -1,0 +1,131 @@
+import type { Page } from '@rotaloom/core/contract/pagination';
+import type {
+  LocationBar,
+  NewLocationBar,
+} from '@rotaloom/core/contract/siteRules';
+import { ACTIVE_ASSIGNMENT_STATUSES } from '@rotaloom/core/rules/assignments';
+import { canManageMember } from '@rotaloom/core/rules/permissions';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { assertManagesLocation } from '../../platform/actions/authorisation';
+import type { MemberContext } from '../../platform/actions/context';
+import { fetchPage } from '../../platform/database/pagination';
+import type { DB } from '../../platform/database/schema.generated';
+import {
+  ConflictError,
+  ForbiddenError,
+  NotFoundError,
+} from '../../platform/errors';
+import { lockMembersAndShifts } from '../booking/locks';
+import { getManagedLocation } from '../compliance/managedLocation';
+import { assertNotRemoved, getOwner } from '../documents/access';
+
+function selectBars({
+  db,
+  orgId,
+  now,
+}: MemberContext): SelectQueryBuilder<
+  DB,
+  'locationBars' | 'members',
+  LocationBar
+> {
+  return db
+    .selectFrom('locationBars')
+    .innerJoin('members', (join) =>
+      join
+        .onRef('members.orgId', '=', 'locationBars.orgId')
+        .onRef('members.id', '=', 'locationBars.memberId'),
+    )
+    .selectAll('locationBars')
+    .select([
+      'members.displayName as memberName',
+      sql<number>`(
+        select count(*) from assignments join shifts on shifts.org_id = assignments.org_id and shifts.id = shift_id
+        where assignments.org_id = ${orgId} and member_id = members.id and location_id = location_bars.location_id
+          and assignments.start > ${now} and status = any (${ACTIVE_ASSIGNMENT_STATUSES})
+      )`.as('upcomingShiftCount'),
+    ])
+    .where('locationBars.orgId', '=', orgId);
+}
+
+function getBar(context: MemberContext, barId: string): Promise<LocationBar> {
+  return selectBars(context)
+    .where('locationBars.id', '=', barId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('bar'));
+}
+
+export async function listBars(
+  context: MemberContext,
+  locationId: string,
+  cursor: string | undefined,
+): Promise<Page<LocationBar>> {
+  const location = await getManagedLocation(context, locationId);
+  return fetchPage(
+    context.db,
+    selectBars(context).where('locationBars.locationId', '=', location.id),
+    {
+      cursor,
+      sortKeys: [
+        ['members.displayName', 'text'],
+        ['locationBars.id', 'uuid'],
+      ],
+    },
+  );
+}
+
+export async function createBar(
+  context: MemberContext,
+  locationId: string,
+  { memberId, reason }: NewLocationBar,
+): Promise<LocationBar> {
+  const { db, orgId, actor, now } = context;
+  await lockMembersAndShifts(context, { memberIds: [memberId] });
+  const member = await getOwner(context, memberId);
+  const location = await getManagedLocation(context, locationId);
+  if (!canManageMember(actor, member))
+    throw new ForbiddenError('You do not manage this person.');
+  assertNotRemoved(member);
+
+  const { id } = await db
+    .insertInto('locationBars')
+    .values({ orgId, locationId, memberId, reason, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(
+      () =>
+        new ConflictError(
+          'already_barred',
+          `${member.displayName} is already barred from ${location.name}.`,
+        ),
+    );
+  context.recordAudit({
+    action: 'site_rule.member_barred',
+    memberId,
+    locationId,
+    reason,
+  });
+  context.announceChange({ memberIds: [memberId] });
+  return getBar(context, id);
+}
+
+export async function deleteBar(
+  context: MemberContext,
+  barId: string,
+): Promise<LocationBar> {
+  const { db, orgId, actor } = context;
+  const bar = await getBar(context, barId);
+  const { memberId, locationId } = bar;
+  assertManagesLocation(context, locationId);
+  const member = await getOwner(context, memberId);
+  if (member.role !== 'worker' && actor.role !== 'admin')
+    throw new ForbiddenError('Only an Admin can lift this bar.');
+
+  await db
+    .deleteFrom('locationBars')
+    .where('orgId', '=', orgId)
+    .where('id', '=', barId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new NotFoundError('bar'));
+  context.recordAudit({ action: 'site_rule.bar_lifted', memberId, locationId });
+  context.announceChange({ memberIds: [memberId] });
+  return bar;
+}

@@ -1,0 +1,64 @@
+import type { SiteRules } from '@rotaloom/core/contract/siteRules';
+import { sql } from 'kysely';
+import type { MemberContext } from '../../platform/actions/context';
+import { matchAnyId } from '../../platform/database/bulk';
+import { getManagedLocation } from '../compliance/managedLocation';
+import { assertComplianceTypesExist } from '../complianceTypes/queries';
+import { syncRequiredDocuments } from '../documents/sync';
+
+export async function getSiteRules(
+  context: MemberContext,
+  locationId: string,
+): Promise<SiteRules> {
+  const location = await getManagedLocation(context, locationId);
+  const rows = await context.db
+    .selectFrom('locationComplianceTypes')
+    .select('typeId')
+    .where('orgId', '=', context.orgId)
+    .where('locationId', '=', locationId)
+    .execute();
+  return {
+    locationId,
+    locationName: location.name,
+    requiredComplianceTypeIds: rows.map((row) => row.typeId),
+  };
+}
+
+export async function setRequiredTypes(
+  context: MemberContext,
+  locationId: string,
+  typeIds: string[],
+): Promise<SiteRules> {
+  const { db, orgId } = context;
+  await getManagedLocation(context, locationId);
+  await assertComplianceTypesExist(context, typeIds);
+
+  const removedRows = await db
+    .deleteFrom('locationComplianceTypes')
+    .where((eb) => eb.and({ orgId, locationId }))
+    .where((eb) => eb.not(matchAnyId('typeId', typeIds)))
+    .returning('typeId')
+    .execute();
+  const addedRows = await db
+    .insertInto('locationComplianceTypes')
+    .columns(['orgId', 'locationId', 'typeId'])
+    .expression(sql`select ${orgId}, ${locationId}, unnest(${typeIds}::uuid[])`)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('typeId')
+    .execute();
+  for (const { typeId } of removedRows)
+    context.recordAudit({
+      action: 'site_rule.type_removed',
+      locationId,
+      complianceTypeId: typeId,
+    });
+  for (const { typeId } of addedRows)
+    context.recordAudit({
+      action: 'site_rule.type_added',
+      locationId,
+      complianceTypeId: typeId,
+    });
+
+  await syncRequiredDocuments(context);
+  return getSiteRules(context, locationId);
+}
