@@ -1,9 +1,12 @@
 import type { Area } from '../area';
 
+export type BoardTab = 'open' | 'swaps' | 'mine';
+export type ApprovalsTab = 'swaps' | 'documents' | 'timeOff' | 'requests';
+
 export type WorkerRoutes = {
   Shifts: undefined;
-  Board: undefined;
-  Approvals: undefined;
+  Board: { tab?: BoardTab } | undefined;
+  Approvals: { tab?: ApprovalsTab } | undefined;
   ShiftDetail: { shiftId: string };
 };
 
