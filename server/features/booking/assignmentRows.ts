@@ -53,3 +53,22 @@ export function matchVisibleToAssignee(): RawBuilder<boolean> {
   return sql<boolean>`(assignments.status <> 'draft'
     and (assignments.status <> 'cancelled' or assignments.offered_at is not null))`;
 }
+
+/** What a response and pricing need. Long lists select only these, because parsing instants is slow. */
+export const ASSIGNMENT_RECORD_COLUMNS = [
+  'id',
+  'orgId',
+  'shiftId',
+  'memberId',
+  'status',
+  'rateSnapshot',
+  'unitSnapshot',
+  'pricingSnapshot',
+  'reason',
+  'noShow',
+] as const;
+
+export type AssignmentRecord = Pick<
+  AssignmentRow,
+  (typeof ASSIGNMENT_RECORD_COLUMNS)[number]
+>;

@@ -34,3 +34,10 @@ export function assertTermsUnchanged(
     { terms: { start, end, rate, unit } },
   );
 }
+
+export function createShiftStartedError(advice: string): ConflictError {
+  return new ConflictError(
+    'shift_started',
+    `This shift has started. ${advice}`,
+  );
+}

@@ -1,4 +1,7 @@
 import { indexById, removeDuplicates } from '@rotaloom/core/collections';
+import type { AssignmentWithShift } from '@rotaloom/core/contract/assignments';
+import type { PayTerms } from '@rotaloom/core/rules/payTerms';
+import { priceWork, type WorkPeriod } from '@rotaloom/core/rules/pricing';
 import { describeInterval } from '@rotaloom/core/text/messageFormat';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
@@ -85,4 +88,17 @@ export function describeShift(
   >,
 ): string {
   return `${shift.jobName} at ${shift.locationName}, ${describeInterval(shift, shift.timeZone)}`;
+}
+
+/** The part of `terms` that a worker may see, and what they come to for `shift`. */
+export function toVisiblePay(
+  terms: PayTerms | null,
+  shift: WorkPeriod,
+): Pick<AssignmentWithShift, 'rate' | 'unit' | 'pay'> {
+  if (!terms) return { rate: null, unit: null, pay: null };
+  return {
+    rate: terms.rate,
+    unit: terms.unit,
+    pay: priceWork(terms, shift).total,
+  };
 }

@@ -1,0 +1,59 @@
+import { OVERTIME_THRESHOLD_MINUTES } from '@rotaloom/core/rules/overtime';
+import type { Evaluation } from '@rotaloom/core/text/eligibilityText';
+import { z } from 'zod';
+
+/** A candidate's position in the list. It is also the list's cursor. */
+export const sortKeySchema = z.object({
+  tier: z.number(),
+  weekMinutes: z.number(),
+  displayName: z.string(),
+  id: z.string(),
+});
+
+type SortKey = z.output<typeof sortKeySchema>;
+
+const OVERTIME_TIER = 1;
+const WARNING_TIER = 2;
+const QUALIFIED_INELIGIBLE_TIER = 4;
+const UNQUALIFIED_TIER = 5;
+const OTHER_LOCATION_TIER = 6;
+
+const nameCollator = new Intl.Collator('en');
+
+export function causesOvertime({ shift, eligibility }: Evaluation): boolean {
+  return (
+    eligibility.weekMinutes + shift.paidMinutes > OVERTIME_THRESHOLD_MINUTES
+  );
+}
+
+/** Eligible people rank by no warnings, then no overtime, then fewest hours. People of other locations have no `evaluation`. */
+export function getRank(
+  evaluation: Evaluation | undefined,
+): Pick<SortKey, 'tier' | 'weekMinutes'> {
+  if (!evaluation) return { tier: OTHER_LOCATION_TIER, weekMinutes: 0 };
+  const { eligible, reasons, warnings, weekMinutes } = evaluation.eligibility;
+  if (!eligible)
+    return {
+      tier: reasons.includes('job')
+        ? UNQUALIFIED_TIER
+        : QUALIFIED_INELIGIBLE_TIER,
+      weekMinutes: 0,
+    };
+  const tier =
+    (warnings.length > 0 ? WARNING_TIER : 0) +
+    (causesOvertime(evaluation) ? OVERTIME_TIER : 0);
+  return { tier, weekMinutes };
+}
+
+export function isEligibleRank({ tier }: SortKey): boolean {
+  return tier < QUALIFIED_INELIGIBLE_TIER;
+}
+
+export function compareSortKeys(first: SortKey, second: SortKey): number {
+  return (
+    first.tier - second.tier ||
+    first.weekMinutes - second.weekMinutes ||
+    nameCollator.compare(first.displayName, second.displayName) ||
+    nameCollator.compare(first.id, second.id)
+  );
+}

@@ -1,0 +1,197 @@
+import { PAGE_SIZE, type Page } from '@rotaloom/core/contract/pagination';
+import type { Candidate } from '@rotaloom/core/contract/shifts';
+import { canOverride } from '@rotaloom/core/rules/eligibility';
+import { canViewMember, type Role } from '@rotaloom/core/rules/permissions';
+import {
+  describeReasons,
+  describeWarnings,
+  type Evaluation,
+} from '@rotaloom/core/text/eligibilityText';
+import { sql } from 'kysely';
+import { assertManagesLocation } from '../../platform/actions/authorisation';
+import type { MemberContext } from '../../platform/actions/context';
+import { decodeCursor, encodeCursor } from '../../platform/database/pagination';
+import { matchSearchText } from '../../platform/database/search';
+import { ForbiddenError, NotFoundError } from '../../platform/errors';
+import {
+  selectActiveAssignments,
+  type AssignmentRow,
+} from '../booking/assignmentRows';
+import { getShiftSummary, type ShiftSummary } from '../booking/shiftSummaries';
+import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
+import {
+  causesOvertime,
+  compareSortKeys,
+  getRank,
+  isEligibleRank,
+  sortKeySchema,
+} from './candidateRanking';
+import { getRequired } from '@rotaloom/core/collections';
+
+interface CandidateQuery {
+  cursor?: string;
+  q?: string | null;
+  eligibleOnly?: boolean;
+}
+
+interface CandidateRow {
+  id: string;
+  displayName: string;
+  role: Role;
+  phone: string | null;
+  isAtLocation: boolean;
+}
+
+function assertMayListCandidates(
+  context: MemberContext,
+  shift: ShiftSummary,
+  assignments: readonly AssignmentRow[],
+): void {
+  const { actor } = context;
+  if (actor.role !== 'worker')
+    return assertManagesLocation(context, shift.locationId);
+  if (shift.rotaStatus === 'draft') throw new NotFoundError('shift');
+  if (
+    !assignments.some(
+      ({ memberId, status }) => memberId === actor.id && status !== 'draft',
+    )
+  ) {
+    throw new ForbiddenError('You are not on this shift.');
+  }
+}
+
+function loadCandidateRows(
+  { db, orgId }: MemberContext,
+  locationId: string,
+  searchText: CandidateQuery['q'],
+): Promise<CandidateRow[]> {
+  return db
+    .selectFrom('members')
+    .select([
+      'id',
+      'displayName',
+      'role',
+      'phone',
+      sql<boolean>`id in (select member_id from member_locations where org_id = ${orgId} and location_id = ${locationId})`.as(
+        'isAtLocation',
+      ),
+    ])
+    .where('orgId', '=', orgId)
+    .where('status', '<>', 'removed')
+    .where(matchSearchText(['displayName'], searchText))
+    .execute();
+}
+
+async function evaluateMembers(
+  context: MemberContext,
+  shift: ShiftSummary,
+  members: readonly CandidateRow[],
+): Promise<Map<string, Evaluation>> {
+  if (members.length === 0) return new Map();
+  const memberIds = members.map((member) => member.id);
+  const facts = await loadEligibilityFacts(context, {
+    memberIds,
+    shifts: [shift],
+    averagingWeekStart: shift.weekStart,
+  });
+  return new Map(
+    memberIds.map((memberId) => [
+      memberId,
+      evaluatePair(facts, { memberId, shiftId: shift.id }),
+    ]),
+  );
+}
+
+function toCandidate(
+  { actor }: MemberContext,
+  row: CandidateRow,
+  evaluation: Evaluation,
+): Candidate {
+  const { member, eligibility } = evaluation;
+  const { eligible, reasons, warnings } = eligibility;
+  // Of someone at another Manager's location, only enough is shown to borrow them.
+  const isVisible = canViewMember(actor, {
+    role: row.role,
+    locationIds: [...member.locationIds],
+  });
+  const explanations = eligible
+    ? describeWarnings(evaluation)
+    : describeReasons(evaluation);
+  return {
+    memberId: row.id,
+    displayName: row.displayName,
+    eligible,
+    reasons,
+    warnings,
+    explanations: isVisible ? explanations : ['Works at other locations'],
+    weekHours: Number((eligibility.weekMinutes / 60).toFixed(2)),
+    causesOvertime: causesOvertime(evaluation),
+    canOverride: canOverride(eligibility),
+    canBorrow:
+      row.role === 'worker' &&
+      reasons.length === 1 &&
+      reasons[0] === 'location',
+    phone: isVisible ? row.phone : null,
+  };
+}
+
+/**
+ * Only the location's own people can be eligible, so they are all evaluated and ranked.
+ * Everyone else follows by name, and is evaluated only when on the page.
+ */
+export async function listCandidates(
+  context: MemberContext,
+  shiftId: string,
+  { cursor, q, eligibleOnly }: CandidateQuery,
+): Promise<Page<Candidate>> {
+  const shift = await getShiftSummary(context, shiftId);
+  const assignments = await selectActiveAssignments(context)
+    .where('shiftId', '=', shiftId)
+    .execute();
+  assertMayListCandidates(context, shift, assignments);
+  const lastSeen =
+    cursor === undefined ? undefined : decodeCursor(cursor, sortKeySchema);
+  const isWorker = context.actor.role === 'worker';
+
+  const assigneeIds = new Set(
+    assignments
+      .filter((row) => !isWorker || row.status !== 'draft')
+      .map((row) => row.memberId),
+  );
+  const rows = (await loadCandidateRows(context, shift.locationId, q)).filter(
+    (row) => !assigneeIds.has(row.id),
+  );
+  const localEvaluations = await evaluateMembers(
+    context,
+    shift,
+    rows.filter((row) => row.isAtLocation),
+  );
+  const rankedRows = rows
+    .map((row) => ({ ...row, ...getRank(localEvaluations.get(row.id)) }))
+    .filter((row) => isEligibleRank(row) || !(eligibleOnly || isWorker))
+    // A worker's list is by name, because its order and cursor would give away colleagues' hours.
+    .map((row) => (isWorker ? { ...row, tier: 0, weekMinutes: 0 } : row))
+    .filter((row) => !lastSeen || compareSortKeys(row, lastSeen) > 0)
+    .sort(compareSortKeys);
+
+  const pageRows = rankedRows.slice(0, PAGE_SIZE);
+  const otherEvaluations = await evaluateMembers(
+    context,
+    shift,
+    pageRows.filter((row) => !row.isAtLocation),
+  );
+  return {
+    items: pageRows.map((row) =>
+      toCandidate(
+        context,
+        row,
+        localEvaluations.get(row.id) ?? getRequired(otherEvaluations, row.id),
+      ),
+    ),
+    nextCursor:
+      rankedRows.length > PAGE_SIZE
+        ? encodeCursor(sortKeySchema.parse(pageRows.at(-1)))
+        : null,
+    total: lastSeen ? undefined : rankedRows.length,
+  };
+}

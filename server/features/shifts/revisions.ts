@@ -1,0 +1,132 @@
+import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
+import type { Instant } from '@rotaloom/core/rules/time';
+import {
+  describeCount,
+  describeInterval,
+  describeList,
+} from '@rotaloom/core/text/messageFormat';
+import { ConflictError } from '../../platform/errors';
+import type { AssignmentRow } from '../booking/assignmentRows';
+import {
+  createShiftCancelledError,
+  createShiftStartedError,
+} from '../booking/errors';
+import { hasWorkStarted } from '../booking/releaseAssignments';
+import type { ShiftSummary } from '../booking/shiftSummaries';
+import { resolveShiftDate, type ShiftJob } from './validation';
+
+/** One shift before and after an edit. */
+export interface Revision {
+  before: ShiftSummary;
+  after: ShiftSummary;
+  /** Its draft, offered and accepted assignments. */
+  assignments: AssignmentRow[];
+  hasNewJob: boolean;
+  /** A new break counts as a new time, because it changes the pay. */
+  hasNewTime: boolean;
+  needsReconfirmation: boolean;
+}
+
+export function hasNewTerms({ hasNewJob, hasNewTime }: Revision): boolean {
+  return hasNewJob || hasNewTime;
+}
+
+export function createRevision(
+  before: ShiftSummary,
+  changes: ShiftChanges,
+  job: ShiftJob,
+  assignments: AssignmentRow[],
+): Revision {
+  if (before.cancelled) throw createShiftCancelledError();
+  if (changes.version !== undefined && changes.version !== before.version) {
+    throw new ConflictError(
+      'version_conflict',
+      'Someone else changed this shift while you were editing it. Your changes were not saved.',
+    );
+  }
+  const {
+    start = before.start,
+    end = before.end,
+    breakMinutes = before.breakMinutes,
+  } = changes;
+  const {
+    headcount = before.headcount,
+    notes = before.notes,
+    open = before.open,
+  } = changes;
+  const hasNewJob = job.id !== before.jobId;
+  const hasNewTime =
+    start !== before.start ||
+    end !== before.end ||
+    breakMinutes !== before.breakMinutes;
+  const date = hasNewTime
+    ? resolveShiftDate({ start, end, breakMinutes }, before)
+    : before.date;
+
+  return {
+    before,
+    after: {
+      ...before,
+      jobId: job.id,
+      jobName: job.name,
+      date,
+      start,
+      end,
+      breakMinutes,
+      headcount,
+      notes,
+      open,
+    },
+    assignments,
+    hasNewJob,
+    hasNewTime,
+    needsReconfirmation: hasNewJob || (hasNewTime && changes.reconfirm),
+  };
+}
+
+export function assertWorkedHoursKept(revision: Revision, now: Instant): void {
+  if (
+    hasNewTerms(revision) &&
+    revision.assignments.some((assignment) => hasWorkStarted(assignment, now))
+  ) {
+    throw createShiftStartedError(
+      'Correct the hours on its timesheets instead.',
+    );
+  }
+}
+
+export function createHeadcountError(assigneeNames: string[]): ConflictError {
+  return new ConflictError(
+    'headcount_too_low',
+    `${describeList(assigneeNames)} are on this shift. Take someone off before reducing the places.`,
+  );
+}
+
+/** The changes that an assignee is told of. */
+export function describeVisibleChanges({
+  before,
+  after,
+  hasNewJob,
+}: Revision): string[] {
+  const isRescheduled =
+    after.start !== before.start || after.end !== before.end;
+  return [
+    hasNewJob && `now ${after.jobName}`,
+    isRescheduled && `now ${describeInterval(after, after.timeZone)}`,
+    after.breakMinutes !== before.breakMinutes &&
+      `unpaid break of ${describeCount(after.breakMinutes, 'minute')}`,
+    after.headcount !== before.headcount &&
+      describeCount(after.headcount, 'place'),
+    after.notes !== before.notes && 'new notes',
+  ].filter((phrase) => phrase !== false);
+}
+
+export function describeAllChanges(revision: Revision): string[] {
+  const { before, after } = revision;
+  const phrases = describeVisibleChanges(revision);
+  if (after.open !== before.open)
+    phrases.push(
+      after.open === 'no' ? 'taken off the board' : 'posted to the board',
+    );
+  return phrases;
+}

@@ -1,0 +1,211 @@
+import { getRequired, groupByKey } from '@rotaloom/core/collections';
+import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
+import { sql } from 'kysely';
+import type { OrganisationContext } from '../../platform/actions/context';
+import { matchAnyId, toRecordSet } from '../../platform/database/bulk';
+import { NotFoundError } from '../../platform/errors';
+import {
+  selectActiveAssignments,
+  type AssignmentRow,
+} from '../booking/assignmentRows';
+import { cancelLiveSwaps } from '../booking/liveSwaps';
+import { lockAssignments } from '../booking/locks';
+import { updateAssignments } from '../booking/releaseAssignments';
+import { describeShift, loadShiftSummaries } from '../booking/shiftSummaries';
+import { createIneligibleError } from '../eligibility/errors';
+import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
+import { loadPricing } from '../pricing/loadPricing';
+import {
+  assertWorkedHoursKept,
+  createHeadcountError,
+  createRevision,
+  describeAllChanges,
+  describeVisibleChanges,
+  hasNewTerms,
+  type Revision,
+} from './revisions';
+import { findJobError, loadShiftJobs } from './validation';
+
+interface ShiftEdit {
+  shiftId: string;
+  changes: ShiftChanges;
+}
+
+async function prepareRevisions(
+  context: OrganisationContext,
+  edits: readonly ShiftEdit[],
+): Promise<Revision[]> {
+  const shiftIds = edits.map((edit) => edit.shiftId);
+  const assignments = await lockAssignments(
+    context,
+    selectActiveAssignments(context).where(matchAnyId('shiftId', shiftIds)),
+    { shiftIds },
+  );
+  const assignmentsByShiftId = groupByKey(
+    assignments,
+    (assignment) => assignment.shiftId,
+  );
+  const shiftsById = await loadShiftSummaries(context, shiftIds);
+  const targets = edits.map(({ shiftId, changes }) => {
+    const shift = shiftsById.get(shiftId);
+    if (!shift) throw new NotFoundError('shift');
+    return {
+      shift,
+      changes,
+      jobId: changes.jobId ?? shift.jobId,
+      locationId: shift.locationId,
+    };
+  });
+  const jobsById = await loadShiftJobs(context, targets);
+  const pricing = await loadPricing(context, targets);
+
+  return targets.map(({ shift, changes, jobId }) => {
+    const job = getRequired(jobsById, jobId);
+    const revision = createRevision(
+      shift,
+      changes,
+      job,
+      assignmentsByShiftId.get(shift.id) ?? [],
+    );
+    assertWorkedHoursKept(revision, context.now);
+    // A shift may keep a job that has since been archived.
+    const jobError =
+      hasNewTerms(revision) &&
+      findJobError(
+        pricing,
+        { ...job, archived: job.archived && revision.hasNewJob },
+        revision.after.date,
+      );
+    if (jobError) throw jobError;
+    return revision;
+  });
+}
+
+async function assertAssigneesStillFit(
+  context: OrganisationContext,
+  revisions: readonly Revision[],
+): Promise<void> {
+  const staffedRevisions = revisions.filter(
+    (revision) => revision.assignments.length > 0,
+  );
+  const facts = await loadEligibilityFacts(context, {
+    memberIds: staffedRevisions.flatMap(({ assignments }) =>
+      assignments.map((assignment) => assignment.memberId),
+    ),
+    shifts: staffedRevisions.map((revision) => revision.after),
+  });
+
+  for (const revision of staffedRevisions) {
+    const { assignments, after } = revision;
+    if (assignments.length > after.headcount) {
+      throw createHeadcountError(
+        assignments
+          .map(
+            ({ memberId }) => getRequired(facts.members, memberId).displayName,
+          )
+          .sort(),
+      );
+    }
+    if (!hasNewTerms(revision)) continue;
+    for (const assignment of assignments) {
+      const evaluation = evaluatePair(facts, assignment, {
+        overrideTypeIds: assignment.overrideTypeIds,
+      });
+      if (!evaluation.eligibility.eligible)
+        throw createIneligibleError(context, evaluation);
+    }
+  }
+}
+
+async function saveRevisions(
+  { db, orgId }: OrganisationContext,
+  revisions: readonly Revision[],
+): Promise<void> {
+  await sql`
+    update shifts
+    set job_id = edited.job_id, date = edited.date, start = edited.start, "end" = edited."end",
+      break_minutes = edited.break_minutes, headcount = edited.headcount, notes = edited.notes,
+      open = edited.open, version = shifts.version + 1
+    from ${toRecordSet(
+      'shifts',
+      revisions.map((revision) => revision.after),
+    )} as edited
+    where shifts.org_id = ${orgId} and shifts.id = edited.id
+  `.execute(db);
+}
+
+function listAcceptedAssignments(
+  revisions: readonly Revision[],
+): AssignmentRow[] {
+  return revisions.flatMap(({ assignments }) =>
+    assignments.filter((assignment) => assignment.status === 'accepted'),
+  );
+}
+
+function announceRevision(
+  context: OrganisationContext,
+  revision: Revision,
+): void {
+  const { before, assignments, needsReconfirmation } = revision;
+  const subject = { shiftId: before.id, locationId: before.locationId };
+  context.recordAudit({
+    ...subject,
+    action: 'shift.updated',
+    details: { changes: describeAllChanges(revision).join('; ') },
+  });
+  if (before.rotaStatus === 'published' && before.open !== 'no')
+    context.announceChange({ locationIds: [before.locationId] });
+
+  const visibleChanges = describeVisibleChanges(revision).join('; ');
+  for (const { memberId, status } of assignments) {
+    if (status === 'draft' || !visibleChanges) continue;
+    const isReoffered = needsReconfirmation && status === 'accepted';
+    if (isReoffered)
+      context.recordAudit({
+        ...subject,
+        action: 'assignment.reoffered',
+        memberId,
+      });
+    context.notifyMember({
+      memberId,
+      kind: 'shift_changed',
+      refId: before.id,
+      text: `Your shift as ${describeShift(before)} has changed: ${visibleChanges}.${isReoffered ? ' Please confirm it again.' : ''}`,
+    });
+  }
+}
+
+/** Applies every edit or throws. The caller has checked that the actor manages the shifts. */
+export async function updateShifts(
+  context: OrganisationContext,
+  edits: readonly ShiftEdit[],
+): Promise<void> {
+  const revisions = (await prepareRevisions(context, edits)).filter(
+    (revision) => describeAllChanges(revision).length > 0,
+  );
+  if (revisions.length === 0) return;
+  await assertAssigneesStillFit(context, revisions);
+
+  await cancelLiveSwaps(
+    context,
+    listAcceptedAssignments(revisions.filter(hasNewTerms)).map(
+      (assignment) => assignment.id,
+    ),
+  );
+  await updateAssignments(
+    context,
+    listAcceptedAssignments(
+      revisions.filter((revision) => revision.needsReconfirmation),
+    ),
+    {
+      status: 'offered',
+      rateSnapshot: null,
+      unitSnapshot: null,
+      pricingSnapshot: null,
+      offeredAt: context.now,
+      respondedAt: null,
+    },
+  );
+  await saveRevisions(context, revisions);
+  for (const revision of revisions) announceRevision(context, revision);
+}
