@@ -9,7 +9,7 @@ const scopeSchema = z.object({
   typeId: idSchema.optional(),
   locationId: idSchema.optional(),
 });
-const filterSchema = scopeSchema.extend({
+export const complianceFilterSchema = scopeSchema.extend({
   /** Defaults to expired, missing and expiring together. */
   status: z.enum(COMPLIANCE_STATUSES).optional(),
 });
@@ -41,7 +41,7 @@ const reminderResultSchema = z.object({
 });
 
 export type ComplianceScope = z.output<typeof scopeSchema>;
-export type ComplianceFilter = z.output<typeof filterSchema>;
+export type ComplianceFilter = z.output<typeof complianceFilterSchema>;
 export type ComplianceSummary = z.output<typeof complianceSummarySchema>;
 export type BookingRisk = z.output<typeof bookingRiskSchema>;
 export type ReminderResult = z.output<typeof reminderResultSchema>;
@@ -62,7 +62,7 @@ export const complianceEndpoints = {
     summary: 'List required documents, earliest expiry first',
     access: 'manager',
     topics: ['documents', 'members'],
-    query: pageQuerySchema.extend(filterSchema.shape),
+    query: pageQuerySchema.extend(complianceFilterSchema.shape),
     response: createPageSchema(documentSummarySchema),
   }),
   listBookingRisks: defineEndpoint({
@@ -82,7 +82,7 @@ export const complianceEndpoints = {
       'Remind everyone who has a document to upload, each at most once in 24 hours',
     access: 'manager',
     topics: [],
-    body: filterSchema,
+    body: complianceFilterSchema,
     response: reminderResultSchema,
   }),
 };

@@ -3,11 +3,16 @@ import {
   type ComplianceType,
   type ComplianceTypeFields,
 } from '@rotaloom/core/contract/complianceTypes';
+import {
+  documentEndpoints,
+  type DocumentAssignment,
+} from '@rotaloom/core/contract/documents';
+import { uploadEndpoints, type Upload } from '@rotaloom/core/contract/uploads';
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import { refreshDocuments } from '@rotaloom/server/features/documents/refresh';
 import { syncRequiredDocuments } from '@rotaloom/server/features/documents/sync';
 import { runSystemAction } from '@rotaloom/server/platform/actions/organisationAction';
-import type { Agency, ServerHandle } from './agency';
+import type { Agency, ServerHandle, TestMember } from './agency';
 
 /** By default "First aid", which needs no expiry date. */
 export function createComplianceType(
@@ -76,4 +81,57 @@ export async function grantDocument(
     refreshDocuments(context, [documentId]),
   );
   return { documentId, uploadId };
+}
+
+/** Creates a type and asks `member` for it. */
+export async function assignDocument(
+  agency: Agency,
+  member: { id: string },
+  typeFields?: Partial<ComplianceTypeFields>,
+): Promise<DocumentAssignment> {
+  const type = await createComplianceType(agency, typeFields);
+  return agency.admin.call(documentEndpoints.assign, {
+    body: { memberId: member.id, typeId: type.id },
+  });
+}
+
+export function getDocument(
+  agency: Agency,
+  id: string,
+): Promise<DocumentAssignment> {
+  return agency.admin.call(documentEndpoints.get, { params: { id } });
+}
+
+export function createPdfBuffer(sizeBytes = 1024): Buffer<ArrayBuffer> {
+  const buffer = Buffer.alloc(sizeBytes, ' ');
+  buffer.write('%PDF-1.7\n');
+  return buffer;
+}
+
+export function createPdfFile(sizeBytes?: number): File {
+  return new File([createPdfBuffer(sizeBytes)], 'certificate.pdf', {
+    type: 'application/pdf',
+  });
+}
+
+export function submitUpload(
+  uploader: TestMember,
+  documentId: string,
+  expiresOn?: PlainDate,
+): Promise<Upload> {
+  return uploader.call(uploadEndpoints.create, {
+    params: { id: documentId },
+    body: { expiresOn },
+    file: createPdfFile(),
+  });
+}
+
+/** Uploads a file as the Admin and approves it, through the API. */
+export async function submitApprovedUpload(
+  agency: Agency,
+  documentId: string,
+  expiresOn?: PlainDate,
+): Promise<Upload> {
+  const { id } = await submitUpload(agency.admin, documentId, expiresOn);
+  return agency.admin.call(uploadEndpoints.approve, { params: { id } });
 }
