@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PAY_UNITS } from '../rules/jobTree';
 import { defineEndpoint } from './endpoint';
 import {
   allowBlank,
@@ -15,7 +16,7 @@ import {
 } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
 
-const payUnitSchema = z.enum(['hour', 'shift'], 'Choose per hour or per shift');
+const payUnitSchema = z.enum(PAY_UNITS, 'Choose per hour or per shift');
 
 const newJobSchema = z.object({
   name: nameSchema,
@@ -54,6 +55,12 @@ const jobSchema = workerJobSchema.extend({
   rateSource: z.object({ id: z.string(), name: z.string() }).nullable(),
 });
 
+const jobQuerySchema = pageQuerySchema.extend({
+  q: searchSchema,
+  archived: queryFlagSchema.optional(),
+});
+
+export type JobQuery = z.output<typeof jobQuerySchema>;
 export type NewJob = z.output<typeof newJobSchema>;
 export type Job = z.output<typeof jobSchema>;
 
@@ -64,10 +71,7 @@ export const jobEndpoints = {
     summary: 'List jobs by name. Workers receive no rates.',
     access: 'member',
     topics: ['jobs'],
-    query: pageQuerySchema.extend({
-      q: searchSchema,
-      archived: queryFlagSchema.optional(),
-    }),
+    query: jobQuerySchema,
     response: createPageSchema(jobSchema),
     workerResponse: createPageSchema(workerJobSchema),
   }),

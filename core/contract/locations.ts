@@ -37,6 +37,12 @@ const locationSchema = workerLocationSchema.extend({
   activeWorkerCount: z.number(),
 });
 
+const locationQuerySchema = pageQuerySchema.extend({
+  q: searchSchema,
+  archived: queryFlagSchema.optional(),
+});
+
+export type LocationQuery = z.output<typeof locationQuerySchema>;
 export type NewLocation = z.output<typeof newLocationSchema>;
 export type Location = z.output<typeof locationSchema>;
 
@@ -47,10 +53,7 @@ export const locationEndpoints = {
     summary: "List locations: all for an Admin, otherwise one's own",
     access: 'member',
     topics: ['locations', 'members'],
-    query: pageQuerySchema.extend({
-      q: searchSchema,
-      archived: queryFlagSchema.optional(),
-    }),
+    query: locationQuerySchema,
     response: createPageSchema(locationSchema),
     workerResponse: createPageSchema(workerLocationSchema),
   }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { COMPLIANCE_STATUSES } from '../rules/documents';
 import { MEMBER_STATUSES, ROLES } from '../rules/permissions';
 import { defineEndpoint } from './endpoint';
 import {
@@ -67,6 +68,7 @@ const memberSchema = z.object({
   maxWeeklyHours: z.number().nullable(),
   optedOut: z.boolean(),
   unavailable: z.array(unavailablePeriodSchema),
+  complianceStatus: z.enum(COMPLIANCE_STATUSES),
   invitationSentAt: z.string().nullable(),
   joinedAt: z.string().nullable(),
   removedAt: z.string().nullable(),
@@ -78,6 +80,7 @@ const memberQuerySchema = pageQuerySchema.extend({
   /** Without it, everyone who has not been removed. */
   status: z.enum(MEMBER_STATUSES).optional(),
   locationId: idSchema.optional(),
+  compliance: z.enum(COMPLIANCE_STATUSES).optional(),
 });
 
 export type NewMember = z.output<typeof newMemberSchema>;

@@ -34,6 +34,13 @@ const retentionYearsSchema = z
   .min(0, RETENTION_MESSAGE)
   .max(50, RETENTION_MESSAGE);
 
+const newOrganisationSchema = z.object({
+  name: nameSchema,
+  timeZone: timeZoneSchema,
+  currency: currencySchema,
+  displayName: allowBlank(nameSchema),
+});
+
 const settingsChangesSchema = z
   .object({
     name: nameSchema,
@@ -69,6 +76,7 @@ const membershipSchema = organisationSchema.extend({
   memberId: z.string(),
   displayName: z.string(),
   role: z.enum(ROLES),
+  locationIds: z.array(z.string()),
   status: z.enum(MEMBER_STATUSES),
   /** Set while a closed organisation can still be reopened. Only its Admins see it. */
   closedAt: z.string().nullable(),
@@ -83,6 +91,7 @@ const organisationDetailSchema = organisationSchema.extend({
 });
 
 export type OrganisationDetail = z.output<typeof organisationDetailSchema>;
+export type NewOrganisation = z.output<typeof newOrganisationSchema>;
 export type SettingsChanges = z.output<typeof settingsChangesSchema>;
 export type Membership = z.output<typeof membershipSchema>;
 
@@ -120,12 +129,7 @@ export const organisationEndpoints = {
     summary: 'Create an organisation and become its Admin',
     access: 'user',
     topics: ['account'],
-    body: z.object({
-      name: nameSchema,
-      timeZone: timeZoneSchema,
-      currency: currencySchema,
-      displayName: allowBlank(nameSchema),
-    }),
+    body: newOrganisationSchema,
     response: membershipSchema,
     status: 201,
   }),

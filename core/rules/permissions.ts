@@ -48,3 +48,25 @@ export function canManageMember(actor: Principal, member: Principal): boolean {
     (member.role === 'worker' && canViewMember(actor, member))
   );
 }
+
+const OWN_FIELDS = ['displayName', 'phone', 'unavailable'] as const;
+const WORKER_FIELDS = [
+  ...OWN_FIELDS,
+  'payrollId',
+  'jobIds',
+  'locationIds',
+  'maxWeeklyHours',
+  'optedOut',
+] as const;
+export const MEMBER_FIELDS = [...WORKER_FIELDS, 'email', 'role'] as const;
+export type MemberField = (typeof MEMBER_FIELDS)[number];
+
+/** Within `locationIds`, a Manager adds and removes only their own locations. */
+export function listEditableFields(
+  actor: Principal & { id: string },
+  member: Principal & { id: string },
+): readonly MemberField[] {
+  if (actor.role === 'admin') return MEMBER_FIELDS;
+  if (actor.id === member.id) return OWN_FIELDS;
+  return canManageMember(actor, member) ? WORKER_FIELDS : [];
+}

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Role } from '@rotaloom/core/rules/permissions';
+import { jobEndpoints } from '@rotaloom/core/contract/jobs';
+import { locationEndpoints } from '@rotaloom/core/contract/locations';
+import {
+  memberEndpoints,
+  type NewMember,
+} from '@rotaloom/core/contract/members';
+import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
 import { ScriptClient } from '@rotaloom/dev/scriptClient';
 import { createSession } from '@rotaloom/server/features/auth/sessions';
 import { createReadContext } from '@rotaloom/server/platform/actions/transaction';
@@ -13,14 +19,6 @@ export interface ServerHandle {
 export type TestUser = ScriptClient & { email: string; userId: string };
 export type TestMember = TestUser & { id: string; displayName: string };
 
-interface MemberFields {
-  email?: string;
-  role?: Role;
-  displayName?: string;
-  jobIds?: string[];
-  locationIds?: string[];
-}
-
 /** An organisation with an Admin, the location "Elm House" and the job "Carer" at 12.00 an hour. */
 export interface Agency {
   id: string;
@@ -28,7 +26,7 @@ export interface Agency {
   locationId: string;
   jobId: string;
   /** Adds an active, signed-in member. By default a worker with the agency's job and location. */
-  addMember(fields?: MemberFields): Promise<TestMember>;
+  addMember(fields?: Partial<NewMember>): Promise<TestMember>;
 }
 
 export function generateEmail(): string {
@@ -55,35 +53,28 @@ export async function createAgency(
   server: ServerHandle,
   fields: { name?: string; timeZone?: string; currency?: string } = {},
 ): Promise<Agency> {
-  const { db, clock } = server.services;
-  const { id: orgId } = await db
-    .insertInto('organisations')
-    .values({
+  const founder = await createUser(server);
+  const {
+    id: orgId,
+    memberId,
+    displayName,
+  } = await founder.call(organisationEndpoints.create, {
+    body: {
       name: 'Harbour Care',
       timeZone: 'Europe/London',
       currency: 'GBP',
-      createdAt: clock.getNow(),
+      displayName: 'Ada Admin',
       ...fields,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const { id: locationId } = await db
-    .insertInto('locations')
-    .values({ orgId, name: 'Elm House' })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const { id: jobId } = await db
-    .insertInto('jobs')
-    .values({
-      orgId,
-      name: 'Carer',
-      code: 'CARER',
-      payRate: '12.00',
-      payUnit: 'hour',
-      depth: 1,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    },
+  });
+  founder.credentials.organisationId = orgId;
+  const admin = Object.assign(founder, { id: memberId, displayName });
+  const { id: locationId } = await admin.call(locationEndpoints.create, {
+    body: { name: 'Elm House' },
+  });
+  const { id: jobId } = await admin.call(jobEndpoints.create, {
+    body: { name: 'Carer', code: 'CARER', payRate: '12.00', payUnit: 'hour' },
+  });
   let memberCount = 0;
 
   async function addMember({
@@ -92,41 +83,23 @@ export async function createAgency(
     displayName = `Person ${++memberCount}`,
     jobIds = [jobId],
     locationIds = [locationId],
-  }: MemberFields = {}): Promise<TestMember> {
+    ...details
+  }: Partial<NewMember> = {}): Promise<TestMember> {
     const user = await createUser(server, email, orgId);
-    const now = clock.getNow();
-    const { id } = await db
-      .insertInto('members')
-      .values({
-        orgId,
-        userId: user.userId,
+    const { id } = await admin.call(memberEndpoints.invite, {
+      body: {
+        ...details,
         email: user.email,
         role,
-        status: 'active',
         displayName,
-        createdAt: now,
-        joinedAt: now,
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    for (const jobId of jobIds)
-      await db
-        .insertInto('memberJobs')
-        .values({ orgId, memberId: id, jobId })
-        .execute();
-    for (const locationId of locationIds)
-      await db
-        .insertInto('memberLocations')
-        .values({ orgId, memberId: id, locationId })
-        .execute();
+        jobIds,
+        locationIds,
+        sendInvitation: false,
+      },
+    });
+    await user.call(organisationEndpoints.join, { params: { id: orgId } });
     return Object.assign(user, { id, displayName });
   }
 
-  const admin = await addMember({
-    role: 'admin',
-    displayName: 'Ada Admin',
-    jobIds: [],
-    locationIds: [],
-  });
   return { id: orgId, admin, locationId, jobId, addMember };
 }

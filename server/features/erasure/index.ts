@@ -1,3 +1,20 @@
+import { runInEveryOrganisation } from '../../platform/actions/organisationAction';
+import { runTransaction } from '../../platform/actions/transaction';
 import type { Feature } from '../../platform/feature';
+import {
+  eraseClosedOrganisations,
+  eraseExpiredMemberData,
+  eraseUnreferencedUsers,
+} from './retention';
 
-export const erasureFeature: Feature = {};
+export const erasureFeature: Feature = {
+  async runNightlyStep(services) {
+    await runTransaction(services, eraseClosedOrganisations);
+    await runInEveryOrganisation(
+      services,
+      ['members', 'documents'],
+      eraseExpiredMemberData,
+    );
+    await runTransaction(services, eraseUnreferencedUsers);
+  },
+};

@@ -53,6 +53,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check ((pay_rate is null) = (pay_unit is null)),
       check ((upcoming_rate is null) = (upcoming_rate_from is null))
     );
+    create index jobs_by_name on jobs (org_id, name, id);
     create unique index jobs_unique_code on jobs (org_id, lower(code));
 
     create table members (

@@ -1,0 +1,188 @@
+import { hasChanged, type Revision } from '@rotaloom/core/changes';
+import { getRequired, indexById } from '@rotaloom/core/collections';
+import type { NewJob } from '@rotaloom/core/contract/jobs';
+import {
+  buildJobTree,
+  getEffectiveRate,
+  listJobAndAncestors,
+  listJobAndDescendants,
+  type JobTree,
+} from '@rotaloom/core/rules/jobTree';
+import { getLocalDate } from '@rotaloom/core/rules/time';
+import type { MemberContext } from '../../platform/actions/context';
+import { updateRecords } from '../../platform/actions/records';
+import { lockStructure } from '../../platform/actions/structureLock';
+import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
+import { NotFoundError } from '../../platform/errors';
+import { assertComplianceTypesExist } from '../complianceTypes/queries';
+import { syncRequiredDocuments } from '../documents/sync';
+import { recordJobRevision } from './audit';
+import { applyJobChanges } from './edits';
+import { loadJobs, type JobRow } from './queries';
+import {
+  assertFutureShiftsHaveRates,
+  assertUniqueCodes,
+  assertWithinJobLimit,
+  assertWithinMaxDepth,
+  computeDepth,
+} from './validation';
+
+/** The caller generates the ids of new jobs, so that one can be the parent of another. */
+interface JobBatch {
+  created?: (NewJob & { id: string })[];
+  updated?: (Partial<NewJob> & { id: string })[];
+}
+
+const RATE_COLUMNS = [
+  'parentId',
+  'payRate',
+  'payUnit',
+  'upcomingRate',
+  'upcomingRateFrom',
+] as const;
+const COLUMNS = [
+  ...RATE_COLUMNS,
+  'name',
+  'code',
+  'overtimeMultiplier',
+  'depth',
+  'archived',
+] as const;
+
+const JOB_DEFAULTS = {
+  parentId: null,
+  payRate: null,
+  payUnit: null,
+  upcomingRate: null,
+  upcomingRateFrom: null,
+  overtimeMultiplier: null,
+  requiredComplianceTypeIds: [],
+  depth: 1,
+  archived: false,
+};
+
+/** Archiving a job archives its descendants, and restoring one restores its ancestors. */
+function propagateArchiving(storedTree: JobTree<JobRow>, jobs: JobRow[]): void {
+  const tree = buildJobTree(jobs);
+  const toggledJobs = jobs.filter(
+    (job) => storedTree.jobsById.get(job.id)?.archived === !job.archived,
+  );
+  for (const { id, archived } of toggledJobs) {
+    const relatives = archived
+      ? listJobAndDescendants(tree, id)
+      : listJobAndAncestors(tree, id);
+    for (const relative of relatives) relative.archived = archived;
+  }
+}
+
+/** Returns copies of all the organisation's jobs as they are after `batch`. */
+function applyBatch(
+  { orgId, organisation, now }: MemberContext,
+  storedTree: JobTree<JobRow>,
+  { created = [], updated = [] }: JobBatch,
+): JobRow[] {
+  assertWithinJobLimit(storedTree.jobsById.size + created.length);
+  const today = getLocalDate(now, organisation.timeZone);
+  const jobsById = new Map(storedTree.jobsById);
+  for (const { id, name, code } of created)
+    jobsById.set(id, { ...JOB_DEFAULTS, orgId, id, name, code });
+  for (const { id, ...changes } of [...created, ...updated]) {
+    const job = jobsById.get(id);
+    if (!job) throw new NotFoundError('job');
+    const effectiveUnit = getEffectiveRate(storedTree, id, today)?.unit ?? null;
+    jobsById.set(id, applyJobChanges(job, changes, { today, effectiveUnit }));
+  }
+
+  const jobs = [...jobsById.values()].map((job) => ({
+    ...job,
+    depth: computeDepth(jobsById, job),
+  }));
+  assertWithinMaxDepth(jobs);
+  assertUniqueCodes(jobs);
+  propagateArchiving(storedTree, jobs);
+  return jobs;
+}
+
+async function replaceRequiredTypes(
+  { db, orgId }: MemberContext,
+  jobs: JobRow[],
+): Promise<void> {
+  await db
+    .deleteFrom('jobComplianceTypes')
+    .where('orgId', '=', orgId)
+    .where(
+      matchAnyId(
+        'jobId',
+        jobs.map((job) => job.id),
+      ),
+    )
+    .execute();
+  const rows = jobs.flatMap((job) =>
+    job.requiredComplianceTypeIds.map((typeId) => ({
+      orgId,
+      jobId: job.id,
+      typeId,
+    })),
+  );
+  if (rows.length > 0)
+    await buildBulkInsert(db, 'jobComplianceTypes', rows).execute();
+}
+
+/** Validates the tree that results from `batch`, and writes nothing. A 409 carries the `jobId` at fault. */
+export async function planJobs(
+  context: MemberContext,
+  batch: JobBatch,
+): Promise<{ newJobs: JobRow[]; revisions: Revision<JobRow>[] }> {
+  const { created = [], updated = [] } = batch;
+  await assertComplianceTypesExist(
+    context,
+    [...created, ...updated].flatMap(
+      (job) => job.requiredComplianceTypeIds ?? [],
+    ),
+  );
+
+  const storedJobs = await loadJobs(context);
+  const jobs = applyBatch(context, buildJobTree(storedJobs), batch);
+
+  const jobsById = indexById(jobs);
+  const newJobs = created.map(({ id }) => getRequired(jobsById, id));
+  const revisions = storedJobs
+    .map((before) => ({ before, after: getRequired(jobsById, before.id) }))
+    .filter((revision) =>
+      hasChanged(revision, [...COLUMNS, 'requiredComplianceTypeIds']),
+    );
+  if (revisions.some((revision) => hasChanged(revision, RATE_COLUMNS)))
+    await assertFutureShiftsHaveRates(context, buildJobTree(jobs));
+
+  return { newJobs, revisions };
+}
+
+export async function saveJobs(
+  context: MemberContext,
+  batch: JobBatch,
+): Promise<void> {
+  await lockStructure(context);
+  const { newJobs, revisions } = await planJobs(context, batch);
+  const changedJobs = revisions.map(({ after }) => after);
+  if (newJobs.length > 0) {
+    const rows = newJobs.map(({ requiredComplianceTypeIds, ...row }) => row);
+    await buildBulkInsert(context.db, 'jobs', rows).execute();
+  }
+  await updateRecords(context, 'jobs', COLUMNS, changedJobs);
+  await replaceRequiredTypes(context, [...newJobs, ...changedJobs]);
+
+  const changesRequirements =
+    newJobs.some((job) => job.requiredComplianceTypeIds.length > 0) ||
+    revisions.some((revision) =>
+      hasChanged(revision, [
+        'parentId',
+        'archived',
+        'requiredComplianceTypeIds',
+      ]),
+    );
+  if (changesRequirements) await syncRequiredDocuments(context);
+
+  for (const { id } of newJobs)
+    context.recordAudit({ action: 'job.created', jobId: id });
+  for (const revision of revisions) recordJobRevision(context, revision);
+}

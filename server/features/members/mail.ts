@@ -1,0 +1,84 @@
+import { DAY_MS } from '@rotaloom/core/rules/time';
+import type { MemberContext } from '../../platform/actions/context';
+import { consumeRateLimit } from '../../platform/actions/rateLimit';
+import { matchAnyId } from '../../platform/database/bulk';
+import { enqueueMail } from '../../platform/mail/outbox';
+import type { MailContent } from '../../platform/mail/template';
+
+const MAX_MESSAGES_PER_DAY = 20_000;
+
+/** Counted by account rather than by member, so that more organisations give no more mail. */
+async function enqueueLimitedMail(
+  context: MemberContext,
+  messages: (MailContent & { memberId: string })[],
+): Promise<void> {
+  if (messages.length === 0) return;
+  const { userId } = await context.db
+    .selectFrom('members')
+    .select('userId')
+    .where('orgId', '=', context.orgId)
+    .where('id', '=', context.actor.id)
+    .executeTakeFirstOrThrow();
+  const limit = {
+    key: `invitation-mail ${userId}`,
+    maxCount: MAX_MESSAGES_PER_DAY,
+    windowMs: DAY_MS,
+    message: `One person can send ${MAX_MESSAGES_PER_DAY.toLocaleString('en-GB')} invitations a day.`,
+  };
+  await consumeRateLimit(context, limit, messages.length);
+  await enqueueMail(context, messages);
+}
+
+export async function mailInvitations(
+  context: MemberContext,
+  memberIds: string[],
+): Promise<void> {
+  const { db, orgId, organisation, actor, now, services } = context;
+  const recipients = await db
+    .updateTable('members')
+    .set({ invitationDue: false, invitationSentAt: now })
+    .where('orgId', '=', orgId)
+    .where(matchAnyId('id', memberIds))
+    .where('email', 'is not', null)
+    .returning(['id', 'email', 'status'])
+    .$narrowType<{ email: string }>()
+    .execute();
+
+  const messages = recipients.map(({ id, email, status }) => ({
+    memberId: id,
+    recipient: email,
+    subject: `Join ${organisation.name} on Rotaloom`,
+    sections: [
+      {
+        text: `${actor.displayName} has invited you to ${organisation.name} on Rotaloom, where you can see your shifts, swap them and keep your documents up to date.`,
+      },
+      {
+        text: `Sign in as ${email}${status === 'invited' ? ', then choose Join' : ''}. You do not need a password.`,
+        link: {
+          label: 'Open Rotaloom',
+          url: `${services.settings.PUBLIC_URL}/app`,
+        },
+      },
+    ],
+  }));
+  await enqueueLimitedMail(context, messages);
+}
+
+export function mailAddressChangeNotices(
+  context: MemberContext,
+  formerAddresses: { memberId: string; recipient: string }[],
+): Promise<void> {
+  const { name } = context.organisation;
+  return enqueueLimitedMail(
+    context,
+    formerAddresses.map((address) => ({
+      ...address,
+      subject: `Your sign-in address for ${name} has changed`,
+      sections: [
+        {
+          text: `An Admin of ${name} has moved your account to a new e-mail address, so this address no longer has access. If you did not expect this, contact ${name}.`,
+        },
+      ],
+    })),
+  );
+}

@@ -1,0 +1,140 @@
+import type { Member, MemberQuery } from '@rotaloom/core/contract/members';
+import type { Page } from '@rotaloom/core/contract/pagination';
+import { canViewMember } from '@rotaloom/core/rules/permissions';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import {
+  assertManagesLocation,
+  matchVisibleMember,
+} from '../../platform/actions/authorisation';
+import type {
+  MemberContext,
+  OrganisationContext,
+} from '../../platform/actions/context';
+import { assertRecordsExist } from '../../platform/actions/records';
+import { selectLocationIds } from '../../platform/authentication';
+import { matchAnyId } from '../../platform/database/bulk';
+import { fetchPage } from '../../platform/database/pagination';
+import type { DB, Members } from '../../platform/database/schema.generated';
+import { matchSearchText } from '../../platform/database/search';
+import { ForbiddenError, NotFoundError } from '../../platform/errors';
+import { lockMembersAndShifts } from '../booking/locks';
+import { selectMemberComplianceStatus } from '../compliance/status';
+
+export type MemberRow = Selectable<Members> &
+  Pick<Member, 'jobIds' | 'locationIds' | 'unavailable'>;
+
+function selectMemberRows({
+  db,
+  orgId,
+}: OrganisationContext): SelectQueryBuilder<DB, 'members', MemberRow> {
+  return db
+    .selectFrom('members')
+    .selectAll()
+    .select([
+      selectLocationIds(),
+      sql<string[]>`array(
+        select job_id from member_jobs where org_id = members.org_id and member_id = members.id
+      )`.as('jobIds'),
+    ])
+    .where('orgId', '=', orgId)
+    .$narrowType<Pick<Member, 'unavailable'>>();
+}
+
+function selectMembers(
+  context: OrganisationContext,
+): SelectQueryBuilder<DB, 'members', Member> {
+  return selectMemberRows(context).select([
+    sql<Member['jobs']>`array(
+      select json_build_object('id', id, 'name', name) from member_jobs
+      join jobs on jobs.org_id = member_jobs.org_id and jobs.id = job_id
+      where member_jobs.org_id = members.org_id and member_id = members.id
+      order by name
+    )`.as('jobs'),
+    sql<Member['locations']>`array(
+      select json_build_object('id', id, 'name', name) from member_locations
+      join locations on locations.org_id = member_locations.org_id and locations.id = location_id
+      where member_locations.org_id = members.org_id and member_id = members.id
+      order by name
+    )`.as('locations'),
+    selectMemberComplianceStatus(context).as('complianceStatus'),
+  ]);
+}
+
+/** Locks the members until the transaction ends. Throws a 404 if one is unknown. */
+export async function loadMembersForUpdate(
+  context: OrganisationContext,
+  memberIds: string[],
+): Promise<MemberRow[]> {
+  await lockMembersAndShifts(context, { memberIds });
+  const members = await selectMemberRows(context)
+    .where(matchAnyId('id', memberIds))
+    .execute();
+  if (members.length < new Set(memberIds).size)
+    throw new NotFoundError('person');
+  return members;
+}
+
+export async function loadMemberForUpdate(
+  context: OrganisationContext,
+  memberId: string,
+): Promise<MemberRow> {
+  await lockMembersAndShifts(context, { memberIds: [memberId] });
+  return selectMemberRows(context)
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('person'));
+}
+
+export function getMember(
+  context: MemberContext,
+  memberId: string,
+): Promise<Member> {
+  return selectMembers(context)
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('person'));
+}
+
+export async function getVisibleMember(
+  context: MemberContext,
+  memberId: string,
+): Promise<Member> {
+  const member = await getMember(context, memberId);
+  if (member.id !== context.actor.id && !canViewMember(context.actor, member))
+    throw new ForbiddenError('You do not manage this person.');
+  return member;
+}
+
+export async function listMembers(
+  context: MemberContext,
+  { cursor, q, role, status, locationId, compliance }: MemberQuery,
+): Promise<Page<Member>> {
+  const { db, orgId } = context;
+  let query = selectMembers(context)
+    .where(matchVisibleMember(context, 'members.id'))
+    .where(matchSearchText(['displayName', 'email', 'phone', 'payrollId'], q));
+  query = status
+    ? query.where('status', '=', status)
+    : query.where('status', '<>', 'removed');
+  if (role) query = query.where('role', '=', role);
+  if (compliance)
+    query = query.where(selectMemberComplianceStatus(context), '=', compliance);
+  if (locationId) {
+    await assertRecordsExist(context, 'locations', [locationId]);
+    assertManagesLocation(context, locationId);
+    query = query.where(
+      'id',
+      'in',
+      db
+        .selectFrom('memberLocations')
+        .select('memberId')
+        .where('orgId', '=', orgId)
+        .where('locationId', '=', locationId),
+    );
+  }
+  return fetchPage(db, query, {
+    cursor,
+    sortKeys: [
+      ['displayName', 'text'],
+      ['id', 'uuid'],
+    ],
+  });
+}
