@@ -6,7 +6,7 @@ import {
   useOrganisations,
 } from '@/contexts/OrganisationsContext';
 import { QueryProvider } from '@/contexts/QueryProvider';
-import { QueueProvider } from '@/contexts/QueueContext';
+import { BackgroundQueues, QueueProvider } from '@/contexts/QueueContext';
 import { RegistryContext } from '@/contexts/RegistryContext';
 import { useAuth, useMembership } from '@/hooks';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -47,6 +47,7 @@ function SessionGuard(): ReactNode {
     <QueryProvider key={session.token}>
       <OrganisationsProvider>
         <MembershipGuard />
+        <BackgroundQueues />
       </OrganisationsProvider>
     </QueryProvider>
   );

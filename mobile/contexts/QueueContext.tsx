@@ -15,7 +15,8 @@ import { ActionQueue } from '@/services/actionQueue';
 import { invalidateTopics } from '@/services/queryClient';
 import { getStorageKey } from '@/services/userStorage';
 import { useSession } from './AuthContext';
-import { useMembership } from './MembershipContext';
+import { MembershipContext, useMembership } from './MembershipContext';
+import { isAccessible, useOrganisations } from './OrganisationsContext';
 import { useRequiredContext } from './useRequiredContext';
 
 export const QueueContext = createContext<ActionQueue | null>(null);
@@ -50,6 +51,21 @@ export function QueueProvider({ children }: PropsWithChildren): ReactNode {
   }, [queue, api, queryClient]);
 
   return <QueueContext value={queue}>{children}</QueueContext>;
+}
+
+/** Sends what was queued in the user's other organisations before they switched. */
+export function BackgroundQueues(): ReactNode {
+  const { memberships, currentMembership } = useOrganisations();
+  return memberships.data
+    ?.filter(
+      (membership) =>
+        isAccessible(membership) && membership !== currentMembership,
+    )
+    .map((membership) => (
+      <MembershipContext key={membership.id} value={membership}>
+        <QueueProvider />
+      </MembershipContext>
+    ));
 }
 
 export function useQueue(): ActionQueue {

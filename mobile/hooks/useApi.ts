@@ -17,6 +17,7 @@ import {
   ApiError,
   ConnectionError,
   hasErrorStatus,
+  isUnavailable,
 } from '@/services/apiErrors';
 import { invalidateMemberships } from '@/services/queryClient';
 
@@ -62,10 +63,7 @@ export function useApi(): SessionApi {
         if (error instanceof ApiError) onlineManager.setOnline(true);
         if (hasErrorStatus(error, 401)) expireSession(token);
         // A 403 can mean a changed role, and a 404 a lost membership.
-        if (
-          isMemberEndpoint &&
-          (hasErrorStatus(error, 403) || hasErrorStatus(error, 404))
-        )
+        if (isMemberEndpoint && isUnavailable(error))
           void invalidateMemberships(queryClient);
         throw error;
       }

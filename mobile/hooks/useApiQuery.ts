@@ -9,6 +9,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useReportLastUpdated } from '@/contexts/LastUpdatedContext';
 import type { ApiInput } from '@/services/apiClient';
 import { getQueryOptions } from '@/services/queryClient';
 import { useApi } from './useApi';
@@ -26,7 +27,7 @@ export function useApiQuery<E extends Endpoint>(
   { keepPrevious, refetchInterval }: ApiQueryOptions<EndpointResponse<E>> = {},
 ): UseQueryResult<EndpointResponse<E>> {
   const api = useApi();
-  return useQuery<EndpointResponse<E>>({
+  const query = useQuery<EndpointResponse<E>>({
     ...getQueryOptions(endpoint, input, api.organisationId, 'single'),
     queryFn: input
       ? ({ signal }) => api.request(endpoint, input, { signal })
@@ -34,4 +35,6 @@ export function useApiQuery<E extends Endpoint>(
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     refetchInterval,
   });
+  useReportLastUpdated(query.dataUpdatedAt);
+  return query;
 }

@@ -1,3 +1,4 @@
+import { TOPICS } from '@rotaloom/core/contract/topics';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSession } from '@/contexts/AuthContext';
@@ -7,6 +8,7 @@ import {
   invalidateMemberships,
   invalidateTopics,
 } from '@/services/queryClient';
+import { createTopicBatcher } from '@/services/topicBatcher';
 
 /** Refetches the data that the server reports as changed. */
 export function useLiveUpdates(): void {
@@ -15,16 +17,17 @@ export function useLiveUpdates(): void {
   const { id: organisationId } = useMembership();
   const queryClient = useQueryClient();
 
-  useEffect(
-    () =>
-      live.subscribe(
-        { token, organisationId },
-        {
-          onChange: (topics) => void invalidateTopics(queryClient, topics),
-          onConnect: () => void queryClient.invalidateQueries(),
-          onReject: () => void invalidateMemberships(queryClient),
-        },
-      ),
-    [live, token, organisationId, queryClient],
-  );
+  useEffect(() => {
+    const refreshTopics = createTopicBatcher((topics) =>
+      invalidateTopics(queryClient, topics),
+    );
+    return live.subscribe(
+      { token, organisationId },
+      {
+        onChange: (topics) => void refreshTopics(topics),
+        onConnect: () => void refreshTopics(TOPICS),
+        onReject: () => void invalidateMemberships(queryClient),
+      },
+    );
+  }, [live, token, organisationId, queryClient]);
 }

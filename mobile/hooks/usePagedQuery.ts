@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { z } from 'zod';
+import { useReportLastUpdated } from '@/contexts/LastUpdatedContext';
 import type { ApiInput, RequestParts } from '@/services/apiClient';
 import { getQueryOptions } from '@/services/queryClient';
 import { useApi, type SessionApi } from './useApi';
@@ -75,6 +76,7 @@ export function usePagedQuery<E extends PagedEndpoint>(
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
+  useReportLastUpdated(query.dataUpdatedAt);
   const pages = query.data?.pages;
   const items = useMemo(
     () => pages?.flatMap((page) => page.items) ?? [],
@@ -118,9 +120,11 @@ export function useAllPages<E extends PagedEndpoint>(
     return items;
   }
 
-  return useQuery({
+  const query = useQuery({
     ...getQueryOptions(endpoint, input, api.organisationId, 'allPages'),
     queryFn: input ? ({ signal }) => fetchAllPages(input, signal) : skipToken,
     refetchInterval,
   });
+  useReportLastUpdated(query.dataUpdatedAt);
+  return query;
 }

@@ -84,9 +84,7 @@ export class ActionQueue {
       serverErrorCount: 0,
     };
     await this.updateActions((actions) =>
-      actions.some((other) => isDuplicate(other, action))
-        ? actions
-        : [...actions, action],
+      isDuplicate(action, actions) ? actions : [...actions, action],
     );
     void this.flush();
   }
@@ -200,10 +198,10 @@ export class ActionQueue {
 }
 
 /** Detects a double tap. */
-function isDuplicate(queued: QueuedAction, added: QueuedAction): boolean {
-  return (
-    queued.status !== 'rejected' &&
-    queued.recordId === added.recordId &&
-    queued.endpoint.path === added.endpoint.path
+function isDuplicate(added: QueuedAction, actions: QueuedAction[]): boolean {
+  const previous = actions.findLast(
+    ({ recordId, status }) =>
+      recordId === added.recordId && status !== 'rejected',
   );
+  return previous?.endpoint.path === added.endpoint.path;
 }

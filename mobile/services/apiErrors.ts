@@ -1,4 +1,4 @@
-import type { Problem } from '@rotaloom/core/contract/problem';
+import { problemSchema, type Problem } from '@rotaloom/core/contract/problem';
 
 /** The server responded with an error status. */
 export class ApiError extends Error {
@@ -22,12 +22,33 @@ export class ConnectionError extends Error {
   }
 }
 
+/** `body` is JSON text or its parsed value. From a proxy it may not be a problem document. */
+export function parseApiError(status: number, body: unknown): ApiError {
+  try {
+    return new ApiError(
+      problemSchema.parse(typeof body === 'string' ? JSON.parse(body) : body),
+    );
+  } catch {
+    return new ApiError({
+      status,
+      title: 'Unexpected response',
+      code: 'unexpected_response',
+      detail: 'The server could not do that just now. Try again.',
+    });
+  }
+}
+
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.problem.code === code;
 }
 
 export function hasErrorStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.problem.status === status;
+}
+
+/** The record does not exist or the user may not see it, so cached data must not be shown. */
+export function isUnavailable(error: unknown): boolean {
+  return hasErrorStatus(error, 403) || hasErrorStatus(error, 404);
 }
 
 /** Returns text for the user. */

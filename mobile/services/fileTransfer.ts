@@ -1,13 +1,10 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { downloadAsync, FileSystemSessionType } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { UploadFile } from './apiClient';
-
-interface DownloadedFile {
-  content: ArrayBuffer;
-  name: string;
-  mimeType: string;
-}
+import { ConnectionError, parseApiError } from './apiErrors';
 
 declare global {
   interface FormData {
@@ -39,23 +36,50 @@ function getDownloadDirectory(): Directory {
   return new Directory(Paths.cache, 'downloads');
 }
 
-export async function saveFile({
-  content,
-  name,
-  mimeType,
-}: DownloadedFile): Promise<void> {
-  if (Platform.OS === 'web') {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
-    link.download = name;
-    link.click();
-    URL.revokeObjectURL(link.href);
-    return;
-  }
-  const file = new File(getDownloadDirectory(), name);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(new Uint8Array(content));
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+function parseFileName(contentDisposition = ''): string {
+  const encodedName = /filename\*=UTF-8''([^;]+)/i.exec(
+    contentDisposition,
+  )?.[1];
+  const name = encodedName
+    ? decodeURIComponent(encodedName)
+    : /filename="?([^";]+)/i.exec(contentDisposition)?.[1];
+  return name?.replace(/[/\\]/g, '-') ?? 'download';
+}
+
+export function saveInBrowser(
+  content: Blob,
+  contentDisposition: string | undefined,
+): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(content);
+  link.download = parseFileName(contentDisposition);
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** Streams the response to disk, because an export can be larger than a phone's memory. */
+export async function downloadAndShare(
+  url: string,
+  headers: Record<string, string>,
+): Promise<void> {
+  const directory = new Directory(getDownloadDirectory(), randomUUID());
+  directory.create({ intermediates: true });
+  const file = new File(directory, 'response');
+  // Only the legacy API exposes the response's status and headers.
+  const response = await downloadAsync(url, file.uri, {
+    headers,
+    sessionType: FileSystemSessionType.FOREGROUND,
+  }).catch(() => {
+    throw new ConnectionError('network');
+  });
+  if (response.status >= 400)
+    throw parseApiError(response.status, await file.text());
+
+  const name = parseFileName(
+    new Headers(response.headers).get('content-disposition') ?? undefined,
+  );
+  file.rename(name);
+  await shareAsync(file.uri, { dialogTitle: name });
 }
 
 export function deleteDownloads(): void {
@@ -64,11 +88,14 @@ export function deleteDownloads(): void {
   if (directory.exists) directory.delete();
 }
 
-export function readAsDataUri(blob: Blob): Promise<string> {
+export function readBlob(
+  blob: Blob,
+  method: 'readAsText' | 'readAsDataURL',
+): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(String(reader.result));
     reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
+    reader[method](blob);
   });
 }

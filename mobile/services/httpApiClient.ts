@@ -1,14 +1,19 @@
 import type { Endpoint } from '@rotaloom/core/contract/endpoint';
-import { problemSchema, type Problem } from '@rotaloom/core/contract/problem';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { Platform } from 'react-native';
 import type {
   ApiClient,
   Credentials,
   RequestOptions,
   RequestParts,
 } from './apiClient';
-import { ApiError, ConnectionError } from './apiErrors';
-import { createUploadBody, readAsDataUri, saveFile } from './fileTransfer';
+import { ConnectionError, parseApiError } from './apiErrors';
+import {
+  createUploadBody,
+  downloadAndShare,
+  readBlob,
+  saveInBrowser,
+} from './fileTransfer';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 /** How long the server may take to process an uploaded file or to generate a download. */
@@ -30,32 +35,21 @@ function buildPath(pathTemplate: string, params: unknown): string {
   );
 }
 
-/** A proxy in front of the server can respond with a body that is not a problem document. */
-function parseProblem({ data, status }: AxiosResponse<unknown>): Problem {
-  try {
-    return problemSchema.parse(
-      data instanceof ArrayBuffer
-        ? JSON.parse(new TextDecoder().decode(data))
-        : data,
-    );
-  } catch {
-    return {
-      status,
-      title: 'Unexpected response',
-      code: 'unexpected_response',
-      detail: 'The server could not do that just now. Try again.',
-    };
-  }
-}
-
-function parseFileName(contentDisposition: string): string {
-  const encodedName = /filename\*=UTF-8''([^;]+)/i.exec(
-    contentDisposition,
-  )?.[1];
-  const name = encodedName
-    ? decodeURIComponent(encodedName)
-    : /filename="?([^";]+)/i.exec(contentDisposition)?.[1];
-  return name?.replace(/[/\\]/g, '-') ?? 'download';
+function buildHeaders({
+  token,
+  organisationId,
+  idempotencyKey,
+  file,
+}: Credentials & RequestOptions): Record<string, string> {
+  return Object.fromEntries(
+    listDefinedEntries({
+      Authorization: token && `Bearer ${token}`,
+      'Organisation-Id': organisationId,
+      'Idempotency-Key': idempotencyKey,
+      // Without this axios labels a FormData body as URL-encoded on Android.
+      'Content-Type': file && 'multipart/form-data',
+    }),
+  );
 }
 
 export function createHttpApiClient(baseURL: string): ApiClient {
@@ -65,17 +59,22 @@ export function createHttpApiClient(baseURL: string): ApiClient {
     paramsSerializer: { indexes: null },
   });
 
+  function buildUrl(
+    { path }: Endpoint,
+    { params, query }: RequestParts,
+  ): string {
+    return http.getUri({ url: buildPath(path, params), params: query });
+  }
+
   async function sendRequest(
     endpoint: Endpoint,
-    { params, query, body }: RequestParts,
+    input: RequestParts,
     options: Credentials & RequestOptions,
-    responseType: AxiosRequestConfig['responseType'] = 'json',
   ): Promise<AxiosResponse> {
-    const { token, organisationId, idempotencyKey, file, onProgress, signal } =
-      options;
+    const { file, onProgress, signal } = options;
     const data = file
-      ? await createUploadBody(listDefinedEntries(body), file)
-      : body;
+      ? await createUploadBody(listDefinedEntries(input.body), file)
+      : input.body;
 
     // axios's own timeout limits the whole request, which would abort a slow but progressing transfer.
     const controller = new AbortController();
@@ -91,18 +90,10 @@ export function createHttpApiClient(baseURL: string): ApiClient {
 
     const config: AxiosRequestConfig = {
       method: endpoint.method,
-      url: buildPath(endpoint.path, params),
-      params: query,
+      url: buildUrl(endpoint, input),
+      headers: buildHeaders(options),
       data: data ?? (endpoint.method === 'POST' ? {} : undefined),
-      responseType,
       signal: controller.signal,
-      headers: {
-        Authorization: token && `Bearer ${token}`,
-        'Organisation-Id': organisationId,
-        'Idempotency-Key': idempotencyKey,
-        // Without this axios labels a FormData body as URL-encoded on Android.
-        ...(file && { 'Content-Type': 'multipart/form-data' }),
-      },
     };
     if (file) {
       config.onUploadProgress = ({ progress = 0 }) => {
@@ -112,9 +103,11 @@ export function createHttpApiClient(baseURL: string): ApiClient {
         onProgress?.(progress);
       };
     }
-    if (endpoint.download)
+    if (endpoint.download) {
+      config.responseType = 'blob';
       config.onDownloadProgress = () =>
         restartTimeout(FILE_PROCESSING_TIMEOUT_MS);
+    }
 
     let response: AxiosResponse;
     try {
@@ -127,31 +120,36 @@ export function createHttpApiClient(baseURL: string): ApiClient {
     } finally {
       clearTimeout(timer);
     }
-    if (response.status >= 400) throw new ApiError(parseProblem(response));
-    return response;
+    if (response.status < 400) return response;
+    throw parseApiError(
+      response.status,
+      endpoint.download
+        ? await readBlob(response.data, 'readAsText')
+        : response.data,
+    );
   }
 
   return {
     async request(endpoint, input, options) {
       const response = await sendRequest(endpoint, input, options);
-      return response.status === 204 ? undefined : response.data;
+      if (response.status === 204) return undefined;
+      // A captive portal responds 200 with HTML, and the request never reached the server.
+      if (typeof response.data !== 'object')
+        throw new ConnectionError('network');
+      return response.data;
     },
     async downloadFile(endpoint, input, credentials) {
-      const { data, headers } = await sendRequest(
-        endpoint,
-        input,
-        credentials,
-        'arraybuffer',
-      );
-      await saveFile({
-        content: data,
-        name: parseFileName(String(headers['content-disposition'])),
-        mimeType: String(headers['content-type']).replace(/;.*/, ''),
-      });
+      if (Platform.OS !== 'web')
+        return downloadAndShare(
+          buildUrl(endpoint, input),
+          buildHeaders(credentials),
+        );
+      const { data, headers } = await sendRequest(endpoint, input, credentials);
+      saveInBrowser(data, headers['content-disposition']);
     },
     async loadImageUri(endpoint, input, credentials) {
-      const { data } = await sendRequest(endpoint, input, credentials, 'blob');
-      return readAsDataUri(data);
+      const { data } = await sendRequest(endpoint, input, credentials);
+      return readBlob(data, 'readAsDataURL');
     },
   };
 }

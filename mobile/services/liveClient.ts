@@ -18,7 +18,7 @@ export interface LiveClient {
   subscribe(credentials: LiveCredentials, handlers: LiveHandlers): () => void;
 }
 
-const REJECTED_RETRY_DELAY_MS = 5000;
+const REJECTED_RETRY_DELAY_MS = 2000;
 
 export function createLiveClient(serverUrl: string): LiveClient {
   return {

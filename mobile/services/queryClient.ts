@@ -4,8 +4,10 @@ import {
 } from '@rotaloom/core/contract/endpoint';
 import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
 import type { Topic } from '@rotaloom/core/contract/topics';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import type { RequestParts } from './apiClient';
+import { isCachedOffline } from './offlineCache';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -27,7 +29,9 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         networkMode: 'always',
-        refetchOnReconnect: 'always',
+        refetchOnReconnect: true,
+        // A suspended phone app misses live events. A background browser tab does not.
+        refetchOnWindowFocus: Platform.OS === 'web' || 'always',
         retry: false,
         staleTime: STALE_TIME_MS,
       },
@@ -42,7 +46,7 @@ export function getQueryOptions(
   input: RequestParts | null,
   currentOrganisationId: string | undefined,
   shape: 'single' | 'paged' | 'allPages' | 'image',
-): { queryKey: QueryKey; meta: QueryMeta } {
+): { queryKey: QueryKey; meta: QueryMeta; gcTime?: number } {
   const { access, path, topics } = endpoint;
   const organisationId = requiresMembership(access)
     ? (currentOrganisationId ?? null)
@@ -50,18 +54,24 @@ export function getQueryOptions(
   return {
     queryKey: [organisationId, path, shape, input],
     meta: { organisationId, path, topics },
+    // Garbage collection would also drop the query from the stored cache.
+    gcTime: isCachedOffline(path) ? Infinity : undefined,
   };
 }
 
 /** Resolves when the affected queries that are in use have been refetched. */
-export function invalidateTopics(
+export async function invalidateTopics(
   queryClient: QueryClient,
   topics: readonly Topic[],
 ): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ meta }) =>
-      meta?.topics.some((topic) => topics.includes(topic)) ?? false,
+  function isAffected({ meta }: Query): boolean {
+    return meta?.topics.some((topic) => topics.includes(topic)) ?? false;
+  }
+  // Invalidation does not restart a query's first fetch, whose response may predate the change.
+  await queryClient.cancelQueries({
+    predicate: (query) => isAffected(query) && query.state.data === undefined,
   });
+  await queryClient.invalidateQueries({ predicate: isAffected });
 }
 
 export function invalidateMemberships(queryClient: QueryClient): Promise<void> {

@@ -3,6 +3,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { PushBanner } from '@/components/notifications/PushBanner';
 import { RouteFrame } from '@/components/shell/RouteFrame';
 import { SideRail } from '@/components/shell/SideRail';
 import { TabBar } from '@/components/shell/TabBar';
@@ -81,6 +82,7 @@ export function MainNavigator(): ReactNode {
             <View role="main" className="flex-1">
               {children}
             </View>
+            <PushBanner />
           </View>
         )}
       >

@@ -1,9 +1,6 @@
-import {
-  NOTIFICATION_KINDS,
-  type NotificationKind,
-} from '@rotaloom/core/contract/notificationKinds';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { EmptyState, LoadingState, Screen } from '@/components/common';
+import { isNotificationKind } from '@/components/notifications/kindStyles';
 import {
   isAccessible,
   useOrganisations,
@@ -11,10 +8,6 @@ import {
 import { useRegistry } from '@/contexts/RegistryContext';
 import { useAppNavigation, useMembership, useRouteParams } from '@/hooks';
 import { useOpenOrganisation } from '@/hooks/useOpenOrganisation';
-
-function isNotificationKind(kind: string): kind is NotificationKind {
-  return Object.keys(NOTIFICATION_KINDS).includes(kind);
-}
 
 /** The target of mail links and push messages: switches organisation, then opens the subject. */
 export function OpenNotificationScreen(): ReactNode {

@@ -48,7 +48,7 @@ export function OrganisationsScreen(): ReactNode {
                 <MenuRow
                   icon="plus"
                   title={createAction.label}
-                  subtitle="Set up another agency, as its Admin"
+                  subtitle="Set up your own agency"
                   onPress={createAction.onPress}
                 />
               </MenuGroup>

@@ -39,9 +39,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const refreshControl = useRefreshControl(onRefresh);
+  const kind = use(ScreenKindContext);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
-  const showsSyncStatus =
-    use(QueueContext) !== null && use(ScreenKindContext) !== 'pane';
+  const showsSyncStatus = use(QueueContext) !== null && kind !== 'pane';
 
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const bottomMargin = GUTTER + (footer ? 0 : bottomInset);

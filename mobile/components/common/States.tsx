@@ -4,7 +4,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import {
   ConnectionError,
   describeError,
-  hasErrorStatus,
+  isUnavailable,
 } from '@/services/apiErrors';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -42,10 +42,6 @@ export function EmptyState({
       {action && <Button {...action} className="mt-3 min-w-[140px]" />}
     </View>
   );
-}
-
-function isUnavailable(error: unknown): boolean {
-  return hasErrorStatus(error, 403) || hasErrorStatus(error, 404);
 }
 
 export function ErrorState({

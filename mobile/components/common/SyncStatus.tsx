@@ -1,11 +1,19 @@
+import {
+  getLocalClockTime,
+  getLocalDate,
+  toInstant,
+  type Instant,
+} from '@rotaloom/core/rules/time';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLastUpdated } from '@/contexts/LastUpdatedContext';
 import { useQueue } from '@/contexts/QueueContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQueuedActions } from '@/hooks/useQueuedAction';
 import type { QueuedAction } from '@/services/actionQueue';
 import { joinClasses } from '@/utils/classNames';
+import { formatDateTime, getDeviceTimeZone, getToday } from '@/utils/format';
 import { Button, ButtonRow } from './Button';
 import { Notice } from './Notice';
 
@@ -40,8 +48,18 @@ function FailedActionNotice({ action }: { action: QueuedAction }): ReactNode {
   );
 }
 
+function formatUpdateTime(instant: Instant): string {
+  const timeZone = getDeviceTimeZone();
+  return getLocalDate(instant, timeZone) === getToday(timeZone)
+    ? getLocalClockTime(instant, timeZone)
+    : formatDateTime(instant, timeZone);
+}
+
 function OfflineNotice({ unsentCount }: { unsentCount: number }): ReactNode {
+  const lastUpdatedMs = useLastUpdated();
   const parts = ['Offline'];
+  if (lastUpdatedMs)
+    parts.push(`last updated ${formatUpdateTime(toInstant(lastUpdatedMs))}`);
   if (unsentCount > 0)
     parts.push(`${describeCount(unsentCount, 'action')} to send`);
   return <Notice tone="warning" icon="wifi-off" message={parts.join(' · ')} />;

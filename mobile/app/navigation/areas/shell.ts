@@ -1,7 +1,10 @@
 import { CreateOrganisationScreen } from '@/app/forms/create-organisation';
+import { DevicesScreen } from '@/app/pages/devices';
+import { NotificationSettingsScreen } from '@/app/pages/notification-settings';
 import { NotificationsScreen } from '@/app/pages/notifications';
 import { OpenNotificationScreen } from '@/app/pages/open-notification';
 import { OrganisationsScreen } from '@/app/pages/organisations';
+import { SettingsScreen } from '@/app/pages/settings';
 import { MoreScreen } from '@/app/tabs/more';
 import type { Area } from '../area';
 
@@ -10,6 +13,9 @@ export type ShellRoutes = {
   Organisations: undefined;
   CreateOrganisation: undefined;
   Notifications: undefined;
+  Settings: undefined;
+  NotificationSettings: undefined;
+  Devices: undefined;
   OpenNotification:
     { organisationId?: string; kind?: string; refId?: string } | undefined;
 };
@@ -33,6 +39,24 @@ export const shellArea: Area<ShellRoutes> = {
       component: NotificationsScreen,
       path: 'notifications',
       title: 'Notifications',
+      access: 'member',
+    },
+    Settings: {
+      component: SettingsScreen,
+      path: 'settings',
+      title: 'Settings',
+      access: 'member',
+    },
+    NotificationSettings: {
+      component: NotificationSettingsScreen,
+      path: 'settings/notifications',
+      title: 'Notification settings',
+      access: 'member',
+    },
+    Devices: {
+      component: DevicesScreen,
+      path: 'settings/devices',
+      title: 'Signed-in devices',
       access: 'member',
     },
     OpenNotification: {
@@ -77,6 +101,14 @@ export const shellArea: Area<ShellRoutes> = {
       icon: 'bell',
       tone: 'warning',
       destination: { name: 'Notifications' },
+    },
+    {
+      group: 'Account',
+      title: 'Settings',
+      subtitle: 'Organisation, alerts, theme and devices',
+      icon: 'settings',
+      tone: 'neutral',
+      destination: { name: 'Settings' },
     },
   ],
 };

@@ -1,0 +1,120 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
+import { documentEndpoints } from '@rotaloom/core/contract/documents';
+import type { Endpoint } from '@rotaloom/core/contract/endpoint';
+import { jobEndpoints } from '@rotaloom/core/contract/jobs';
+import { locationEndpoints } from '@rotaloom/core/contract/locations';
+import { notificationEndpoints } from '@rotaloom/core/contract/notifications';
+import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
+import { rotaEndpoints } from '@rotaloom/core/contract/rotas';
+import { shiftEndpoints } from '@rotaloom/core/contract/shifts';
+import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
+import { DAY_MS } from '@rotaloom/core/rules/time';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { isUnavailable } from './apiErrors';
+import { getStorageKey } from './userStorage';
+
+/** Android cannot read an AsyncStorage value larger than 2 MB. */
+const MAX_CACHE_BYTES = 1_800_000;
+const MAX_CACHE_AGE_MS = 30 * DAY_MS;
+
+/** The only responses that are stored, in order of priority, with how many of the newest to keep. */
+const ALLOW_LIST: [endpoint: Endpoint, maxEntries: number][] = [
+  [organisationEndpoints.listMemberships, 1],
+  [assignmentEndpoints.list, 8],
+  [documentEndpoints.list, 8],
+  [organisationEndpoints.get, 4],
+  [locationEndpoints.list, 4],
+  [jobEndpoints.getTree, 2],
+  [rotaEndpoints.list, 8],
+  [rotaEndpoints.get, 3],
+  [shiftEndpoints.get, 50],
+  [timesheetEndpoints.list, 10],
+  [documentEndpoints.get, 20],
+  [notificationEndpoints.list, 2],
+  [notificationEndpoints.countUnread, 2],
+];
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+export function isCachedOffline(path: string | undefined): boolean {
+  return ALLOW_LIST.some(([endpoint]) => endpoint.path === path);
+}
+
+/** Drops the error of a failed refetch, and marks the data to be refetched after a restart. */
+function toStaleSuccess(query: StoredQuery): StoredQuery {
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  };
+}
+
+function serializeCache(client: PersistedClient): string {
+  const newestFirst = [...client.clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const candidates = ALLOW_LIST.flatMap(([{ path }, maxEntries]) =>
+    newestFirst.filter(({ meta }) => meta?.path === path).slice(0, maxEntries),
+  );
+
+  const queries: StoredQuery[] = [];
+  let freeBytes = MAX_CACHE_BYTES;
+  for (const query of candidates.map(toStaleSuccess)) {
+    const sizeBytes = new TextEncoder().encode(JSON.stringify(query)).length;
+    if (sizeBytes > freeBytes) continue;
+    freeBytes -= sizeBytes;
+    queries.push(query);
+  }
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+interface OfflineCache {
+  persistOptions: Omit<PersistQueryClientOptions, 'queryClient'>;
+  /** Writes are throttled, so one could otherwise restore the cache after sign-out deleted it. */
+  setWritable: (isWritable: boolean) => void;
+}
+
+export function createOfflineCache(userId: string): OfflineCache {
+  let isWritable = true;
+  const persister = createAsyncStoragePersister({
+    key: getStorageKey('cache', userId),
+    serialize: serializeCache,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      async setItem(key, value) {
+        if (isWritable) await AsyncStorage.setItem(key, value);
+      },
+    },
+  });
+
+  return {
+    persistOptions: {
+      persister,
+      maxAge: MAX_CACHE_AGE_MS,
+      // Another version of the app may expect other response shapes.
+      buster: Constants.expoConfig?.version,
+      hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ meta, state }) =>
+          state.data !== undefined &&
+          isCachedOffline(meta?.path) &&
+          !isUnavailable(state.error),
+      },
+    },
+    setWritable(value) {
+      isWritable = value;
+    },
+  };
+}
