@@ -10,6 +10,8 @@ export const PAY_AUDIT_TEMPLATES = {
   'client.rate_cleared': '{actor} cleared the charge to {name} for {job}',
   'assignment.repriced':
     '{actor} repriced {shift} for {member}: pay went from {payBefore} to {payAfter}',
+  'assignment.charge_repriced':
+    '{actor} repriced the charge for {member} on {shift}',
   'timesheet.clocked_in': '{actor} clocked in at {time} on {shift}',
   'timesheet.clocked_out': '{actor} clocked out at {time} on {shift}',
   'timesheet.entered': '{actor} entered {times} for {shift}',

@@ -191,3 +191,8 @@ export const payCodeEndpoints = {
     response: payCodesSchema,
   }),
 };
+
+export const RUN_ENDPOINTS_BY_KIND = {
+  pay: payRunEndpoints,
+  charge: chargeRunEndpoints,
+};

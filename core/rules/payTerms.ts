@@ -53,6 +53,11 @@ export interface AssignmentSnapshot {
   pricingSnapshot: PricingSnapshot | null;
 }
 
+interface AcceptedSnapshot extends AssignmentSnapshot {
+  rateSnapshot: Money;
+  unitSnapshot: PayUnit;
+}
+
 /** The fields of a shift that select its terms. */
 export interface ShiftScope {
   jobId: string;
@@ -106,17 +111,13 @@ export function getCurrentTerms(
   };
 }
 
-/** The columns to write when an assignment is accepted, or null if the job has no rate. */
-export function takeSnapshot(
-  pricing: Pricing,
-  shift: ShiftScope,
-):
-  (AssignmentSnapshot & { rateSnapshot: Money; unitSnapshot: PayUnit }) | null {
-  const terms = getCurrentTerms(pricing, shift);
-  if (!terms) return null;
+export function toSnapshot(
+  terms: PayTerms,
+  shiftDate: PlainDate,
+): AcceptedSnapshot {
   const { rate, unit, timeZone, overtimeMultiplier, charge } = terms;
   const isNearShift = (date: PlainDate): boolean =>
-    Math.abs(countDaysBetween(shift.date, date)) <= SNAPSHOT_RADIUS_DAYS;
+    Math.abs(countDaysBetween(shiftDate, date)) <= SNAPSHOT_RADIUS_DAYS;
   const uplifts = terms.uplifts
     .map((uplift) => ({ ...uplift, dates: uplift.dates.filter(isNearShift) }))
     .filter((uplift) => uplift.weekdays.length > 0 || uplift.dates.length > 0);
@@ -129,6 +130,15 @@ export function takeSnapshot(
       ? null
       : { uplifts, timeZone, overtimeMultiplier, charge },
   };
+}
+
+/** The columns to write when an assignment is accepted, or null if the job has no rate. */
+export function takeSnapshot(
+  pricing: Pricing,
+  shift: ShiftScope,
+): AcceptedSnapshot | null {
+  const terms = getCurrentTerms(pricing, shift);
+  return terms && toSnapshot(terms, shift.date);
 }
 
 /** The terms fixed at acceptance, or null if the assignment has no snapshot. */

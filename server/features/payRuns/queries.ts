@@ -1,0 +1,124 @@
+import type { Page } from '@rotaloom/core/contract/pagination';
+import type { Period } from '@rotaloom/core/contract/payFields';
+import type {
+  PayCodes,
+  Run,
+  RunAccount,
+  RunPreview,
+} from '@rotaloom/core/contract/payRuns';
+import type { RunKind } from '@rotaloom/core/rules/settlement';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { MemberContext } from '../../platform/actions/context';
+import { countRows, fetchPage } from '../../platform/database/pagination';
+import type { DB } from '../../platform/database/schema.generated';
+import { NotFoundError } from '../../platform/errors';
+import {
+  matchPeriod,
+  matchStarted,
+  selectAcceptedRows,
+} from '../timesheets/rows';
+import {
+  addToBalances,
+  finaliseBalances,
+  sumBalances,
+  type Balance,
+} from './balances';
+import { generateSettlements, HAS_CHARGE_RATE } from './ledger';
+
+type RunRow = Run & { payCodes: PayCodes };
+
+function selectRuns(
+  { db, orgId }: MemberContext,
+  kind: RunKind,
+): SelectQueryBuilder<DB, 'runs', RunRow> {
+  return db
+    .selectFrom('runs')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('kind', '=', kind)
+    .$narrowType<{ payCodes: PayCodes }>();
+}
+
+export function listRuns(
+  context: MemberContext,
+  kind: RunKind,
+  cursor: string | undefined,
+): Promise<Page<Run>> {
+  return fetchPage(context.db, selectRuns(context, kind), {
+    cursor,
+    sortKeys: [['number', 'bigint']],
+    direction: 'desc',
+  });
+}
+
+export function getRun(
+  context: MemberContext,
+  kind: RunKind,
+  id: string,
+): Promise<RunRow> {
+  return selectRuns(context, kind)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new NotFoundError(`${kind} run`));
+}
+
+export function selectRunAccounts(
+  { db, orgId }: MemberContext,
+  runId: string,
+): SelectQueryBuilder<DB, 'runAccounts', RunAccount> {
+  return db
+    .selectFrom('runAccounts')
+    .select(['accountId as id', 'name', 'reference', 'paidMinutes', 'total'])
+    .where('orgId', '=', orgId)
+    .where('runId', '=', runId);
+}
+
+export async function listRunAccounts(
+  context: MemberContext,
+  kind: RunKind,
+  runId: string,
+  cursor: string | undefined,
+): Promise<Page<RunAccount>> {
+  await getRun(context, kind, runId);
+  return fetchPage(context.db, selectRunAccounts(context, runId), {
+    cursor,
+    sortKeys: [
+      ['name', 'text'],
+      ['accountId', 'uuid'],
+    ],
+  });
+}
+
+export async function previewRun(
+  context: MemberContext,
+  kind: RunKind,
+  period: Period,
+): Promise<RunPreview> {
+  const { db, orgId, now } = context;
+  const balances = new Map<string, Balance>();
+  for await (const settlement of generateSettlements(context, kind, period))
+    addToBalances(balances, settlement);
+  const accounts = await finaliseBalances(context, kind, balances);
+
+  const timesheets = selectAcceptedRows(context)
+    .where(matchPeriod(period))
+    .where(matchStarted(now));
+  const clientLocationIds = db
+    .selectFrom('locations')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('clientId', 'is not', null);
+  const unrated = timesheets
+    .where('approvedAt', 'is not', null)
+    .where('shifts.locationId', 'in', clientLocationIds)
+    .where(sql<boolean>`not ${HAS_CHARGE_RATE}`);
+  return {
+    ...sumBalances(accounts),
+    unapprovedCount: await countRows(
+      db,
+      timesheets.where('approvedAt', 'is', null),
+    ),
+    unratedCount: kind === 'charge' ? await countRows(db, unrated) : 0,
+    missingReferenceCount: accounts.filter((account) => !account.reference)
+      .length,
+  };
+}

@@ -1,0 +1,160 @@
+import type { Page } from '@rotaloom/core/contract/pagination';
+import type {
+  Timesheet,
+  TimesheetQuery,
+  TimesheetTotals,
+  WeekScope,
+} from '@rotaloom/core/contract/timesheets';
+import { canManageLocation } from '@rotaloom/core/rules/permissions';
+import { priceWork } from '@rotaloom/core/rules/pricing';
+import { calculateCosting } from '@rotaloom/core/rules/shiftCost';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import {
+  assertManagesLocation,
+  matchManagedLocation,
+} from '../../platform/actions/authorisation';
+import type { MemberContext } from '../../platform/actions/context';
+import { fetchPage } from '../../platform/database/pagination';
+import { matchSearchText } from '../../platform/database/search';
+import { NotFoundError } from '../../platform/errors';
+import { assertReferenceExists } from '../pricing/references';
+import {
+  buildStatusExpression,
+  getAcceptedTerms,
+  joinTimesheets,
+  matchStarted,
+  matchWeek,
+  selectAcceptedRows,
+  selectTimesheetRows,
+  WORKED_BREAK,
+  WORKED_END,
+  WORKED_START,
+  type TimesheetRow,
+} from './rows';
+
+function toTimesheet({ actor }: MemberContext, row: TimesheetRow): Timesheet {
+  const terms = getAcceptedTerms(row);
+  const { lines, paidMinutes, total } = priceWork(terms, row);
+  const timesheet = {
+    ...row,
+    assignmentId: row.id,
+    lines,
+    paidMinutes,
+    pay: total,
+  };
+  // A Manager who works at a location that they do not manage is a worker there.
+  if (!canManageLocation(actor, row.locationId)) return timesheet;
+  const { charge, margin } = calculateCosting(terms, row);
+  return { ...timesheet, charge, margin };
+}
+
+/** Matches the shifts of `locationId`, which the actor must manage, or else of every managed location. */
+export async function buildLocationFilter(
+  context: MemberContext,
+  locationId: string | null | undefined,
+): Promise<RawBuilder<boolean>> {
+  if (!locationId) return matchManagedLocation(context, 'shifts.locationId');
+  await assertReferenceExists(context, 'locations', locationId);
+  assertManagesLocation(context, locationId);
+  return sql<boolean>`shifts.location_id = ${locationId}`;
+}
+
+/** The accepted assignments of a week whose shifts have started or are clocked in. */
+export function matchWeekTimesheets(
+  { now }: MemberContext,
+  weekStart: string,
+): RawBuilder<boolean> {
+  return sql<boolean>`(assignments.status = 'accepted' and ${matchWeek(weekStart)} and ${matchStarted(now)})`;
+}
+
+export async function listTimesheets(
+  context: MemberContext,
+  { weekStart, locationId, status, q, cursor }: TimesheetQuery,
+): Promise<Page<Timesheet>> {
+  const { db, orgId, actor, now } = context;
+  const isManaged = await buildLocationFilter(context, locationId);
+  let query = selectTimesheetRows(context)
+    .where(matchWeekTimesheets(context, weekStart))
+    .where((eb) =>
+      locationId
+        ? isManaged
+        : eb('assignments.memberId', '=', actor.id).or(isManaged),
+    );
+  if (status) query = query.where(buildStatusExpression(now), '=', status);
+  if (q) {
+    const memberIds = db
+      .selectFrom('members')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where(matchSearchText(['displayName'], q));
+    query = query.where('assignments.memberId', 'in', memberIds);
+  }
+  const page = await fetchPage(db, query, {
+    cursor,
+    sortKeys: [
+      ['assignments.start', 'timestamptz'],
+      ['assignments.id', 'uuid'],
+    ],
+  });
+  return { ...page, items: page.items.map((row) => toTimesheet(context, row)) };
+}
+
+/** The SQL form of `getPaidMinutes`, summed. */
+function sumPaidMinutes(
+  start: Expression<unknown>,
+  end: Expression<unknown>,
+  breakMinutes: Expression<unknown>,
+): RawBuilder<number> {
+  return sql<number>`sum(greatest(0,
+    date_part('epoch', date_trunc('minute', ${end}) - date_trunc('minute', ${start})) / 60 - ${breakMinutes}
+  ))::bigint`;
+}
+
+export async function getTimesheetTotals(
+  context: MemberContext,
+  { weekStart, locationId }: WeekScope,
+): Promise<TimesheetTotals> {
+  const rows = await joinTimesheets(context)
+    .select([
+      buildStatusExpression(context.now).as('timesheetStatus'),
+      sql<number>`count(*)`.as('count'),
+      sumPaidMinutes(WORKED_START, WORKED_END, WORKED_BREAK).as('paidMinutes'),
+      sumPaidMinutes(
+        sql.ref('assignments.start'),
+        sql.ref('assignments.end'),
+        sql.ref('assignments.breakMinutes'),
+      ).as('plannedMinutes'),
+    ])
+    .where(matchWeekTimesheets(context, weekStart))
+    .where(await buildLocationFilter(context, locationId))
+    .groupBy('timesheetStatus')
+    .execute();
+  return {
+    plannedMinutes: rows.reduce((total, row) => total + row.plannedMinutes, 0),
+    paidMinutes: rows.reduce((total, row) => total + row.paidMinutes, 0),
+    statuses: rows.map((row) => ({
+      status: row.timesheetStatus,
+      count: row.count,
+    })),
+  };
+}
+
+/** The actor's own timesheet, or one at a location that they manage. */
+export async function getVisibleRow(
+  context: MemberContext,
+  id: string,
+): Promise<TimesheetRow> {
+  const row = await selectAcceptedRows(context)
+    .where('assignments.id', '=', id)
+    .executeTakeFirstOrThrow(() => new NotFoundError('timesheet'));
+  if (row.memberId !== context.actor.id)
+    assertManagesLocation(context, row.locationId);
+  return row;
+}
+
+export async function getTimesheet(
+  context: MemberContext,
+  id: string,
+): Promise<Timesheet> {
+  return toTimesheet(context, await getVisibleRow(context, id));
+}

@@ -1,0 +1,184 @@
+import type { Period } from '@rotaloom/core/contract/payFields';
+import type { Timesheet } from '@rotaloom/core/contract/timesheets';
+import {
+  getSnapshotTerms,
+  type AssignmentSnapshot,
+  type PayTerms,
+  type PricingSnapshot,
+} from '@rotaloom/core/rules/payTerms';
+import type { PricedWork } from '@rotaloom/core/rules/settlement';
+import {
+  addDays,
+  type Instant,
+  type PlainDate,
+} from '@rotaloom/core/rules/time';
+import {
+  MATCH_TOLERANCE_MINUTES,
+  type TimesheetSource,
+  type TimesheetStatus,
+} from '@rotaloom/core/rules/timesheets';
+import {
+  sql,
+  type RawBuilder,
+  type SelectQueryBuilderWithLeftJoin,
+} from 'kysely';
+import type { OrganisationContext } from '../../platform/actions/context';
+import type { DB } from '../../platform/database/schema.generated';
+
+type PricedFields = 'paidMinutes' | 'pay' | 'lines' | 'charge' | 'margin';
+
+export interface TimesheetRow
+  extends Omit<Timesheet, PricedFields | 'assignmentId'>, AssignmentSnapshot {
+  jobId: string;
+  noShow: boolean;
+  payDue: boolean | null;
+  chargeRunId: string | null;
+}
+
+export type TimesheetSelect<Row> = SelectQueryBuilderWithLeftJoin<
+  DB,
+  'assignments' | 'shifts',
+  Row,
+  'timesheets'
+>;
+
+export const WORKED_START = sql<Instant>`coalesce(timesheets.start, assignments.start)`;
+// A shift can be moved earlier after an early clock-in, so the end is clamped to the start.
+export const WORKED_END = sql<Instant>`greatest(coalesce(timesheets."end", assignments."end"), timesheets.start)`;
+export const WORKED_BREAK = sql<number>`coalesce(timesheets.break_minutes, assignments.break_minutes)`;
+const SOURCE = sql<TimesheetSource>`coalesce(timesheets.source, 'planned')`;
+
+function matchWithinTolerance(
+  worked: RawBuilder<Instant>,
+  plannedColumn: string,
+): RawBuilder<boolean> {
+  return sql<boolean>`abs(extract(epoch from date_trunc('minute', ${worked}) - ${sql.ref(plannedColumn)}))
+    <= ${sql.lit(MATCH_TOLERANCE_MINUTES * 60)}`;
+}
+
+export function buildStatusExpression(
+  now: Instant,
+): RawBuilder<TimesheetStatus> {
+  return sql<TimesheetStatus>`case
+    when timesheets.query_text is not null then 'queried'
+    when timesheets.approved_at is not null then 'approved'
+    when timesheets.clocked_out_at is null and ${WORKED_END} > ${now} then 'in_progress'
+    when ${SOURCE} = 'planned' then 'planned'
+    when ${SOURCE} = 'clocked' and timesheets.clocked_out_at is null then 'differing'
+    when ${matchWithinTolerance(WORKED_START, 'assignments.start')}
+      and ${matchWithinTolerance(WORKED_END, 'assignments.end')}
+      and ${WORKED_BREAK} = assignments.break_minutes then 'matching'
+    else 'differing'
+  end`;
+}
+
+/** Shifts dated in `period`. The bounds on `start` are wider than any UTC offset, and let its indexes serve. */
+export function matchPeriod({ from, to }: Period): RawBuilder<boolean> {
+  const startRange = sql`between ${addDays(from, -1)} and ${addDays(to, 2)}`;
+  return sql<boolean>`(shifts.date between ${from} and ${to}
+    and shifts.start ${startRange} and assignments.start ${startRange})`;
+}
+
+export function matchWeek(weekStart: PlainDate): RawBuilder<boolean> {
+  return matchPeriod({ from: weekStart, to: addDays(weekStart, 6) });
+}
+
+export function matchStarted(now: Instant): RawBuilder<boolean> {
+  return sql<boolean>`(assignments.start <= ${now} or timesheets.clocked_in_at is not null)`;
+}
+
+/** Assignments of every status, joined to their shifts and any recorded times. */
+export function joinTimesheets({
+  db,
+  orgId,
+}: OrganisationContext): TimesheetSelect<object> {
+  return db
+    .selectFrom('assignments')
+    .innerJoin('shifts', (join) =>
+      join
+        .on('shifts.orgId', '=', orgId)
+        .onRef('shifts.id', '=', 'assignments.shiftId'),
+    )
+    .leftJoin('timesheets', (join) =>
+      join
+        .on('timesheets.orgId', '=', orgId)
+        .onRef('timesheets.id', '=', 'assignments.id'),
+    )
+    .where('assignments.orgId', '=', orgId);
+}
+
+/** Assignments of every status as timesheets. Names are subqueries, so only returned rows pay for them. */
+export function selectTimesheetRows(
+  context: OrganisationContext,
+): TimesheetSelect<TimesheetRow> {
+  const { orgId, organisation, now } = context;
+  const ownLocation = sql`from locations where org_id = ${orgId} and id = shifts.location_id`;
+  return joinTimesheets(context)
+    .select([
+      'assignments.id',
+      'assignments.shiftId',
+      'assignments.memberId',
+      'assignments.weekStart',
+      'assignments.start as plannedStart',
+      'assignments.end as plannedEnd',
+      'assignments.breakMinutes as plannedBreakMinutes',
+      'assignments.rateSnapshot',
+      'assignments.unitSnapshot',
+      'assignments.pricingSnapshot',
+      'assignments.noShow',
+      'shifts.date',
+      'shifts.jobId',
+      'shifts.locationId',
+      'timesheets.clockedInAt',
+      'timesheets.clockedOutAt',
+      'timesheets.queryText',
+      'timesheets.managerNote',
+      'timesheets.approvedAt',
+      'timesheets.payRunId',
+      'timesheets.payDue',
+      'timesheets.chargeRunId',
+      WORKED_START.as('start'),
+      WORKED_END.as('end'),
+      WORKED_BREAK.as('breakMinutes'),
+      SOURCE.as('source'),
+      buildStatusExpression(now).as('status'),
+      sql<boolean>`timesheets.clock_delayed is true`.as('clockDelayed'),
+      sql<string>`(select display_name from members where org_id = ${orgId} and id = assignments.member_id)`.as(
+        'displayName',
+      ),
+      sql<string>`(select name from jobs where org_id = ${orgId} and id = shifts.job_id)`.as(
+        'jobName',
+      ),
+      sql<string>`(select name ${ownLocation})`.as('locationName'),
+      sql<string>`(select coalesce(time_zone, ${organisation.timeZone}) ${ownLocation})`.as(
+        'timeZone',
+      ),
+    ])
+    .$narrowType<{ pricingSnapshot: PricingSnapshot | null }>();
+}
+
+export function selectAcceptedRows(
+  context: OrganisationContext,
+): TimesheetSelect<TimesheetRow> {
+  return selectTimesheetRows(context).where(
+    'assignments.status',
+    '=',
+    'accepted',
+  );
+}
+
+/** A check constraint guarantees that an accepted assignment has a snapshot. */
+export function getAcceptedTerms(snapshot: AssignmentSnapshot): PayTerms {
+  const terms = getSnapshotTerms(snapshot);
+  if (!terms)
+    throw new Error(
+      'Accepted assignment has a null rateSnapshot or unitSnapshot',
+    );
+  return terms;
+}
+
+export function toPricedWork(row: TimesheetRow): PricedWork {
+  const { id, memberId, weekStart, start, end, breakMinutes } = row;
+  const terms = getAcceptedTerms(row);
+  return { id, memberId, weekStart, start, end, breakMinutes, terms };
+}
