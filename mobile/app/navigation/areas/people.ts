@@ -3,6 +3,9 @@ import type { Area } from '../area';
 export type PeopleRoutes = {
   People: undefined;
   PersonDetail: { memberId: string };
+  InvitePerson: undefined;
+  Locations: undefined;
+  Jobs: undefined;
   Profile: undefined;
   Setup: undefined;
   OrganisationSettings: undefined;

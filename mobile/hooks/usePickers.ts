@@ -1,0 +1,98 @@
+import { jobEndpoints, type Job } from '@rotaloom/core/contract/jobs';
+import { locationEndpoints } from '@rotaloom/core/contract/locations';
+import {
+  memberEndpoints,
+  type MemberQuery,
+} from '@rotaloom/core/contract/members';
+import { ROLE_LABELS } from '@rotaloom/core/text/roles';
+import type { SelectOptions } from '@/components/common';
+import type { Option } from '@/components/modals';
+import {
+  useAllPages,
+  useApiQuery,
+  useMembership,
+  usePagedOptions,
+} from '@/hooks';
+import { describeError } from '@/services/apiErrors';
+import { formatRate } from '@/utils/format';
+
+// Each hook returns props to spread on a SelectField, MultiSelectField or SelectInput.
+
+type LoadedPicker = SelectOptions & { options: Option[] };
+
+export function toNamedOption({
+  id,
+  name,
+}: {
+  id: string;
+  name: string;
+}): Option {
+  return { value: id, label: name };
+}
+
+function getEmptyMessage(
+  { isPending, error }: { isPending: boolean; error: Error | null },
+  pluralName: string,
+): string {
+  if (error) return describeError(error);
+  return isPending
+    ? `Loading ${pluralName}…`
+    : `There are no ${pluralName} yet. An Admin adds them under More.`;
+}
+
+/** The unarchived locations that the member can act on. */
+export function useLocationPicker(): LoadedPicker {
+  const locations = useAllPages(locationEndpoints.list, {
+    query: { archived: false },
+  });
+  return {
+    options: (locations.data ?? []).map((location) => ({
+      ...toNamedOption(location),
+      description: location.addressText,
+    })),
+    icon: 'map-pin',
+    emptyMessage: getEmptyMessage(locations, 'locations'),
+  };
+}
+
+/** The unarchived jobs as a tree, with their rates. */
+export function useJobPicker(isDisabled?: (job: Job) => boolean): LoadedPicker {
+  const { currency } = useMembership();
+  const tree = useApiQuery(jobEndpoints.getTree, {});
+  const jobs = tree.data?.jobs.filter((job) => !job.archived) ?? [];
+  return {
+    options: jobs.map((job) => ({
+      ...toNamedOption(job),
+      description:
+        job.effectiveRate && job.effectiveUnit
+          ? formatRate(job.effectiveRate, job.effectiveUnit, currency)
+          : 'No pay rate',
+      indent: job.depth - 1,
+      disabled: isDisabled?.(job),
+    })),
+    icon: 'briefcase',
+    emptyMessage: getEmptyMessage(tree, 'jobs'),
+  };
+}
+
+/** The people whom the manager can see, searched on the server. */
+export function useMemberPicker(
+  filters: Pick<MemberQuery, 'role' | 'status' | 'locationId'> = {},
+): SelectOptions {
+  const options = usePagedOptions(
+    memberEndpoints.list,
+    (q) => ({ query: { ...filters, q } }),
+    ({ id, displayName, role, jobs }) => ({
+      value: id,
+      label: displayName,
+      description: [ROLE_LABELS[role], ...jobs.map((job) => job.name)].join(
+        ' · ',
+      ),
+    }),
+  );
+  return {
+    options,
+    icon: 'user',
+    emptyMessage: 'There is nobody to choose yet.',
+  };
+}
