@@ -1,3 +1,4 @@
+import type { ShiftNode } from './graph';
 import { applyMove } from './move';
 import type { Random } from './random';
 import {
@@ -7,13 +8,22 @@ import {
 } from './searchContext';
 import { type Cost, Transaction } from './transaction';
 
-interface AnnealingStage {
+export interface AnnealingStage {
   objective: keyof Cost;
   movesPerVacancy: number;
   /** In the unit of `objective`. */
   temperature: DecayRange;
-  /** The probability that a sweep starts a move from a shift without a vacancy. */
-  fullShiftProbability: number;
+  /** The probability that a sweep starts a move from `shift`. */
+  getMoveProbability: (shift: ShiftNode, context: SearchContext) => number;
+}
+
+function hasOvertimeAssignee(
+  shift: ShiftNode,
+  context: SearchContext,
+): boolean {
+  return shift.assignees.some(
+    (worker) => worker.totalMinutes > context.overtimeThresholdMinutes,
+  );
 }
 
 /** In priority order: no stage may worsen the objective of an earlier one. */
@@ -22,25 +32,26 @@ export const ANNEALING_STAGES: readonly AnnealingStage[] = [
     objective: 'uncoveredMinutes',
     movesPerVacancy: 25,
     temperature: { initial: 30, final: 15 },
-    fullShiftProbability: 0.02,
+    getMoveProbability: (shift) => (shift.vacancyCount > 0 ? 1 : 0.02),
   },
   {
     objective: 'overtimeMinutes',
     movesPerVacancy: 30,
-    temperature: { initial: 70, final: 15 },
-    fullShiftProbability: 1,
+    temperature: { initial: 50, final: 20 },
+    getMoveProbability: (shift, context) =>
+      hasOvertimeAssignee(shift, context) ? 1 : 0.25,
   },
   {
     objective: 'squaredMinutes',
-    movesPerVacancy: 15,
+    movesPerVacancy: 12,
     temperature: { initial: 30_000, final: 1_000 },
-    fullShiftProbability: 1,
+    getMoveProbability: () => 1,
   },
   {
     objective: 'newLocationCount',
-    movesPerVacancy: 15,
+    movesPerVacancy: 12,
     temperature: { initial: 0.2, final: 0.02 },
-    fullShiftProbability: 1,
+    getMoveProbability: () => 1,
   },
 ];
 
@@ -73,8 +84,7 @@ export function runAnnealingStage(
     onProgress(fraction);
 
     for (const shift of shifts) {
-      const isFull = shift.vacancyCount === 0;
-      if (isFull && random.drawFraction() >= stage.fullShiftProbability)
+      if (random.drawFraction() >= stage.getMoveProbability(shift, context))
         continue;
 
       const transaction = new Transaction(overtimeThresholdMinutes);

@@ -12,11 +12,11 @@ import {
 import { interpolateGeometrically, type SearchContext } from './searchContext';
 
 // Prices, penalties and profits are all in minutes of cover.
-const PENALTY = { initial: 150, final: 25 };
-const PRICE_STEP_PER_PENALTY = 0.45;
+const PENALTY = { initial: 120, final: 40 };
+const PRICE_STEP_PER_PENALTY = 0.5;
 /** Breaks ties, so that identical workers do not all select the same shift. */
 const NOISE_PER_PENALTY = 0.05;
-const OVERTIME_WEIGHT = 0.03;
+const OVERTIME_WEIGHT = 0.1;
 /** Bounds the cost of a sweep where workers are candidates for hundreds of shifts. */
 const MAX_OPTION_COUNT = 48;
 

@@ -1,25 +1,13 @@
 import { ANNEALING_STAGES, runAnnealingStage } from './annealing';
+import { getMoveLimit, getSweepCount } from './budget';
 import { buildGraph, type ShiftNode } from './graph';
 import type { AutoFillProblem, ProposedAssignment } from './problem';
 import { Random } from './random';
 import { buildInitialPlan } from './relaxation';
 import type { SearchContext } from './searchContext';
 
-const RELAXATION_SWEEP_COUNT = 100;
 /** The relaxation takes about half of the running time. */
 const RELAXATION_PERCENT = 50;
-
-// One shift is a larger share of a small week, so a week below this size gets
-// proportionally more sweeps and moves.
-const BASE_EFFORT_VACANCY_COUNT = 2_500;
-const MAX_EFFORT_MULTIPLIER = 10;
-
-function getEffortMultiplier(vacancyCount: number): number {
-  return Math.min(
-    Math.max(BASE_EFFORT_VACANCY_COUNT / vacancyCount, 1),
-    MAX_EFFORT_MULTIPLIER,
-  );
-}
 
 function createProgressReporter(
   onProgress?: (percent: number) => void,
@@ -66,18 +54,15 @@ export function searchPlan(
     (sum, shift) => sum + shift.vacancyCount,
     0,
   );
-  const effortMultiplier = getEffortMultiplier(vacancyCount);
   const reportProgress = createProgressReporter(onProgress);
 
-  buildInitialPlan(
-    context,
-    Math.round(RELAXATION_SWEEP_COUNT * effortMultiplier),
-    (fraction) => reportProgress(fraction * RELAXATION_PERCENT),
+  buildInitialPlan(context, getSweepCount(vacancyCount), (fraction) =>
+    reportProgress(fraction * RELAXATION_PERCENT),
   );
 
   const stagePercent = (100 - RELAXATION_PERCENT) / ANNEALING_STAGES.length;
   for (const [stageIndex, stage] of ANNEALING_STAGES.entries()) {
-    const moveLimit = stage.movesPerVacancy * vacancyCount * effortMultiplier;
+    const moveLimit = getMoveLimit(stage, vacancyCount);
     runAnnealingStage(context, stage, moveLimit, (fraction) =>
       reportProgress(
         RELAXATION_PERCENT + (stageIndex + fraction) * stagePercent,
