@@ -9,6 +9,7 @@ import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
 import { rotaEndpoints } from '@rotaloom/core/contract/rotas';
 import { shiftEndpoints } from '@rotaloom/core/contract/shifts';
 import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
+import { uploadEndpoints } from '@rotaloom/core/contract/uploads';
 import { DAY_MS } from '@rotaloom/core/rules/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type {
@@ -36,6 +37,7 @@ const ALLOW_LIST: [endpoint: Endpoint, maxEntries: number][] = [
   [shiftEndpoints.get, 50],
   [timesheetEndpoints.list, 10],
   [documentEndpoints.get, 20],
+  [uploadEndpoints.listForDocument, 20],
   [notificationEndpoints.list, 2],
   [notificationEndpoints.countUnread, 2],
 ];

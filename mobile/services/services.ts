@@ -5,12 +5,14 @@ import { createHttpApiClient } from './httpApiClient';
 import { createHttpAuthClient } from './httpAuthClient';
 import { createLiveClient, type LiveClient } from './liveClient';
 import type { PushGateway } from './pushGateway';
+import { createUploadPicker, type UploadPicker } from './uploadPicker';
 
 /** The dependencies that an entry point injects into `<App>`. */
 export interface Services {
   api: ApiClient;
   auth: AuthClient;
   live: LiveClient;
+  uploadPicker: UploadPicker;
   push?: PushGateway;
 }
 
@@ -30,5 +32,6 @@ export function createServices(): Services {
     api,
     auth: createHttpAuthClient(api),
     live: createLiveClient(serverUrl),
+    uploadPicker: createUploadPicker(),
   };
 }

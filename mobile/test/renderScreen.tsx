@@ -19,10 +19,12 @@ import { QueryProvider } from '@/contexts/QueryProvider';
 import { QueueProvider } from '@/contexts/QueueContext';
 import { RegistryContext } from '@/contexts/RegistryContext';
 import { useAuth } from '@/hooks';
+import type { Services } from '@/services/services';
 import { saveSession } from '@/services/sessionStore';
 import { getStorageKey } from '@/services/userStorage';
 import { createPage, FakeApiClient } from './fakeApiClient';
 import { createSession, FakeAuthClient } from './fakeAuthClient';
+import { createFakeServices } from './fakeServices';
 
 const Stack = createNativeStackNavigator();
 const EMPTY_REGISTRY: Registry = {
@@ -92,7 +94,9 @@ function SessionProviders({ children }: PropsWithChildren) {
   );
 }
 
-interface RenderScreenOptions {
+interface RenderScreenOptions extends Partial<
+  Pick<Services, 'uploadPicker' | 'push'>
+> {
   api?: FakeApiClient;
   role?: Role;
   /** What `useRouteParams` returns. */
@@ -106,6 +110,7 @@ export async function renderScreen(
     api = new FakeApiClient(),
     role = 'admin',
     params,
+    ...services
   }: RenderScreenOptions = {},
 ) {
   const membership = createMembership({ role });
@@ -124,9 +129,7 @@ export async function renderScreen(
   }
 
   render(
-    <RootProviders
-      services={{ api, auth, live: { subscribe: () => () => undefined } }}
-    >
+    <RootProviders services={createFakeServices({ api, auth, ...services })}>
       <SessionProviders>
         <NavigationContainer onUnhandledAction={recordNavigation}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>

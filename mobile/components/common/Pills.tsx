@@ -12,6 +12,7 @@ interface PillProps extends Action {
   icon?: IconName;
   count?: number;
   role?: 'button' | 'tab' | 'radio';
+  accessibilityLabel?: string;
 }
 
 export function Pill({
@@ -21,11 +22,13 @@ export function Pill({
   icon,
   count,
   role = 'button',
+  accessibilityLabel,
 }: PillProps): ReactNode {
   const color = selected ? 'on-primary' : 'foreground';
   return (
     <Touchable
       role={role}
+      aria-label={accessibilityLabel}
       aria-selected={role === 'tab' ? selected : undefined}
       aria-checked={role === 'radio' ? selected : undefined}
       onPress={() => onPress()}

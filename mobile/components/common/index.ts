@@ -19,6 +19,7 @@ export {
 export { StepperField } from './fields/StepperField';
 export { MoneyField, NumberField, TextField } from './fields/TextField';
 export { Figure } from './Figure';
+export { FilterPill } from './FilterPill';
 export { FormScreen } from './FormScreen';
 export { Grid } from './Grid';
 export { Icon, type IconName } from './Icon';

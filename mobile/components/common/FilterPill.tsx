@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import {
+  listLoadedOptions,
+  OptionPicker,
+  type Option,
+  type OptionSource,
+} from '@/components/modals/OptionPicker';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { Pill } from './Pills';
+
+interface FilterPillProps {
+  label: string;
+  /** The option that clears the filter, such as "All locations". */
+  allLabel: string;
+  options: OptionSource;
+  value: string | undefined;
+  onChange: (value: string | undefined) => void;
+}
+
+function prependOption(option: Option, source: OptionSource): OptionSource {
+  if (!('query' in source)) return [option, ...source];
+  if (source.search) return source;
+  return {
+    ...source,
+    query: { ...source.query, items: [option, ...source.query.items] },
+  };
+}
+
+/** A pill that opens a picker, and shows the selected option in place of `label`. */
+export function FilterPill({
+  label,
+  allLabel,
+  options,
+  value,
+  onChange,
+}: FilterPillProps): ReactNode {
+  const picker = useDisclosure();
+  const [pickedOption, setPickedOption] = useState<Option>();
+  const selectedLabel =
+    value &&
+    [...listLoadedOptions(options), pickedOption].find(
+      (option) => option?.value === value,
+    )?.label;
+
+  function selectOption(option: Option): void {
+    setPickedOption(option);
+    onChange(option.value || undefined);
+  }
+
+  return (
+    <>
+      <Pill
+        label={selectedLabel || label}
+        accessibilityLabel={
+          selectedLabel ? `${label}: ${selectedLabel}` : label
+        }
+        icon="chevron-down"
+        selected={Boolean(value)}
+        onPress={picker.open}
+      />
+      {picker.isOpen && (
+        <OptionPicker
+          title={label}
+          options={prependOption({ value: '', label: allLabel }, options)}
+          selectedValues={[value ?? '']}
+          onSelect={selectOption}
+          onClose={picker.close}
+        />
+      )}
+    </>
+  );
+}
