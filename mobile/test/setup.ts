@@ -43,9 +43,8 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-// FlashList renders nothing until native code has measured it.
 jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
+  FlashList: jest.requireActual('./FakeFlashList').FakeFlashList,
 }));
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -22,6 +22,8 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Pass false when the child is a list. The sheet then takes the full height. */
   scroll?: boolean;
+  /** In a wide window, renders in place as a column, so that the screen beside it stays usable. */
+  docked?: boolean;
   onClose: () => void;
 }
 
@@ -32,6 +34,7 @@ export function Sheet({
   toolbar,
   footer,
   scroll = true,
+  docked,
   onClose,
   children,
 }: SheetProps): ReactNode {
@@ -45,6 +48,53 @@ export function Sheet({
     flexGrow: scroll ? 0 : 1,
   };
 
+  const panel = (
+    <View
+      className={joinClasses(
+        'shrink grow bg-card',
+        isWide ? 'border-l border-border' : 'rounded-t-2xl',
+      )}
+      style={{
+        paddingTop: isWide ? insets.top : 0,
+        paddingBottom: insets.bottom,
+      }}
+    >
+      <View className="flex-row items-start gap-2 pl-5 pr-2.5 pt-3">
+        <View className="flex-1 pt-2">
+          <Text variant="header" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        </View>
+        <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
+      </View>
+      {toolbar ? <View className="gap-2 px-5 pt-2">{toolbar}</View> : null}
+      <ContentLayoutContext value={CONTENT_LAYOUT}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerClassName="gap-4 px-5 pb-5 pt-3"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+      </ContentLayoutContext>
+      {footer ? (
+        <View className="gap-2 border-t border-border px-5 py-3">{footer}</View>
+      ) : null}
+    </View>
+  );
+
+  if (docked && isWide)
+    return (
+      <View role="dialog" aria-label={title} className="w-[380px]">
+        {panel}
+      </View>
+    );
+
   return (
     <ModalFrame
       label={title}
@@ -55,50 +105,7 @@ export function Sheet({
         from={isWide ? 'right' : 'bottom'}
         style={isWide ? SIDE_PANEL_STYLE : bottomSheetStyle}
       >
-        <View
-          className={joinClasses(
-            'shrink grow bg-card',
-            isWide ? 'border-l border-border' : 'rounded-t-2xl',
-          )}
-          style={{
-            paddingTop: isWide ? insets.top : 0,
-            paddingBottom: insets.bottom,
-          }}
-        >
-          <View className="flex-row items-start gap-2 pl-5 pr-2.5 pt-3">
-            <View className="flex-1 pt-2">
-              <Text variant="header" role="heading" aria-level={2}>
-                {title}
-              </Text>
-              {subtitle ? <Text color="muted">{subtitle}</Text> : null}
-            </View>
-            <IconButton
-              icon="x"
-              label="Close"
-              color="muted"
-              onPress={onClose}
-            />
-          </View>
-          {toolbar ? <View className="gap-2 px-5 pt-2">{toolbar}</View> : null}
-          <ContentLayoutContext value={CONTENT_LAYOUT}>
-            {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerClassName="gap-4 px-5 pb-5 pt-3"
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View className="flex-1">{children}</View>
-            )}
-          </ContentLayoutContext>
-          {footer ? (
-            <View className="gap-2 border-t border-border px-5 py-3">
-              {footer}
-            </View>
-          ) : null}
-        </View>
+        {panel}
       </Entrance>
     </ModalFrame>
   );

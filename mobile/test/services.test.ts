@@ -1,0 +1,287 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
+import type { Endpoint } from '@rotaloom/core/contract/endpoint';
+import { memberEndpoints } from '@rotaloom/core/contract/members';
+import { rotaEndpoints } from '@rotaloom/core/contract/rotas';
+import { uploadEndpoints } from '@rotaloom/core/contract/uploads';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import axios, {
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+import { downloadAsync } from 'expo-file-system/legacy';
+import { shareAsync } from 'expo-sharing';
+import { ConnectionError } from '@/services/apiErrors';
+import { createHttpApiClient } from '@/services/httpApiClient';
+import { createOfflineCache } from '@/services/offlineCache';
+import { createQueryClient, getQueryOptions } from '@/services/queryClient';
+import { createTopicBatcher } from '@/services/topicBatcher';
+import { getStorageKey } from '@/services/userStorage';
+import {
+  formatDate,
+  formatDuration,
+  formatInterval,
+  formatRate,
+  formatWeek,
+  getCurrencySymbol,
+} from '@/utils/format';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system/legacy', () => ({
+  downloadAsync: jest.fn(),
+  FileSystemSessionType: {},
+}));
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  Directory: class {
+    create() {}
+  },
+  File: class {
+    uri = 'file:///response';
+    rename(name: string) {
+      this.uri = `file:///${name}`;
+    }
+    async text() {
+      return '{"status":404,"title":"Not Found","code":"not_found","detail":"Gone."}';
+    }
+  },
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+describe('HTTP client', () => {
+  const input = { params: { id: 'a' } };
+  const file = {
+    uri: 'file:///passport.jpg',
+    name: 'passport.jpg',
+    mimeType: 'image/jpeg',
+  };
+
+  /** Without `response`, a request stays open until it is aborted. */
+  function createClient(response?: Partial<AxiosResponse>) {
+    const adapter = jest.fn(
+      (config: InternalAxiosRequestConfig) =>
+        new Promise<AxiosResponse>((resolve, reject) => {
+          if (response)
+            resolve({
+              status: 200,
+              statusText: '',
+              headers: {},
+              data: {},
+              config,
+              ...response,
+            });
+          config.signal?.addEventListener?.('abort', reject);
+        }),
+    );
+    axios.defaults.adapter = adapter;
+    return {
+      client: createHttpApiClient('https://rota.example'),
+      getRequest: () => adapter.mock.calls[0]![0],
+    };
+  }
+
+  test('sends the credentials and idempotency key as headers', async () => {
+    const { client, getRequest } = createClient({});
+    await client.request(assignmentEndpoints.accept, input, {
+      token: 't',
+      organisationId: 'o',
+      idempotencyKey: 'k',
+    });
+    expect(getRequest()).toMatchObject({
+      url: 'https://rota.example/assignments/a/accept',
+      headers: {
+        Authorization: 'Bearer t',
+        'Organisation-Id': 'o',
+        'Idempotency-Key': 'k',
+      },
+    });
+  });
+
+  test('rejects with the problem document of an error response', async () => {
+    const problem = {
+      status: 409,
+      title: 'Conflict',
+      code: 'not_eligible',
+      detail: 'No.',
+      reasons: ['overlap'],
+    };
+    const { client } = createClient({
+      status: 409,
+      data: JSON.stringify(problem),
+    });
+    await expect(
+      client.request(assignmentEndpoints.accept, input, {}),
+    ).rejects.toMatchObject({ problem });
+  });
+
+  test("keeps the status of a proxy's HTML error page", async () => {
+    const { client } = createClient({
+      status: 502,
+      data: '<h1>Bad Gateway</h1>',
+    });
+    await expect(
+      client.request(assignmentEndpoints.accept, input, {}),
+    ).rejects.toMatchObject({ problem: { status: 502 } });
+  });
+
+  test("treats a captive portal's page as no connection", async () => {
+    const { client } = createClient({
+      status: 200,
+      data: '<h1>Free Wi-Fi</h1>',
+    });
+    await expect(
+      client.request(assignmentEndpoints.accept, input, {}),
+    ).rejects.toBeInstanceOf(ConnectionError);
+  });
+
+  test('times out after 15 seconds', async () => {
+    const onError = jest.fn();
+    createClient()
+      .client.request(assignmentEndpoints.accept, input, {})
+      .catch(onError);
+    await jest.advanceTimersByTimeAsync(14_999);
+    expect(onError).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(onError).toHaveBeenCalledWith(new ConnectionError('timeout'));
+  });
+
+  test('times an upload out only when it stalls', async () => {
+    const { client, getRequest } = createClient();
+    const onError = jest.fn();
+    client.request(uploadEndpoints.create, input, { file }).catch(onError);
+    for (const progress of [0.2, 0.4, 0.6]) {
+      await jest.advanceTimersByTimeAsync(14_000);
+      getRequest().onUploadProgress?.({
+        progress,
+        loaded: 0,
+        bytes: 0,
+        lengthComputable: true,
+      });
+    }
+    expect(onError).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(15_000);
+    expect(onError).toHaveBeenCalledWith(new ConnectionError('timeout'));
+  });
+
+  test('shares a download under the file name that the server gave', async () => {
+    jest
+      .mocked(downloadAsync)
+      .mockResolvedValue({
+        uri: '',
+        mimeType: null,
+        status: 200,
+        headers: {
+          'Content-Disposition': "attachment; filename*=UTF-8''%C5%81ucja.pdf",
+        },
+      });
+    await createClient().client.downloadFile(
+      uploadEndpoints.downloadFile,
+      input,
+      { token: 't' },
+    );
+    expect(shareAsync).toHaveBeenCalledWith(
+      'file:///Łucja.pdf',
+      expect.anything(),
+    );
+  });
+
+  test('rejects a download that has an error status', async () => {
+    jest
+      .mocked(downloadAsync)
+      .mockResolvedValue({ uri: '', mimeType: null, status: 404, headers: {} });
+    await expect(
+      createClient().client.downloadFile(
+        uploadEndpoints.downloadFile,
+        input,
+        {},
+      ),
+    ).rejects.toThrow('Gone.');
+  });
+});
+
+describe('offline cache', () => {
+  /** Fetches each response a second after the previous one, and returns the data that gets stored. */
+  async function storeResponses(
+    responses: [Endpoint, string][],
+  ): Promise<string[]> {
+    const queryClient = createQueryClient();
+    for (const [index, [endpoint, data]] of responses.entries()) {
+      await queryClient.fetchQuery({
+        ...getQueryOptions(endpoint, { params: { index } }, 'o', 'single'),
+        queryFn: () => data,
+      });
+      jest.advanceTimersByTime(1000);
+    }
+    await persistQueryClientSave({
+      queryClient,
+      ...createOfflineCache('u').persistOptions,
+    });
+    const { clientState } = JSON.parse(
+      (await AsyncStorage.getItem(getStorageKey('cache', 'u')))!,
+    );
+    return clientState.queries.map(
+      (query: { state: { data: string } }) => query.state.data,
+    );
+  }
+
+  test('stores only endpoints on the allow-list', async () => {
+    expect(
+      await storeResponses([
+        [assignmentEndpoints.list, 'shifts'],
+        [memberEndpoints.list, 'people'],
+      ]),
+    ).toEqual(['shifts']);
+  });
+
+  test('keeps the three rotas fetched last', async () => {
+    expect(
+      await storeResponses(
+        ['a', 'b', 'c', 'd'].map((data) => [rotaEndpoints.get, data]),
+      ),
+    ).toEqual(['d', 'c', 'b']);
+  });
+
+  test('drops older rotas to stay under 2 MB of UTF-8', async () => {
+    const megabyte = 'Ł'.repeat(500_000);
+    const stored = await storeResponses([
+      [assignmentEndpoints.list, 'own'],
+      [rotaEndpoints.get, `old${megabyte}`],
+      [rotaEndpoints.get, `new${megabyte}`],
+    ]);
+    expect(stored.map((data) => data.slice(0, 3))).toEqual(['own', 'new']);
+  });
+});
+
+test('a burst of live events causes one immediate and one batched refresh', async () => {
+  const refresh = jest.fn(async () => undefined);
+  const refreshTopics = createTopicBatcher(refresh);
+  for (const topic of ['shifts', 'swaps', 'shifts', 'swaps'] as const)
+    void refreshTopics([topic]);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(refresh.mock.calls).toEqual([[['shifts']], [['swaps', 'shifts']]]);
+});
+
+test.each([
+  ['14 January 2027', formatDate('2027-01-14')],
+  ['11–17 January', formatWeek('2027-01-11')],
+  ['28 Dec – 3 Jan', formatWeek('2026-12-28')],
+  [
+    'Mon 3 Jan, 00:30–08:30',
+    formatInterval(
+      { start: '2028-01-02T11:30:00.000Z', end: '2028-01-02T19:30:00.000Z' },
+      'Pacific/Auckland',
+    ),
+  ],
+  ['7 h 20 min', formatDuration(440)],
+  ['£15.20/h', formatRate('15.20', 'hour', 'GBP')],
+  ['€', getCurrencySymbol('EUR')],
+])('formats %s', (expected, actual) => {
+  expect(actual).toBe(expected);
+});
