@@ -5,10 +5,10 @@ import type {
 } from '@rotaloom/core/contract/clients';
 import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
+import { assertRecordsExist } from '../../platform/actions/records';
 import { isConstraintViolation } from '../../platform/database/constraints';
 import { ConflictError } from '../../platform/errors';
 import { selectAssignments } from '../booking/assignmentRows';
-import { assertReferenceExists } from '../pricing/references';
 import { getClient } from './queries';
 
 function rethrowDuplicateName(error: unknown): never {
@@ -97,7 +97,7 @@ export async function setChargeRate(
 ): Promise<Client> {
   const { db, orgId } = context;
   const { name } = await getClient(context, clientId);
-  await assertReferenceExists(context, 'jobs', jobId);
+  await assertRecordsExist(context, 'jobs', [jobId]);
   if (rate) {
     await db
       .insertInto('chargeRates')

@@ -18,11 +18,11 @@ import {
 } from '@rotaloom/core/rules/payTerms';
 import { calculateCosting } from '@rotaloom/core/rules/shiftCost';
 import type { MemberContext } from '../../platform/actions/context';
+import { assertRecordsExist } from '../../platform/actions/records';
 import { matchAnyId } from '../../platform/database/bulk';
 import { countRows } from '../../platform/database/pagination';
 import { ConflictError } from '../../platform/errors';
 import { loadPricing } from '../pricing/loadPricing';
-import { assertReferenceExists } from '../pricing/references';
 import { buildLocationFilter } from '../timesheets/queries';
 import {
   getAcceptedTerms,
@@ -45,7 +45,7 @@ export async function resolveScope(
   context: MemberContext,
   { jobId, locationId, ...period }: RepricingScope,
 ): Promise<{ pricing: Pricing; query: TimesheetSelect<TimesheetRow> }> {
-  await assertReferenceExists(context, 'jobs', jobId);
+  if (jobId) await assertRecordsExist(context, 'jobs', [jobId]);
   const pricing = await loadPricing(context);
   let query = selectAcceptedRows(context)
     .where(matchPeriod(period))

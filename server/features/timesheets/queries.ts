@@ -14,10 +14,10 @@ import {
   matchManagedLocation,
 } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
+import { assertRecordsExist } from '../../platform/actions/records';
 import { fetchPage } from '../../platform/database/pagination';
 import { matchSearchText } from '../../platform/database/search';
 import { NotFoundError } from '../../platform/errors';
-import { assertReferenceExists } from '../pricing/references';
 import {
   buildStatusExpression,
   getAcceptedTerms,
@@ -54,7 +54,7 @@ export async function buildLocationFilter(
   locationId: string | null | undefined,
 ): Promise<RawBuilder<boolean>> {
   if (!locationId) return matchManagedLocation(context, 'shifts.locationId');
-  await assertReferenceExists(context, 'locations', locationId);
+  await assertRecordsExist(context, 'locations', [locationId]);
   assertManagesLocation(context, locationId);
   return sql<boolean>`shifts.location_id = ${locationId}`;
 }

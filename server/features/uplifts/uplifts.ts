@@ -6,6 +6,7 @@ import {
 } from '@rotaloom/core/contract/uplifts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
+import { assertRecordsExist } from '../../platform/actions/records';
 import { acquireNamedLock } from '../../platform/database/locks';
 import { countRows, fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
@@ -14,7 +15,6 @@ import {
   InvalidInputError,
   NotFoundError,
 } from '../../platform/errors';
-import { assertReferenceExists } from '../pricing/references';
 
 const MAX_UPLIFT_COUNT = 500;
 
@@ -54,8 +54,8 @@ async function assertScopeExists(
   context: MemberContext,
   { jobId, clientId }: Partial<NewUplift>,
 ): Promise<void> {
-  await assertReferenceExists(context, 'jobs', jobId);
-  await assertReferenceExists(context, 'clients', clientId);
+  if (jobId) await assertRecordsExist(context, 'jobs', [jobId]);
+  if (clientId) await assertRecordsExist(context, 'clients', [clientId]);
 }
 
 export function listUplifts(
