@@ -25,16 +25,16 @@ function toCanonicalText(value: unknown): string {
   return `[${parts.sort().join()}]`;
 }
 
-/** The `fields` whose values differ. The order of a list's items does not count. */
+/** The order of a list's items does not count. */
+function isEquivalent(first: unknown, second: unknown): boolean {
+  return first === second || toCanonicalText(first) === toCanonicalText(second);
+}
+
 export function listChangedFields<Value, Field extends keyof Value>(
   { before, after }: Revision<Value>,
   fields: readonly Field[],
 ): Field[] {
-  return fields.filter(
-    (field) =>
-      before[field] !== after[field] &&
-      toCanonicalText(before[field]) !== toCanonicalText(after[field]),
-  );
+  return fields.filter((field) => !isEquivalent(before[field], after[field]));
 }
 
 export function hasChanged<Value>(
@@ -42,4 +42,17 @@ export function hasChanged<Value>(
   fields: readonly (keyof Value)[],
 ): boolean {
   return listChangedFields(revision, fields).length > 0;
+}
+
+/** The entries of `values` that differ from `baseline`. */
+export function pickChangedValues<Values extends object>(
+  baseline: object,
+  values: Values,
+): Partial<Values> {
+  const changes: Partial<Values> = {};
+  for (const field in values) {
+    if (!isEquivalent(Reflect.get(baseline, field), values[field]))
+      changes[field] = values[field];
+  }
+  return changes;
 }

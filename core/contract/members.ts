@@ -16,11 +16,13 @@ import {
 } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
 
+export const MAX_BULK_MEMBER_COUNT = 10_000;
+
 const WEEKLY_HOURS_MESSAGE = 'Enter a number of hours from 0 to 168';
 
 const roleSchema = z.enum(ROLES, 'Choose a role');
 const linkIdsSchema = createIdListSchema(1000).optional();
-const memberIdsSchema = createIdListSchema(10_000);
+const memberIdsSchema = createIdListSchema(MAX_BULK_MEMBER_COUNT);
 const namedRecordSchema = z.object({ id: z.string(), name: z.string() });
 
 /** An `end` at or before `start` means the next day. */
@@ -96,6 +98,15 @@ export const memberEndpoints = {
     topics: ['members', 'documents', 'jobs', 'locations'],
     query: memberQuerySchema,
     response: createPageSchema(memberSchema),
+  }),
+  listEditableIds: defineEndpoint({
+    method: 'GET',
+    path: '/members/editable-ids',
+    summary: 'List the ids of up to 10,000 matching people whom one can edit',
+    access: 'manager',
+    topics: ['members', 'documents'],
+    query: memberQuerySchema.omit({ cursor: true }),
+    response: z.object({ memberIds: z.array(z.string()) }),
   }),
   get: defineEndpoint({
     method: 'GET',

@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId, toJsonb } from '../../platform/database/bulk';
 import { eraseUnapprovedUploads } from '../documents/erasure';
+import { erasePayIdentities } from '../payRuns/erasure';
 
 const ERASED_NAME = 'Former member';
 
@@ -96,6 +97,7 @@ export async function eraseIdentities(
   const memberIds = members.map((member) => member.id);
   await eraseContactDetails(context, memberIds);
   await eraseMentions(context, memberIds);
+  await erasePayIdentities(context, memberIds, ERASED_NAME);
   await eraseStoredResponses(
     context,
     members.map((member) => member.displayName),

@@ -1,9 +1,8 @@
 import { hasChanged, type Revision } from '@rotaloom/core/changes';
-import { getRequired, indexById } from '@rotaloom/core/collections';
+import { getRequired } from '@rotaloom/core/collections';
 import type { NewJob } from '@rotaloom/core/contract/jobs';
 import {
   buildJobTree,
-  getEffectiveRate,
   listJobAndAncestors,
   listJobAndDescendants,
   type JobTree,
@@ -22,6 +21,7 @@ import { loadJobs, type JobRow } from './queries';
 import {
   assertFutureShiftsHaveRates,
   assertUniqueCodes,
+  assertUpcomingRatesHaveUnits,
   assertWithinJobLimit,
   assertWithinMaxDepth,
   computeDepth,
@@ -89,8 +89,7 @@ function applyBatch(
   for (const { id, ...changes } of [...created, ...updated]) {
     const job = jobsById.get(id);
     if (!job) throw new NotFoundError('job');
-    const effectiveUnit = getEffectiveRate(storedTree, id, today)?.unit ?? null;
-    jobsById.set(id, applyJobChanges(job, changes, { today, effectiveUnit }));
+    jobsById.set(id, applyJobChanges(storedTree, job, changes, today));
   }
 
   const jobs = [...jobsById.values()].map((job) => ({
@@ -144,15 +143,17 @@ export async function planJobs(
   const storedJobs = await loadJobs(context);
   const jobs = applyBatch(context, buildJobTree(storedJobs), batch);
 
-  const jobsById = indexById(jobs);
+  const tree = buildJobTree(jobs);
+  const { jobsById } = tree;
   const newJobs = created.map(({ id }) => getRequired(jobsById, id));
   const revisions = storedJobs
     .map((before) => ({ before, after: getRequired(jobsById, before.id) }))
     .filter((revision) =>
       hasChanged(revision, [...COLUMNS, 'requiredComplianceTypeIds']),
     );
+  assertUpcomingRatesHaveUnits(tree, [...created, ...updated]);
   if (revisions.some((revision) => hasChanged(revision, RATE_COLUMNS)))
-    await assertFutureShiftsHaveRates(context, buildJobTree(jobs));
+    await assertFutureShiftsHaveRates(context, tree);
 
   return { newJobs, revisions };
 }

@@ -11,7 +11,11 @@ import {
 } from '@rotaloom/core/rules/time';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
-import { ConflictError, NotFoundError } from '../../platform/errors';
+import {
+  ConflictError,
+  InvalidInputError,
+  NotFoundError,
+} from '../../platform/errors';
 import type { JobRow } from './queries';
 
 const MAX_JOB_COUNT = 5000;
@@ -67,6 +71,20 @@ export function assertUniqueCodes(jobs: JobRow[]): void {
       });
     }
     seenCodes.add(code.toLowerCase());
+  }
+}
+
+/** An upcoming rate takes its unit from the current rate, so it cannot be a job's only one. */
+export function assertUpcomingRatesHaveUnits(
+  tree: JobTree<JobRow>,
+  editedJobs: { id: string }[],
+): void {
+  for (const { id } of editedJobs) {
+    const { upcomingRateFrom } = getRequired(tree.jobsById, id);
+    if (upcomingRateFrom && !getEffectiveRate(tree, id, upcomingRateFrom))
+      throw new InvalidInputError({
+        payRate: 'Enter today’s rate before planning a change to it',
+      });
   }
 }
 

@@ -1,22 +1,87 @@
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
-import { createAgency, generateEmail } from '@rotaloom/test/agency';
+import { createAgency } from '@rotaloom/test/agency';
+import { createLocation, inviteMember } from '@rotaloom/test/people';
+import { createShift } from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { expect, test } from 'vitest';
 
 const server = await startTestServer();
 
 test('a location counts only its active workers', async () => {
-  const { admin, addMember, locationId } = await createAgency(server);
-  await addMember();
-  await addMember({ role: 'manager' });
-  await admin.delete(`/members/${(await addMember()).id}`);
-  await admin.post('/members', {
-    email: generateEmail(),
-    role: 'worker',
-    locationIds: [locationId],
-  });
+  const agency = await createAgency(server);
+  await agency.addMember();
+  await agency.addMember({ role: 'manager' });
+  await inviteMember(agency, { locationIds: [agency.locationId] });
+  const removedWorker = await agency.addMember();
+  await agency.admin.delete(`/members/${removedWorker.id}`);
 
-  const { items } = await admin.call(locationEndpoints.list);
+  const { items } = await agency.admin.call(locationEndpoints.list);
 
   expect(items).toMatchObject([{ name: 'Elm House', activeWorkerCount: 1 }]);
+});
+
+test("a blank time zone falls back to the organisation's", async () => {
+  const agency = await createAgency(server);
+  const { id } = await createLocation(agency, {
+    timeZone: 'Pacific/Auckland',
+    addressText: '1 Quay Street',
+  });
+
+  const { body } = await agency.admin.patch(`/locations/${id}`, {
+    timeZone: '',
+  });
+
+  expect(body).toMatchObject({
+    timeZone: null,
+    effectiveTimeZone: 'Europe/London',
+    addressText: '1 Quay Street',
+  });
+});
+
+test('the time zone of a location with shifts cannot change', async () => {
+  const agency = await createAgency(server);
+  await createShift(agency);
+
+  const response = await agency.admin.patch(`/locations/${agency.locationId}`, {
+    timeZone: 'Asia/Tokyo',
+  });
+
+  expect(response).toMatchObject({
+    status: 409,
+    body: { code: 'time_zone_in_use' },
+  });
+});
+
+test('the list can exclude archived locations', async () => {
+  const agency = await createAgency(server);
+  await createLocation(agency, { name: 'Oak Lodge' });
+  await agency.admin.patch(`/locations/${agency.locationId}`, {
+    archived: true,
+  });
+
+  const { items } = await agency.admin.call(locationEndpoints.list, {
+    query: { archived: false },
+  });
+
+  expect(items).toMatchObject([{ name: 'Oak Lodge' }]);
+});
+
+test('a Manager lists only their own locations', async () => {
+  const agency = await createAgency(server);
+  await createLocation(agency);
+  const manager = await agency.addMember({ role: 'manager' });
+
+  const { items } = await manager.call(locationEndpoints.list);
+
+  expect(items).toMatchObject([{ name: 'Elm House' }]);
+});
+
+test("a worker does not receive a location's client", async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+
+  const { items } = await worker.call(locationEndpoints.list);
+
+  expect(items).toMatchObject([{ name: 'Elm House' }]);
+  expect(items[0]).not.toHaveProperty('clientId');
 });

@@ -4,7 +4,7 @@ import { matchAnyId } from '../../platform/database/bulk';
 import { ConflictError } from '../../platform/errors';
 
 // A shift's date, week and uplifts follow its location's zone, so that zone is fixed once it has shifts.
-const hasShifts = sql<boolean>`exists (
+export const hasShifts = sql<boolean>`exists (
   select from rotas
   join shifts on shifts.org_id = rotas.org_id and shifts.rota_id = rotas.id
   where rotas.org_id = locations.org_id and rotas.location_id = locations.id and not cancelled

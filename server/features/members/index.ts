@@ -8,7 +8,8 @@ import {
   resendInvitation,
   sendUnsentInvitations,
 } from './invitations';
-import { getMember, getVisibleMember, listMembers } from './queries';
+import { listEditableMemberIds, listMembers } from './list';
+import { getMember, getVisibleMember } from './queries';
 import { removeMember } from './removal';
 import { addToMembers, borrowWorker } from './staffing';
 import { updateMembers } from './updates';
@@ -17,6 +18,9 @@ export const membersFeature: Feature = {
   routes: [
     defineRoute(memberEndpoints.list, (context, { query }) =>
       listMembers(context, query),
+    ),
+    defineRoute(memberEndpoints.listEditableIds, (context, { query }) =>
+      listEditableMemberIds(context, query),
     ),
     defineRoute(memberEndpoints.get, (context, { params }) =>
       getVisibleMember(context, params.id),

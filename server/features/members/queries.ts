@@ -1,21 +1,13 @@
-import type { Member, MemberQuery } from '@rotaloom/core/contract/members';
-import type { Page } from '@rotaloom/core/contract/pagination';
+import type { Member } from '@rotaloom/core/contract/members';
 import { canViewMember } from '@rotaloom/core/rules/permissions';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import {
-  assertManagesLocation,
-  matchVisibleMember,
-} from '../../platform/actions/authorisation';
 import type {
   MemberContext,
   OrganisationContext,
 } from '../../platform/actions/context';
-import { assertRecordsExist } from '../../platform/actions/records';
 import { selectLocationIds } from '../../platform/authentication';
 import { matchAnyId } from '../../platform/database/bulk';
-import { fetchPage } from '../../platform/database/pagination';
 import type { DB, Members } from '../../platform/database/schema.generated';
-import { matchSearchText } from '../../platform/database/search';
 import { ForbiddenError, NotFoundError } from '../../platform/errors';
 import { lockMembersAndShifts } from '../booking/locks';
 import { selectMemberComplianceStatus } from '../compliance/status';
@@ -23,7 +15,7 @@ import { selectMemberComplianceStatus } from '../compliance/status';
 export type MemberRow = Selectable<Members> &
   Pick<Member, 'jobIds' | 'locationIds' | 'unavailable'>;
 
-function selectMemberRows({
+export function selectMemberRows({
   db,
   orgId,
 }: OrganisationContext): SelectQueryBuilder<DB, 'members', MemberRow> {
@@ -40,7 +32,7 @@ function selectMemberRows({
     .$narrowType<Pick<Member, 'unavailable'>>();
 }
 
-function selectMembers(
+export function selectMembers(
   context: OrganisationContext,
 ): SelectQueryBuilder<DB, 'members', Member> {
   return selectMemberRows(context).select([
@@ -101,40 +93,4 @@ export async function getVisibleMember(
   if (member.id !== context.actor.id && !canViewMember(context.actor, member))
     throw new ForbiddenError('You do not manage this person.');
   return member;
-}
-
-export async function listMembers(
-  context: MemberContext,
-  { cursor, q, role, status, locationId, compliance }: MemberQuery,
-): Promise<Page<Member>> {
-  const { db, orgId } = context;
-  let query = selectMembers(context)
-    .where(matchVisibleMember(context, 'members.id'))
-    .where(matchSearchText(['displayName', 'email', 'phone', 'payrollId'], q));
-  query = status
-    ? query.where('status', '=', status)
-    : query.where('status', '<>', 'removed');
-  if (role) query = query.where('role', '=', role);
-  if (compliance)
-    query = query.where(selectMemberComplianceStatus(context), '=', compliance);
-  if (locationId) {
-    await assertRecordsExist(context, 'locations', [locationId]);
-    assertManagesLocation(context, locationId);
-    query = query.where(
-      'id',
-      'in',
-      db
-        .selectFrom('memberLocations')
-        .select('memberId')
-        .where('orgId', '=', orgId)
-        .where('locationId', '=', locationId),
-    );
-  }
-  return fetchPage(db, query, {
-    cursor,
-    sortKeys: [
-      ['displayName', 'text'],
-      ['id', 'uuid'],
-    ],
-  });
 }

@@ -1,0 +1,121 @@
+import { memberEndpoints, type Member } from '@rotaloom/core/contract/members';
+import { describeCount } from '@rotaloom/core/text/messageFormat';
+import type { ReactNode } from 'react';
+import { Button, ButtonRow, Card, Text } from '@/components/common';
+import { ConfirmDialog } from '@/components/modals';
+import {
+  useApiMutation,
+  useDisclosure,
+  useHasAccess,
+  useMembership,
+} from '@/hooks';
+import { formatDateTime } from '@/utils/format';
+
+export function InvitationCard({ member }: { member: Member }): ReactNode {
+  const { timeZone } = useMembership();
+  const isAdmin = useHasAccess('admin');
+  const resend = useApiMutation(memberEndpoints.resendInvitation, {
+    successMessage: 'Invitation sent',
+  });
+  const activate = useApiMutation(memberEndpoints.activate, {
+    successMessage: `${member.displayName} can now be booked`,
+  });
+  const canActivate = isAdmin && member.role === 'worker';
+  return (
+    <Card
+      tone="warning"
+      title="Has not joined yet"
+      actions={
+        isAdmin && (
+          <ButtonRow>
+            <Button
+              label={member.invitationSentAt ? 'Send again' : 'Send invitation'}
+              variant="secondary"
+              size="small"
+              loading={resend.isPending}
+              onPress={() => resend.mutate({ params: { id: member.id } })}
+            />
+            {canActivate && (
+              <Button
+                label="Activate"
+                size="small"
+                loading={activate.isPending}
+                onPress={() =>
+                  activate.mutate({ body: { memberIds: [member.id] } })
+                }
+              />
+            )}
+          </ButtonRow>
+        )
+      }
+    >
+      <Text color="muted">
+        {member.invitationSentAt
+          ? `Invited on ${formatDateTime(member.invitationSentAt, timeZone)}.`
+          : 'No invitation has been sent.'}
+        {canActivate &&
+          ' Activate them to book shifts before they have the app.'}
+      </Text>
+    </Card>
+  );
+}
+
+export function RemovedCard({ member }: { member: Member }): ReactNode {
+  const isAdmin = useHasAccess('admin');
+  const invite = useApiMutation(memberEndpoints.invite, {
+    successMessage: 'Invitation sent',
+  });
+  const { email, role, jobIds, locationIds } = member;
+  return (
+    <Card
+      tone="neutral"
+      title="No longer a member"
+      actions={
+        isAdmin &&
+        email !== null && (
+          <Button
+            label="Invite again"
+            variant="tinted"
+            size="small"
+            loading={invite.isPending}
+            onPress={() =>
+              invite.mutate({ body: { email, role, jobIds, locationIds } })
+            }
+          />
+        )
+      }
+    >
+      <Text color="muted">
+        They have no access and cannot be booked. Their past work is kept.
+      </Text>
+    </Card>
+  );
+}
+
+export function RemoveMemberButton({ member }: { member: Member }): ReactNode {
+  const { fileRetentionYears, nameRetentionYears } = useMembership();
+  const dialog = useDisclosure();
+  const remove = useApiMutation(memberEndpoints.remove, {
+    successMessage: `${member.displayName} has been removed`,
+  });
+  return (
+    <>
+      <Button
+        label="Remove from organisation"
+        icon="user-x"
+        variant="dangerTinted"
+        onPress={dialog.open}
+      />
+      {dialog.isOpen && (
+        <ConfirmDialog
+          title={`Remove ${member.displayName}?`}
+          message={`They lose access at once. Their future shifts and swaps are cancelled, and their managers are told.\n\nTheir documents are kept for ${describeCount(fileRetentionYears, 'year')} and their name on worked shifts for ${describeCount(nameRetentionYears, 'year')}, then erased.`}
+          confirmLabel="Remove"
+          destructive
+          onConfirm={() => remove.mutateAsync({ params: { id: member.id } })}
+          onClose={dialog.close}
+        />
+      )}
+    </>
+  );
+}
