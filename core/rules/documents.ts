@@ -80,3 +80,16 @@ export function findExpiryError(
     ? 'This date has passed. The document must still be in date'
     : null;
 }
+
+/** Whether the next step is the owner's. */
+export function isUploadDue(document: {
+  required: boolean;
+  status: DocumentStatus;
+  complianceStatus: ComplianceStatus;
+}): boolean {
+  return (
+    document.required &&
+    document.status !== 'submitted' &&
+    ACTIONABLE_COMPLIANCE_STATUSES.includes(document.complianceStatus)
+  );
+}

@@ -8,8 +8,8 @@ import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
 import { ForbiddenError } from '../../platform/errors';
 import { getShiftSummary } from '../booking/shiftSummaries';
-import { getManagedLocation } from '../compliance/managedLocation';
-import { getOwner } from '../documents/access';
+import { getLocation } from '../locations/queries';
+import { getMember } from '../members/queries';
 import {
   selectAuditEntries,
   selectEntryLocationId,
@@ -25,7 +25,10 @@ async function fetchEntryPage(
 ): Promise<Page<AuditEntry>> {
   const page = await fetchPage(db, query, {
     cursor,
-    sortKeys: [['sequence', 'bigint']],
+    sortKeys: [
+      ['createdAt', 'timestamptz'],
+      ['sequence', 'bigint'],
+    ],
     direction: 'desc',
   });
   return {
@@ -38,9 +41,9 @@ export async function listAuditEntries(
   context: MemberContext,
   { cursor, ...filter }: AuditFilter & { cursor?: string },
 ): Promise<Page<AuditEntry>> {
-  if (filter.actorId) await getOwner(context, filter.actorId);
-  if (filter.memberId) await getOwner(context, filter.memberId);
-  if (filter.locationId) await getManagedLocation(context, filter.locationId);
+  if (filter.actorId) await getMember(context, filter.actorId);
+  if (filter.memberId) await getMember(context, filter.memberId);
+  if (filter.locationId) await getLocation(context, filter.locationId);
   return fetchEntryPage(context, selectAuditEntries(context, filter), cursor);
 }
 
@@ -62,7 +65,7 @@ export async function listMemberHistory(
   cursor: string | undefined,
 ): Promise<Page<AuditEntry>> {
   const { actor } = context;
-  if (!canManageMember(actor, await getOwner(context, memberId)))
+  if (!canManageMember(actor, await getMember(context, memberId)))
     throw new ForbiddenError('You do not manage this person.');
   const query = selectAuditEntries(context, { memberId }).$if(
     actor.role !== 'admin',

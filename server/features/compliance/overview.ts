@@ -8,8 +8,12 @@ import type { DocumentSummary } from '@rotaloom/core/contract/documents';
 import type { Page } from '@rotaloom/core/contract/pagination';
 import { ACTIONABLE_COMPLIANCE_STATUSES } from '@rotaloom/core/rules/documents';
 import { sql } from 'kysely';
-import { matchManagedMember } from '../../platform/actions/authorisation';
+import {
+  assertManagesLocation,
+  matchManagedMember,
+} from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
+import { assertRecordsExist } from '../../platform/actions/records';
 import { countRows, fetchPage } from '../../platform/database/pagination';
 import { assertComplianceTypesExist } from '../complianceTypes/queries';
 import {
@@ -17,7 +21,6 @@ import {
   selectDocumentSummaries,
   type DocumentQuery,
 } from './documentQuery';
-import { getManagedLocation } from './managedLocation';
 import { selectManagedBookingRisks } from './risks';
 import { getOrganisationDate, selectDocumentComplianceStatus } from './status';
 
@@ -26,7 +29,10 @@ export async function assertScopeAccess(
   { typeId, locationId }: ComplianceScope,
 ): Promise<void> {
   if (typeId) await assertComplianceTypesExist(context, [typeId]);
-  if (locationId) await getManagedLocation(context, locationId);
+  if (locationId) {
+    await assertRecordsExist(context, 'locations', [locationId]);
+    assertManagesLocation(context, locationId);
+  }
 }
 
 /** The required documents of the current members whom the actor manages. */

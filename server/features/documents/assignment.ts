@@ -12,6 +12,7 @@ import {
 } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { consumeRateLimit } from '../../platform/actions/rateLimit';
+import { assertRecordsExist } from '../../platform/actions/records';
 import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
 import { ConflictError, NotFoundError } from '../../platform/errors';
 import {
@@ -38,14 +39,7 @@ async function resolveAssigneeIds(
   const { db, orgId } = context;
   const owners = await listOwners(context, memberIds);
   if (owners.length < memberIds.length) throw new NotFoundError('person');
-  const locations = await db
-    .selectFrom('locations')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where(matchAnyId('id', locationIds))
-    .execute();
-  if (locations.length < locationIds.length)
-    throw new NotFoundError('location');
+  await assertRecordsExist(context, 'locations', locationIds);
 
   for (const locationId of locationIds)
     assertManagesLocation(context, locationId);

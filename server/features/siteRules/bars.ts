@@ -16,8 +16,9 @@ import {
   NotFoundError,
 } from '../../platform/errors';
 import { lockMembersAndShifts } from '../booking/locks';
-import { getManagedLocation } from '../compliance/managedLocation';
-import { assertNotRemoved, getOwner } from '../documents/access';
+import { getLocation } from '../locations/queries';
+import { assertNotRemoved } from '../members/errors';
+import { getMember } from '../members/queries';
 
 function selectBars({
   db,
@@ -58,7 +59,7 @@ export async function listBars(
   locationId: string,
   cursor: string | undefined,
 ): Promise<Page<LocationBar>> {
-  const location = await getManagedLocation(context, locationId);
+  const location = await getLocation(context, locationId);
   return fetchPage(
     context.db,
     selectBars(context).where('locationBars.locationId', '=', location.id),
@@ -79,8 +80,8 @@ export async function createBar(
 ): Promise<LocationBar> {
   const { db, orgId, actor, now } = context;
   await lockMembersAndShifts(context, { memberIds: [memberId] });
-  const member = await getOwner(context, memberId);
-  const location = await getManagedLocation(context, locationId);
+  const member = await getMember(context, memberId);
+  const location = await getLocation(context, locationId);
   if (!canManageMember(actor, member))
     throw new ForbiddenError('You do not manage this person.');
   assertNotRemoved(member);
@@ -115,7 +116,7 @@ export async function deleteBar(
   const bar = await getBar(context, barId);
   const { memberId, locationId } = bar;
   assertManagesLocation(context, locationId);
-  const member = await getOwner(context, memberId);
+  const member = await getMember(context, memberId);
   if (member.role !== 'worker' && actor.role !== 'admin')
     throw new ForbiddenError('Only an Admin can lift this bar.');
 

@@ -2,15 +2,15 @@ import type { SiteRules } from '@rotaloom/core/contract/siteRules';
 import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
-import { getManagedLocation } from '../compliance/managedLocation';
 import { assertComplianceTypesExist } from '../complianceTypes/queries';
 import { syncRequiredDocuments } from '../documents/sync';
+import { getLocation } from '../locations/queries';
 
 export async function getSiteRules(
   context: MemberContext,
   locationId: string,
 ): Promise<SiteRules> {
-  const location = await getManagedLocation(context, locationId);
+  const location = await getLocation(context, locationId);
   const rows = await context.db
     .selectFrom('locationComplianceTypes')
     .select('typeId')
@@ -30,7 +30,7 @@ export async function setRequiredTypes(
   typeIds: string[],
 ): Promise<SiteRules> {
   const { db, orgId } = context;
-  await getManagedLocation(context, locationId);
+  await getLocation(context, locationId);
   await assertComplianceTypesExist(context, typeIds);
 
   const removedRows = await db

@@ -1,0 +1,110 @@
+import { AUDIT_CATEGORIES } from '@rotaloom/core/audit/categories';
+import {
+  auditEndpoints,
+  type AuditFilter,
+} from '@rotaloom/core/contract/audit';
+import { getLocalClockTime, getLocalDate } from '@rotaloom/core/rules/time';
+import { useState, type ReactNode } from 'react';
+import {
+  Divider,
+  FilterPill,
+  PagedList,
+  PillRow,
+  Screen,
+} from '@/components/common';
+import { AuditEntryRow } from '@/components/audit/AuditEntryRow';
+import { CATEGORY_STYLES } from '@/components/audit/categories';
+import { DateRangePill } from '@/components/audit/DateRangePill';
+import { useMembership, usePagedQuery } from '@/hooks';
+import { useLocationPicker, useMemberPicker } from '@/hooks/usePickers';
+import { formatDate } from '@/utils/format';
+
+const CATEGORY_OPTIONS = AUDIT_CATEGORIES.map((value) => ({
+  value,
+  label: CATEGORY_STYLES[value].label,
+}));
+
+export function AuditTrailScreen(): ReactNode {
+  const { timeZone } = useMembership();
+  const [filter, setFilter] = useState<AuditFilter>({});
+  const entries = usePagedQuery(auditEndpoints.list, { query: filter });
+  const memberOptions = useMemberPicker().options;
+  const locationOptions = useLocationPicker().options;
+
+  function updateFilter(change: AuditFilter): void {
+    setFilter({ ...filter, ...change });
+  }
+
+  return (
+    <Screen
+      title="Audit trail"
+      scroll={false}
+      toolbar={
+        <PillRow>
+          <FilterPill
+            label="Kind"
+            allLabel="Every kind of change"
+            options={CATEGORY_OPTIONS}
+            value={filter.category}
+            onChange={(value) =>
+              updateFilter({
+                category: AUDIT_CATEGORIES.find(
+                  (category) => category === value,
+                ),
+              })
+            }
+          />
+          <FilterPill
+            label="Done by"
+            allLabel="Anyone"
+            options={memberOptions}
+            value={filter.actorId}
+            onChange={(actorId) => updateFilter({ actorId })}
+          />
+          <FilterPill
+            label="About"
+            allLabel="Anyone"
+            options={memberOptions}
+            value={filter.memberId}
+            onChange={(memberId) => updateFilter({ memberId })}
+          />
+          <FilterPill
+            label="Location"
+            allLabel="All locations"
+            options={locationOptions}
+            value={filter.locationId}
+            onChange={(locationId) => updateFilter({ locationId })}
+          />
+          <DateRangePill
+            from={filter.from}
+            to={filter.to}
+            onChange={updateFilter}
+          />
+        </PillRow>
+      }
+    >
+      <PagedList
+        dense
+        query={entries}
+        getKey={({ id }) => id}
+        getSectionTitle={({ createdAt }) =>
+          formatDate(getLocalDate(createdAt, timeZone))
+        }
+        renderItem={(entry) => (
+          <>
+            <AuditEntryRow
+              entry={entry}
+              timeText={getLocalClockTime(entry.createdAt, timeZone)}
+            />
+            <Divider />
+          </>
+        )}
+        empty={{
+          icon: 'list',
+          title: 'No changes match',
+          message: 'Clear a filter or widen the dates.',
+        }}
+      />
+    </Screen>
+  );
+}

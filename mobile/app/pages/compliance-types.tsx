@@ -1,0 +1,95 @@
+import {
+  complianceTypeEndpoints,
+  type ComplianceType,
+} from '@rotaloom/core/contract/complianceTypes';
+import { describeCount } from '@rotaloom/core/text/messageFormat';
+import { useState, type ReactNode } from 'react';
+import {
+  Card,
+  DetailRow,
+  FloatingButton,
+  Icon,
+  PagedList,
+  Screen,
+  Text,
+} from '@/components/common';
+import { ComplianceTypeSheet } from '@/components/compliance/ComplianceTypeSheet';
+import { useDisclosure, usePagedQuery } from '@/hooks';
+
+export function ComplianceTypesScreen(): ReactNode {
+  const types = usePagedQuery(complianceTypeEndpoints.list, {});
+  const newTypeSheet = useDisclosure();
+  const [editedType, setEditedType] = useState<ComplianceType>();
+
+  function renderType(type: ComplianceType): ReactNode {
+    return (
+      <Card
+        tone="success"
+        title={type.name}
+        trailing={<Icon name="chevron-right" color="muted" />}
+        onPress={() => setEditedType(type)}
+      >
+        <DetailRow
+          icon="calendar"
+          text={
+            type.expiryRequired
+              ? 'Expiry date required'
+              : 'Expiry date optional'
+          }
+        />
+        <DetailRow
+          icon="bell"
+          text={`Warns ${describeCount(type.warnDays, 'day')} before expiry`}
+        />
+        {type.cannotBeOverridden && (
+          <DetailRow icon="lock" text="Cannot be overridden" tone="info" />
+        )}
+      </Card>
+    );
+  }
+
+  return (
+    <Screen
+      title="Compliance types"
+      width="narrow"
+      scroll={false}
+      floating={
+        <FloatingButton
+          icon="plus"
+          label="Add compliance type"
+          onPress={newTypeSheet.open}
+        />
+      }
+    >
+      <PagedList
+        query={types}
+        getKey={({ id }) => id}
+        renderItem={renderType}
+        header={
+          types.items.length > 0 && (
+            <Text color="muted">
+              Add a type to a job or to a location’s site rules, and everyone
+              who needs it is asked.
+            </Text>
+          )
+        }
+        empty={{
+          icon: 'shield',
+          title: 'No compliance types yet',
+          message:
+            'Add the checks your workers need, such as right to work or an enhanced DBS.',
+          action: { label: 'Add the first type', onPress: newTypeSheet.open },
+        }}
+      />
+      {newTypeSheet.isOpen && (
+        <ComplianceTypeSheet onClose={newTypeSheet.close} />
+      )}
+      {editedType && (
+        <ComplianceTypeSheet
+          type={editedType}
+          onClose={() => setEditedType(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,167 @@
+import {
+  complianceEndpoints,
+  type ComplianceScope,
+} from '@rotaloom/core/contract/compliance';
+import {
+  ACTIONABLE_COMPLIANCE_STATUSES,
+  COMPLIANCE_STATUSES,
+} from '@rotaloom/core/rules/documents';
+import { useState, type ReactNode } from 'react';
+import {
+  Figure,
+  FilterPill,
+  FloatingButton,
+  Grid,
+  PillRow,
+  PillTabs,
+  Screen,
+  SplitView,
+} from '@/components/common';
+import { BookingRiskList } from '@/components/compliance/BookingRiskList';
+import { ComplianceDocumentList } from '@/components/compliance/ComplianceDocumentList';
+import { RequestDocumentSheet } from '@/components/compliance/RequestDocumentSheet';
+import { DocumentDetail } from '@/components/documents/DocumentDetail';
+import {
+  COMPLIANCE_BADGES,
+  COMPLIANCE_STATUS_OPTIONS,
+} from '@/components/documents/documentText';
+import {
+  useApiQuery,
+  useAppNavigation,
+  useDisclosure,
+  useIsWide,
+  useRouteParams,
+} from '@/hooks';
+import { useComplianceTypeOptions } from '@/hooks/useDocuments';
+import { useLocationPicker } from '@/hooks/usePickers';
+
+export function ComplianceScreen(): ReactNode {
+  const params = useRouteParams<'Compliance'>();
+  const { navigate, setParams } = useAppNavigation();
+  const isWide = useIsWide();
+  const requestSheet = useDisclosure();
+  const typeOptions = useComplianceTypeOptions();
+  const locationOptions = useLocationPicker().options;
+  const [scope, setScope] = useState<ComplianceScope>({});
+  const [selectedId, setSelectedId] = useState<string>();
+  const { data: summary } = useApiQuery(
+    complianceEndpoints.getSummary,
+    { query: scope },
+    { keepPrevious: true },
+  );
+  const tab = params?.tab === 'risks' ? 'risks' : 'documents';
+  const status = COMPLIANCE_STATUSES.find((value) => value === params?.status);
+
+  const filters = (
+    <PillRow>
+      {tab === 'documents' && (
+        <FilterPill
+          label="Status"
+          allLabel="Expired, missing and expiring"
+          options={COMPLIANCE_STATUS_OPTIONS}
+          value={status}
+          onChange={(value) => setParams<'Compliance'>({ status: value })}
+        />
+      )}
+      <FilterPill
+        label="Type"
+        allLabel="All types"
+        options={typeOptions}
+        value={scope.typeId}
+        onChange={(typeId) => setScope({ ...scope, typeId })}
+      />
+      <FilterPill
+        label="Location"
+        allLabel="All locations"
+        options={locationOptions}
+        value={scope.locationId}
+        onChange={(locationId) => setScope({ ...scope, locationId })}
+      />
+    </PillRow>
+  );
+  const figures = (
+    <Grid columns={3}>
+      {ACTIONABLE_COMPLIANCE_STATUSES.map((value) => (
+        <Figure
+          key={value}
+          {...COMPLIANCE_BADGES[value]}
+          value={summary?.documentCounts[value] ?? '–'}
+          onPress={() =>
+            setParams<'Compliance'>({
+              status: value === status ? undefined : value,
+            })
+          }
+        />
+      ))}
+    </Grid>
+  );
+
+  return (
+    <SplitView
+      detail={
+        selectedId && (
+          <DocumentDetail
+            key={selectedId}
+            documentId={selectedId}
+            onRemoved={() => setSelectedId(undefined)}
+          />
+        )
+      }
+      placeholder={{
+        icon: 'shield',
+        title: 'Choose a document',
+        message: 'See its history, or upload it for the worker.',
+      }}
+      list={
+        <Screen
+          title="Compliance"
+          scroll={false}
+          floating={
+            <FloatingButton
+              icon="plus"
+              label="Ask for a document"
+              onPress={requestSheet.open}
+            />
+          }
+          toolbar={
+            <PillTabs
+              value={tab}
+              options={[
+                { value: 'documents', label: 'Documents' },
+                {
+                  value: 'risks',
+                  label: 'Shifts at risk',
+                  count: summary?.bookingRiskCount,
+                },
+              ]}
+              onChange={(value) => setParams<'Compliance'>({ tab: value })}
+            />
+          }
+        >
+          {tab === 'risks' ? (
+            <BookingRiskList scope={scope} header={filters} />
+          ) : (
+            <ComplianceDocumentList
+              filter={{ ...scope, status }}
+              header={
+                <>
+                  {figures}
+                  {filters}
+                </>
+              }
+              selectedId={isWide ? selectedId : undefined}
+              onSelect={(documentId) =>
+                isWide
+                  ? setSelectedId(documentId)
+                  : navigate('DocumentDetail', { documentId })
+              }
+            />
+          )}
+          {requestSheet.isOpen && (
+            <RequestDocumentSheet onClose={requestSheet.close} />
+          )}
+        </Screen>
+      }
+    />
+  );
+}

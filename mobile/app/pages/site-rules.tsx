@@ -1,0 +1,72 @@
+import { locationEndpoints } from '@rotaloom/core/contract/locations';
+import { siteRuleEndpoints } from '@rotaloom/core/contract/siteRules';
+import type { ReactNode } from 'react';
+import {
+  EmptyState,
+  QueryView,
+  Screen,
+  SelectInput,
+} from '@/components/common';
+import { LocationBars } from '@/components/siteRules/LocationBars';
+import { RequiredTypes } from '@/components/siteRules/RequiredTypes';
+import {
+  useAllPages,
+  useApiQuery,
+  useAppNavigation,
+  useRouteParams,
+} from '@/hooks';
+import { toNamedOption } from '@/hooks/usePickers';
+
+function LocationRules({ locationId }: { locationId: string }): ReactNode {
+  const query = useApiQuery(siteRuleEndpoints.get, {
+    params: { id: locationId },
+  });
+  return (
+    <QueryView query={query}>
+      {(rules) => (
+        <>
+          <RequiredTypes rules={rules} />
+          <LocationBars rules={rules} />
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+export function SiteRulesScreen(): ReactNode {
+  const params = useRouteParams<'SiteRules'>();
+  const { setParams } = useAppNavigation();
+  const locations = useAllPages(locationEndpoints.list, {
+    query: { archived: false },
+  });
+  const locationId = params?.locationId ?? locations.data?.[0]?.id;
+
+  return (
+    <Screen title="Site rules" width="narrow">
+      <QueryView query={locations}>
+        {(items) =>
+          locationId ? (
+            <>
+              <SelectInput
+                label="Location"
+                icon="map-pin"
+                options={items.map(toNamedOption)}
+                values={[locationId]}
+                onChange={([selectedId]) =>
+                  setParams<'SiteRules'>({ locationId: selectedId })
+                }
+              />
+              <LocationRules locationId={locationId} />
+            </>
+          ) : (
+            <EmptyState
+              icon="map-pin"
+              title="No locations yet"
+              message="Once you have a location, it can require more documents or bar a worker."
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

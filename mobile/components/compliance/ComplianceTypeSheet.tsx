@@ -1,0 +1,129 @@
+import {
+  complianceTypeEndpoints,
+  complianceTypeFieldsSchema,
+  DEFAULT_WARN_DAYS,
+  type ComplianceType,
+} from '@rotaloom/core/contract/complianceTypes';
+import type { ReactNode } from 'react';
+import {
+  Button,
+  NumberField,
+  SwitchField,
+  TextField,
+} from '@/components/common';
+import { ConfirmDialog, FormSheet } from '@/components/modals';
+import { useApiForm, useApiMutation, useDisclosure } from '@/hooks';
+import { useComplianceTypeOptions } from '@/hooks/useDocuments';
+
+interface ComplianceTypeSheetProps {
+  /** Omitted for a new type. */
+  type?: ComplianceType;
+  onClose: () => void;
+}
+
+const NEW_TYPE = {
+  name: '',
+  expiryRequired: false,
+  warnDays: DEFAULT_WARN_DAYS,
+  cannotBeOverridden: false,
+};
+
+function DeleteButton({
+  type,
+  onDeleted,
+}: {
+  type: ComplianceType;
+  onDeleted: () => void;
+}): ReactNode {
+  const dialog = useDisclosure();
+  const deleteType = useApiMutation(complianceTypeEndpoints.delete, {
+    successMessage: 'Type deleted',
+  });
+  return (
+    <>
+      <Button
+        label="Delete this type"
+        variant="dangerTinted"
+        size="small"
+        onPress={dialog.open}
+      />
+      {dialog.isOpen && (
+        <ConfirmDialog
+          title={`Delete ${type.name}?`}
+          message="No job or location will require it, and nobody will be asked for it."
+          confirmLabel="Delete"
+          destructive
+          onConfirm={() =>
+            deleteType.mutateAsync({ params: { id: type.id } }).then(onDeleted)
+          }
+          onClose={dialog.close}
+        />
+      )}
+    </>
+  );
+}
+
+export function ComplianceTypeSheet({
+  type,
+  onClose,
+}: ComplianceTypeSheetProps): ReactNode {
+  const createType = useApiMutation(complianceTypeEndpoints.create, {
+    successMessage: 'Type added',
+  });
+  const updateType = useApiMutation(complianceTypeEndpoints.update, {
+    successMessage: 'Type saved',
+  });
+  const otherNames = useComplianceTypeOptions()
+    .filter((option) => option.value !== type?.id)
+    .map((option) => option.label.toLowerCase());
+  const form = useApiForm({
+    schema: complianceTypeFieldsSchema.refine(
+      ({ name }) => !otherNames.includes(name.toLowerCase()),
+      {
+        path: ['name'],
+        error: 'You already have a type with this name',
+      },
+    ),
+    defaultValues: type ?? NEW_TYPE,
+    async onSubmit(body) {
+      if (type) await updateType.mutateAsync({ params: { id: type.id }, body });
+      else await createType.mutateAsync({ body });
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      title={type ? 'Edit compliance type' : 'New compliance type'}
+      form={form}
+      submitLabel={type ? 'Save' : 'Add'}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Enhanced DBS"
+      />
+      <SwitchField
+        control={form.control}
+        name="expiryRequired"
+        label="Expiry date required"
+        hint="An upload must say when it runs out."
+      />
+      <NumberField
+        control={form.control}
+        name="warnDays"
+        label="Days of warning"
+        hint="How long before it expires the worker is told."
+      />
+      <SwitchField
+        control={form.control}
+        name="cannotBeOverridden"
+        label="Cannot be overridden"
+        hint="For checks such as right to work. No manager can book someone without it."
+      />
+      {type && <DeleteButton type={type} onDeleted={onClose} />}
+    </FormSheet>
+  );
+}

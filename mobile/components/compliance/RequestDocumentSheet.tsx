@@ -1,0 +1,75 @@
+import {
+  bulkAssignmentSchema,
+  documentEndpoints,
+} from '@rotaloom/core/contract/documents';
+import { describeCount } from '@rotaloom/core/text/messageFormat';
+import type { ReactNode } from 'react';
+import { MultiSelectField, SelectField } from '@/components/common';
+import { FormSheet } from '@/components/modals';
+import { useApiForm, useApiMutation, useHasAccess, useToast } from '@/hooks';
+import { useComplianceTypeOptions } from '@/hooks/useDocuments';
+import { useLocationPicker, useMemberPicker } from '@/hooks/usePickers';
+
+interface RequestDocumentSheetProps {
+  /** The people who start selected. */
+  memberIds?: string[];
+  onClose: () => void;
+}
+
+export function RequestDocumentSheet({
+  memberIds = [],
+  onClose,
+}: RequestDocumentSheetProps): ReactNode {
+  const { showToast } = useToast();
+  const typeOptions = useComplianceTypeOptions();
+  const memberPicker = useMemberPicker(
+    useHasAccess('admin') ? {} : { role: 'worker' },
+  );
+  const locationPicker = useLocationPicker();
+  const assignDocuments = useApiMutation(documentEndpoints.assignMany);
+  const form = useApiForm({
+    schema: bulkAssignmentSchema,
+    defaultValues: { typeId: '', memberIds, locationIds: [] },
+    async onSubmit(body) {
+      const { assignedCount } = await assignDocuments.mutateAsync({ body });
+      showToast(
+        assignedCount > 0
+          ? `Asked ${describeCount(assignedCount, 'person', 'people')}`
+          : 'Nobody new to ask',
+      );
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      title="Ask for a document"
+      subtitle="On top of what their jobs already need"
+      form={form}
+      submitLabel="Ask"
+      onClose={onClose}
+    >
+      <SelectField
+        control={form.control}
+        name="typeId"
+        label="Document"
+        icon="file-text"
+        options={typeOptions}
+        emptyMessage="An Admin adds these under Compliance types."
+      />
+      <MultiSelectField
+        control={form.control}
+        name="memberIds"
+        label="People"
+        {...memberPicker}
+      />
+      <MultiSelectField
+        control={form.control}
+        name="locationIds"
+        label="Everyone at these locations"
+        hint="Choose people, locations or both."
+        {...locationPicker}
+      />
+    </FormSheet>
+  );
+}

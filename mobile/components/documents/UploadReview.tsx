@@ -1,0 +1,163 @@
+import { uploadEndpoints, type Upload } from '@rotaloom/core/contract/uploads';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import {
+  Button,
+  ButtonRow,
+  DateField,
+  FormCard,
+  FormError,
+  Notice,
+  QueryView,
+  Screen,
+  Section,
+} from '@/components/common';
+import { ReasonDialog } from '@/components/modals';
+import {
+  useAllPages,
+  useApiForm,
+  useApiMutation,
+  useApiQuery,
+  useDisclosure,
+  useMembership,
+} from '@/hooks';
+import { getToday } from '@/utils/format';
+import { describeUploadTime } from './documentText';
+import { StoredFile } from './StoredFile';
+import { UploadCard } from './UploadCard';
+import { createExpirySchema } from './uploadSchemas';
+
+interface UploadReviewProps {
+  uploadId: string;
+  onReviewed: () => void;
+}
+
+function EarlierUploads({ upload }: { upload: Upload }): ReactNode {
+  const { data: uploads = [] } = useAllPages(uploadEndpoints.listForDocument, {
+    params: { id: upload.documentAssignmentId },
+  });
+  const earlierUploads = uploads.filter(({ id }) => id !== upload.id);
+  if (earlierUploads.length === 0) return null;
+  return (
+    <Section title="Earlier uploads">
+      {earlierUploads.map((earlierUpload) => (
+        <UploadCard
+          key={earlierUpload.id}
+          upload={earlierUpload}
+          preview={false}
+          canReview={false}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function ReviewForm({
+  upload,
+  onReviewed,
+}: {
+  upload: Upload;
+  onReviewed: () => void;
+}): ReactNode {
+  const { timeZone } = useMembership();
+  const { memberName, typeName } = upload;
+  const params = { id: upload.id };
+  const rejectDialog = useDisclosure();
+  const approveUpload = useApiMutation(uploadEndpoints.approve, {
+    successMessage: `Approved ${typeName} for ${memberName}`,
+  });
+  const rejectUpload = useApiMutation(uploadEndpoints.reject, {
+    successMessage: `Rejected ${typeName} for ${memberName}`,
+  });
+  const today = getToday(timeZone);
+  const form = useApiForm({
+    schema: z.object({ expiresOn: createExpirySchema(upload, today) }),
+    defaultValues: { expiresOn: upload.expiresOn ?? '' },
+    onSubmit: (body) =>
+      approveUpload.mutateAsync({ params, body }).then(onReviewed),
+  });
+
+  return (
+    <Screen
+      title={memberName}
+      subtitle={`${typeName} · ${describeUploadTime(upload, timeZone)}`}
+      width="narrow"
+      footer={
+        <>
+          <FormError message={form.errorMessage} />
+          <ButtonRow>
+            <Button
+              label="Reject"
+              variant="secondary"
+              disabled={form.isSubmitting}
+              onPress={rejectDialog.open}
+            />
+            <Button
+              label="Approve"
+              loading={form.isSubmitting}
+              onPress={form.submit}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <StoredFile upload={upload} preview />
+      <FormCard>
+        <DateField
+          control={form.control}
+          name="expiresOn"
+          label="Expiry date"
+          hint="Check it against the document, and correct it if it differs."
+          minDate={today}
+          clearable={!upload.expiryRequired}
+        />
+      </FormCard>
+      <EarlierUploads upload={upload} />
+      {rejectDialog.isOpen && (
+        <ReasonDialog
+          title={`Reject ${typeName}?`}
+          hint={`${memberName} will see this, so say what to fix.`}
+          placeholder="The date is cut off. Please retake the photo."
+          confirmLabel="Reject"
+          destructive
+          onConfirm={(reason) =>
+            rejectUpload
+              .mutateAsync({ params, body: { reason } })
+              .then(onReviewed)
+          }
+          onClose={rejectDialog.close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function UploadReview({
+  uploadId,
+  onReviewed,
+}: UploadReviewProps): ReactNode {
+  const query = useApiQuery(uploadEndpoints.get, { params: { id: uploadId } });
+  if (query.data?.status === 'submitted')
+    return (
+      <ReviewForm key={uploadId} upload={query.data} onReviewed={onReviewed} />
+    );
+  return (
+    <Screen
+      title={query.data?.memberName ?? 'Review'}
+      subtitle={query.data?.typeName}
+      width="narrow"
+    >
+      <QueryView query={query}>
+        {(upload) => (
+          <>
+            <Notice
+              tone="info"
+              message="This upload no longer needs a review."
+            />
+            <UploadCard upload={upload} preview={false} canReview />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

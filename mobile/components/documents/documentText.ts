@@ -1,0 +1,100 @@
+import type { DocumentSummary } from '@rotaloom/core/contract/documents';
+import type { Upload } from '@rotaloom/core/contract/uploads';
+import {
+  COMPLIANCE_STATUSES,
+  type ComplianceStatus,
+  type UploadStatus,
+} from '@rotaloom/core/rules/documents';
+import {
+  countDaysBetween,
+  getLocalClockTime,
+  getLocalDate,
+  type PlainDate,
+} from '@rotaloom/core/rules/time';
+import { describeCount } from '@rotaloom/core/text/messageFormat';
+import type { BadgeProps } from '@/components/common';
+import type { Option } from '@/components/modals';
+import { formatDate, formatNumber, getToday } from '@/utils/format';
+
+export const COMPLIANCE_BADGES: Record<ComplianceStatus, BadgeProps> = {
+  expired: { label: 'Expired', tone: 'danger' },
+  missing: { label: 'Missing', tone: 'danger' },
+  pending: { label: 'In review', tone: 'warning' },
+  expiring: { label: 'Expiring', tone: 'warning' },
+  compliant: { label: 'Compliant', tone: 'success' },
+};
+
+export const COMPLIANCE_STATUS_OPTIONS: Option[] = COMPLIANCE_STATUSES.map(
+  (status) => ({ value: status, label: COMPLIANCE_BADGES[status].label }),
+);
+
+export const UPLOAD_BADGES: Record<UploadStatus, BadgeProps> = {
+  submitted: { label: 'Submitted', tone: 'warning' },
+  approved: { label: 'Approved', tone: 'success' },
+  rejected: { label: 'Rejected', tone: 'danger' },
+  revoked: { label: 'Revoked', tone: 'danger' },
+  superseded: { label: 'Replaced', tone: 'neutral' },
+};
+
+export function getDocumentBadge(
+  { status, complianceStatus, required, coveredUntil }: DocumentSummary,
+  timeZone: string,
+): BadgeProps {
+  if (status === 'submitted') return UPLOAD_BADGES.submitted;
+  if (!required) return { label: 'Not needed', tone: 'neutral' };
+  if (status === 'rejected') return UPLOAD_BADGES.rejected;
+  if (complianceStatus === 'compliant') return UPLOAD_BADGES.approved;
+  if (complianceStatus === 'expiring' && coveredUntil) {
+    const daysLeft = countDaysBetween(getToday(timeZone), coveredUntil);
+    // A cached document can have expired since it was read.
+    if (daysLeft < 0) return COMPLIANCE_BADGES.expired;
+    return {
+      label:
+        daysLeft === 0 ? 'Last day' : `${describeCount(daysLeft, 'day')} left`,
+      tone: 'warning',
+    };
+  }
+  return COMPLIANCE_BADGES[complianceStatus];
+}
+
+export function describeExpiry(
+  expiresOn: PlainDate | null,
+  timeZone: string,
+): string {
+  if (expiresOn === null) return 'No expiry';
+  return `${expiresOn < getToday(timeZone) ? 'Expired' : 'Expires'} ${formatDate(expiresOn)}`;
+}
+
+/** Returns null for a document that has no approved upload. */
+export function describeCoverage(
+  document: DocumentSummary,
+  timeZone: string,
+): string | null {
+  const { coveringUploadId, currentUploadId, coveredUntil } = document;
+  if (coveringUploadId === null) return null;
+  const hasExpired = coveredUntil !== null && coveredUntil < getToday(timeZone);
+  if (coveringUploadId === currentUploadId || hasExpired)
+    return describeExpiry(coveredUntil, timeZone);
+  return coveredUntil
+    ? `Covered until ${formatDate(coveredUntil)}`
+    : 'Covered by an earlier upload';
+}
+
+/** "Sent today at 06:40" or "Sent 3 January 2027" */
+export function describeUploadTime(
+  { uploadedAt, fileId }: Upload,
+  timeZone: string,
+): string {
+  const verb = fileId ? 'Sent' : 'Imported';
+  const date = getLocalDate(uploadedAt, timeZone);
+  return date === getToday(timeZone)
+    ? `${verb} today at ${getLocalClockTime(uploadedAt, timeZone)}`
+    : `${verb} ${formatDate(date)}`;
+}
+
+export function formatFileSize(sizeBytes: number): string {
+  const kilobytes = Math.ceil(sizeBytes / 1024);
+  return kilobytes < 1024
+    ? `${kilobytes} KB`
+    : `${formatNumber(Math.ceil(kilobytes / 102.4) / 10)} MB`;
+}

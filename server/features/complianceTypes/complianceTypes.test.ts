@@ -1,0 +1,73 @@
+import { auditEndpoints } from '@rotaloom/core/contract/audit';
+import { createAgency } from '@rotaloom/test/agency';
+import {
+  assignDocument,
+  createComplianceType,
+  submitUpload,
+} from '@rotaloom/test/documents';
+import { startTestServer } from '@rotaloom/test/testServer';
+import { expect, test } from 'vitest';
+
+const server = await startTestServer();
+
+test('a new type warns 30 days ahead, needs no expiry and can be overridden', async () => {
+  const agency = await createAgency(server);
+  expect(
+    await agency.admin.post('/compliance-types', { name: 'First aid' }),
+  ).toMatchObject({
+    status: 201,
+    body: {
+      orgId: agency.id,
+      name: 'First aid',
+      warnDays: 30,
+      expiryRequired: false,
+      cannotBeOverridden: false,
+    },
+  });
+});
+
+test('an update changes only the fields that it names', async () => {
+  const agency = await createAgency(server);
+  const type = await createComplianceType(agency, {
+    warnDays: 60,
+    expiryRequired: true,
+  });
+  await agency.admin.patch(`/compliance-types/${type.id}`, {
+    cannotBeOverridden: true,
+  });
+  expect((await agency.admin.get('/compliance-types')).body).toMatchObject({
+    items: [{ ...type, cannotBeOverridden: true }],
+  });
+});
+
+test('an update is audited with what changed', async () => {
+  const agency = await createAgency(server);
+  const type = await createComplianceType(agency);
+  await agency.admin.patch(`/compliance-types/${type.id}`, {
+    name: 'First aid',
+    warnDays: 14,
+    cannotBeOverridden: true,
+  });
+  const { items } = await agency.admin.call(auditEndpoints.list);
+  expect(items[0]?.text).toBe(
+    'Ada Admin changed the compliance type First aid: warns 14 days before expiry and cannot be overridden',
+  );
+});
+
+test('deleting a type stops asking for it', async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const { typeId } = await assignDocument(agency, worker);
+  await agency.admin.delete(`/compliance-types/${typeId}`);
+  expect((await worker.get('/documents')).body).toMatchObject({ items: [] });
+});
+
+test('a type with an upload cannot be deleted', async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const document = await assignDocument(agency, worker);
+  await submitUpload(worker, document.id);
+  expect(
+    await agency.admin.delete(`/compliance-types/${document.typeId}`),
+  ).toMatchObject({ status: 409, body: { code: 'type_in_use' } });
+});
