@@ -22,7 +22,7 @@ const MAX_OPTION_COUNT = 48;
 
 const EMPTY_FRONTIER: Frontier = [EMPTY_SCHEDULE];
 
-interface ShiftOption {
+interface SelectableShift {
   shift: ShiftNode;
   /** How many of the earlier options end at least the minimum rest before this one starts. */
   compatibleCount: number;
@@ -32,7 +32,7 @@ interface ShiftOption {
 interface Subproblem {
   worker: WorkerNode;
   /** In order of end time. */
-  options: ShiftOption[];
+  options: SelectableShift[];
   selectedShifts: ShiftNode[];
 }
 
