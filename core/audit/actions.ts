@@ -4,6 +4,7 @@ import { DOCUMENTS_AUDIT_TEMPLATES } from './documents';
 import { PAY_AUDIT_TEMPLATES } from './pay';
 import { PEOPLE_AUDIT_TEMPLATES } from './people';
 import { SCHEDULING_AUDIT_TEMPLATES } from './scheduling';
+import { SWAPS_AUDIT_TEMPLATES } from './swaps';
 import { TRANSFER_AUDIT_TEMPLATES } from './transfer';
 
 /**
@@ -18,6 +19,7 @@ export const AUDIT_TEMPLATES = {
   ...PEOPLE_AUDIT_TEMPLATES,
   ...SCHEDULING_AUDIT_TEMPLATES,
   ...DOCUMENTS_AUDIT_TEMPLATES,
+  ...SWAPS_AUDIT_TEMPLATES,
   ...COVER_AUDIT_TEMPLATES,
   ...AUTO_FILL_AUDIT_TEMPLATES,
   ...PAY_AUDIT_TEMPLATES,

@@ -15,6 +15,8 @@ export interface NewNotification {
   text: string;
   /** Every other person whom `text` names, so that erasure can find it. */
   mentionedMemberIds?: string[];
+  /** False keeps it in the app only. */
+  mail?: boolean;
 }
 
 /** Edits come in bursts, so their mail waits briefly and goes as one. */
@@ -41,7 +43,7 @@ export async function insertNotifications(
     preferences.map((row) => [`${row.memberId} ${row.category}`, row]),
   );
 
-  const rows = notifications.map((notification) => {
+  const rows = notifications.map(({ mail = true, ...notification }) => {
     const { category } = NOTIFICATION_KINDS[notification.kind];
     const preference = preferenceByKey.get(
       `${notification.memberId} ${category}`,
@@ -51,7 +53,7 @@ export async function insertNotifications(
       orgId,
       createdAt: now,
       push: preference?.push ?? true,
-      mailPending: preference?.mail ?? true,
+      mailPending: mail && (preference?.mail ?? true),
     };
   });
   await buildBulkInsert(db, 'notifications', rows).execute();

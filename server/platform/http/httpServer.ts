@@ -20,6 +20,8 @@ import type { Route } from './route';
 
 // Long enough for a 10 MB upload over a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+// A stalled download holds a database cursor, so a silent socket is closed.
+const IDLE_SOCKET_TIMEOUT_MS = 150_000;
 
 async function registerPlugins(app: FastifyInstance): Promise<void> {
   await app.register(helmet, {
@@ -71,6 +73,7 @@ export async function createHttpServer(
     trustProxy: services.settings.TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
     frameworkErrors: handleError,
   });
   app.setErrorHandler(handleError);

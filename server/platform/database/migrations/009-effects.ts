@@ -19,13 +19,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       details jsonb,
       primary key (org_id, sequence)
     );
-    create index audit_entries_by_actor on audit_entries (org_id, actor_id, sequence);
-    create index audit_entries_by_member on audit_entries (org_id, member_id, sequence) where member_id is not null;
-    create index audit_entries_by_other_member on audit_entries (org_id, other_member_id, sequence)
+    create index audit_entries_by_actor on audit_entries (org_id, actor_id, created_at, sequence);
+    create index audit_entries_by_member on audit_entries (org_id, member_id, created_at, sequence) where member_id is not null;
+    create index audit_entries_by_other_member on audit_entries (org_id, other_member_id, created_at, sequence)
       where other_member_id is not null;
-    create index audit_entries_by_shift on audit_entries (org_id, shift_id, sequence) where shift_id is not null;
-    create index audit_entries_by_location on audit_entries (org_id, location_id, sequence) where location_id is not null;
-    create index audit_entries_by_time on audit_entries (org_id, created_at);
+    create index audit_entries_by_shift on audit_entries (org_id, shift_id, created_at, sequence) where shift_id is not null;
+    create index audit_entries_by_location on audit_entries (org_id, location_id, created_at, sequence) where location_id is not null;
+    create index audit_entries_by_time on audit_entries (org_id, created_at, sequence);
 
     -- Erasure may clear an entry's reason, or delete it with its organisation. Nothing else alters one.
     create function reject_audit_change() returns trigger language plpgsql as $$
