@@ -1,13 +1,42 @@
+import { ShiftDetailScreen } from '@/app/pages/shift-detail';
+import { ApprovalsScreen, useApprovalCount } from '@/app/tabs/approvals';
+import { BoardScreen } from '@/app/tabs/board';
+import { MyShiftsScreen } from '@/app/tabs/shifts';
+import { useIncomingSwapCount } from '@/hooks/useSwaps';
 import type { Area } from '../area';
 
-export type BoardTab = 'open' | 'swaps' | 'mine';
 export type ApprovalsTab = 'swaps' | 'documents' | 'timeOff' | 'requests';
 
 export type WorkerRoutes = {
   Shifts: undefined;
-  Board: { tab?: BoardTab } | undefined;
+  Board: { tab?: 'available' | 'mine' } | undefined;
   Approvals: { tab?: ApprovalsTab } | undefined;
   ShiftDetail: { shiftId: string };
 };
 
-export const workerArea: Area<WorkerRoutes> = {};
+export const workerArea: Area<WorkerRoutes> = {
+  tabs: {
+    Shifts: { component: MyShiftsScreen },
+    Board: { component: BoardScreen, useBadgeCount: useIncomingSwapCount },
+    Approvals: { component: ApprovalsScreen, useBadgeCount: useApprovalCount },
+  },
+  pages: {
+    ShiftDetail: {
+      component: ShiftDetailScreen,
+      path: 'shifts/:shiftId',
+      title: 'Shift detail',
+      access: 'member',
+    },
+  },
+  notifications: {
+    shifts_opened: () => ({ name: 'Board', params: { tab: 'available' } }),
+    claim_rejected: () => ({ name: 'Board', params: { tab: 'available' } }),
+    swap_offered: () => ({ name: 'Board', params: { tab: 'mine' } }),
+    swap_updated: () => ({ name: 'Board', params: { tab: 'mine' } }),
+    swap_pending_approval: () => ({
+      name: 'Approvals',
+      params: { tab: 'swaps' },
+    }),
+    shift_claimed: () => ({ name: 'Approvals', params: { tab: 'requests' } }),
+  },
+};

@@ -1,0 +1,58 @@
+import {
+  openShiftEndpoints,
+  type PendingClaim,
+} from '@rotaloom/core/contract/openShifts';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar, Button, Card, Text } from '@/components/common';
+import { EligibilityNotes } from '@/components/swaps/EligibilityNotes';
+import { useApiMutation } from '@/hooks';
+import { formatHours } from '@/utils/format';
+
+/** One person's request for an open shift, for a manager to decide. */
+export function ClaimCard({
+  claim: { id, displayName, weekHours, reasons, warnings },
+}: {
+  claim: PendingClaim;
+}): ReactNode {
+  const approveClaim = useApiMutation(openShiftEndpoints.approveClaim, {
+    successMessage: `${displayName} is booked`,
+  });
+  const rejectClaim = useApiMutation(openShiftEndpoints.rejectClaim, {
+    successMessage: 'Request turned down',
+  });
+  return (
+    <Card tone="accent">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <View className="min-w-[220px] flex-[4] flex-row gap-3">
+          <Avatar name={displayName} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="label">{displayName}</Text>
+            <Text color="muted">{`${formatHours(weekHours)} that week`}</Text>
+            <EligibilityNotes reasons={reasons} warnings={warnings} />
+          </View>
+        </View>
+        <View className="min-w-[240px] flex-1 flex-row gap-2">
+          <Button
+            label="Turn down"
+            accessibilityLabel={`Turn down ${displayName}`}
+            variant="secondary"
+            size="small"
+            className="flex-1"
+            loading={rejectClaim.isPending}
+            onPress={() => rejectClaim.mutate({ params: { id } })}
+          />
+          <Button
+            label="Give shift"
+            accessibilityLabel={`Give shift to ${displayName}`}
+            size="small"
+            className="flex-1"
+            disabled={reasons.length > 0}
+            loading={approveClaim.isPending}
+            onPress={() => approveClaim.mutate({ params: { id } })}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

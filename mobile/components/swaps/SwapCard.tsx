@@ -1,0 +1,94 @@
+import type { Swap } from '@rotaloom/core/contract/swaps';
+import {
+  isLiveSwapStatus,
+  listSwapActions,
+  resolveSwapStatus,
+} from '@rotaloom/core/rules/swaps';
+import type { ReactNode } from 'react';
+import { Card, DetailRow, Text, type BadgeProps } from '@/components/common';
+import { usePendingBadge } from '@/components/myShifts/badges';
+import { ShiftSummaryCard } from '@/components/myShifts/ShiftSummaryCard';
+import { useMembership, useNow } from '@/hooks';
+import { SwapButtons } from './SwapButtons';
+import { describeSwap, SWAP_BADGES } from './swapText';
+import { TradedShift } from './TradedShift';
+
+interface SwapPresentation {
+  badge: BadgeProps;
+  description: string;
+  buttons: ReactNode;
+  isGiver: boolean;
+}
+
+function useSwapPresentation(storedSwap: Swap): SwapPresentation {
+  const { memberId } = useMembership();
+  const now = useNow();
+  const pendingBadge = usePendingBadge(storedSwap.id);
+  const swap = { ...storedSwap, status: resolveSwapStatus(storedSwap, now) };
+  const actions = pendingBadge ? [] : listSwapActions(swap, memberId, now);
+  const isGiver = memberId === swap.fromMemberId;
+  const statusBadge: BadgeProps =
+    isGiver && swap.status === 'open'
+      ? { label: 'On the board', tone: 'accent' }
+      : SWAP_BADGES[swap.status];
+  return {
+    badge: pendingBadge ?? statusBadge,
+    description: describeSwap(swap, memberId),
+    buttons: actions.length > 0 && (
+      <SwapButtons swap={swap} actions={actions} />
+    ),
+    isGiver,
+  };
+}
+
+export function SwapCard({
+  swap,
+  showDate,
+}: {
+  swap: Swap;
+  showDate?: boolean;
+}): ReactNode {
+  const { badge, description, buttons, isGiver } = useSwapPresentation(swap);
+  const { shift, returnShift, reason } = swap;
+  const notes = !isGiver && isLiveSwapStatus(swap.status) ? shift.notes : null;
+  return (
+    <ShiftSummaryCard
+      shift={shift}
+      terms={shift}
+      badge={badge}
+      showDate={showDate}
+      actions={buttons}
+    >
+      <DetailRow icon="user" text={description} />
+      {notes ? <DetailRow icon="file-text" text={notes} /> : null}
+      {reason ? <DetailRow icon="message-square" text={reason} /> : null}
+      {returnShift && (
+        <TradedShift
+          label={isGiver ? 'You work in return' : 'You give in return'}
+          shift={returnShift}
+        />
+      )}
+    </ShiftSummaryCard>
+  );
+}
+
+/** For Shift detail, which already shows the shift that the user gives up. */
+export function LiveSwapCard({ swap }: { swap: Swap }): ReactNode {
+  const { badge, description, buttons, isGiver } = useSwapPresentation(swap);
+  return (
+    <Card
+      tone={badge.tone}
+      title={swap.returnShift ? 'Trade' : 'Swap'}
+      badge={badge}
+      actions={buttons}
+    >
+      <Text color="muted">{`${description}. The shift stays yours until the swap is confirmed.`}</Text>
+      {swap.returnShift && (
+        <TradedShift
+          label="You work in return"
+          shift={isGiver ? swap.returnShift : swap.shift}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,116 @@
+import { groupByKey, removeDuplicates } from '@rotaloom/core/collections';
+import { describeDate, describeList } from '@rotaloom/core/text/messageFormat';
+import { sql } from 'kysely';
+import type { OrganisationContext } from '../../platform/actions/context';
+import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
+import { canTakeShift } from '../board/takeableShifts';
+import {
+  describeShift,
+  selectShiftSummaries,
+  type ShiftSummary,
+} from '../booking/shiftSummaries';
+import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
+import { matchOpenShift } from './vacancies';
+
+interface OpenShiftSummary extends ShiftSummary {
+  /** One entry for each declined or cancelled assignment. */
+  dropoutMemberIds: string[];
+}
+
+/** Records the announcements, and returns the open shifts for which one is new. */
+async function registerAnnouncements(
+  context: OrganisationContext,
+  shiftIds: readonly string[],
+): Promise<OpenShiftSummary[]> {
+  const { db, orgId, now } = context;
+  const shifts = await selectShiftSummaries(context)
+    .select(
+      sql<string[]>`array(
+        select member_id from assignments
+        where org_id = shifts.org_id and shift_id = shifts.id and status in ('declined', 'cancelled')
+      )`.as('dropoutMemberIds'),
+    )
+    .where(matchAnyId('shifts.id', shiftIds))
+    .where(matchOpenShift(now))
+    .execute();
+  if (shifts.length === 0) return [];
+  context.announceChange({
+    locationIds: removeDuplicates(shifts.map((shift) => shift.locationId)),
+  });
+
+  const insertedRows = await buildBulkInsert(
+    db,
+    'openShiftAnnouncements',
+    shifts.map((shift) => ({
+      orgId,
+      shiftId: shift.id,
+      dropoutCount: shift.dropoutMemberIds.length,
+    })),
+  )
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('shiftId')
+    .execute();
+  const newShiftIds = new Set(insertedRows.map((row) => row.shiftId));
+  return shifts.filter((shift) => newShiftIds.has(shift.id));
+}
+
+function describeOpenShifts(
+  firstShift: ShiftSummary,
+  shifts: readonly ShiftSummary[],
+): string {
+  if (shifts.length === 1)
+    return `A shift you can work is on the board: ${describeShift(firstShift)}.`;
+  const locationNames = removeDuplicates(
+    shifts.map((shift) => shift.locationName),
+  );
+  return `${shifts.length} shifts you can work at ${describeList(locationNames)} are on the board, from ${describeDate(firstShift.date)}.`;
+}
+
+/**
+ * Sends each eligible member one notification for those of `shiftIds` that are on the
+ * board and not yet announced. Returns the number of members notified.
+ */
+export async function announceOpenShifts(
+  context: OrganisationContext,
+  shiftIds: readonly string[],
+): Promise<number> {
+  const shifts = await registerAnnouncements(context, shiftIds);
+  if (shifts.length === 0) return 0;
+  const shiftsByLocationId = groupByKey(shifts, (shift) => shift.locationId);
+  const locationMembers = await context.db
+    .selectFrom('memberLocations')
+    .select('memberId')
+    .where('orgId', '=', context.orgId)
+    .where(matchAnyId('locationId', [...shiftsByLocationId.keys()]))
+    .execute();
+  const facts = await loadEligibilityFacts(context, {
+    memberIds: locationMembers
+      .map((row) => row.memberId)
+      .filter((id) => id !== context.actor?.id),
+    shifts,
+  });
+
+  let notifiedCount = 0;
+  for (const { id: memberId, locationIds } of facts.members.values()) {
+    const takeableShifts = [...locationIds]
+      .flatMap((locationId) => shiftsByLocationId.get(locationId) ?? [])
+      .filter(
+        ({ id: shiftId, dropoutMemberIds }) =>
+          !dropoutMemberIds.includes(memberId) &&
+          canTakeShift(evaluatePair(facts, { memberId, shiftId })),
+      )
+      .sort(
+        (first, second) => Date.parse(first.start) - Date.parse(second.start),
+      );
+    const [firstShift] = takeableShifts;
+    if (!firstShift) continue;
+    context.notifyMember({
+      memberId,
+      kind: 'shifts_opened',
+      refId: firstShift.rotaId,
+      text: describeOpenShifts(firstShift, takeableShifts),
+    });
+    notifiedCount++;
+  }
+  return notifiedCount;
+}

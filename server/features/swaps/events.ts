@@ -1,0 +1,134 @@
+import type { AuditAction } from '@rotaloom/core/audit/actions';
+import { listSwapPartyIds } from '@rotaloom/core/rules/swaps';
+import type { OrganisationContext } from '../../platform/actions/context';
+import { describeShift } from '../booking/shiftSummaries';
+import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { canManageSwap, listSwapShifts, type SwapWithShifts } from './swapRows';
+
+type SwapEvent = Extract<AuditAction, `swap.${string}`>;
+
+interface PartyMessages {
+  giver?: string;
+  target?: string;
+}
+
+function composeMessages(
+  { actor }: OrganisationContext,
+  swap: SwapWithShifts,
+  event: SwapEvent,
+): PartyMessages {
+  const { fromDisplayName: giverName, toDisplayName: targetName } = swap;
+  const shift = describeShift(swap.shift);
+  const returnShift = swap.returnShift && describeShift(swap.returnShift);
+  switch (event) {
+    case 'swap.posted':
+      return {};
+    case 'swap.offered':
+      return { target: `${giverName} has offered you a shift: ${shift}.` };
+    case 'swap.accepted':
+      return {
+        giver: `${targetName} has agreed to take ${shift}. It is yours until a manager approves.`,
+      };
+    case 'swap.trade_proposed':
+      return {
+        giver: `${targetName} will take ${shift} if you take ${returnShift}.`,
+      };
+    case 'swap.trade_accepted':
+      return {
+        target: `${giverName} has agreed to your trade for ${shift}. A manager must now approve it.`,
+      };
+    case 'swap.approved':
+    case 'swap.completed':
+      return {
+        giver: `Swap confirmed. ${targetName} now works ${shift}.${returnShift ? ` You work ${returnShift}.` : ''}`,
+        target: `Swap confirmed. You now work ${shift}.${returnShift ? ` ${giverName} works ${returnShift}.` : ''}`,
+      };
+    case 'swap.rejected': {
+      const message = `${actor?.displayName} turned down the swap of ${shift}.${swap.reason ? ` Reason: ${swap.reason}` : ''}`;
+      return {
+        giver: actor?.id === swap.fromMemberId ? undefined : message,
+        target: actor?.id === swap.toMemberId ? undefined : message,
+      };
+    }
+    case 'swap.withdrawn':
+      return { target: `${giverName} has cancelled the swap of ${shift}.` };
+    case 'swap.party_removed': {
+      const message = `The swap of ${shift} was cancelled, as your colleague has left.`;
+      return { giver: message, target: message };
+    }
+    case 'swap.expired':
+      return {
+        giver: `Your swap was not settled in time, so this shift is still yours: ${shift}.`,
+        target: `The swap of ${shift} was not settled in time, so ${giverName} keeps the shift.`,
+      };
+  }
+}
+
+/** Audits `event` on each of the swap's shifts, and tells the parties whom it concerns. */
+export function recordSwapEvent(
+  context: OrganisationContext,
+  swap: SwapWithShifts,
+  event: SwapEvent,
+  excludedMemberId?: string,
+): void {
+  const { fromMemberId, toMemberId, reason } = swap;
+  for (const { id: shiftId, locationId } of listSwapShifts(swap)) {
+    context.recordAudit({
+      action: event,
+      memberId: fromMemberId,
+      otherMemberId: toMemberId,
+      shiftId,
+      locationId,
+      reason,
+    });
+  }
+  if (swap.postedToBoard)
+    context.announceChange({ locationIds: [swap.locationId] });
+
+  const messages = composeMessages(context, swap, event);
+  const partyIds = listSwapPartyIds(swap);
+  const namedIds =
+    event === 'swap.rejected' && context.actor ? [context.actor.id] : partyIds;
+  const needsResponse =
+    event === 'swap.offered' || event === 'swap.trade_proposed';
+  for (const memberId of partyIds) {
+    const text = memberId === fromMemberId ? messages.giver : messages.target;
+    if (!text || memberId === excludedMemberId) continue;
+    context.notifyMember({
+      memberId,
+      kind: needsResponse ? 'swap_offered' : 'swap_updated',
+      refId: swap.id,
+      text,
+      mentionedMemberIds: namedIds.filter((id) => id !== memberId),
+    });
+  }
+}
+
+export async function notifyApprovers(
+  context: OrganisationContext,
+  swap: SwapWithShifts,
+): Promise<void> {
+  const partyIds = listSwapPartyIds(swap);
+  const managers = (await loadManagers(context)).filter((manager) =>
+    canManageSwap(manager, swap),
+  );
+  const uninvolvedManagers = managers.filter(
+    (manager) => !partyIds.includes(manager.id),
+  );
+  const approvers =
+    uninvolvedManagers.length > 0 ? uninvolvedManagers : managers;
+  const exchange = swap.returnShift
+    ? `, in return for ${describeShift(swap.returnShift)}`
+    : '';
+  for (const memberId of selectAlertRecipientIds(approvers, [
+    swap.locationId,
+  ])) {
+    context.notifyMember({
+      memberId,
+      kind: 'swap_pending_approval',
+      refId: swap.id,
+      text: `${swap.fromDisplayName} would like ${swap.toDisplayName} to take ${describeShift(swap.shift)}${exchange}.`,
+      mentionedMemberIds: partyIds,
+    });
+  }
+}

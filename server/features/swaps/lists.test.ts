@@ -1,0 +1,129 @@
+import { createAcceptedAssignment } from '@rotaloom/test/scheduling';
+import {
+  approveSwap,
+  createAgreedSwap,
+  createSwapFixture,
+  listSwaps,
+  offerSwap,
+} from '@rotaloom/test/swaps';
+import { startTestServer } from '@rotaloom/test/testServer';
+import { describe, expect, it } from 'vitest';
+
+const server = await startTestServer();
+
+describe('the board', () => {
+  it("shows the current pay and not the giver's snapshot", async () => {
+    const { agency, giver, target, assignment } =
+      await createSwapFixture(server);
+    await offerSwap(giver, assignment);
+    await agency.admin.patch(`/jobs/${agency.jobId}`, {
+      payRate: '13.00',
+      payUnit: 'hour',
+    });
+    const swaps = await listSwaps(target, 'board');
+    expect(swaps).toMatchObject([
+      { fromDisplayName: 'Ann Reid', shift: { rate: '13.00', pay: '104.00' } },
+    ]);
+    expect(JSON.stringify(swaps)).not.toContain('"12.00"');
+  });
+
+  it("omits the viewer's own offer", async () => {
+    const { giver, assignment } = await createSwapFixture(server);
+    await offerSwap(giver, assignment);
+    expect(await listSwaps(giver, 'board')).toEqual([]);
+  });
+
+  it('omits an offer for which the viewer is ineligible', async () => {
+    const { agency, giver, assignment } = await createSwapFixture(server);
+    await offerSwap(giver, assignment);
+    expect(
+      await listSwaps(await agency.addMember({ jobIds: [] }), 'board'),
+    ).toEqual([]);
+  });
+
+  it('omits an offer within the notice period', async () => {
+    const { giver, target, assignment } = await createSwapFixture(server);
+    await offerSwap(giver, assignment);
+    await server.setTime('2027-01-12T07:00:00Z');
+    expect(await listSwaps(target, 'board')).toEqual([]);
+  });
+});
+
+describe("one's own swaps", () => {
+  it('are listed for the two parties only', async () => {
+    const { agency, giver, target, assignment } =
+      await createSwapFixture(server);
+    const { id } = await offerSwap(giver, assignment, target);
+    expect(await listSwaps(giver, 'mine')).toMatchObject([{ id }]);
+    expect(await listSwaps(target, 'mine')).toMatchObject([{ id }]);
+    expect(await listSwaps(await agency.addMember(), 'mine')).toEqual([]);
+  });
+
+  it("hide the target's rate from the giver", async () => {
+    const { manager, giver, target, assignment } =
+      await createSwapFixture(server);
+    await approveSwap(
+      manager,
+      await createAgreedSwap(giver, assignment, target),
+    );
+    expect(await listSwaps(giver, 'mine')).toMatchObject([
+      { shift: { rate: null, pay: null } },
+    ]);
+  });
+});
+
+describe('approvals', () => {
+  it('are forbidden to workers', async () => {
+    const { giver } = await createSwapFixture(server);
+    expect((await giver.get('/swaps?view=approvals')).status).toBe(403);
+  });
+
+  it("omit other locations' swaps", async () => {
+    const { agency, giver, target, assignment } =
+      await createSwapFixture(server);
+    await createAgreedSwap(giver, assignment, target);
+    const otherManager = await agency.addMember({
+      role: 'manager',
+      locationIds: [],
+    });
+    expect(await listSwaps(otherManager, 'approvals')).toEqual([]);
+  });
+
+  it('show the cost of a rate that has risen since the giver accepted', async () => {
+    const { agency, manager, giver, target, assignment } =
+      await createSwapFixture(server);
+    await createAgreedSwap(giver, assignment, target);
+    await agency.admin.patch(`/jobs/${agency.jobId}`, {
+      payRate: '13.00',
+      payUnit: 'hour',
+    });
+    expect(await listSwaps(manager, 'approvals')).toMatchObject([
+      { impact: { costChange: '8.00', overtimeChange: '0.00' } },
+    ]);
+  });
+
+  it("show the overtime and both people's hours when the target would pass 40 hours", async () => {
+    const { agency, manager, giver, target, assignment } =
+      await createSwapFixture(server);
+    await agency.admin.patch(`/jobs/${agency.jobId}`, {
+      overtimeMultiplier: '1.5',
+    });
+    for (const day of [13, 14, 15, 16])
+      await createAcceptedAssignment(agency, target, {
+        start: `2027-01-${day}T09:00:00.000Z`,
+        end: `2027-01-${day}T18:00:00.000Z`,
+      });
+    await createAgreedSwap(giver, assignment, target);
+
+    const [swap] = await listSwaps(manager, 'approvals');
+
+    expect(swap?.impact).toMatchObject({
+      costChange: '0.00',
+      overtimeChange: '24.00',
+      parties: [
+        { displayName: 'Ann Reid', hoursBefore: 8, hoursAfter: 0 },
+        { displayName: 'Ben Costa', hoursBefore: 36, hoursAfter: 44 },
+      ],
+    });
+  });
+});

@@ -1,0 +1,306 @@
+import { listNotificationTexts } from '@rotaloom/test/notifications';
+import {
+  assignMember,
+  createAcceptedAssignment,
+  createOfferedAssignment,
+  getAssignment,
+} from '@rotaloom/test/scheduling';
+import {
+  acceptSwap,
+  addWorkers,
+  createAgreedSwap,
+  createSwapFixture,
+  listAcceptedMemberIds,
+  listSwaps,
+  offerSwap,
+} from '@rotaloom/test/swaps';
+import { startTestServer } from '@rotaloom/test/testServer';
+import { describe, expect, it } from 'vitest';
+
+const server = await startTestServer();
+const SHIFT_TEXT = 'Carer at Elm House, Tue 12 Jan, 09:00–17:00';
+
+describe('offering a shift', () => {
+  it('starts a board offer as open', async () => {
+    const { agency, giver, assignment } = await createSwapFixture(server);
+    expect(
+      await giver.post('/swaps', { assignmentId: assignment.id }),
+    ).toMatchObject({
+      status: 201,
+      body: {
+        orgId: agency.id,
+        assignmentId: assignment.id,
+        fromMemberId: giver.id,
+        toMemberId: null,
+        status: 'open',
+        reason: null,
+      },
+    });
+  });
+
+  it('starts a directed offer as pending_target and notifies the target', async () => {
+    const { giver, target, assignment } = await createSwapFixture(server);
+    expect(await offerSwap(giver, assignment, target)).toMatchObject({
+      status: 'pending_target',
+      toMemberId: target.id,
+    });
+    expect(await listNotificationTexts(target, 'swap_offered')).toEqual([
+      `Ann Reid has offered you a shift: ${SHIFT_TEXT}.`,
+    ]);
+  });
+
+  it('rejects an ineligible target without revealing the reasons', async () => {
+    const { agency, giver, assignment } = await createSwapFixture(server);
+    const colleague = await agency.addMember({
+      displayName: 'Cy Lam',
+      jobIds: [],
+    });
+    const { body } = await giver.post('/swaps', {
+      assignmentId: assignment.id,
+      toMemberId: colleague.id,
+    });
+    expect(body).toEqual({
+      status: 409,
+      title: 'Conflict',
+      code: 'not_eligible',
+      detail: 'Cy Lam cannot work this shift.',
+    });
+  });
+
+  it('rejects a target who is already on the shift', async () => {
+    const { agency, giver, target, assignment } = await createSwapFixture(
+      server,
+      { headcount: 2 },
+    );
+    await assignMember(agency, assignment.shift, target);
+    const { body } = await giver.post('/swaps', {
+      assignmentId: assignment.id,
+      toMemberId: target.id,
+    });
+    expect(body).toMatchObject({ status: 409, code: 'not_eligible' });
+  });
+
+  it('rejects the giver as the target', async () => {
+    const { giver, assignment } = await createSwapFixture(server);
+    const { body } = await giver.post('/swaps', {
+      assignmentId: assignment.id,
+      toMemberId: giver.id,
+    });
+    expect(body).toMatchObject({ status: 409, code: 'not_eligible' });
+  });
+
+  it('rejects an assignment that is not accepted', async () => {
+    const { agency, target } = await createSwapFixture(server);
+    const offer = await createOfferedAssignment(agency, target);
+    const { body } = await target.post('/swaps', { assignmentId: offer.id });
+    expect(body).toMatchObject({ status: 409, code: 'not_accepted' });
+  });
+
+  it("rejects a colleague's assignment", async () => {
+    const { target, assignment } = await createSwapFixture(server);
+    expect(
+      (await target.post('/swaps', { assignmentId: assignment.id })).status,
+    ).toBe(403);
+  });
+
+  it('creates one live swap from two simultaneous requests', async () => {
+    const { giver, target, assignment } = await createSwapFixture(server);
+    const responses = await Promise.all([
+      giver.post('/swaps', { assignmentId: assignment.id }),
+      giver.post('/swaps', {
+        assignmentId: assignment.id,
+        toMemberId: target.id,
+      }),
+    ]);
+    expect(responses.filter(({ status }) => status !== 201)).toMatchObject([
+      { status: 409, body: { code: 'swap_exists' } },
+    ]);
+  });
+});
+
+describe('the notice period for a 12:00 start', () => {
+  const start = '2027-01-12T12:00:00.000Z';
+  const tooLate = { status: 409, body: { code: 'too_late' } };
+
+  it.each([
+    ['09:59', { status: 201 }],
+    ['10:00', tooLate],
+  ])('responds to an offer at %s with %j', async (time, expected) => {
+    const { giver, assignment } = await createSwapFixture(server, { start });
+    await server.setTime(`2027-01-12T${time}:00Z`);
+    expect(
+      await giver.post('/swaps', { assignmentId: assignment.id }),
+    ).toMatchObject(expected);
+  });
+
+  it.each([
+    ['09:59', { status: 200 }],
+    ['10:00', tooLate],
+  ])('responds to an accept at %s with %j', async (time, expected) => {
+    const { giver, target, assignment } = await createSwapFixture(server, {
+      start,
+    });
+    const swap = await offerSwap(giver, assignment);
+    await server.setTime(`2027-01-12T${time}:00Z`);
+    expect(await target.post(`/swaps/${swap.id}/accept`)).toMatchObject(
+      expected,
+    );
+  });
+});
+
+describe('responding to an offer', () => {
+  it('completes at once when approval is off', async () => {
+    const { agency, giver, target, assignment } = await createSwapFixture(
+      server,
+      { swapNeedsApproval: false },
+    );
+    expect((await createAgreedSwap(giver, assignment, target)).status).toBe(
+      'approved',
+    );
+    expect((await getAssignment(agency, assignment))?.status).toBe(
+      'swapped_out',
+    );
+    expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
+      target.id,
+    ]);
+  });
+
+  it('leaves the shift with the giver while approval is pending', async () => {
+    const { agency, giver, target, assignment } =
+      await createSwapFixture(server);
+    expect((await createAgreedSwap(giver, assignment, target)).status).toBe(
+      'pending_manager',
+    );
+    expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
+      giver.id,
+    ]);
+  });
+
+  it('notifies the giver and the manager of an agreed swap', async () => {
+    const { manager, giver, target, assignment } =
+      await createSwapFixture(server);
+    await createAgreedSwap(giver, assignment, target);
+    expect(await listNotificationTexts(giver, 'swap_updated')).toEqual([
+      `Ben Costa has agreed to take ${SHIFT_TEXT}. It is yours until a manager approves.`,
+    ]);
+    expect(
+      await listNotificationTexts(manager, 'swap_pending_approval'),
+    ).toEqual([`Ann Reid would like Ben Costa to take ${SHIFT_TEXT}.`]);
+  });
+
+  it('lets the target reject without a reason, and notifies the giver', async () => {
+    const { giver, target, assignment } = await createSwapFixture(server);
+    const swap = await offerSwap(giver, assignment, target);
+    expect((await target.post(`/swaps/${swap.id}/reject`)).body).toMatchObject({
+      status: 'rejected',
+    });
+    expect(await listNotificationTexts(giver, 'swap_updated')).toEqual([
+      `Ben Costa turned down the swap of ${SHIFT_TEXT}.`,
+    ]);
+  });
+
+  it.each(['accept', 'reject', 'cancel'])(
+    'forbids a third worker to %s a directed offer',
+    async (action) => {
+      const { agency, giver, target, assignment } =
+        await createSwapFixture(server);
+      const swap = await offerSwap(giver, assignment, target);
+      const colleague = await agency.addMember();
+      expect((await colleague.post(`/swaps/${swap.id}/${action}`)).status).toBe(
+        403,
+      );
+    },
+  );
+
+  it('rejects a taker who is booked at the same time', async () => {
+    const { agency, giver, target, assignment } =
+      await createSwapFixture(server);
+    const swap = await offerSwap(giver, assignment);
+    await createAcceptedAssignment(agency, target);
+    const { body } = await target.post(`/swaps/${swap.id}/accept`);
+    expect(body).toMatchObject({ code: 'not_eligible', reasons: ['overlap'] });
+  });
+
+  it('rejects an accept whose seen rate is out of date', async () => {
+    const { agency, giver, target, assignment } =
+      await createSwapFixture(server);
+    const swap = await offerSwap(giver, assignment);
+    await agency.admin.patch(`/jobs/${agency.jobId}`, {
+      payRate: '11.00',
+      payUnit: 'hour',
+    });
+    const { start, end } = assignment.shift;
+    const { body } = await target.post(`/swaps/${swap.id}/accept`, {
+      seen: { start, end, rate: '12.00' },
+    });
+    expect(body).toMatchObject({
+      code: 'terms_changed',
+      terms: { rate: '11.00' },
+    });
+  });
+
+  it.each([false, true])(
+    'lets one of 50 simultaneous takers win when swapNeedsApproval is %s',
+    async (swapNeedsApproval) => {
+      const { agency, giver, assignment } = await createSwapFixture(server, {
+        swapNeedsApproval,
+      });
+      const workers = await addWorkers(agency, 50);
+      const { id } = await offerSwap(giver, assignment);
+
+      const responses = await Promise.all(
+        workers.map((worker) => worker.post(`/swaps/${id}/accept`)),
+      );
+
+      const winnerIds = workers
+        .filter((_, index) => responses[index]?.status === 200)
+        .map((worker) => worker.id);
+      expect(responses.filter(({ status }) => status !== 200)).toMatchObject(
+        Array(49).fill({
+          status: 409,
+          body: {
+            code: 'swap_taken',
+            detail: 'Someone else took this shift first.',
+          },
+        }),
+      );
+      expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual(
+        swapNeedsApproval ? [giver.id] : winnerIds,
+      );
+    },
+  );
+});
+
+describe('cancelling a swap', () => {
+  it('is possible until approval, and notifies the target', async () => {
+    const { giver, target, assignment } = await createSwapFixture(server);
+    const swap = await createAgreedSwap(giver, assignment, target);
+    expect((await giver.post(`/swaps/${swap.id}/cancel`)).body).toMatchObject({
+      status: 'cancelled',
+    });
+    expect(await listNotificationTexts(target, 'swap_updated')).toEqual([
+      `Ann Reid has cancelled the swap of ${SHIFT_TEXT}.`,
+    ]);
+  });
+
+  it('is rejected after completion', async () => {
+    const { giver, target, assignment } = await createSwapFixture(server, {
+      swapNeedsApproval: false,
+    });
+    const swap = await acceptSwap(target, await offerSwap(giver, assignment));
+    expect((await giver.post(`/swaps/${swap.id}/cancel`)).body).toMatchObject({
+      status: 409,
+      code: 'swap_closed',
+    });
+  });
+
+  it('allows the shift to be offered again', async () => {
+    const { giver, assignment } = await createSwapFixture(server);
+    const swap = await offerSwap(giver, assignment);
+    await giver.post(`/swaps/${swap.id}/cancel`);
+    await offerSwap(giver, assignment);
+    expect(
+      (await listSwaps(giver, 'mine')).map(({ status }) => status),
+    ).toEqual(['open', 'cancelled']);
+  });
+});
