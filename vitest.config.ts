@@ -25,6 +25,7 @@ export default defineConfig({
           execArgv: ['--import', './dev/registerThreadLoader.js'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
+          expect: { poll: { timeout: 30_000 } },
         },
       },
     ],

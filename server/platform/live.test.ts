@@ -1,0 +1,81 @@
+import { createAgency, createUser } from '@rotaloom/test/agency';
+import { connectLiveClient } from '@rotaloom/test/live';
+import {
+  acceptAssignment,
+  assignMember,
+  createOfferedAssignment,
+  createShift,
+} from '@rotaloom/test/scheduling';
+import { startTestServer } from '@rotaloom/test/testServer';
+import { expect, test } from 'vitest';
+
+const server = await startTestServer();
+
+/** Events arrive in order, so whatever was sent earlier has arrived once this marker has. */
+async function collectTopicsSoFar(member, { topics }) {
+  await member.patch('/notification-preferences', {
+    category: 'pay',
+    push: true,
+  });
+  await expect.poll(() => topics.at(-1)).toBe('account');
+  return topics.slice(0, -1);
+}
+
+test('a worker receives an event for a new offer', async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const { topics } = await connectLiveClient(worker);
+  await createOfferedAssignment(agency, worker);
+  await expect
+    .poll(() => topics)
+    .toEqual(expect.arrayContaining(['shifts', 'notifications']));
+});
+
+test('a manager receives an event when a worker accepts', async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const offer = await createOfferedAssignment(agency, worker);
+  const { topics } = await connectLiveClient(
+    await agency.addMember({ role: 'manager' }),
+  );
+  await acceptAssignment(worker, offer);
+  await expect.poll(() => topics).toContain('shifts');
+});
+
+test('a worker receives no event for a draft', async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const client = await connectLiveClient(worker);
+  await assignMember(agency, await createShift(agency), worker);
+  expect(await collectTopicsSoFar(worker, client)).toEqual([]);
+});
+
+test("an Admin receives no event for another organisation's change", async () => {
+  const { admin } = await createAgency(server);
+  const client = await connectLiveClient(admin);
+  await createShift(await createAgency(server));
+  expect(await collectTopicsSoFar(admin, client)).toEqual([]);
+});
+
+test('a non-member cannot connect', async () => {
+  const agency = await createAgency(server);
+  const stranger = await createUser(server, undefined, agency.id);
+  await expect(connectLiveClient(stranger)).rejects.toThrow(
+    'organisation_not_found',
+  );
+});
+
+test('signing out closes the socket', async () => {
+  const { admin } = await createAgency(server);
+  const { socket } = await connectLiveClient(admin);
+  await admin.post('/auth/sign-out');
+  await expect.poll(() => socket.connected).toBe(false);
+});
+
+test('removal closes the socket', async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const { socket } = await connectLiveClient(worker);
+  await agency.admin.delete(`/members/${worker.id}`);
+  await expect.poll(() => socket.connected).toBe(false);
+});
