@@ -69,6 +69,7 @@ export const managedShiftShape = {
   cost: z.string(),
   /** Null unless the location's client has a charge rate for the job. */
   charge: z.string().nullable(),
+  margin: z.string().nullable(),
   assignments: z.array(managedAssignmentSchema),
 };
 

@@ -26,8 +26,9 @@ import {
 } from './shiftRecords';
 
 export const MAX_HEADCOUNT = 50;
+export const MAX_BREAK_MINUTES = 720;
 const HEADCOUNT_MESSAGE = `Enter a number from 1 to ${MAX_HEADCOUNT}`;
-const BREAK_MESSAGE = 'Enter the minutes, from 0 to 720';
+const BREAK_MESSAGE = `Enter the minutes, from 0 to ${MAX_BREAK_MINUTES}`;
 
 export const headcountSchema = z
   .int(HEADCOUNT_MESSAGE)
@@ -36,7 +37,7 @@ export const headcountSchema = z
 export const breakMinutesSchema = z
   .int(BREAK_MESSAGE)
   .min(0, BREAK_MESSAGE)
-  .max(720, BREAK_MESSAGE);
+  .max(MAX_BREAK_MINUTES, BREAK_MESSAGE);
 export const notesSchema = allowBlank(createTextSchema(2000));
 export const openModeSchema = z.enum(
   OPEN_MODES,
@@ -105,8 +106,15 @@ const recentTimeSchema = z.object({
 export type ShiftFields = z.output<typeof shiftFieldsSchema>;
 export type ShiftChanges = z.output<typeof shiftChangesSchema>;
 export type ShiftDetail = z.output<typeof shiftDetailSchema>;
+export type ManagedShiftDetail = Required<ShiftDetail>;
 export type Candidate = z.output<typeof candidateSchema>;
 export type RecentTime = z.output<typeof recentTimeSchema>;
+
+export function isManagedShiftDetail(
+  shift: ShiftDetail,
+): shift is ManagedShiftDetail {
+  return shift.assignments !== undefined;
+}
 
 export const shiftEndpoints = {
   list: defineEndpoint({

@@ -5,9 +5,11 @@ import {
   getLocalClockTime,
   getLocalDate,
   resolveLocalTime,
+  type ClockTime,
   type Instant,
 } from './time';
 import { MINUTES_PER_DAY } from './wallClock';
+import { toWeeklyRange } from './workingTime';
 
 export const BREAK_TOO_LONG_MESSAGE =
   'The break must be shorter than the shift';
@@ -27,6 +29,20 @@ export function findTimingError(period: WorkPeriod): TimingError | null {
   if (period.breakMinutes >= elapsedMinutes)
     return { field: 'breakMinutes', message: BREAK_TOO_LONG_MESSAGE };
   return null;
+}
+
+/** For a pattern of clock times, which has no date. */
+export function fitsBreak({
+  start,
+  end,
+  breakMinutes,
+}: {
+  start: ClockTime;
+  end: ClockTime;
+  breakMinutes: number;
+}): boolean {
+  const { startMinute, endMinute } = toWeeklyRange({ weekday: 1, start, end });
+  return breakMinutes < endMinute - startMinute;
 }
 
 /** The same clock time `dayCount` days later. */

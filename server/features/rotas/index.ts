@@ -1,14 +1,27 @@
-import { rotaEndpoints } from '@rotaloom/core/contract/rotas';
+import { rotaEndpoints, type FilledRota } from '@rotaloom/core/contract/rotas';
+import type { MemberContext } from '../../platform/actions/context';
+import { lockStructureShared } from '../../platform/actions/structureLock';
 import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
-import { getManagedRota } from '../booking/rotaSummaries';
+import { getManagedRota, type RotaSummary } from '../booking/rotaSummaries';
 import { getTemplate } from '../templates/queries';
 import { createRota } from './createRotas';
-import { addStaffedShifts } from './fillRotas';
+import { addStaffedShifts, type FillResult } from './fillRotas';
 import { applyTemplateSlots, copyLastWeek } from './fillSources';
 import { publishRotas } from './publishRotas';
 import { listRotas, loadRotaDetail } from './queries';
 import { removeDraftShifts } from './removeShifts';
+
+async function fillRota(
+  context: MemberContext,
+  rotaId: string,
+  addShifts: (rota: RotaSummary) => Promise<FillResult>,
+): Promise<FilledRota> {
+  await lockStructureShared(context);
+  const rota = await getManagedRota(context, rotaId);
+  const result = await addShifts(rota);
+  return { ...(await loadRotaDetail(context, rota)), ...result };
+}
 
 export const rotasFeature: Feature = {
   routes: [
@@ -27,28 +40,22 @@ export const rotasFeature: Feature = {
       const publishedRota = await getManagedRota(context, params.id);
       return { ...(await loadRotaDetail(context, publishedRota)), ...result };
     }),
-    defineRoute(
-      rotaEndpoints.copyLastWeek,
-      async (context, { params, body }) => {
-        const rota = await getManagedRota(context, params.id);
-        const result = await copyLastWeek(context, [rota], body);
-        return { ...(await loadRotaDetail(context, rota)), ...result };
-      },
+    defineRoute(rotaEndpoints.copyLastWeek, (context, { params, body }) =>
+      fillRota(context, params.id, (rota) =>
+        copyLastWeek(context, [rota], body),
+      ),
     ),
-    defineRoute(
-      rotaEndpoints.applyTemplate,
-      async (context, { params, body }) => {
-        const rota = await getManagedRota(context, params.id);
+    defineRoute(rotaEndpoints.applyTemplate, (context, { params, body }) =>
+      fillRota(context, params.id, async (rota) => {
         const { slots } = await getTemplate(context, body.templateId);
-        const result = await applyTemplateSlots(context, rota, slots);
-        return { ...(await loadRotaDetail(context, rota)), ...result };
-      },
+        return applyTemplateSlots(context, rota, slots);
+      }),
     ),
-    defineRoute(rotaEndpoints.addShifts, async (context, { params, body }) => {
-      const rota = await getManagedRota(context, params.id);
-      const result = await addStaffedShifts(context, rota, body.shifts);
-      return { ...(await loadRotaDetail(context, rota)), ...result };
-    }),
+    defineRoute(rotaEndpoints.addShifts, (context, { params, body }) =>
+      fillRota(context, params.id, (rota) =>
+        addStaffedShifts(context, rota, body.shifts),
+      ),
+    ),
     defineRoute(
       rotaEndpoints.removeShifts,
       async (context, { params, body }) => {

@@ -1,4 +1,5 @@
 import { shiftEndpoints } from '@rotaloom/core/contract/shifts';
+import { lockStructureShared } from '../../platform/actions/structureLock';
 import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
 import { getManagedRota } from '../booking/rotaSummaries';
@@ -19,6 +20,7 @@ export const shiftsFeature: Feature = {
       getShiftDetail(context, params.id),
     ),
     defineRoute(shiftEndpoints.create, async (context, { body }) => {
+      await lockStructureShared(context);
       const [shift] = await createShifts(
         context,
         await getManagedRota(context, body.rotaId),

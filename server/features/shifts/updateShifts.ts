@@ -2,6 +2,7 @@ import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
 import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
+import { lockStructureShared } from '../../platform/actions/structureLock';
 import { matchAnyId, toRecordSet } from '../../platform/database/bulk';
 import { NotFoundError } from '../../platform/errors';
 import {
@@ -180,6 +181,7 @@ export async function updateShifts(
   context: OrganisationContext,
   edits: readonly ShiftEdit[],
 ): Promise<void> {
+  await lockStructureShared(context);
   const revisions = (await prepareRevisions(context, edits)).filter(
     (revision) => describeAllChanges(revision).length > 0,
   );

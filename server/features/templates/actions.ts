@@ -1,7 +1,9 @@
 import type { Template, TemplateSlot } from '@rotaloom/core/contract/templates';
 import { getLocalClockTime, getWeekday } from '@rotaloom/core/rules/time';
-import { toWeeklyRange } from '@rotaloom/core/rules/workingTime';
-import { BREAK_TOO_LONG_MESSAGE } from '@rotaloom/core/rules/shiftTiming';
+import {
+  BREAK_TOO_LONG_MESSAGE,
+  fitsBreak,
+} from '@rotaloom/core/rules/shiftTiming';
 import type { MemberContext } from '../../platform/actions/context';
 import { toJsonb } from '../../platform/database/bulk';
 import { ConflictError, InvalidInputError } from '../../platform/errors';
@@ -20,10 +22,7 @@ async function validateSlots(
   slots: readonly TemplateSlot[],
 ): Promise<void> {
   await loadShiftJobs(context, slots);
-  const invalidIndex = slots.findIndex((slot) => {
-    const { startMinute, endMinute } = toWeeklyRange(slot);
-    return slot.breakMinutes >= endMinute - startMinute;
-  });
+  const invalidIndex = slots.findIndex((slot) => !fitsBreak(slot));
   if (invalidIndex >= 0)
     throw new InvalidInputError({
       [`slots.${invalidIndex}.breakMinutes`]: BREAK_TOO_LONG_MESSAGE,

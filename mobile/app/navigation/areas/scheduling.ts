@@ -1,7 +1,54 @@
+import { TemplateDetailScreen } from '@/app/pages/template-detail';
+import { TemplatesScreen } from '@/app/pages/templates';
+import { RotaScreen } from '@/app/tabs/rota';
 import type { Area } from '../area';
+import type { Destination } from '../routes';
 
 export type SchedulingRoutes = {
-  Rota: { locationId?: string; weekStart?: string } | undefined;
+  Rota:
+    { locationId?: string; weekStart?: string; shiftId?: string } | undefined;
+  Templates: undefined;
+  TemplateDetail: { templateId: string };
 };
 
-export const schedulingArea: Area<SchedulingRoutes> = {};
+function toShiftDetail(shiftId: string): Destination {
+  return { name: 'ShiftDetail', params: { shiftId } };
+}
+
+export const schedulingArea: Area<SchedulingRoutes> = {
+  tabs: { Rota: { component: RotaScreen } },
+  pages: {
+    Templates: {
+      component: TemplatesScreen,
+      path: 'templates',
+      title: 'Templates',
+      access: 'manager',
+    },
+    TemplateDetail: {
+      component: TemplateDetailScreen,
+      path: 'templates/:templateId',
+      title: 'Template',
+      access: 'manager',
+    },
+  },
+  menu: [
+    {
+      group: 'Team',
+      title: 'Templates',
+      subtitle: 'Weekly patterns that fill a rota',
+      icon: 'layout',
+      tone: 'info',
+      destination: { name: 'Templates' },
+    },
+  ],
+  notifications: {
+    rota_published: () => ({ name: 'Shifts' }),
+    shift_offered: toShiftDetail,
+    shift_booked: toShiftDetail,
+    shift_changed: toShiftDetail,
+    shift_cancelled: toShiftDetail,
+    shift_reminder: toShiftDetail,
+    no_show_recorded: toShiftDetail,
+    shift_declined: (shiftId) => ({ name: 'Rota', params: { shiftId } }),
+  },
+};

@@ -1,0 +1,72 @@
+import { locationEndpoints } from '@rotaloom/core/contract/locations';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { EmptyState, QueryView, Screen } from '@/components/common';
+import { RotaBuilder } from '@/components/rota/RotaBuilder';
+import {
+  RotaUndoContext,
+  type UndoableChange,
+} from '@/components/rota/RotaUndoContext';
+import { ShiftSheet } from '@/components/rota/ShiftSheet';
+import { useAllPages, useAppNavigation, useHasAccess } from '@/hooks';
+import { useRotaSelection } from '@/hooks/useRotaSelection';
+
+/** From this window width the grid stays usable beside an open shift. */
+const MIN_DOCKING_WIDTH = 1200;
+
+function NoLocationState(): ReactNode {
+  const { navigate } = useAppNavigation();
+  return useHasAccess('admin') ? (
+    <EmptyState
+      icon="map-pin"
+      title="Add a location first"
+      message="Each location has its own rota for every week."
+      action={{ label: 'Add a location', onPress: () => navigate('Locations') }}
+    />
+  ) : (
+    <EmptyState
+      icon="map-pin"
+      title="No locations yet"
+      message="Ask an Admin to add the locations that you manage."
+    />
+  );
+}
+
+export function RotaScreen(): ReactNode {
+  const { width } = useWindowDimensions();
+  const locations = useAllPages(locationEndpoints.list, {});
+  const selection = useRotaSelection(locations.data ?? []);
+  const [lastChange, setLastChange] = useState<UndoableChange>();
+
+  if (!locations.data || !selection) {
+    return (
+      <Screen title="Rota" width="full">
+        <QueryView query={locations}>
+          {(items) => items.length === 0 && <NoLocationState />}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const { shiftId, selectShift } = selection;
+  return (
+    <RotaUndoContext value={setLastChange}>
+      <View className="flex-1 flex-row">
+        <RotaBuilder
+          locations={locations.data}
+          selection={selection}
+          lastChange={lastChange}
+          onUndone={() => setLastChange(undefined)}
+        />
+        {shiftId ? (
+          <ShiftSheet
+            key={shiftId}
+            shiftId={shiftId}
+            docked={width >= MIN_DOCKING_WIDTH}
+            onClose={() => selectShift(undefined)}
+          />
+        ) : null}
+      </View>
+    </RotaUndoContext>
+  );
+}

@@ -1,0 +1,121 @@
+import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
+import type { ManagedAssignment } from '@rotaloom/core/contract/shiftRecords';
+import type { ManagedShiftDetail } from '@rotaloom/core/contract/shifts';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/components/common';
+import { ConfirmDialog, ReasonDialog } from '@/components/modals';
+import { useApiMutation, useDisclosure, useNow, useToast } from '@/hooks';
+import { useShiftEditing } from '@/hooks/useShiftEditing';
+
+export interface AssigneeProps {
+  shift: ManagedShiftDetail;
+  assignment: ManagedAssignment;
+}
+
+export function AcceptForButton({
+  shift,
+  assignment: { id, displayName },
+}: AssigneeProps): ReactNode {
+  const dialog = useDisclosure();
+  const accept = useApiMutation(assignmentEndpoints.accept);
+  const hasEnded = shift.end <= useNow();
+  const acceptForMember = (reason?: string): Promise<unknown> =>
+    accept.mutateAsync({ params: { id }, body: { reason } });
+
+  return (
+    <>
+      <IconButton
+        icon="check"
+        color="success-text"
+        label={`Accept for ${displayName}`}
+        onPress={dialog.open}
+      />
+      {dialog.isOpen && hasEnded && (
+        <RecordWorkDialog
+          displayName={displayName}
+          onConfirm={acceptForMember}
+          onClose={dialog.close}
+        />
+      )}
+      {dialog.isOpen && !hasEnded && (
+        <ConfirmDialog
+          title={`Accept for ${displayName}?`}
+          message="Do this when they have agreed by phone or in person. It is logged, and they are told."
+          confirmLabel="Accept for them"
+          onConfirm={acceptForMember}
+          onClose={dialog.close}
+        />
+      )}
+    </>
+  );
+}
+
+export function RecordWorkDialog({
+  displayName,
+  ...dialogProps
+}: {
+  displayName: string;
+  onConfirm: (reason: string) => unknown;
+  onClose: () => void;
+}): ReactNode {
+  return (
+    <ReasonDialog
+      {...dialogProps}
+      title={`Record that ${displayName} worked?`}
+      message="This shift has ended. They get a timesheet for it, and are told."
+      hint="Kept in the audit trail."
+      confirmLabel="Record"
+    />
+  );
+}
+
+export function TakeOffButton({ shift, assignment }: AssigneeProps): ReactNode {
+  const { displayName, status } = assignment;
+  const dialog = useDisclosure();
+  const { showError } = useToast();
+  const { cancelAssignment } = useShiftEditing();
+  const now = useNow();
+  const isNoShow = status === 'accepted' && shift.start <= now;
+  const takeMemberOff = (reason?: string): Promise<void> =>
+    cancelAssignment(shift, assignment, reason);
+
+  return (
+    <>
+      <IconButton
+        icon={isNoShow ? 'user-x' : 'x'}
+        color="muted"
+        label={
+          isNoShow
+            ? `Mark ${displayName} as a no-show`
+            : `Take ${displayName} off`
+        }
+        onPress={
+          status === 'draft'
+            ? () => takeMemberOff().catch(showError)
+            : dialog.open
+        }
+      />
+      {dialog.isOpen && isNoShow && (
+        <ReasonDialog
+          destructive
+          title={`Mark ${displayName} as a no-show?`}
+          message="They will not be paid for this shift."
+          hint="They are told this reason."
+          confirmLabel="Mark no-show"
+          onConfirm={takeMemberOff}
+          onClose={dialog.close}
+        />
+      )}
+      {dialog.isOpen && !isNoShow && (
+        <ConfirmDialog
+          destructive
+          title={`Take ${displayName} off this shift?`}
+          message="They are told, and the place becomes open."
+          confirmLabel="Take off"
+          onConfirm={takeMemberOff}
+          onClose={dialog.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ManagedAssignment } from '@rotaloom/core/contract/shiftRecords';
+import type { ManagedShiftDetail } from '@rotaloom/core/contract/shifts';
+import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
+import { describeList } from '@rotaloom/core/text/messageFormat';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar, Badge, Text } from '@/components/common';
+import {
+  AcceptForButton,
+  TakeOffButton,
+  type AssigneeProps,
+} from './AssigneeActions';
+import { getAssignmentBadge, isAtRisk } from './shiftStatus';
+
+function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
+  const { displayName, status, reason, overrideReason, atRiskTypeNames } =
+    assignment;
+  const isActive = isActiveAssignment(assignment);
+  return (
+    <View className="min-h-14 flex-row items-center gap-3 py-1.5">
+      <Avatar name={displayName} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          <Text variant="label" className="shrink">
+            {displayName}
+          </Text>
+          <Badge {...getAssignmentBadge(assignment)} />
+        </View>
+        {isAtRisk(assignment) && (
+          <Text variant="caption" color="danger">
+            No valid {describeList(atRiskTypeNames)} on this day
+          </Text>
+        )}
+        {overrideReason ? (
+          <Text variant="caption" color="warning">
+            Override: {overrideReason}
+          </Text>
+        ) : null}
+        {reason ? (
+          <Text variant="caption" color="muted">
+            {reason}
+          </Text>
+        ) : null}
+      </View>
+      {isActive && (
+        <View className="-mr-2.5 flex-row">
+          {status !== 'accepted' && shift.rotaStatus === 'published' && (
+            <AcceptForButton shift={shift} assignment={assignment} />
+          )}
+          <TakeOffButton shift={shift} assignment={assignment} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Renders nothing without `assignments`. */
+export function AssigneeList({
+  title,
+  shift,
+  assignments,
+}: {
+  title: string;
+  shift: ManagedShiftDetail;
+  assignments: readonly ManagedAssignment[];
+}): ReactNode {
+  if (assignments.length === 0) return null;
+  return (
+    <View>
+      <Text
+        variant="overline"
+        color="muted"
+        role="heading"
+        aria-level={3}
+        className="pb-1"
+      >
+        {title}
+      </Text>
+      {assignments.map((assignment) => (
+        <AssigneeRow
+          key={assignment.id}
+          shift={shift}
+          assignment={assignment}
+        />
+      ))}
+    </View>
+  );
+}

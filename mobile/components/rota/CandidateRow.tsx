@@ -1,0 +1,131 @@
+import type { Candidate } from '@rotaloom/core/contract/shifts';
+import type { IneligibilityReason } from '@rotaloom/core/rules/eligibility';
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Badge,
+  Button,
+  IconButton,
+  Text,
+  type BadgeProps,
+} from '@/components/common';
+import { useToast } from '@/hooks';
+import { formatHours } from '@/utils/format';
+
+const REASON_BADGES: Record<IneligibilityReason, BadgeProps> = {
+  inactive: { label: 'Not joined', tone: 'neutral' },
+  job: { label: 'Job', tone: 'neutral' },
+  location: { label: 'Location', tone: 'neutral' },
+  overlap: { label: 'Overlap', tone: 'neutral' },
+  compliance: { label: 'Compliance', tone: 'danger' },
+  barred: { label: 'Barred', tone: 'danger' },
+  time_off: { label: 'Time off', tone: 'neutral' },
+  hours: { label: 'Hours', tone: 'warning' },
+};
+
+interface CandidateRowProps {
+  candidate: Candidate;
+  /** The button's label for an eligible person. */
+  assignLabel: string;
+  isPending: boolean;
+  disabled: boolean;
+  onSelect: () => void;
+}
+
+function getActionLabel(
+  { eligible, canOverride, canBorrow }: Candidate,
+  assignLabel: string,
+): string | null {
+  if (eligible) return assignLabel;
+  if (canOverride) return 'Override';
+  return canBorrow ? 'Borrow' : null;
+}
+
+export function CandidateRow({
+  candidate,
+  assignLabel,
+  isPending,
+  disabled,
+  onSelect,
+}: CandidateRowProps): ReactNode {
+  const { showToast } = useToast();
+  const {
+    displayName,
+    eligible,
+    reasons,
+    explanations,
+    weekHours,
+    causesOvertime,
+    phone,
+  } = candidate;
+  const actionLabel = getActionLabel(candidate, assignLabel);
+
+  function callMember(phoneNumber: string): void {
+    openURL(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`).catch(() =>
+      showToast(`This device cannot make calls. Dial ${phoneNumber}.`, {
+        tone: 'info',
+      }),
+    );
+  }
+
+  return (
+    <View
+      testID="candidate"
+      className="min-h-[60px] flex-row items-center gap-3 py-2"
+    >
+      <Avatar name={displayName} />
+      <View className="flex-1">
+        <Text variant="label">{displayName}</Text>
+        {eligible && (
+          <Text variant="caption" color="muted">
+            {formatHours(weekHours)} that week
+          </Text>
+        )}
+        {eligible && causesOvertime && (
+          <Text variant="caption" color="warning">
+            Would go into overtime
+          </Text>
+        )}
+        {explanations.map((explanation) => (
+          <Text
+            key={explanation}
+            variant="caption"
+            color={eligible ? 'warning' : 'muted'}
+          >
+            {explanation}
+          </Text>
+        ))}
+        {!eligible && (
+          <View className="flex-row flex-wrap gap-1 pt-1">
+            {reasons.map((reason) => (
+              <Badge key={reason} {...REASON_BADGES[reason]} />
+            ))}
+          </View>
+        )}
+      </View>
+      {actionLabel && (
+        <View className="flex-row items-center gap-1">
+          {phone ? (
+            <IconButton
+              icon="phone"
+              color="muted"
+              label={`Call ${displayName} on ${phone}`}
+              onPress={() => callMember(phone)}
+            />
+          ) : null}
+          <Button
+            size="small"
+            variant={eligible ? 'tinted' : 'secondary'}
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel} ${displayName}`}
+            loading={isPending}
+            disabled={disabled}
+            onPress={onSelect}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,148 @@
+import {
+  shiftEndpoints,
+  type ManagedShiftDetail,
+} from '@rotaloom/core/contract/shifts';
+import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
+import { getPaidMinutes } from '@rotaloom/core/rules/pricing';
+import { describeCount } from '@rotaloom/core/text/messageFormat';
+import type { ReactNode } from 'react';
+import { Button, ButtonRow, Card, Notice, ValueRow } from '@/components/common';
+import { ConfirmDialog } from '@/components/modals';
+import { useApiMutation, useDisclosure, useMembership } from '@/hooks';
+import { useShiftEditing } from '@/hooks/useShiftEditing';
+import { formatDuration, formatMoney, formatRate } from '@/utils/format';
+import { AssigneeList } from './AssigneeList';
+import { EditShiftSheet } from './EditShiftSheet';
+
+interface ShiftActionProps {
+  shift: ManagedShiftDetail;
+  onRemoved: () => void;
+}
+
+function CancelShiftButton({ shift, onRemoved }: ShiftActionProps): ReactNode {
+  const dialog = useDisclosure();
+  const { removeShift } = useShiftEditing();
+  const cancel = useApiMutation(shiftEndpoints.cancel, {
+    successMessage: 'Shift cancelled',
+  });
+  const isDraft = shift.rotaStatus === 'draft';
+  const assigneeCount = shift.assignments.filter(isActiveAssignment).length;
+  const verb = isDraft ? 'Remove' : 'Cancel';
+  const audience =
+    assigneeCount > 0
+      ? describeCount(assigneeCount, 'person', 'people')
+      : 'Nobody';
+
+  return (
+    <>
+      <Button
+        label={`${verb} shift`}
+        variant="dangerTinted"
+        onPress={dialog.open}
+      />
+      {dialog.isOpen && (
+        <ConfirmDialog
+          destructive
+          title={`${verb} this shift?`}
+          message={
+            isDraft
+              ? 'It is still a draft, so nobody is told.'
+              : `${audience} will be told. This cannot be undone.`
+          }
+          confirmLabel={`${verb} shift`}
+          cancelLabel="Keep it"
+          onConfirm={() =>
+            isDraft
+              ? removeShift(shift).then(onRemoved)
+              : cancel.mutateAsync({ params: { id: shift.id }, body: {} })
+          }
+          onClose={dialog.close}
+        />
+      )}
+    </>
+  );
+}
+
+export function ShiftActions({
+  shift,
+  onRemoved,
+}: ShiftActionProps): ReactNode {
+  const editor = useDisclosure();
+  return (
+    <>
+      <ButtonRow>
+        <CancelShiftButton shift={shift} onRemoved={onRemoved} />
+        <Button
+          label="Edit"
+          icon="edit-2"
+          variant="secondary"
+          onPress={editor.open}
+        />
+      </ButtonRow>
+      {editor.isOpen && <EditShiftSheet shift={shift} onClose={editor.close} />}
+    </>
+  );
+}
+
+export function ShiftDetailsTab({
+  shift,
+}: {
+  shift: ManagedShiftDetail;
+}): ReactNode {
+  const { currency } = useMembership();
+  const { assignments, notes, breakMinutes, jobRate, cost, charge, margin } =
+    shift;
+  const formerAssignments = assignments.filter(
+    ({ status, noShow }) =>
+      status === 'declined' || status === 'swapped_out' || noShow,
+  );
+
+  return (
+    <>
+      {shift.cancelled && (
+        <Notice tone="warning" message="This shift was cancelled." />
+      )}
+      {notes ? <Notice icon="file-text" message={notes} /> : null}
+      <AssigneeList
+        title="On this shift"
+        shift={shift}
+        assignments={assignments.filter(isActiveAssignment)}
+      />
+      <AssigneeList
+        title="No longer on it"
+        shift={shift}
+        assignments={formerAssignments}
+      />
+      <Card>
+        <ValueRow
+          label="Paid time"
+          value={formatDuration(getPaidMinutes(shift))}
+        />
+        {breakMinutes > 0 && (
+          <ValueRow label="Unpaid break" value={formatDuration(breakMinutes)} />
+        )}
+        <ValueRow
+          label="Rate"
+          value={
+            jobRate
+              ? formatRate(jobRate.amount, jobRate.unit, currency)
+              : 'No pay rate'
+          }
+        />
+        <ValueRow
+          label={`Cost for ${describeCount(shift.headcount, 'place')}`}
+          value={formatMoney(cost, currency)}
+        />
+        {charge !== null && (
+          <ValueRow
+            label="Charge to client"
+            value={formatMoney(charge, currency)}
+          />
+        )}
+        {margin !== null && (
+          <ValueRow label="Margin" value={formatMoney(margin, currency)} />
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import {
+  isManagedShiftDetail,
+  shiftEndpoints,
+  type ManagedShiftDetail,
+} from '@rotaloom/core/contract/shifts';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Badge,
+  Button,
+  DetailRow,
+  EmptyState,
+  PillTabs,
+  QueryView,
+  type PillOption,
+} from '@/components/common';
+import { Sheet } from '@/components/modals';
+import { useApiQuery } from '@/hooks';
+import { formatDate, formatTimeRange } from '@/utils/format';
+import { AssignTab } from './AssignTab';
+import { ShiftActions, ShiftDetailsTab } from './ShiftDetailsTab';
+import { countVacancies, getShiftBadge } from './shiftStatus';
+
+type ShiftTab = 'assign' | 'details' | 'history';
+
+const TABS: PillOption<ShiftTab>[] = [
+  { value: 'assign', label: 'Assign' },
+  { value: 'details', label: 'Details' },
+  { value: 'history', label: 'History' },
+];
+
+interface ShiftSheetProps {
+  shiftId: string;
+  /** Defaults to Assign for a shift with a vacancy. */
+  initialTab?: ShiftTab;
+  /** Sits beside the grid instead of covering it. */
+  docked?: boolean;
+  onClose: () => void;
+}
+
+function ShiftHeading({ shift }: { shift: ManagedShiftDetail }): ReactNode {
+  return (
+    <View className="-mt-2 gap-1">
+      <DetailRow
+        icon="clock"
+        text={`${formatDate(shift.date, 'heading')}, ${formatTimeRange(shift, shift.timeZone)}`}
+      />
+      <View className="flex-row items-center justify-between gap-2">
+        <View className="shrink">
+          <DetailRow icon="map-pin" text={shift.locationName} />
+        </View>
+        <Badge {...getShiftBadge(shift)} />
+      </View>
+    </View>
+  );
+}
+
+/** Everything a manager does with one shift. */
+export function ShiftSheet({
+  shiftId,
+  initialTab,
+  docked,
+  onClose,
+}: ShiftSheetProps): ReactNode {
+  const query = useApiQuery(shiftEndpoints.get, { params: { id: shiftId } });
+  const shift =
+    query.data && isManagedShiftDetail(query.data) ? query.data : undefined;
+  const [selectedTab, setSelectedTab] = useState(initialTab);
+  // Chosen once, so that filling the last vacancy does not switch the tab.
+  if (shift && !selectedTab)
+    setSelectedTab(countVacancies(shift) > 0 ? 'assign' : 'details');
+  const tabs = TABS.filter(
+    ({ value }) => value !== 'assign' || !shift?.cancelled,
+  );
+  const tab =
+    tabs.find(({ value }) => value === selectedTab)?.value ?? 'details';
+
+  function renderFooter(): ReactNode {
+    if (!shift || shift.cancelled) return null;
+    if (tab === 'details')
+      return <ShiftActions shift={shift} onRemoved={onClose} />;
+    return (
+      tab === 'assign' &&
+      countVacancies(shift) === 0 && <Button label="Done" onPress={onClose} />
+    );
+  }
+
+  function renderTab(): ReactNode {
+    if (!shift)
+      return (
+        <EmptyState
+          icon="slash"
+          title="Not available"
+          message="You do not manage this location."
+        />
+      );
+    if (tab === 'assign') return <AssignTab shift={shift} />;
+    return tab === 'details' ? <ShiftDetailsTab shift={shift} /> : null;
+  }
+
+  return (
+    <Sheet
+      title={shift?.jobName ?? 'Shift'}
+      docked={docked}
+      scroll={tab !== 'assign'}
+      onClose={onClose}
+      toolbar={
+        shift && (
+          <>
+            <ShiftHeading shift={shift} />
+            <PillTabs options={tabs} value={tab} onChange={setSelectedTab} />
+          </>
+        )
+      }
+      footer={renderFooter()}
+    >
+      <QueryView query={query}>{renderTab}</QueryView>
+    </Sheet>
+  );
+}

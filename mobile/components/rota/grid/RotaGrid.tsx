@@ -1,0 +1,118 @@
+import { listWeekDates, type PlainDate } from '@rotaloom/core/rules/time';
+import { FlashList } from '@shopify/flash-list';
+import { use, useRef, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  Platform,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
+import { ContentLayoutContext } from '@/components/common/contentLayout';
+import { useRefreshControl } from '@/components/common/useRefreshControl';
+import { useIsWide } from '@/hooks';
+import { getToday } from '@/utils/format';
+import { DayHeaderRow } from './DayHeaderRow';
+import { DragPreview } from './DragPreview';
+import { GridContext, type GridSettings } from './GridContext';
+import type { GridRow } from './gridRows';
+import { RotaGridRow } from './RotaGridRow';
+import { useShiftDrag, type ShiftDrop } from './useShiftDrag';
+
+const MIN_DAY_WIDTH = 98;
+const NARROW_LABEL_WIDTH = 92;
+const WIDE_LABEL_WIDTH = 112;
+const MAX_FONT_SCALE = 1.6;
+
+interface RotaGridProps extends Pick<
+  GridSettings,
+  'timeZone' | 'selectedShiftId' | 'onOpenShift' | 'onAddShift'
+> {
+  rows: readonly GridRow[];
+  weekStart: PlainDate;
+  /** Fills the cell above the label column. */
+  corner: ReactNode;
+  onDropShift: (drop: ShiftDrop) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** The week under a fixed day row and label column. Only the rows on screen are rendered. */
+export function RotaGrid({
+  rows,
+  weekStart,
+  corner,
+  onDropShift,
+  onRefresh,
+  ...settings
+}: RotaGridProps): ReactNode {
+  const isWide = useIsWide();
+  const { bottomPadding } = use(ContentLayoutContext);
+  const refreshControl = useRefreshControl(onRefresh);
+  const drag = useShiftDrag(onDropShift);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledToToday = useRef(false);
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const [viewportWidth, setViewportWidth] = useState(0);
+
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const labelWidth =
+    (isWide ? WIDE_LABEL_WIDTH : NARROW_LABEL_WIDTH) * fontScale;
+  const dayWidth = Math.max(
+    MIN_DAY_WIDTH * fontScale,
+    (viewportWidth - labelWidth) / 7,
+  );
+  const today = getToday(settings.timeZone);
+
+  function scrollToToday(): void {
+    if (hasScrolledToToday.current) return;
+    hasScrolledToToday.current = true;
+    const dayIndex = Math.max(0, listWeekDates(weekStart).indexOf(today));
+    scrollViewRef.current?.scrollTo({
+      x: dayIndex * dayWidth,
+      animated: false,
+    });
+  }
+
+  return (
+    <GridContext
+      value={{ ...settings, labelWidth, scrollX, drag, showsNames: isWide }}
+    >
+      <View
+        onPointerMove={drag.trackPointer}
+        onPointerUp={drag.endDrag}
+        onPointerLeave={drag.endDrag}
+        className="mt-2 flex-1 overflow-hidden border-t border-border bg-card web:select-none wide:mx-5 wide:mb-5 wide:mt-3 wide:rounded-xl wide:border"
+      >
+        <Animated.ScrollView
+          ref={scrollViewRef}
+          horizontal
+          bounces={false}
+          scrollEventThrottle={1}
+          onLayout={({ nativeEvent }) =>
+            setViewportWidth(nativeEvent.layout.width)
+          }
+          onContentSizeChange={scrollToToday}
+          onScroll={Animated.event(
+            [{ nativeEvent: { contentOffset: { x: scrollX } } }],
+            { useNativeDriver: Platform.OS !== 'web' },
+          )}
+        >
+          <View style={{ width: labelWidth + 7 * dayWidth }}>
+            <DayHeaderRow weekStart={weekStart} today={today} corner={corner} />
+            <FlashList
+              data={rows}
+              keyExtractor={(row) => row.key}
+              renderItem={({ item }) => <RotaGridRow row={item} />}
+              contentContainerStyle={{
+                paddingBottom: isWide ? 0 : bottomPadding,
+              }}
+              maintainVisibleContentPosition={{ disabled: true }}
+              refreshControl={refreshControl}
+            />
+          </View>
+        </Animated.ScrollView>
+        {drag.draggedShift && <DragPreview shift={drag.draggedShift} />}
+      </View>
+    </GridContext>
+  );
+}

@@ -1,0 +1,53 @@
+import type { RotaDetail } from '@rotaloom/core/contract/rotas';
+import type { SheetAction } from '@/components/modals/ActionSheet';
+
+export type RotaModalName =
+  | 'location'
+  | 'menu'
+  | 'add'
+  | 'copy'
+  | 'applyTemplate'
+  | 'saveTemplate'
+  | 'publish';
+
+export interface RotaAction extends SheetAction {
+  /** Has its own button in a wide window. */
+  isPrimary?: boolean;
+}
+
+export function useRotaActions(
+  rota: RotaDetail | null | undefined,
+  openModal: (name: RotaModalName) => void,
+): RotaAction[] {
+  const hasShifts = rota?.shifts.some((shift) => !shift.cancelled) ?? false;
+  const actions: (RotaAction | false)[] = [
+    {
+      title: 'Add shift',
+      subtitle: 'On one day or several',
+      icon: 'plus',
+      onPress: () => openModal('add'),
+    },
+    {
+      title: 'Copy last week',
+      subtitle: 'With or without its people',
+      icon: 'copy',
+      isPrimary: true,
+      onPress: () => openModal('copy'),
+    },
+    {
+      title: 'Apply template',
+      subtitle: 'Add a saved pattern of shifts',
+      icon: 'layout',
+      isPrimary: true,
+      onPress: () => openModal('applyTemplate'),
+    },
+    hasShifts && {
+      title: 'Save as template',
+      subtitle: 'Reuse this week’s shifts',
+      icon: 'bookmark',
+      tone: 'success',
+      onPress: () => openModal('saveTemplate'),
+    },
+  ];
+  return actions.filter((action) => action !== false);
+}
