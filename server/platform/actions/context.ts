@@ -44,3 +44,9 @@ export interface OrganisationContext extends Context, Effects {
 export interface MemberContext extends OrganisationContext {
   actor: Actor;
 }
+
+/** All that a read needs. A worker thread can build one from its own connection. */
+export type QueryContext = Pick<
+  OrganisationContext,
+  'db' | 'now' | 'orgId' | 'organisation'
+>;
