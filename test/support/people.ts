@@ -15,14 +15,7 @@ import {
   type Member,
   type NewMember,
 } from '@rotaloom/core/contract/members';
-import type { NotificationKind } from '@rotaloom/core/contract/notificationKinds';
-import { notificationEndpoints } from '@rotaloom/core/contract/notifications';
-import {
-  generateEmail,
-  type Agency,
-  type ServerHandle,
-  type TestMember,
-} from './agency';
+import { generateEmail, type Agency, type ServerHandle } from './agency';
 
 export function createLocation(
   agency: Agency,
@@ -73,12 +66,4 @@ export function listAuditEntries(
     .where('action', '=', action)
     .orderBy('sequence')
     .execute();
-}
-
-export async function listNotificationTexts(
-  member: TestMember,
-  kind: NotificationKind,
-): Promise<string[]> {
-  const { items } = await member.call(notificationEndpoints.list);
-  return items.filter((item) => item.kind === kind).map((item) => item.text);
 }

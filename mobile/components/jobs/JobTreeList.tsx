@@ -23,10 +23,9 @@ export function JobTreeList({
   onAddChild,
   onRefresh,
 }: JobTreeListProps): ReactNode {
-  const [collapsedIds, setCollapsedIds] = usePreference<string[]>(
-    'collapsedJobIds',
-    [],
-  );
+  const { value: collapsedIds, setValue: setCollapsedIds } = usePreference<
+    string[]
+  >('collapsedJobIds', []);
   const [showsArchived, setShowsArchived] = useState(false);
   const tree = useMemo(
     () => buildJobTree(jobs.filter((job) => showsArchived || !job.archived)),

@@ -1,10 +1,10 @@
 import { createAgency, generateEmail } from '@rotaloom/test/agency';
+import { listNotificationTexts } from '@rotaloom/test/notifications';
 import {
   createJob,
   createLocation,
   getMember,
   listAuditEntries,
-  listNotificationTexts,
 } from '@rotaloom/test/people';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { describe, expect, test } from 'vitest';

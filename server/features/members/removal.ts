@@ -6,6 +6,8 @@ import { lockAssignments } from '../booking/locks';
 import { releaseAssignments } from '../booking/releaseAssignments';
 import { syncRequiredDocuments } from '../documents/sync';
 import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { withdrawMemberClaims } from '../openShifts/closeClaims';
+import { cancelMemberSwaps } from '../swaps/closeSwaps';
 import { revokeAccess } from './access';
 import { assertActiveAdminRemains } from './lastAdmin';
 import { loadMemberForUpdate, type MemberRow } from './queries';
@@ -69,6 +71,8 @@ export async function removeMember(
   await revokeAccess(context, [memberId]);
   await syncRequiredDocuments(context, [memberId]);
 
+  await cancelMemberSwaps(context, memberId);
+  await withdrawMemberClaims(context, memberId);
   const assignments = await lockAssignments(
     context,
     selectActiveAssignments(context)

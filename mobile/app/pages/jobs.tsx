@@ -1,0 +1,71 @@
+import { jobEndpoints, type Job } from '@rotaloom/core/contract/jobs';
+import { useState, type ReactNode } from 'react';
+import {
+  Button,
+  EmptyState,
+  QueryView,
+  Screen,
+  SearchBox,
+} from '@/components/common';
+import { JobSheet } from '@/components/jobs/JobSheet';
+import { JobTreeList } from '@/components/jobs/JobTreeList';
+import { useApiQuery } from '@/hooks';
+
+export function JobsScreen(): ReactNode {
+  const tree = useApiQuery(jobEndpoints.getTree, {});
+  const [search, setSearch] = useState('');
+  const [sheet, setSheet] = useState<{
+    job?: Job;
+    initialParentId?: string;
+  } | null>(null);
+  const jobs = tree.data?.jobs ?? [];
+
+  function renderTree(): ReactNode {
+    if (jobs.length === 0) {
+      return (
+        <EmptyState
+          icon="briefcase"
+          title="No jobs yet"
+          message="Start with a broad job and its pay rate. Jobs you add under it use that rate unless they have their own."
+          action={{ label: 'Add your first job', onPress: () => setSheet({}) }}
+        />
+      );
+    }
+    return (
+      <JobTreeList
+        jobs={jobs}
+        search={search}
+        onEdit={(job) => setSheet({ job })}
+        onAddChild={(parent) => setSheet({ initialParentId: parent.id })}
+        onRefresh={tree.refetch}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Job structure"
+      scroll={false}
+      action={
+        <>
+          <Button
+            label="Add"
+            accessibilityLabel="Add job"
+            size="small"
+            onPress={() => setSheet({})}
+          />
+        </>
+      }
+      toolbar={
+        jobs.length > 0 && (
+          <SearchBox label="Search jobs" value={search} onChange={setSearch} />
+        )
+      }
+    >
+      <QueryView query={tree}>{renderTree}</QueryView>
+      {sheet && (
+        <JobSheet jobs={jobs} {...sheet} onClose={() => setSheet(null)} />
+      )}
+    </Screen>
+  );
+}

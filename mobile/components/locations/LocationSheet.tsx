@@ -1,0 +1,89 @@
+import {
+  locationEndpoints,
+  type Location,
+} from '@rotaloom/core/contract/locations';
+import type { ReactNode } from 'react';
+import { SelectField, SwitchField, TextField } from '@/components/common';
+import { FormSheet } from '@/components/modals';
+import { useApiForm, useApiMutation, useMembership } from '@/hooks';
+import { useEditBaseline } from '@/hooks/useEditBaseline';
+import { toTimeZoneOption, useRegionOptions } from '@/hooks/useRegionOptions';
+
+const BLANK_LOCATION = {
+  name: '',
+  addressText: '',
+  timeZone: null,
+  clientId: null,
+};
+
+interface LocationSheetProps {
+  /** Without it, the sheet adds a location. */
+  location?: Location;
+  onClose: () => void;
+}
+
+export function LocationSheet({
+  location,
+  onClose,
+}: LocationSheetProps): ReactNode {
+  const { timeZone } = useMembership();
+  const { timeZones } = useRegionOptions();
+  const defaultValues = location ?? BLANK_LOCATION;
+  const pickChanges = useEditBaseline(defaultValues);
+  const create = useApiMutation(locationEndpoints.create, {
+    successMessage: 'Location added',
+  });
+  const update = useApiMutation(locationEndpoints.update, {
+    successMessage: 'Location saved',
+  });
+  const form = useApiForm({
+    schema: locationEndpoints.create.body,
+    defaultValues,
+    async onSubmit(values) {
+      if (location)
+        await update.mutateAsync({
+          params: { id: location.id },
+          body: pickChanges(values),
+        });
+      else await create.mutateAsync({ body: values });
+      onClose();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormSheet
+      title={location ? 'Edit location' : 'New location'}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <TextField control={control} name="name" label="Name" kind="name" />
+      <TextField
+        control={control}
+        name="addressText"
+        label="Address"
+        kind="name"
+        icon="map-pin"
+      />
+      <SelectField
+        control={control}
+        name="timeZone"
+        label="Time zone (optional)"
+        placeholder={`The organisation’s (${toTimeZoneOption(timeZone).label})`}
+        hint="It can change until the location has shifts."
+        icon="globe"
+        options={timeZones}
+        clearable
+      />
+      {location && (
+        <SwitchField
+          control={control}
+          name="archived"
+          label="Archived"
+          hint="Hides it from new rotas. Existing shifts stay."
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,98 @@
+import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
+import { useState, type ReactNode } from 'react';
+import {
+  Badge,
+  Button,
+  ErrorState,
+  LoadingState,
+  MenuGroup,
+  MenuRow,
+  PillTabs,
+  Section,
+  Text,
+} from '@/components/common';
+import { ShiftSheet } from '@/components/rota/ShiftSheet';
+import { getAssignmentBadge } from '@/components/rota/shiftStatus';
+import { usePagedQuery } from '@/hooks';
+import { formatDate, formatTimeRange } from '@/utils/format';
+
+const INITIAL_SHIFT_COUNT = 4;
+const SHIFT_COUNT_STEP = 20;
+const PERIODS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+] as const;
+
+type Period = (typeof PERIODS)[number]['value'];
+
+function ShiftRows({
+  memberId,
+  when,
+}: {
+  memberId: string;
+  when: Period;
+}): ReactNode {
+  const assignments = usePagedQuery(assignmentEndpoints.list, {
+    query: { memberId, when, activeOnly: when === 'upcoming' },
+  });
+  const [visibleCount, setVisibleCount] = useState(INITIAL_SHIFT_COUNT);
+  const [openShiftId, setOpenShiftId] = useState<string>();
+
+  function showMoreShifts(): void {
+    setVisibleCount(visibleCount + SHIFT_COUNT_STEP);
+    if (visibleCount + SHIFT_COUNT_STEP > assignments.items.length)
+      assignments.loadMore();
+  }
+
+  if (assignments.isPending) return <LoadingState />;
+  if (!assignments.hasData)
+    return (
+      <ErrorState error={assignments.error} onRetry={assignments.refetch} />
+    );
+  return (
+    <>
+      {assignments.items.length === 0 ? (
+        <Text color="muted">{`No ${when} shifts.`}</Text>
+      ) : (
+        <MenuGroup>
+          {assignments.items
+            .slice(0, visibleCount)
+            .map(({ shift, ...assignment }) => (
+              <MenuRow
+                key={assignment.id}
+                title={formatDate(shift.date, 'short')}
+                subtitle={`${formatTimeRange(shift, shift.timeZone)} · ${shift.jobName} · ${shift.locationName}`}
+                trailing={<Badge {...getAssignmentBadge(assignment)} />}
+                onPress={() => setOpenShiftId(shift.id)}
+              />
+            ))}
+        </MenuGroup>
+      )}
+      {(assignments.hasMore || assignments.items.length > visibleCount) && (
+        <Button
+          label="Show more shifts"
+          variant="plain"
+          loading={assignments.isLoadingMore}
+          onPress={showMoreShifts}
+        />
+      )}
+      {openShiftId !== undefined && (
+        <ShiftSheet
+          shiftId={openShiftId}
+          initialTab="details"
+          onClose={() => setOpenShiftId(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export function MemberShifts({ memberId }: { memberId: string }): ReactNode {
+  const [when, setWhen] = useState<Period>('upcoming');
+  return (
+    <Section title="Shifts">
+      <PillTabs options={PERIODS} value={when} onChange={setWhen} />
+      <ShiftRows key={when} memberId={memberId} when={when} />
+    </Section>
+  );
+}
