@@ -123,6 +123,16 @@ export const timesheetEndpoints = {
     response: createPageSchema(timesheetSchema),
     workerResponse: createPageSchema(workerTimesheetSchema),
   }),
+  listCurrent: defineEndpoint({
+    method: 'GET',
+    path: '/timesheets/current',
+    summary:
+      "List one's own timesheets from two days ago onward, so that the clock works offline",
+    access: 'member',
+    topics: ['timesheets', 'shifts'],
+    query: pageQuerySchema,
+    response: createPageSchema(workerTimesheetSchema),
+  }),
   getTotals: defineEndpoint({
     method: 'GET',
     path: '/timesheets/totals',

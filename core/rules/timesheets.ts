@@ -1,4 +1,14 @@
-import { addMilliseconds, HOUR_MS, type Instant, type Interval } from './time';
+import {
+  addDays,
+  addMilliseconds,
+  getLocalClockTime,
+  getLocalDate,
+  HOUR_MS,
+  resolveLocalInterval,
+  type ClockTime,
+  type Instant,
+  type Interval,
+} from './time';
 
 /** Where a timesheet's times come from. */
 export const TIMESHEET_SOURCES = [
@@ -28,4 +38,28 @@ export const CLOCK_IN_LEAD_HOURS = 2;
 export function canClockIn(shift: Interval, at: Instant): boolean {
   const opensAt = addMilliseconds(shift.start, -CLOCK_IN_LEAD_HOURS * HOUR_MS);
   return opensAt <= at && at < shift.end;
+}
+
+/** Clock times as instants, starting within 12 hours of the `current` start. */
+export function resolveWorkedInterval(
+  current: Interval,
+  times: { start: ClockTime; end: ClockTime },
+  timeZone: string,
+): Interval {
+  const earliestStart = addMilliseconds(current.start, -12 * HOUR_MS);
+  const dayOffset =
+    times.start < getLocalClockTime(earliestStart, timeZone) ? 1 : 0;
+  const date = addDays(getLocalDate(earliestStart, timeZone), dayOffset);
+  const resolved = resolveLocalInterval(date, times, timeZone);
+
+  // An unedited time keeps its instant, which matters in the hour that a clock change repeats.
+  function selectInstant(field: keyof Interval): Instant {
+    const isUnedited =
+      getLocalClockTime(current[field], timeZone) === times[field] &&
+      getLocalDate(current[field], timeZone) ===
+        getLocalDate(resolved[field], timeZone);
+    return isUnedited ? current[field] : resolved[field];
+  }
+
+  return { start: selectInstant('start'), end: selectInstant('end') };
 }

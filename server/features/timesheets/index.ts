@@ -8,12 +8,20 @@ import {
 } from './approval';
 import { raiseTimesheetQuery, updateTimesheet } from './changes';
 import { recordClockIn, recordClockOut } from './clock';
-import { getTimesheet, getTimesheetTotals, listTimesheets } from './queries';
+import {
+  getTimesheet,
+  getTimesheetTotals,
+  listCurrentTimesheets,
+  listTimesheets,
+} from './queries';
 
 export const timesheetsFeature: Feature = {
   routes: [
     defineRoute(timesheetEndpoints.list, (context, { query }) =>
       listTimesheets(context, query),
+    ),
+    defineRoute(timesheetEndpoints.listCurrent, (context, { query }) =>
+      listCurrentTimesheets(context, query.cursor),
     ),
     defineRoute(timesheetEndpoints.getTotals, (context, { query }) =>
       getTimesheetTotals(context, query),

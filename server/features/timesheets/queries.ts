@@ -8,6 +8,7 @@ import type {
 import { canManageLocation } from '@rotaloom/core/rules/permissions';
 import { priceWork } from '@rotaloom/core/rules/pricing';
 import { calculateCosting } from '@rotaloom/core/rules/shiftCost';
+import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import {
   assertManagesLocation,
@@ -30,6 +31,7 @@ import {
   WORKED_END,
   WORKED_START,
   type TimesheetRow,
+  type TimesheetSelect,
 } from './rows';
 
 function toTimesheet({ actor }: MemberContext, row: TimesheetRow): Timesheet {
@@ -67,6 +69,21 @@ export function matchWeekTimesheets(
   return sql<boolean>`(assignments.status = 'accepted' and ${matchWeek(weekStart)} and ${matchStarted(now)})`;
 }
 
+async function fetchTimesheetPage(
+  context: MemberContext,
+  query: TimesheetSelect<TimesheetRow>,
+  cursor: string | undefined,
+): Promise<Page<Timesheet>> {
+  const page = await fetchPage(context.db, query, {
+    cursor,
+    sortKeys: [
+      ['assignments.start', 'timestamptz'],
+      ['assignments.id', 'uuid'],
+    ],
+  });
+  return { ...page, items: page.items.map((row) => toTimesheet(context, row)) };
+}
+
 export async function listTimesheets(
   context: MemberContext,
   { weekStart, locationId, status, q, cursor }: TimesheetQuery,
@@ -89,14 +106,19 @@ export async function listTimesheets(
       .where(matchSearchText(['displayName'], q));
     query = query.where('assignments.memberId', 'in', memberIds);
   }
-  const page = await fetchPage(db, query, {
-    cursor,
-    sortKeys: [
-      ['assignments.start', 'timestamptz'],
-      ['assignments.id', 'uuid'],
-    ],
-  });
-  return { ...page, items: page.items.map((row) => toTimesheet(context, row)) };
+  return fetchTimesheetPage(context, query, cursor);
+}
+
+export function listCurrentTimesheets(
+  context: MemberContext,
+  cursor: string | undefined,
+): Promise<Page<Timesheet>> {
+  // A clock-in can be a day after the start, and its clock-out a day after that.
+  const earliestStart = addMilliseconds(context.now, -2 * DAY_MS);
+  const query = selectAcceptedRows(context)
+    .where('assignments.memberId', '=', context.actor.id)
+    .where('assignments.start', '>', earliestStart);
+  return fetchTimesheetPage(context, query, cursor);
 }
 
 /** The SQL form of `getPaidMinutes`, summed. */

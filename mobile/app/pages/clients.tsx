@@ -1,0 +1,134 @@
+import { clientEndpoints } from '@rotaloom/core/contract/clients';
+import { describeCount, describeList } from '@rotaloom/core/text/messageFormat';
+import { useState, type ReactNode } from 'react';
+import {
+  Card,
+  DetailRow,
+  FloatingButton,
+  PagedList,
+  Screen,
+  SearchBox,
+  SplitView,
+} from '@/components/common';
+import { ClientDetails } from '@/components/rates/ClientDetails';
+import { ClientSheet } from '@/components/rates/ClientSheet';
+import {
+  useAppNavigation,
+  useDebouncedValue,
+  useDisclosure,
+  useIsWide,
+  usePagedQuery,
+  useRouteParams,
+} from '@/hooks';
+
+export function ClientsScreen(): ReactNode {
+  const [search, setSearch] = useState('');
+  const q = useDebouncedValue(search);
+  const clients = usePagedQuery(
+    clientEndpoints.list,
+    { query: { q } },
+    { keepPrevious: true },
+  );
+  const addSheet = useDisclosure();
+  const isWide = useIsWide();
+  const { navigate } = useAppNavigation();
+  const [chosenId, setChosenId] = useState<string>();
+  const selectedId = isWide ? (chosenId ?? clients.items[0]?.id) : undefined;
+  const addAction = { label: 'Add client', onPress: addSheet.open };
+
+  function openClient(clientId: string): void {
+    if (isWide) setChosenId(clientId);
+    else navigate('Client', { clientId });
+  }
+
+  return (
+    <SplitView
+      list={
+        <Screen
+          title="Clients"
+          scroll={false}
+          toolbar={
+            <SearchBox
+              label="Search clients"
+              value={search}
+              onChange={setSearch}
+            />
+          }
+          floating={<FloatingButton icon="plus" {...addAction} />}
+        >
+          <PagedList
+            query={clients}
+            getKey={({ id }) => id}
+            renderItem={({ id, name, locations, chargeRates }) => (
+              <Card
+                tone={
+                  locations.length > 0 && chargeRates.length > 0
+                    ? 'info'
+                    : 'warning'
+                }
+                title={name}
+                selected={id === selectedId}
+                onPress={() => openClient(id)}
+              >
+                <DetailRow
+                  icon="map-pin"
+                  text={
+                    describeList(locations.map((location) => location.name)) ||
+                    'No locations yet'
+                  }
+                />
+                <DetailRow
+                  icon="tag"
+                  text={
+                    chargeRates.length > 0
+                      ? describeCount(chargeRates.length, 'charge rate')
+                      : 'No charge rates yet'
+                  }
+                />
+              </Card>
+            )}
+            empty={
+              q
+                ? {
+                    icon: 'search',
+                    title: 'No clients match',
+                    message: 'Try another name or account code.',
+                  }
+                : {
+                    icon: 'briefcase',
+                    title: 'No clients yet',
+                    message:
+                      'Add the businesses you supply to see charges and margins.',
+                    action: addAction,
+                  }
+            }
+          />
+          {addSheet.isOpen && (
+            <ClientSheet onSaved={openClient} onClose={addSheet.close} />
+          )}
+        </Screen>
+      }
+      detail={
+        selectedId && (
+          <ClientDetails
+            key={selectedId}
+            clientId={selectedId}
+            onDeleted={() => setChosenId(undefined)}
+          />
+        )
+      }
+      placeholder={{
+        icon: 'tag',
+        title: 'Charge rates',
+        message: 'A client’s locations and rates show here.',
+      }}
+    />
+  );
+}
+
+export function ClientScreen(): ReactNode {
+  const { clientId } = useRouteParams<'Client'>();
+  return (
+    <ClientDetails clientId={clientId} onDeleted={useAppNavigation().goBack} />
+  );
+}

@@ -1,0 +1,152 @@
+import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
+import { weekStartSchema } from '@rotaloom/core/contract/rotas';
+import { getWeekStart } from '@rotaloom/core/rules/time';
+import type { TimesheetStatus } from '@rotaloom/core/rules/timesheets';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  PagedList,
+  Pill,
+  PillRow,
+  Screen,
+  SearchBox,
+  WeekSwitcher,
+  type EmptyStateProps,
+} from '@/components/common';
+import { Sheet } from '@/components/modals';
+import { STATUS_BADGES } from '@/components/timesheets/labels';
+import { LocationFilter } from '@/components/timesheets/LocationFilter';
+import { TimesheetDetails } from '@/components/timesheets/TimesheetDetails';
+import { TimesheetListItem } from '@/components/timesheets/TimesheetListItem';
+import {
+  countTimesheets,
+  WeekApproval,
+} from '@/components/timesheets/WeekApproval';
+import {
+  useApiQuery,
+  useAppNavigation,
+  useDebouncedValue,
+  useIsWide,
+  useMembership,
+  usePagedQuery,
+  useRouteParams,
+} from '@/hooks';
+import { formatDate, getToday } from '@/utils/format';
+
+/** Those that need the most attention come first. */
+const STATUS_ORDER: TimesheetStatus[] = [
+  'queried',
+  'differing',
+  'planned',
+  'matching',
+  'in_progress',
+  'approved',
+];
+
+const EMPTY_WEEK: EmptyStateProps = {
+  icon: 'clock',
+  title: 'No hours this week',
+  message: 'A timesheet appears here as soon as an accepted shift starts.',
+};
+const NO_MATCHES: EmptyStateProps = {
+  icon: 'search',
+  title: 'No timesheets match',
+  message: 'Try another name or filter.',
+};
+
+export function TimesheetsScreen(): ReactNode {
+  const { timeZone } = useMembership();
+  const { setParams } = useAppNavigation();
+  const params = useRouteParams<'Timesheets'>();
+  const isWide = useIsWide();
+  const [locationId, setLocationId] = useState<string>();
+  const [status, setStatus] = useState<TimesheetStatus>();
+  const [search, setSearch] = useState('');
+  const [openId, setOpenId] = useState<string>();
+  const q = useDebouncedValue(search);
+  const weekStart =
+    weekStartSchema.safeParse(params?.weekStart).data ??
+    getWeekStart(getToday(timeZone));
+  const scope = { weekStart, locationId };
+  const { data: totals } = useApiQuery(timesheetEndpoints.getTotals, {
+    query: scope,
+  });
+  const timesheets = usePagedQuery(timesheetEndpoints.list, {
+    query: { ...scope, status, q },
+  });
+
+  const closeDetails = (): void => setOpenId(undefined);
+  const statuses = STATUS_ORDER.filter(
+    (option) => option === status || countTimesheets(totals, option) > 0,
+  );
+  const searchBox = (
+    <SearchBox label="Search people" value={search} onChange={setSearch} />
+  );
+
+  return (
+    <Screen
+      title="Timesheets"
+      scroll={false}
+      toolbar={
+        <>
+          <View className="flex-row gap-3">
+            <View className="flex-1">
+              <WeekSwitcher
+                weekStart={weekStart}
+                onChange={(value) =>
+                  setParams<'Timesheets'>({ weekStart: value })
+                }
+              />
+            </View>
+            {isWide && <View className="flex-1">{searchBox}</View>}
+          </View>
+          <PillRow>
+            <LocationFilter locationId={locationId} onChange={setLocationId} />
+            {statuses.map((option) => (
+              <Pill
+                key={option}
+                label={STATUS_BADGES[option].label}
+                count={countTimesheets(totals, option)}
+                selected={option === status}
+                onPress={() =>
+                  setStatus(option === status ? undefined : option)
+                }
+              />
+            ))}
+          </PillRow>
+        </>
+      }
+    >
+      <PagedList
+        query={timesheets}
+        header={
+          totals &&
+          totals.statuses.length > 0 && (
+            <>
+              <WeekApproval
+                key={`${weekStart} ${locationId}`}
+                scope={scope}
+                totals={totals}
+              />
+              {!isWide && searchBox}
+            </>
+          )
+        }
+        getKey={({ id }) => id}
+        getSectionTitle={({ date }) => formatDate(date, 'heading')}
+        renderItem={(timesheet) => (
+          <TimesheetListItem
+            timesheet={timesheet}
+            onPress={() => setOpenId(timesheet.id)}
+          />
+        )}
+        empty={status || q ? NO_MATCHES : EMPTY_WEEK}
+      />
+      {openId && (
+        <Sheet title="Timesheet" onClose={closeDetails}>
+          <TimesheetDetails timesheetId={openId} onDone={closeDetails} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

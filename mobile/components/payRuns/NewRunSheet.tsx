@@ -1,0 +1,122 @@
+import {
+  RUN_ENDPOINTS_BY_KIND,
+  type RunPreview,
+} from '@rotaloom/core/contract/payRuns';
+import type { RunKind } from '@rotaloom/core/rules/settlement';
+import { describeCount } from '@rotaloom/core/text/messageFormat';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import {
+  DateField,
+  Grid,
+  Notice,
+  Pill,
+  PillRow,
+  QueryView,
+  Text,
+} from '@/components/common';
+import { FormSheet } from '@/components/modals';
+import {
+  useApiForm,
+  useApiMutation,
+  useApiQuery,
+  useMembership,
+} from '@/hooks';
+import { getToday } from '@/utils/format';
+import { listPresetOptions, resolvePreset } from '@/utils/periods';
+import { RUN_TEXT } from './runText';
+import { RunTotalsCard } from './RunTotalsCard';
+
+const PERIOD_OPTIONS = listPresetOptions(['lastWeek', 'thisWeek', 'lastMonth']);
+
+function listWarnings(kind: RunKind, preview: RunPreview): string[] {
+  const { accountName, referenceName } = RUN_TEXT[kind];
+  const { unapprovedCount, unratedCount, missingReferenceCount } = preview;
+  return [
+    unapprovedCount > 0 &&
+      `${describeCount(unapprovedCount, 'timesheet is', 'timesheets are')} not approved yet and will wait for a later run.`,
+    unratedCount > 0 &&
+      `${describeCount(unratedCount, 'shift has', 'shifts have')} no charge rate. Set one under Clients, then reprice.`,
+    missingReferenceCount > 0 &&
+      `The ${referenceName} is missing for ${describeCount(missingReferenceCount, accountName)}. Add it first if the file needs it.`,
+  ].filter((warning) => warning !== false);
+}
+
+interface NewRunSheetProps {
+  kind: RunKind;
+  onCreated: (runId: string) => void;
+  onClose: () => void;
+}
+
+export function NewRunSheet({
+  kind,
+  onCreated,
+  onClose,
+}: NewRunSheetProps): ReactNode {
+  const endpoints = RUN_ENDPOINTS_BY_KIND[kind];
+  const today = getToday(useMembership().timeZone);
+  const createRun = useApiMutation(endpoints.create);
+  const form = useApiForm({
+    schema: endpoints.create.body,
+    defaultValues: resolvePreset('lastWeek', today),
+    onSubmit: (body) =>
+      createRun.mutateAsync({ body }).then(({ id }) => onCreated(id)),
+  });
+  const period = endpoints.create.body.safeParse(
+    useWatch({ control: form.control }),
+  ).data;
+  const previewQuery = useApiQuery(
+    endpoints.preview,
+    period ? { query: period } : null,
+  );
+
+  function renderPreview(preview: RunPreview): ReactNode {
+    return (
+      <>
+        {preview.accountCount > 0 ? (
+          <RunTotalsCard kind={kind} totals={preview} />
+        ) : (
+          <Notice
+            tone="info"
+            message={`There are no approved hours left to ${kind} in this period.`}
+          />
+        )}
+        {listWarnings(kind, preview).map((warning) => (
+          <Notice key={warning} tone="warning" message={warning} />
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <FormSheet
+      title={RUN_TEXT[kind].newTitle}
+      form={form}
+      submitLabel="Lock hours"
+      onClose={onClose}
+    >
+      <PillRow>
+        {PERIOD_OPTIONS.map(({ value, label }) => {
+          const { from, to } = resolvePreset(value, today);
+          return (
+            <Pill
+              key={value}
+              label={label}
+              selected={period?.from === from && period.to === to}
+              onPress={() => form.reset({ from, to })}
+            />
+          );
+        })}
+      </PillRow>
+      <Grid columns={2}>
+        <DateField control={form.control} name="from" label="First day" />
+        <DateField control={form.control} name="to" label="Last day" />
+      </Grid>
+      {period && <QueryView query={previewQuery}>{renderPreview}</QueryView>}
+      <Text variant="caption" color="muted">
+        A run cannot be undone. A later correction becomes an adjustment in the
+        next one.
+      </Text>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  RUN_ENDPOINTS_BY_KIND,
+  type RunAccount,
+} from '@rotaloom/core/contract/payRuns';
+import type { RunKind } from '@rotaloom/core/rules/settlement';
+import { getLocalDate } from '@rotaloom/core/rules/time';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Avatar,
+  PagedList,
+  QueryView,
+  Screen,
+  Text,
+} from '@/components/common';
+import { useApiQuery, useMembership, usePagedQuery } from '@/hooks';
+import {
+  formatDate,
+  formatDateRange,
+  formatHours,
+  formatMoney,
+} from '@/utils/format';
+import { DownloadButton } from './DownloadButton';
+import { RUN_TEXT } from './runText';
+import { RunTotalsCard } from './RunTotalsCard';
+
+interface RunDetailsProps {
+  kind: RunKind;
+  runId: string;
+}
+
+export function RunDetails({ kind, runId }: RunDetailsProps): ReactNode {
+  const text = RUN_TEXT[kind];
+  const endpoints = RUN_ENDPOINTS_BY_KIND[kind];
+  const { timeZone, currency } = useMembership();
+  const runQuery = useApiQuery(endpoints.get, { params: { id: runId } });
+  const accounts = usePagedQuery(endpoints.listAccounts, {
+    params: { id: runId },
+  });
+  const run = runQuery.data;
+
+  function renderAccount(account: RunAccount): ReactNode {
+    const reference = account.reference ?? `No ${text.referenceName}`;
+    return (
+      <View className="flex-row items-center gap-3 border-b border-border py-2.5">
+        <Avatar name={account.name} square={kind === 'charge'} />
+        <View className="flex-1">
+          <Text variant="label">{account.name}</Text>
+          <Text
+            variant="caption"
+            color="muted"
+          >{`${reference} · ${formatHours(account.paidMinutes / 60)}`}</Text>
+        </View>
+        <Text variant="label">{formatMoney(account.total, currency)}</Text>
+        {kind === 'charge' && (
+          <DownloadButton kind={kind} runId={runId} client={account} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      title={run ? `${text.runName} ${run.number}` : text.runName}
+      subtitle={
+        run &&
+        `${formatDateRange(run.from, run.to)} · made ${formatDate(getLocalDate(run.createdAt, timeZone), 'medium')}`
+      }
+      width="narrow"
+      scroll={false}
+    >
+      <QueryView query={runQuery}>
+        {(totals) => (
+          <PagedList
+            query={accounts}
+            dense
+            header={
+              <RunTotalsCard
+                kind={kind}
+                totals={totals}
+                actions={<DownloadButton kind={kind} runId={runId} />}
+              />
+            }
+            getKey={({ id }) => id}
+            getSectionTitle={() => text.accountsTitle}
+            renderItem={renderAccount}
+            empty={text.empty}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { clientEndpoints } from '@rotaloom/core/contract/clients';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { SelectField } from '@/components/common';
+import { useAllPages, type FieldProps } from '@/hooks';
+import { toNamedOption } from '@/hooks/usePickers';
+
+interface ClientFieldProps<Values extends FieldValues, Output> extends Omit<
+  FieldProps<Values, Output>,
+  'label'
+> {
+  label?: string;
+  placeholder?: string;
+}
+
+/** Holds a client's id, or null for none. */
+export function ClientField<Values extends FieldValues, Output>({
+  label = 'Client',
+  placeholder = 'No client',
+  ...fieldProps
+}: ClientFieldProps<Values, Output>): ReactNode {
+  const { data: clients = [] } = useAllPages(clientEndpoints.list, {});
+  return (
+    <SelectField
+      {...fieldProps}
+      label={label}
+      placeholder={placeholder}
+      options={clients.map(toNamedOption)}
+      icon="tag"
+      emptyMessage="There are no clients yet. Add them under More."
+      clearable
+    />
+  );
+}

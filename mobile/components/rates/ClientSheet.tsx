@@ -1,0 +1,53 @@
+import { clientEndpoints, type Client } from '@rotaloom/core/contract/clients';
+import type { ReactNode } from 'react';
+import { TextField } from '@/components/common';
+import { FormSheet } from '@/components/modals';
+import { useApiForm, useApiMutation } from '@/hooks';
+
+interface ClientSheetProps {
+  /** Omitted to add one. */
+  client?: Client;
+  onSaved?: (clientId: string) => void;
+  onClose: () => void;
+}
+
+export function ClientSheet({
+  client,
+  onSaved,
+  onClose,
+}: ClientSheetProps): ReactNode {
+  const createClient = useApiMutation(clientEndpoints.create);
+  const updateClient = useApiMutation(clientEndpoints.update);
+  const form = useApiForm({
+    schema: clientEndpoints.create.body,
+    defaultValues: {
+      name: client?.name ?? '',
+      accountCode: client?.accountCode ?? '',
+    },
+    async onSubmit(body) {
+      const { id } = client
+        ? await updateClient.mutateAsync({ params: { id: client.id }, body })
+        : await createClient.mutateAsync({ body });
+      onClose();
+      onSaved?.(id);
+    },
+  });
+  return (
+    <FormSheet
+      title={client ? 'Edit client' : 'Add client'}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="name" label="Name" kind="name" />
+      <TextField
+        control={form.control}
+        name="accountCode"
+        label="Account code (optional)"
+        hint="Their reference in your accounts package."
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,167 @@
+import {
+  newUpliftSchema,
+  upliftEndpoints,
+  type Uplift,
+} from '@rotaloom/core/contract/uplifts';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import {
+  Button,
+  Grid,
+  SelectField,
+  Switch,
+  SwitchField,
+  TextField,
+  TimeField,
+  WeekdaysField,
+} from '@/components/common';
+import { ConfirmDialog, FormSheet } from '@/components/modals';
+import { useApiForm, useApiMutation, useDisclosure } from '@/hooks';
+import { useJobPicker } from '@/hooks/usePickers';
+import { ClientField } from './ClientField';
+import { DateListField } from './DateListField';
+
+const DEFAULT_WINDOW = { start: '22:00', end: '06:00' };
+const BLANK_UPLIFT = {
+  name: '',
+  multiplier: '',
+  weekdays: [],
+  dates: [],
+  start: null,
+  end: null,
+  jobId: null,
+  clientId: null,
+  chargeable: false,
+};
+
+interface UpliftSheetProps {
+  /** Omitted to add one. */
+  uplift?: Uplift;
+  onClose: () => void;
+}
+
+function DeleteUpliftButton({
+  uplift,
+  onClose,
+}: Required<UpliftSheetProps>): ReactNode {
+  const dialog = useDisclosure();
+  const deleteUplift = useApiMutation(upliftEndpoints.delete, {
+    successMessage: 'Uplift deleted',
+  });
+  return (
+    <>
+      <Button
+        label="Delete uplift"
+        variant="dangerTinted"
+        onPress={dialog.open}
+      />
+      {dialog.isOpen && (
+        <ConfirmDialog
+          title={`Delete ${uplift.name}?`}
+          message="Shifts already accepted keep it."
+          confirmLabel="Delete"
+          destructive
+          onConfirm={() =>
+            deleteUplift
+              .mutateAsync({ params: { id: uplift.id } })
+              .then(onClose)
+          }
+          onClose={dialog.close}
+        />
+      )}
+    </>
+  );
+}
+
+export function UpliftSheet({ uplift, onClose }: UpliftSheetProps): ReactNode {
+  const jobPicker = useJobPicker();
+  const createUplift = useApiMutation(upliftEndpoints.create);
+  const updateUplift = useApiMutation(upliftEndpoints.update);
+  const form = useApiForm({
+    schema: newUpliftSchema,
+    defaultValues: uplift ?? BLANK_UPLIFT,
+    async onSubmit(body) {
+      if (uplift)
+        await updateUplift.mutateAsync({ params: { id: uplift.id }, body });
+      else await createUplift.mutateAsync({ body });
+      onClose();
+    },
+  });
+  const { control } = form;
+  const isAllDay = useWatch({ control, name: 'start' }) === null;
+
+  function setAllDay(value: boolean): void {
+    form.setValue('start', value ? null : DEFAULT_WINDOW.start, {
+      shouldDirty: true,
+    });
+    form.setValue('end', value ? null : DEFAULT_WINDOW.end, {
+      shouldDirty: true,
+    });
+  }
+
+  return (
+    <FormSheet
+      title={uplift ? 'Edit uplift' : 'Add uplift'}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <Grid columns={2}>
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Nights"
+        />
+        <TextField
+          control={control}
+          name="multiplier"
+          label="Multiplier"
+          kind="decimal"
+          prefix="×"
+          placeholder="1.25"
+        />
+      </Grid>
+      <WeekdaysField control={control} name="weekdays" label="Every week on" />
+      <DateListField
+        control={control}
+        name="dates"
+        label="Or on certain dates"
+      />
+      <Switch
+        label="All day"
+        hint={
+          isAllDay ? undefined : 'Hours past midnight belong to the day before.'
+        }
+        value={isAllDay}
+        onChange={setAllDay}
+      />
+      {!isAllDay && (
+        <Grid columns={2}>
+          <TimeField control={control} name="start" label="From" />
+          <TimeField control={control} name="end" label="Until" />
+        </Grid>
+      )}
+      <SelectField
+        control={control}
+        name="jobId"
+        label="Job"
+        hint="Includes the jobs under it."
+        placeholder="All jobs"
+        clearable
+        {...jobPicker}
+      />
+      <ClientField
+        control={control}
+        name="clientId"
+        placeholder="All clients"
+      />
+      <SwitchField
+        control={control}
+        name="chargeable"
+        label="Raise the client’s charge too"
+      />
+      {uplift && <DeleteUpliftButton uplift={uplift} onClose={onClose} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,160 @@
+import {
+  timesheetEndpoints,
+  type Timesheet,
+} from '@rotaloom/core/contract/timesheets';
+import { canManageLocation } from '@rotaloom/core/rules/permissions';
+import { getLocalClockTime } from '@rotaloom/core/rules/time';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Card,
+  DetailRow,
+  Divider,
+  Notice,
+  QueryView,
+  ValueRow,
+} from '@/components/common';
+import { useApiQuery, useMembership } from '@/hooks';
+import { useFormatMoney } from '@/hooks/useFormatMoney';
+import { formatDate, formatDuration } from '@/utils/format';
+import {
+  describeSource,
+  formatVariance,
+  formatWorkPeriod,
+  getOwnBadge,
+  getPlannedPeriod,
+  PAID_BADGE,
+  STATUS_BADGES,
+} from './labels';
+import { PayLines } from './PayLines';
+import {
+  ManagerTimesheetActions,
+  OwnTimesheetActions,
+} from './TimesheetActions';
+
+function TimesCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
+  const { timeZone, source, clockedInAt, clockedOutAt } = timesheet;
+  const variance = formatVariance(timesheet);
+  const paidTime = formatDuration(timesheet.paidMinutes);
+  const isClockOverridden = source !== 'clocked';
+  return (
+    <Card title="Hours">
+      <ValueRow
+        label="Planned"
+        value={formatWorkPeriod(getPlannedPeriod(timesheet), timeZone)}
+      />
+      {isClockOverridden && clockedInAt && (
+        <ValueRow
+          label="Clocked in"
+          value={getLocalClockTime(clockedInAt, timeZone)}
+        />
+      )}
+      {isClockOverridden && clockedOutAt && (
+        <ValueRow
+          label="Clocked out"
+          value={getLocalClockTime(clockedOutAt, timeZone)}
+        />
+      )}
+      {source !== 'planned' && (
+        <ValueRow
+          label="Worked"
+          value={formatWorkPeriod(timesheet, timeZone)}
+        />
+      )}
+      <ValueRow label="Recorded as" value={describeSource(timesheet)} />
+      <ValueRow
+        label="Paid time"
+        value={variance ? `${paidTime} (${variance})` : paidTime}
+      />
+    </Card>
+  );
+}
+
+function PayCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
+  const formatAmount = useFormatMoney();
+  const { lines, pay, charge, margin, payRunId } = timesheet;
+  return (
+    <Card title="Pay" badge={payRunId ? PAID_BADGE : undefined}>
+      <View className="gap-2">
+        <PayLines lines={lines} />
+        <Divider />
+        <ValueRow label="Total" value={formatAmount(pay)} strong />
+        {charge && (
+          <ValueRow label="Charge to client" value={formatAmount(charge)} />
+        )}
+        {margin && <ValueRow label="Margin" value={formatAmount(margin)} />}
+        <DetailRow icon="info" text="Before any overtime and holiday pay" />
+      </View>
+    </Card>
+  );
+}
+
+interface TimesheetDetailsProps {
+  timesheetId: string;
+  /** Called after a manager approves it or marks a no-show. */
+  onDone: () => void;
+}
+
+export function TimesheetDetails({
+  timesheetId,
+  onDone,
+}: TimesheetDetailsProps): ReactNode {
+  const query = useApiQuery(timesheetEndpoints.get, {
+    params: { id: timesheetId },
+  });
+  const membership = useMembership();
+
+  function renderDetails(timesheet: Timesheet): ReactNode {
+    const isManaged = canManageLocation(membership, timesheet.locationId);
+    const badge = isManaged
+      ? STATUS_BADGES[timesheet.status]
+      : getOwnBadge(timesheet);
+    return (
+      <View className="gap-3">
+        <Card tone={badge.tone} title={timesheet.displayName} badge={badge}>
+          <DetailRow
+            icon="calendar"
+            text={formatDate(timesheet.date, 'heading')}
+          />
+          <DetailRow
+            icon="map-pin"
+            text={`${timesheet.locationName} · ${timesheet.jobName}`}
+          />
+        </Card>
+        {timesheet.queryText && (
+          <Notice
+            tone="danger"
+            icon="help-circle"
+            title="Query"
+            message={timesheet.queryText}
+          />
+        )}
+        {timesheet.managerNote && (
+          <Notice
+            tone="info"
+            icon="message-square"
+            title="Manager’s note"
+            message={timesheet.managerNote}
+          />
+        )}
+        {timesheet.status === 'planned' && (
+          <Notice
+            tone="warning"
+            message="Nothing was clocked or entered, so these are the planned times."
+          />
+        )}
+        <TimesCard timesheet={timesheet} />
+        <PayCard timesheet={timesheet} />
+        <View className="gap-2">
+          {isManaged ? (
+            <ManagerTimesheetActions timesheet={timesheet} onDone={onDone} />
+          ) : (
+            <OwnTimesheetActions timesheet={timesheet} />
+          )}
+        </View>
+      </View>
+    );
+  }
+
+  return <QueryView query={query}>{renderDetails}</QueryView>;
+}

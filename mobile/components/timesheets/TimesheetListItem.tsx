@@ -1,0 +1,166 @@
+import type { Timesheet } from '@rotaloom/core/contract/timesheets';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Badge,
+  Card,
+  DetailRow,
+  Text,
+  TONE_CLASSES,
+  Touchable,
+} from '@/components/common';
+import { useIsWide } from '@/hooks';
+import { useFormatMoney } from '@/hooks/useFormatMoney';
+import { joinClasses } from '@/utils/classNames';
+import { formatDuration, formatTimeRange } from '@/utils/format';
+import {
+  describeSource,
+  formatVariance,
+  getPlannedPeriod,
+  STATUS_BADGES,
+} from './labels';
+import { ApproveButton, isAwaitingApproval } from './TimesheetActions';
+
+interface TimesheetListItemProps {
+  timesheet: Timesheet;
+  onPress: () => void;
+}
+
+interface CellProps {
+  caption: string;
+  value: string;
+  isHighlighted?: boolean;
+}
+
+function Cell({ caption, value, isHighlighted }: CellProps): ReactNode {
+  return (
+    <View className="flex-1">
+      <Text variant="caption" color="muted">
+        {caption}
+      </Text>
+      <Text variant="label" color={isHighlighted ? 'warning' : 'foreground'}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+function TimeCells({ timesheet }: { timesheet: Timesheet }): ReactNode {
+  const { timeZone, source, status } = timesheet;
+  return (
+    <>
+      <Cell
+        caption="Planned"
+        value={formatTimeRange(getPlannedPeriod(timesheet), timeZone)}
+      />
+      {source === 'planned' ? (
+        <Cell caption="Worked" value="Not recorded" />
+      ) : (
+        <Cell
+          caption={describeSource(timesheet)}
+          value={formatTimeRange(timesheet, timeZone)}
+          isHighlighted={status === 'differing'}
+        />
+      )}
+    </>
+  );
+}
+
+function PayCell({ timesheet }: { timesheet: Timesheet }): ReactNode {
+  const formatAmount = useFormatMoney();
+  const variance = formatVariance(timesheet);
+  const paidTime = formatDuration(timesheet.paidMinutes);
+  return (
+    <Cell
+      caption={variance ? `${paidTime} (${variance})` : paidTime}
+      value={formatAmount(timesheet.pay)}
+    />
+  );
+}
+
+function TimesheetTableRow({
+  timesheet,
+  onPress,
+}: TimesheetListItemProps): ReactNode {
+  const badge = STATUS_BADGES[timesheet.status];
+  return (
+    <View
+      className={joinClasses(
+        '-mb-1 flex-row items-center rounded-xl border border-l-4 border-border bg-card pr-2',
+        TONE_CLASSES[badge.tone].edge,
+      )}
+    >
+      <Touchable
+        onPress={onPress}
+        className="min-h-[60px] flex-1 flex-row items-center gap-3 rounded-xl px-4 py-2"
+      >
+        <View className="flex-[2]">
+          <Text variant="label">{timesheet.displayName}</Text>
+          <Text
+            variant="caption"
+            color="muted"
+          >{`${timesheet.locationName} · ${timesheet.jobName}`}</Text>
+        </View>
+        <TimeCells timesheet={timesheet} />
+        <PayCell timesheet={timesheet} />
+        <View className="w-24 flex-row">
+          <Badge {...badge} />
+        </View>
+      </Touchable>
+      <View className="min-w-24">
+        {isAwaitingApproval(timesheet) && (
+          <ApproveButton timesheet={timesheet} compact />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function TimesheetCard({
+  timesheet,
+  onPress,
+}: TimesheetListItemProps): ReactNode {
+  const badge = STATUS_BADGES[timesheet.status];
+  return (
+    <Card
+      tone={badge.tone}
+      title={timesheet.displayName}
+      badge={badge}
+      onPress={onPress}
+      actions={
+        <View className="flex-row items-center gap-3">
+          <PayCell timesheet={timesheet} />
+          {isAwaitingApproval(timesheet) && (
+            <View className="flex-1">
+              <ApproveButton timesheet={timesheet} compact />
+            </View>
+          )}
+        </View>
+      }
+    >
+      <DetailRow
+        icon="map-pin"
+        text={`${timesheet.locationName} · ${timesheet.jobName}`}
+      />
+      {timesheet.queryText && (
+        <DetailRow
+          icon="help-circle"
+          tone="danger"
+          text={timesheet.queryText}
+        />
+      )}
+      <View className="flex-row gap-3 pt-1">
+        <TimeCells timesheet={timesheet} />
+      </View>
+    </Card>
+  );
+}
+
+/** A card on a phone, and a row of aligned columns in a wide window. */
+export function TimesheetListItem(props: TimesheetListItemProps): ReactNode {
+  return useIsWide() ? (
+    <TimesheetTableRow {...props} />
+  ) : (
+    <TimesheetCard {...props} />
+  );
+}
