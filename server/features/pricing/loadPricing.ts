@@ -10,7 +10,7 @@ import type {
   ScopedUplift,
 } from '@rotaloom/core/rules/payTerms';
 import { sql, type RawBuilder } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
+import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 
 interface PricingRow {
@@ -41,7 +41,7 @@ function indexChargeRates(
  * their jobs (with ancestors) and locations, so the cost does not grow with the organisation.
  */
 export async function loadPricing(
-  { db, orgId, organisation }: OrganisationContext,
+  { db, orgId, organisation }: QueryContext,
   shifts?: readonly { jobId: string; locationId: string }[],
 ): Promise<Pricing> {
   // Numerics are cast to text, because JSON would turn them into floats.
