@@ -10,6 +10,14 @@ export const MAX_IMPORT_COLUMNS = 250;
 export const IMPORT_KINDS = ['locations', 'jobs', 'members', 'shifts'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
+/** What users call each kind. */
+export const IMPORT_KIND_NAMES: Record<ImportKind, string> = {
+  locations: 'locations',
+  jobs: 'jobs',
+  members: 'people',
+  shifts: 'shifts',
+};
+
 /** A multipart field that holds JSON. */
 function createJsonFieldSchema<Output>(
   schema: z.ZodType<Output>,

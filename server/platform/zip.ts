@@ -1,38 +1,40 @@
-import { Readable } from 'node:stream';
-import { Zip, ZipDeflate } from 'fflate';
+import { PassThrough, type Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { ZipFile } from 'yazl';
 
-type Chunk = string | Uint8Array;
+/** Resolves once the archive has consumed `content`, so entries are produced no faster than they are read. */
+export type AddZipEntry = (
+  path: string,
+  content: string | Readable,
+  options?: { compress: boolean },
+) => Promise<void>;
 
-export interface ZipEntry {
-  path: string;
-  content: Iterable<Chunk> | AsyncIterable<Chunk>;
-}
+// Constant, so that the same entries give the same bytes. A DOS timestamp is in local time.
+const TIMESTAMP_OPTIONS = {
+  mtime: new Date(2000, 0, 1),
+  forceDosTimestamp: true,
+};
 
-// Constant, so that the same entries give the same bytes. Zip timestamps are local time.
-const MODIFIED_AT = new Date(2000, 0, 1);
+/** If the stream is destroyed, `addEntry` rejects. If `addEntries` rejects, the stream is destroyed. */
+export function createZipStream(
+  addEntries: (addEntry: AddZipEntry) => Promise<void>,
+): Readable {
+  const zip = new ZipFile();
+  const output = zip.outputStream.pipe(new PassThrough());
+  const abortController = new AbortController();
+  output.on('close', () => abortController.abort());
+  zip.on('error', (error: Error) => output.destroy(error));
 
-async function* generateZip(
-  entries: Iterable<ZipEntry>,
-): AsyncGenerator<Uint8Array> {
-  const output: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    output.push(chunk);
-  });
-  for (const { path, content } of entries) {
-    const file = new ZipDeflate(path);
-    file.mtime = MODIFIED_AT;
-    zip.add(file);
-    for await (const chunk of content) {
-      file.push(Buffer.from(chunk));
-      yield* output.splice(0);
-    }
-    file.push(new Uint8Array(), true);
-  }
-  zip.end();
-  yield* output;
-}
-
-export function createZipStream(entries: Iterable<ZipEntry>): Readable {
-  return Readable.from(generateZip(entries), { objectMode: false });
+  const addEntry: AddZipEntry = (path, content, options) => {
+    const entry = new PassThrough();
+    zip.addReadStream(entry, path, { ...TIMESTAMP_OPTIONS, ...options });
+    return pipeline(typeof content === 'string' ? [content] : content, entry, {
+      signal: abortController.signal,
+    });
+  };
+  addEntries(addEntry).then(
+    () => zip.end(),
+    (error: Error) => output.destroy(error),
+  );
+  return output;
 }

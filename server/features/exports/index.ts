@@ -1,3 +1,84 @@
+import { exportEndpoints } from '@rotaloom/core/contract/exports';
+import type { MemberContext } from '../../platform/actions/context';
+import { assertRecordsExist } from '../../platform/actions/records';
 import type { Feature } from '../../platform/feature';
+import { defineRoute } from '../../platform/http/route';
+import { assertScopeAccess } from '../compliance/overview';
+import { getOrganisationDate } from '../compliance/status';
+import { getManagedLocation } from '../shifts/queries';
+import { exportOrganisation } from './archive/organisationArchive';
+import { exportPersonalData } from './archive/personalArchive';
+import { createAuditTable } from './datasets/audit';
+import { createComplianceTable } from './datasets/compliance';
+import { streamTable } from './datasets/dataset';
+import { createMemberTable } from './datasets/members';
+import { createShiftTable } from './datasets/shifts';
+import { createJobTable, createLocationTable } from './datasets/structure';
+import { exportComplianceSheet, exportWallRota } from './pdfDownloads';
 
-export const exportsFeature: Feature = {};
+function toDatedName(context: MemberContext, name: string): string {
+  return `${name}-${getOrganisationDate(context)}`;
+}
+
+export const exportsFeature: Feature = {
+  routes: [
+    defineRoute(exportEndpoints.members, async (context, { query }) =>
+      streamTable(
+        toDatedName(context, 'people'),
+        query.format,
+        await createMemberTable(context),
+      ),
+    ),
+    defineRoute(exportEndpoints.locations, async (context, { query }) =>
+      streamTable(
+        toDatedName(context, 'locations'),
+        query.format,
+        createLocationTable(context),
+      ),
+    ),
+    defineRoute(exportEndpoints.jobs, async (context, { query }) =>
+      streamTable(
+        toDatedName(context, 'jobs'),
+        query.format,
+        await createJobTable(context),
+      ),
+    ),
+    defineRoute(exportEndpoints.shifts, async (context, { query }) => {
+      if (query.locationId) await getManagedLocation(context, query.locationId);
+      return streamTable(
+        `shifts-${query.from}-to-${query.to}`,
+        query.format,
+        await createShiftTable(context, query),
+      );
+    }),
+    defineRoute(exportEndpoints.compliance, async (context, { query }) => {
+      await assertScopeAccess(context, query);
+      return streamTable(
+        toDatedName(context, 'compliance'),
+        query.format,
+        createComplianceTable(context, query),
+      );
+    }),
+    defineRoute(exportEndpoints.audit, async (context, { query }) => {
+      await assertRecordsExist(
+        context,
+        'members',
+        [query.actorId, query.memberId].filter((id) => id !== undefined),
+      );
+      if (query.locationId) await getManagedLocation(context, query.locationId);
+      return streamTable(
+        toDatedName(context, 'audit-trail'),
+        query.format,
+        createAuditTable(context, query),
+      );
+    }),
+    defineRoute(exportEndpoints.rotaPdf, (context, { params }) =>
+      exportWallRota(context, params.id),
+    ),
+    defineRoute(exportEndpoints.complianceSheet, (context, { params }) =>
+      exportComplianceSheet(context, params.id),
+    ),
+    defineRoute(exportEndpoints.organisation, exportOrganisation),
+    defineRoute(exportEndpoints.personalData, exportPersonalData),
+  ],
+};

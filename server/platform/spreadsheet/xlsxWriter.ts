@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { countDaysBetween } from '@rotaloom/core/rules/time';
 import escapeMarkup from 'escape-html';
 import { createZipStream } from '../zip';
@@ -110,11 +110,12 @@ async function* generateSheet<Row>({
 }
 
 export function createXlsxStream<Row>(table: Table<Row>): Readable {
-  return createZipStream([
-    ...Object.entries(CONSTANT_PARTS).map(([path, xml]) => ({
-      path,
-      content: [XML_DECLARATION, xml],
-    })),
-    { path: SHEET_PATH, content: generateSheet(table) },
-  ]);
+  return createZipStream(async (addEntry) => {
+    for (const [path, xml] of Object.entries(CONSTANT_PARTS))
+      await addEntry(path, XML_DECLARATION + xml);
+    await addEntry(
+      SHEET_PATH,
+      Readable.from(generateSheet(table), { objectMode: false }),
+    );
+  });
 }

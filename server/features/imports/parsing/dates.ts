@@ -69,7 +69,6 @@ export function parseDate(text: string): PlainDate | null {
   return null;
 }
 
-export const dateCellSchema = createCellSchema(
-  parseDate,
-  'Enter a real date, like 2027-03-15 or 15 March 2027',
-);
+export const DATE_MESSAGE =
+  'Enter a real date, like 2027-03-15 or 15 March 2027';
+export const dateCellSchema = createCellSchema(parseDate, DATE_MESSAGE);

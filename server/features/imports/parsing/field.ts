@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { collapseWhitespace } from './text';
+import { collapseWhitespace, toKeyword } from './text';
 
 export interface Field<Value = unknown> {
   /** The header in samples and exports, and the field's name on screen. */
@@ -38,9 +38,31 @@ export function createCellSchema<Value>(
   });
 }
 
+/** The keys of `valuesByKeyword` are in the form that `toKeyword` returns. */
+export function createKeywordSchema<Value>(
+  valuesByKeyword: Record<string, Value>,
+  message: string,
+): z.ZodType<Value, string> {
+  const values = new Map(Object.entries(valuesByKeyword));
+  return createCellSchema(
+    (text) => values.get(toKeyword(text)) ?? null,
+    message,
+  );
+}
+
 export const singleLineSchema = z.string().transform(collapseWhitespace);
 
 export const identifierSchema = singleLineSchema.refine(
   (text) => !/^\d([.,]\d+)?E\+\d+$/i.test(text),
   'The spreadsheet has shortened this number. Format the column as text and enter it again',
 );
+
+/** The rules of a request field that `allowBlank` wraps, for a cell. */
+export function toTextCellSchema(
+  schema: z.ZodOptional<z.ZodType<string | null, string | null>>,
+): z.ZodType<string | null, string> {
+  return z
+    .string()
+    .transform((text): string | null => text)
+    .pipe(schema.unwrap());
+}

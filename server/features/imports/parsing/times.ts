@@ -6,6 +6,7 @@ import {
   type Instant,
   type PlainDate,
 } from '@rotaloom/core/rules/time';
+import { MINUTES_PER_DAY } from '@rotaloom/core/rules/wallClock';
 import { parseDate, splitDateTime } from './dates';
 import { createCellSchema } from './field';
 
@@ -13,7 +14,6 @@ import { createCellSchema } from './field';
 export type TimeValue =
   { clockTime: ClockTime; date?: PlainDate } | { instant: Instant };
 
-const MINUTES_PER_DAY = 24 * 60;
 const TWELVE_HOUR_TIME =
   /^(0?[1-9]|1[0-2])(?:[:.](\d\d)(?::00)?)? ?([ap])\.?m\.?$/i;
 // A bare hour is rejected, because "9" to "5" would be a shift of 20 hours.

@@ -1,0 +1,66 @@
+import type { ImportKind, ImportResult } from '@rotaloom/core/contract/imports';
+import type { ReactNode } from 'react';
+import { Button, FormError, Text } from '@/components/common';
+import { formatNumber } from '@/utils/format';
+import { describeRecordCount } from './importKinds';
+import { ImportProgress } from './ImportProgress';
+import type { ImportSession } from './useImportSession';
+
+interface ImportFooterProps {
+  kind: ImportKind;
+  session: ImportSession;
+  onConfirm: () => void;
+}
+
+function findBlockingReason({
+  problemCount,
+  created,
+  updated,
+}: ImportResult): string | null {
+  if (problemCount === 1)
+    return 'Fix 1 problem first. Nothing is saved until then.';
+  if (problemCount > 1)
+    return `Fix ${formatNumber(problemCount)} problems first. Nothing is saved until then.`;
+  return created + updated === 0
+    ? 'Rotaloom already has everything in this file.'
+    : null;
+}
+
+export function ImportFooter({
+  kind,
+  session,
+  onConfirm,
+}: ImportFooterProps): ReactNode {
+  const { pending, result, errorMessage } = session;
+  if (pending)
+    return <ImportProgress pending={pending} serverStep="Checking every row" />;
+  if (errorMessage || !result) {
+    return (
+      <>
+        <FormError message={errorMessage} />
+        <Button
+          label="Check the file again"
+          variant="secondary"
+          onPress={session.updatePreview}
+        />
+      </>
+    );
+  }
+
+  const blockingReason = findBlockingReason(result);
+  if (!blockingReason)
+    return (
+      <Button
+        label={`Import ${describeRecordCount(kind, result.created + result.updated)}`}
+        onPress={onConfirm}
+      />
+    );
+  return (
+    <>
+      <Text color="muted" className="text-center" aria-live="polite">
+        {blockingReason}
+      </Text>
+      <Button label="Import" disabled onPress={onConfirm} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { AuditFilter } from '@rotaloom/core/contract/audit';
+import { getLocalClockTime, getLocalDate } from '@rotaloom/core/rules/time';
+import type { MemberContext } from '../../../platform/actions/context';
+import type { Table } from '../../../platform/spreadsheet/table';
+import { selectAuditEntries } from '../../audit/entryQuery';
+import { toAuditEntry, type AuditRow } from '../../audit/sentences';
+import { CURSOR_BATCH_SIZE } from './dataset';
+
+export function createAuditTable(
+  context: MemberContext,
+  filter: AuditFilter,
+): Table<AuditRow> {
+  const { timeZone } = context.organisation;
+  return {
+    columns: [
+      {
+        header: 'Date',
+        type: 'date',
+        getValue: (row) => getLocalDate(row.createdAt, timeZone),
+      },
+      {
+        header: 'Time',
+        width: 8,
+        getValue: (row) => getLocalClockTime(row.createdAt, timeZone),
+      },
+      {
+        header: 'Who',
+        width: 24,
+        getValue: (row) => (row.actorId ? row.actorName : 'Rotaloom'),
+      },
+      {
+        header: 'What happened',
+        width: 90,
+        getValue: (row) => toAuditEntry(row).text,
+      },
+      { header: 'Reason', width: 40, getValue: (row) => row.reason },
+      { header: 'Person', width: 24, getValue: (row) => row.memberName },
+      {
+        header: 'Location',
+        width: 24,
+        getValue: (row) => row.locationName ?? row.shift?.locationName,
+      },
+      {
+        header: 'Exact time (UTC)',
+        width: 26,
+        getValue: (row) => row.createdAt,
+      },
+    ],
+    rows: selectAuditEntries(context, filter)
+      .orderBy('sequence')
+      .stream(CURSOR_BATCH_SIZE),
+  };
+}

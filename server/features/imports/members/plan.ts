@@ -1,0 +1,87 @@
+import { getRequired } from '@rotaloom/core/collections';
+import { sql } from 'kysely';
+import type { MemberContext } from '../../../platform/actions/context';
+import { getOrganisationDate } from '../../compliance/status';
+import { recordImportedChecks } from '../../documents/importedChecks';
+import { activateWorkers } from '../../members/activation';
+import { createMembers } from '../../members/creation';
+import { updateMembers } from '../../members/updates';
+import { visitRows, type ImportPlan, type PlanInput } from '../planner';
+import { loadResolvers } from '../references';
+import type { MemberFields } from './fields';
+import {
+  planCreation,
+  planUpdate,
+  type PlannedCreation,
+  type PlannedUpdate,
+  type RowContext,
+} from './planRow';
+import { loadComplianceTypes, selectStoredMembers } from './queries';
+
+async function saveMembers(
+  context: MemberContext,
+  creations: PlannedCreation[],
+  updates: PlannedUpdate[],
+  shouldActivate: boolean,
+): Promise<void> {
+  await updateMembers(
+    context,
+    updates.map(({ member }) => member),
+  );
+  const idsByEmail = await createMembers(
+    context,
+    creations.map(({ member }) => member),
+  );
+  if (shouldActivate) await activateWorkers(context, [...idsByEmail.values()]);
+  await recordImportedChecks(context, [
+    ...updates.flatMap(({ member, checks }) =>
+      checks.map((check) => ({ ...check, memberId: member.id })),
+    ),
+    ...creations.flatMap(({ member, checks }) =>
+      checks.map((check) => ({
+        ...check,
+        memberId: getRequired(idsByEmail, member.email),
+      })),
+    ),
+  ]);
+}
+
+export async function planMemberImport(
+  context: MemberContext,
+  { rows, options, report }: PlanInput<MemberFields>,
+): Promise<ImportPlan> {
+  const rowContext: RowContext = {
+    report,
+    resolvers: await loadResolvers(context, report, options.replacements),
+    types: await loadComplianceTypes(context),
+    importerId: context.actor.id,
+    today: getOrganisationDate(context),
+  };
+  const emails = rows.flatMap((row) => row.values.email ?? []);
+  const members = await selectStoredMembers(context)
+    .where(sql<boolean>`email = any(${emails})`)
+    .execute();
+  const membersByEmail = new Map(
+    members.map((member) => [member.email, member]),
+  );
+
+  const creations: PlannedCreation[] = [];
+  const updates: PlannedUpdate[] = [];
+  await visitRows(rows, (row) => {
+    const { email } = row.values;
+    if (!email || !report.registerUniqueKey(row.rowNumber, email, email))
+      return;
+    const member = membersByEmail.get(email);
+    if (!member) {
+      creations.push(planCreation(rowContext, row, email));
+      return;
+    }
+    const update = planUpdate(rowContext, row, member);
+    if (update) updates.push(update);
+  });
+
+  return {
+    applyChanges: () =>
+      saveMembers(context, creations, updates, options.activate ?? false),
+  };
+}

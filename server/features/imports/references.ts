@@ -1,0 +1,106 @@
+import { removeDuplicates } from '@rotaloom/core/collections';
+import type {
+  ReferenceType,
+  Replacement,
+} from '@rotaloom/core/contract/imports';
+import type { OrganisationContext } from '../../platform/actions/context';
+import { NotFoundError } from '../../platform/errors';
+import {
+  loadNameIndexes,
+  type LocationRecord,
+  type NamedRecord,
+  type NameIndex,
+} from './nameIndex';
+import { quoteText, toNameKey } from './parsing/text';
+import type { ImportReport } from './report';
+
+/** Turns the names in cells into records, and reports those that it cannot. */
+class ReferenceResolver<Item extends NamedRecord> {
+  private readonly replacementsByName = new Map<string, Item | null>();
+
+  constructor(
+    private readonly type: ReferenceType,
+    readonly index: NameIndex<Item>,
+    private readonly report: ImportReport,
+    replacements: Replacement[],
+  ) {
+    for (const { name, id } of replacements.filter(
+      (replacement) => replacement.type === type,
+    )) {
+      const record = id === null ? null : index.recordsById.get(id);
+      if (record === undefined) throw new NotFoundError(type);
+      this.replacementsByName.set(toNameKey(name), record);
+    }
+  }
+
+  resolveName(rowNumber: number, name: string): Item | null {
+    const replacement = this.replacementsByName.get(toNameKey(name));
+    const [record, ...otherRecords] = replacement
+      ? [replacement]
+      : this.index.findMatches(name);
+    if (!record) {
+      this.report.addUnknownName(this.type, name);
+      this.report.addProblem(
+        rowNumber,
+        `There is no ${this.type} called ${quoteText(name)}.`,
+      );
+      return null;
+    }
+    if (otherRecords.length > 0) {
+      const advice =
+        this.type === 'job'
+          ? 'Use its code instead'
+          : 'Rename one of them first';
+      this.report.addProblem(
+        rowNumber,
+        `More than one ${this.type} is called ${quoteText(name)}. ${advice}.`,
+      );
+      return null;
+    }
+    return record;
+  }
+
+  /** A record in `currentIds` is kept even if it is archived or shares its name. */
+  resolveList(
+    rowNumber: number,
+    text = '',
+    currentIds: readonly string[] = [],
+  ): Item[] {
+    const records = this.index.splitList(text).flatMap((name) => {
+      if (this.replacementsByName.get(toNameKey(name)) === null) return [];
+      const matches = this.index.findMatches(name, currentIds);
+      if (matches.some(({ id }) => currentIds.includes(id))) return matches;
+
+      const record = this.resolveName(rowNumber, name);
+      if (record?.archived)
+        this.report.addProblem(
+          rowNumber,
+          `The ${this.type} ${quoteText(record.name)} is archived. Restore it first.`,
+        );
+      return record ? [record] : [];
+    });
+    return removeDuplicates(records);
+  }
+}
+
+export interface Resolvers {
+  job: ReferenceResolver<NamedRecord>;
+  location: ReferenceResolver<LocationRecord>;
+}
+
+export async function loadResolvers(
+  context: OrganisationContext,
+  report: ImportReport,
+  replacements: Replacement[] = [],
+): Promise<Resolvers> {
+  const indexes = await loadNameIndexes(context);
+  return {
+    job: new ReferenceResolver('job', indexes.job, report, replacements),
+    location: new ReferenceResolver(
+      'location',
+      indexes.location,
+      report,
+      replacements,
+    ),
+  };
+}

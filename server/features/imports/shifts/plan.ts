@@ -1,0 +1,183 @@
+import { getRequired } from '@rotaloom/core/collections';
+import { MAX_SHIFTS_PER_ROTA } from '@rotaloom/core/contract/rotas';
+import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
+import type { Pricing } from '@rotaloom/core/rules/payTerms';
+import { findTimingError } from '@rotaloom/core/rules/shiftTiming';
+import { getWeekStart, type Instant } from '@rotaloom/core/rules/time';
+import { describeCount } from '@rotaloom/core/text/messageFormat';
+import type { MemberContext } from '../../../platform/actions/context';
+import { lockStructureShared } from '../../../platform/actions/structureLock';
+import { loadPricing } from '../../pricing/loadPricing';
+import { ensureRotas } from '../../rotas/createRotas';
+import { insertShifts, type NewShift } from '../../shifts/insertShifts';
+import { updateShifts } from '../../shifts/updateShifts';
+import { findJobError } from '../../shifts/validation';
+import { describeDifferences, pickDifferences } from '../differences';
+import { visitRows, type ImportPlan, type PlanInput } from '../planner';
+import { loadResolvers } from '../references';
+import type { ImportReport } from '../report';
+import { SHIFT_FIELDS } from './fields';
+import { resolveRows, type ResolvedRow } from './resolveRows';
+import {
+  countShiftsByRota,
+  loadMatchingShifts,
+  toRotaKey,
+  toShiftIdentity,
+  toShiftKey,
+  type StoredShift,
+} from './storedShifts';
+
+interface PlanState {
+  report: ImportReport;
+  now: Instant;
+  pricing: Pricing;
+  shiftCountsByRota: Map<string, number>;
+  newShifts: Omit<NewShift, 'rotaId'>[];
+  edits: { shiftId: string; changes: ShiftChanges }[];
+}
+
+function describeRow({ job, location, timing }: ResolvedRow): string {
+  return `${job.name} at ${location.name}, ${timing.description}`;
+}
+
+function planCreation(
+  { report, pricing, shiftCountsByRota, newShifts }: PlanState,
+  row: ResolvedRow,
+): void {
+  const { rowNumber, job, location, timing } = row;
+  const { headcount = 1, breakMinutes = 0, notes } = row.values;
+  const shift = {
+    ...toShiftIdentity(row),
+    date: timing.date,
+    weekStart: getWeekStart(timing.date),
+    headcount,
+    breakMinutes,
+    notes,
+  };
+
+  if (location.archived)
+    report.addProblem(
+      rowNumber,
+      `${location.name} is archived. Restore it first.`,
+    );
+  const jobError = findJobError(pricing, job, shift.date);
+  if (jobError)
+    report.addProblem(rowNumber, `${job.name}: ${jobError.message}.`);
+  const shiftCount = (shiftCountsByRota.get(toRotaKey(shift)) ?? 0) + 1;
+  shiftCountsByRota.set(toRotaKey(shift), shiftCount);
+  if (shiftCount === MAX_SHIFTS_PER_ROTA + 1)
+    report.addProblem(
+      rowNumber,
+      `${location.name} would have more than ${MAX_SHIFTS_PER_ROTA} shifts this week, which is the limit.`,
+    );
+
+  newShifts.push(shift);
+  report.addNewRecord(rowNumber, describeRow(row), [
+    describeCount(headcount, 'place'),
+    breakMinutes > 0 ? `${breakMinutes}-minute break` : '',
+    notes ?? '',
+  ]);
+}
+
+function planEdit(
+  { report, now, edits }: PlanState,
+  row: ResolvedRow,
+  shift: StoredShift,
+): void {
+  const { rowNumber } = row;
+  const { headcount, breakMinutes, notes } = row.values;
+  const differences = pickDifferences(shift, {
+    headcount,
+    breakMinutes,
+    notes,
+  });
+
+  const assigneeCount = shift.assignmentStatuses.length;
+  if (
+    differences.headcount !== undefined &&
+    differences.headcount < assigneeCount
+  )
+    report.addProblem(
+      rowNumber,
+      `${assigneeCount} people are on this shift. Take someone off before reducing the places.`,
+    );
+  if (
+    differences.breakMinutes !== undefined &&
+    shift.start <= now &&
+    shift.assignmentStatuses.includes('accepted')
+  )
+    report.addProblem(
+      rowNumber,
+      'This shift has started, so correct its break on the timesheets instead.',
+    );
+
+  const changes = describeDifferences(SHIFT_FIELDS, shift, differences);
+  if (changes.length > 0)
+    edits.push({
+      shiftId: shift.id,
+      changes: { ...differences, reconfirm: true },
+    });
+  report.addExistingRecord(rowNumber, describeRow(row), changes);
+}
+
+async function saveShifts(
+  context: MemberContext,
+  { newShifts, edits }: PlanState,
+): Promise<void> {
+  if (edits.length > 0) await updateShifts(context, edits);
+  const firstShiftsByRota = new Map(
+    newShifts.map((shift) => [toRotaKey(shift), shift]),
+  );
+  const rotas = await ensureRotas(context, [...firstShiftsByRota.values()]);
+  const rotaIdsByKey = new Map(rotas.map((rota) => [toRotaKey(rota), rota.id]));
+  await insertShifts(
+    context,
+    newShifts.map((shift) => ({
+      ...shift,
+      rotaId: getRequired(rotaIdsByKey, toRotaKey(shift)),
+    })),
+  );
+}
+
+export async function planShiftImport(
+  context: MemberContext,
+  { rows, options, report }: PlanInput<typeof SHIFT_FIELDS>,
+): Promise<ImportPlan> {
+  await lockStructureShared(context);
+  const resolvedRows = await resolveRows(
+    { rows, report },
+    await loadResolvers(context, report, options.replacements),
+  );
+  const unmatchedShiftsByKey = await loadMatchingShifts(context, resolvedRows);
+  const state: PlanState = {
+    report,
+    now: context.now,
+    pricing: await loadPricing(context),
+    shiftCountsByRota: await countShiftsByRota(context, resolvedRows),
+    newShifts: [],
+    edits: [],
+  };
+
+  await visitRows(resolvedRows, (row) => {
+    const timingError = findTimingError({
+      ...row.timing,
+      breakMinutes: row.values.breakMinutes ?? 0,
+    });
+    if (timingError)
+      report.addProblem(row.rowNumber, `${timingError.message}.`);
+
+    const key = toShiftKey(toShiftIdentity(row));
+    const unmatchedShifts = unmatchedShiftsByKey.get(key) ?? [];
+    const shift = unmatchedShifts.shift();
+    // A rota can hold identical shifts, so a row repeats another only once all of those are matched.
+    if (
+      unmatchedShifts.length === 0 &&
+      !report.registerUniqueKey(row.rowNumber, key, 'This shift')
+    )
+      return;
+    if (shift) planEdit(state, row, shift);
+    else planCreation(state, row);
+  });
+
+  return { applyChanges: () => saveShifts(context, state) };
+}
