@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { OpenWeekSheet } from '@/components/openShifts/OpenWeekSheet';
 import { ApplyTemplateSheet } from '@/components/templates/ApplyTemplateSheet';
 import { SaveTemplateSheet } from '@/components/templates/TemplateNameSheet';
 import type { RotaFill } from '@/hooks/useRotaFill';
@@ -60,6 +61,8 @@ export function RotaModal({
       );
     case 'saveTemplate':
       return rota && <SaveTemplateSheet rotaId={rota.id} onClose={onClose} />;
+    case 'openWeek':
+      return rota && <OpenWeekSheet rotaId={rota.id} onClose={onClose} />;
     case 'publish':
       return (
         rota && (

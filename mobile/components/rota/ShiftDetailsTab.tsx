@@ -6,13 +6,16 @@ import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
 import { getPaidMinutes } from '@rotaloom/core/rules/pricing';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
+import { AuditHistory } from '@/components/audit/AuditHistory';
 import { Button, ButtonRow, Card, Notice, ValueRow } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
-import { useApiMutation, useDisclosure, useMembership } from '@/hooks';
+import { OpenShiftControls } from '@/components/openShifts/OpenShiftControls';
+import { useApiMutation, useDisclosure, useMembership, useNow } from '@/hooks';
 import { useShiftEditing } from '@/hooks/useShiftEditing';
 import { formatDuration, formatMoney, formatRate } from '@/utils/format';
 import { AssigneeList } from './AssigneeList';
 import { EditShiftSheet } from './EditShiftSheet';
+import { countVacancies } from './shiftStatus';
 
 interface ShiftActionProps {
   shift: ManagedShiftDetail;
@@ -90,8 +93,13 @@ export function ShiftDetailsTab({
   shift: ManagedShiftDetail;
 }): ReactNode {
   const { currency } = useMembership();
+  const now = useNow();
   const { assignments, notes, breakMinutes, jobRate, cost, charge, margin } =
     shift;
+  const canPostToBoard =
+    shift.end > now &&
+    shift.rotaStatus === 'published' &&
+    countVacancies(shift) > 0;
   const formerAssignments = assignments.filter(
     ({ status, noShow }) =>
       status === 'declined' || status === 'swapped_out' || noShow,
@@ -113,6 +121,7 @@ export function ShiftDetailsTab({
         shift={shift}
         assignments={formerAssignments}
       />
+      {canPostToBoard && <OpenShiftControls shift={shift} />}
       <Card>
         <ValueRow
           label="Paid time"
@@ -143,6 +152,7 @@ export function ShiftDetailsTab({
           <ValueRow label="Margin" value={formatMoney(margin, currency)} />
         )}
       </Card>
+      <AuditHistory shiftId={shift.id} />
     </>
   );
 }

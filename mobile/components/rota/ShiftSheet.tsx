@@ -21,12 +21,11 @@ import { AssignTab } from './AssignTab';
 import { ShiftActions, ShiftDetailsTab } from './ShiftDetailsTab';
 import { countVacancies, getShiftBadge } from './shiftStatus';
 
-type ShiftTab = 'assign' | 'details' | 'history';
+type ShiftTab = 'assign' | 'details';
 
 const TABS: PillOption<ShiftTab>[] = [
   { value: 'assign', label: 'Assign' },
   { value: 'details', label: 'Details' },
-  { value: 'history', label: 'History' },
 ];
 
 interface ShiftSheetProps {
@@ -36,6 +35,13 @@ interface ShiftSheetProps {
   /** Sits beside the grid instead of covering it. */
   docked?: boolean;
   onClose: () => void;
+}
+
+/** Requests to pick from are under Details. */
+function getDefaultTab(shift: ManagedShiftDetail): ShiftTab {
+  const takesRequests =
+    shift.rotaStatus === 'published' && shift.open === 'manager_picks';
+  return countVacancies(shift) > 0 && !takesRequests ? 'assign' : 'details';
 }
 
 function ShiftHeading({ shift }: { shift: ManagedShiftDetail }): ReactNode {
@@ -67,13 +73,8 @@ export function ShiftSheet({
     query.data && isManagedShiftDetail(query.data) ? query.data : undefined;
   const [selectedTab, setSelectedTab] = useState(initialTab);
   // Chosen once, so that filling the last vacancy does not switch the tab.
-  if (shift && !selectedTab)
-    setSelectedTab(countVacancies(shift) > 0 ? 'assign' : 'details');
-  const tabs = TABS.filter(
-    ({ value }) => value !== 'assign' || !shift?.cancelled,
-  );
-  const tab =
-    tabs.find(({ value }) => value === selectedTab)?.value ?? 'details';
+  if (shift && !selectedTab) setSelectedTab(getDefaultTab(shift));
+  const tab = selectedTab && !shift?.cancelled ? selectedTab : 'details';
 
   function renderFooter(): ReactNode {
     if (!shift || shift.cancelled) return null;
@@ -94,8 +95,11 @@ export function ShiftSheet({
           message="You do not manage this location."
         />
       );
-    if (tab === 'assign') return <AssignTab shift={shift} />;
-    return tab === 'details' ? <ShiftDetailsTab shift={shift} /> : null;
+    return tab === 'assign' ? (
+      <AssignTab shift={shift} />
+    ) : (
+      <ShiftDetailsTab shift={shift} />
+    );
   }
 
   return (
@@ -108,7 +112,9 @@ export function ShiftSheet({
         shift && (
           <>
             <ShiftHeading shift={shift} />
-            <PillTabs options={tabs} value={tab} onChange={setSelectedTab} />
+            {!shift.cancelled && (
+              <PillTabs options={TABS} value={tab} onChange={setSelectedTab} />
+            )}
           </>
         )
       }

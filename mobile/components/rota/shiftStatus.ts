@@ -32,7 +32,7 @@ export function isAtRisk({ atRiskTypeNames }: ManagedAssignment): boolean {
 export function getAssignmentBadge({
   status,
   noShow,
-}: ManagedAssignment): BadgeProps {
+}: Pick<ManagedAssignment, 'status' | 'noShow'>): BadgeProps {
   return noShow
     ? { label: 'No-show', tone: 'danger' }
     : ASSIGNMENT_BADGES[status];

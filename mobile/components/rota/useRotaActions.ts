@@ -1,5 +1,6 @@
 import type { RotaDetail } from '@rotaloom/core/contract/rotas';
 import type { SheetAction } from '@/components/modals/ActionSheet';
+import { countVacancies } from './shiftStatus';
 
 export type RotaModalName =
   | 'location'
@@ -8,6 +9,7 @@ export type RotaModalName =
   | 'copy'
   | 'applyTemplate'
   | 'saveTemplate'
+  | 'openWeek'
   | 'publish';
 
 export interface RotaAction extends SheetAction {
@@ -20,6 +22,8 @@ export function useRotaActions(
   openModal: (name: RotaModalName) => void,
 ): RotaAction[] {
   const hasShifts = rota?.shifts.some((shift) => !shift.cancelled) ?? false;
+  const hasVacancies =
+    rota?.shifts.some((shift) => countVacancies(shift) > 0) ?? false;
   const actions: (RotaAction | false)[] = [
     {
       title: 'Add shift',
@@ -41,6 +45,14 @@ export function useRotaActions(
       isPrimary: true,
       onPress: () => openModal('applyTemplate'),
     },
+    rota?.status === 'published' &&
+      hasVacancies && {
+        title: 'Post open places',
+        subtitle: 'Put the whole week’s gaps on the board',
+        icon: 'radio',
+        tone: 'accent',
+        onPress: () => openModal('openWeek'),
+      },
     hasShifts && {
       title: 'Save as template',
       subtitle: 'Reuse this week’s shifts',

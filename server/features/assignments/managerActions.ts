@@ -12,6 +12,7 @@ import {
   updateAssignments,
 } from '../booking/releaseAssignments';
 import { describeShift, type ShiftSummary } from '../booking/shiftSummaries';
+import { refreshBoard } from '../shifts/board';
 import { authoriseShift } from '../shifts/managedShifts';
 import { lockVisibleAssignment } from './lockedAssignment';
 import { enforceNoSelfApproval, recordManagerBooking } from './managerBooking';
@@ -26,6 +27,7 @@ export async function assignMember(
     await enforceNoSelfApproval(context, { ...request, shift }, 'override');
   if (request.accept)
     await recordManagerBooking(context, { ...request, shift });
+  await refreshBoard(context, [shift.id]);
   return assignment;
 }
 
@@ -51,6 +53,7 @@ async function markNoShow(
     refId: shift.id,
     text: `You were marked as a no-show for ${describeShift(shift)}. Reason: ${reason}`,
   });
+  await refreshBoard(context, [shift.id]);
   return { ...assignment, ...changes };
 }
 
@@ -79,5 +82,6 @@ export async function cancelAssignment(
       'not_assigned',
       'This person is no longer on the shift.',
     );
+  await refreshBoard(context, [shift.id]);
   return released;
 }

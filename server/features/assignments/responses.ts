@@ -19,6 +19,7 @@ import {
 import {
   assertTermsUnchanged,
   createNoRateError,
+  createShiftEndedError,
   createShiftFullError,
   createShiftStartedError,
 } from '../booking/errors';
@@ -33,6 +34,7 @@ import { createIneligibleError } from '../eligibility/errors';
 import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
 import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
 import { loadPricing } from '../pricing/loadPricing';
+import { refreshBoard } from '../shifts/board';
 import { lockVisibleAssignment } from './lockedAssignment';
 import { recordManagerBooking } from './managerBooking';
 
@@ -114,8 +116,7 @@ export async function acceptAssignment(
   if (memberId !== actor.id || status === 'draft' || isRecordingOwnWork) {
     await recordManagerBooking(context, { shift, memberId, reason });
   } else {
-    if (hasEnded)
-      throw new ConflictError('shift_ended', 'This shift has already ended.');
+    if (hasEnded) throw createShiftEndedError();
     context.recordAudit({
       action: 'assignment.accepted',
       memberId,
@@ -172,5 +173,6 @@ export async function declineAssignment(
   });
   if (!released) throw createWithdrawnError();
   await alertManagers(context, released);
+  await refreshBoard(context, [released.shiftId]);
   return released;
 }

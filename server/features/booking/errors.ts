@@ -41,3 +41,7 @@ export function createShiftStartedError(advice: string): ConflictError {
     `This shift has started. ${advice}`,
   );
 }
+
+export function createShiftEndedError(): ConflictError {
+  return new ConflictError('shift_ended', 'This shift has ended.');
+}

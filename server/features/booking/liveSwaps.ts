@@ -1,4 +1,5 @@
 import { getRequired } from '@rotaloom/core/collections';
+import { LIVE_SWAP_STATUSES } from '@rotaloom/core/rules/swaps';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { describeShift, loadShiftSummaries } from './shiftSummaries';
@@ -17,9 +18,9 @@ export async function cancelLiveSwaps(
     .where('swaps.orgId', '=', orgId)
     .where('assignments.orgId', '=', orgId)
     .whereRef('assignments.id', '=', 'swaps.assignmentId')
-    .where('swaps.status', 'in', ['open', 'pending_target', 'pending_manager'])
+    .where('swaps.status', 'in', LIVE_SWAP_STATUSES)
     // From the shift's start a swap is expired, whatever its stored status.
-    .where('assignments.start', '>', now)
+    .where('swaps.expiresAt', '>', now)
     .where((eb) =>
       eb.or([
         matchAnyId('swaps.assignmentId', assignmentIds),

@@ -11,6 +11,7 @@ import { createAssignmentsWherePossible } from '../booking/createAssignments';
 import { lockRotas, type RotaSummary } from '../booking/rotaSummaries';
 import { loadShiftSummaries } from '../booking/shiftSummaries';
 import { loadPricing } from '../pricing/loadPricing';
+import { refreshBoard } from '../shifts/board';
 import {
   createShifts,
   insertShifts,
@@ -150,5 +151,10 @@ export async function addStaffedShifts(
   rota: RotaSummary,
   shifts: readonly StaffedShiftFields[],
 ): Promise<FillResult> {
-  return assignMembers(context, await createShifts(context, rota, shifts));
+  const result = await assignMembers(
+    context,
+    await createShifts(context, rota, shifts),
+  );
+  await refreshBoard(context, result.createdShiftIds);
+  return result;
 }

@@ -14,6 +14,7 @@ import { lockRotas, type RotaSummary } from '../booking/rotaSummaries';
 import { loadShiftSummaries } from '../booking/shiftSummaries';
 import { createIneligibleError } from '../eligibility/errors';
 import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
+import { refreshBoard } from '../shifts/board';
 import { toSkippedAssignment } from './skippedItems';
 
 interface PublishResult {
@@ -99,7 +100,7 @@ export async function publishRotas(
   );
   const shifts = await context.db
     .selectFrom('shifts')
-    .select(['id', 'rotaId', 'open'])
+    .select('id')
     .where('orgId', '=', context.orgId)
     .where(matchAnyId('rotaId', rotaIds))
     .execute();
@@ -114,5 +115,7 @@ export async function publishRotas(
   );
 
   await markPublished(context, draftRotas);
-  return offerDrafts(context, drafts);
+  const result = await offerDrafts(context, drafts);
+  await refreshBoard(context, shiftIds);
+  return result;
 }

@@ -8,6 +8,7 @@ import {
   releaseAssignments,
 } from '../booking/releaseAssignments';
 import { getShiftSummary } from '../booking/shiftSummaries';
+import { refreshBoard } from './board';
 
 export async function cancelShift(
   context: OrganisationContext,
@@ -46,4 +47,5 @@ export async function cancelShift(
   if (rotaStatus === 'published' && open !== 'no')
     context.announceChange({ locationIds: [locationId] });
   await releaseAssignments(context, assignments, { reason });
+  await refreshBoard(context, [shiftId]);
 }

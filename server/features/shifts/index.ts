@@ -3,6 +3,7 @@ import { lockStructureShared } from '../../platform/actions/structureLock';
 import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
 import { getManagedRota } from '../booking/rotaSummaries';
+import { refreshBoard } from './board';
 import { cancelShift } from './cancelShift';
 import { listCandidates } from './candidates';
 import { createShifts } from './insertShifts';
@@ -28,6 +29,7 @@ export const shiftsFeature: Feature = {
       );
       if (!shift)
         throw new Error(`No shift was created in rota ${body.rotaId}`);
+      await refreshBoard(context, [shift.id]);
       return getManagedShift(context, shift.id);
     }),
     defineRoute(shiftEndpoints.update, async (context, { params, body }) => {

@@ -3,6 +3,7 @@ import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
 import { getCurrentTerms } from '@rotaloom/core/rules/payTerms';
 import { canManageLocation } from '@rotaloom/core/rules/permissions';
 import { getAssignmentTerms } from '@rotaloom/core/rules/shiftCost';
+import { LIVE_SWAP_STATUSES } from '@rotaloom/core/rules/swaps';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { NotFoundError } from '../../platform/errors';
@@ -29,7 +30,7 @@ async function isOfferedBySwap(
     .selectFrom('swaps')
     .select('id')
     .where('orgId', '=', orgId)
-    .where('status', 'in', ['open', 'pending_target', 'pending_manager'])
+    .where('status', 'in', LIVE_SWAP_STATUSES)
     .where((eb) =>
       eb.or([
         eb('assignmentId', 'in', assignmentIds).and(

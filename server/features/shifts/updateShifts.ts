@@ -16,6 +16,7 @@ import { describeShift, loadShiftSummaries } from '../booking/shiftSummaries';
 import { createIneligibleError } from '../eligibility/errors';
 import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
 import { loadPricing } from '../pricing/loadPricing';
+import { refreshBoard } from './board';
 import {
   assertWorkedHoursKept,
   createHeadcountError,
@@ -210,4 +211,8 @@ export async function updateShifts(
   );
   await saveRevisions(context, revisions);
   for (const revision of revisions) announceRevision(context, revision);
+  await refreshBoard(
+    context,
+    revisions.map((revision) => revision.after.id),
+  );
 }
