@@ -63,5 +63,5 @@ export function matchMemberAtLocations(
 
 /** An imported worker can be active before being invited, and gets no document request until then. */
 export function matchContactableMember(): RawBuilder<boolean> {
-  return sql<boolean>`(members.status = 'active' and coalesce(members.joined_at, members.invitation_sent_at) is not null)`;
+  return sql<boolean>`(members.status = 'active' and not members.invitation_due)`;
 }
