@@ -1,6 +1,7 @@
 import type { AssignmentQuery } from '@rotaloom/core/contract/assignments';
 import { useState, type ReactNode } from 'react';
 import {
+  IconButton,
   PagedList,
   PillTabs,
   Screen,
@@ -52,6 +53,13 @@ export function MyShiftsScreen(): ReactNode {
       list={
         <Screen
           title="My shifts"
+          action={
+            <IconButton
+              icon="link"
+              label="Add to my calendar"
+              onPress={() => navigate('CalendarFeed')}
+            />
+          }
           scroll={false}
           toolbar={
             <PillTabs

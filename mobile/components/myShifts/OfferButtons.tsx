@@ -11,6 +11,7 @@ import {
   usePendingAction,
   useQueuedAction,
 } from '@/hooks';
+import { isLiveOffer } from '@/hooks/useMyAssignments';
 import { formatShiftTime, toSeenTerms } from '@/utils/shiftText';
 
 export function useNeedsResponse(
@@ -18,11 +19,7 @@ export function useNeedsResponse(
 ): boolean {
   const now = useNow();
   const pendingAction = usePendingAction(assignment?.id);
-  return (
-    assignment?.status === 'offered' &&
-    assignment.shift.end > now &&
-    !pendingAction
-  );
+  return !!assignment && isLiveOffer(assignment, now) && !pendingAction;
 }
 
 export function OfferButtons({

@@ -11,6 +11,7 @@ import {
   Text,
 } from '@/components/common';
 import { LiveSwapCard } from '@/components/swaps/SwapCard';
+import { ShiftHours } from '@/components/timesheets/ShiftHours';
 import { useShiftDetail, type ShiftDetailData } from '@/hooks/useShiftDetail';
 import { useLiveSwap } from '@/hooks/useSwaps';
 import { useAssignmentBadge } from './badges';
@@ -32,6 +33,7 @@ function AssignmentOverview({
         terms={assignment}
         badge={badge}
       />
+      <ShiftHours assignment={assignment} />
       {assignment.reason ? (
         <Notice
           icon="message-square"

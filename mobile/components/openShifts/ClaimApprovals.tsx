@@ -11,10 +11,8 @@ export function ClaimApprovals(): ReactNode {
     <PagedList
       query={claims}
       getKey={({ id }) => id}
-      getSectionTitle={({ shift }) =>
-        `${formatShiftTime(shift)} · ${shift.jobName} at ${shift.locationName}`
-      }
-      renderItem={(claim) => <ClaimCard claim={claim} />}
+      getSectionTitle={({ shift }) => formatShiftTime(shift)}
+      renderItem={(claim) => <ClaimCard claim={claim} showShift />}
       empty={{
         icon: 'inbox',
         title: 'No shift requests',

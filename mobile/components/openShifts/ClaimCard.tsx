@@ -9,12 +9,17 @@ import { EligibilityNotes } from '@/components/swaps/EligibilityNotes';
 import { useApiMutation } from '@/hooks';
 import { formatHours } from '@/utils/format';
 
+interface ClaimCardProps {
+  claim: PendingClaim;
+  /** For a list that covers several shifts. */
+  showShift?: boolean;
+}
+
 /** One person's request for an open shift, for a manager to decide. */
 export function ClaimCard({
-  claim: { id, displayName, weekHours, reasons, warnings },
-}: {
-  claim: PendingClaim;
-}): ReactNode {
+  claim: { id, displayName, shift, weekHours, reasons, warnings },
+  showShift,
+}: ClaimCardProps): ReactNode {
   const approveClaim = useApiMutation(openShiftEndpoints.approveClaim, {
     successMessage: `${displayName} is booked`,
   });
@@ -28,7 +33,10 @@ export function ClaimCard({
           <Avatar name={displayName} />
           <View className="flex-1 gap-0.5">
             <Text variant="label">{displayName}</Text>
-            <Text color="muted">{`${formatHours(weekHours)} that week`}</Text>
+            {showShift && (
+              <Text color="muted">{`${shift.jobName} · ${shift.locationName}`}</Text>
+            )}
+            <Text color="muted">{`${formatHours(weekHours)} already that week`}</Text>
             <EligibilityNotes reasons={reasons} warnings={warnings} />
           </View>
         </View>

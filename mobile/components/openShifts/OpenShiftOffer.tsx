@@ -51,7 +51,7 @@ export function OpenShiftOffer({ shift }: { shift: OpenShift }): ReactNode {
     ? { label: 'Requested', tone: 'warning' }
     : { label: 'Open shift', tone: 'accent' };
   const allocation =
-    shift.open === 'first_come' ? 'first to take it' : 'manager picks';
+    shift.open === 'first_come' ? 'first come, first served' : 'manager picks';
   return (
     <ShiftSummaryCard
       shift={shift}

@@ -131,11 +131,11 @@ export function SwapApprovalCard({ swap }: { swap: Swap }): ReactNode {
           {impact && (
             <View className="gap-1.5">
               <ValueRow
-                label="Cost"
+                label="Change in cost"
                 value={formatMoneyChange(impact.costChange, currency)}
               />
               <ValueRow
-                label="Overtime estimate"
+                label="Change in overtime"
                 value={formatMoneyChange(impact.overtimeChange, currency)}
               />
             </View>

@@ -27,7 +27,10 @@ export function SwapApprovals(): ReactNode {
         swaps.total ? (
           <Grid columns={3}>
             <Figure value={swaps.total} label="To approve" tone="accent" />
-            <Figure value={formatTotal('costChange')} label={`Cost${scope}`} />
+            <Figure
+              value={formatTotal('costChange')}
+              label={`Extra cost${scope}`}
+            />
             <Figure
               value={formatTotal('overtimeChange')}
               label={`Overtime${scope}`}

@@ -6,6 +6,7 @@ import {
 } from '@rotaloom/core/rules/swaps';
 import type { ReactNode } from 'react';
 import { Card, DetailRow, Text, type BadgeProps } from '@/components/common';
+import { ReasonQuote } from '@/components/documents/ReasonQuote';
 import { usePendingBadge } from '@/components/myShifts/badges';
 import { ShiftSummaryCard } from '@/components/myShifts/ShiftSummaryCard';
 import { useMembership, useNow } from '@/hooks';
@@ -61,7 +62,7 @@ export function SwapCard({
     >
       <DetailRow icon="user" text={description} />
       {notes ? <DetailRow icon="file-text" text={notes} /> : null}
-      {reason ? <DetailRow icon="message-square" text={reason} /> : null}
+      <ReasonQuote reason={reason} />
       {returnShift && (
         <TradedShift
           label={isGiver ? 'You work in return' : 'You give in return'}

@@ -53,9 +53,8 @@ export function describeSwap(swap: Swap, viewerId: string): string {
     : describeForTarget(swap);
 }
 
-/** "+£8.00", "-£8.00" or "No change" */
+/** "+£8.00", "-£8.00" or "£0.00" */
 export function formatMoneyChange(amount: Money, currency: string): string {
-  const sign = compareMoney(amount, ZERO_MONEY);
-  if (sign === 0) return 'No change';
-  return `${sign > 0 ? '+' : ''}${formatMoney(amount, currency)}`;
+  const isIncrease = compareMoney(amount, ZERO_MONEY) > 0;
+  return `${isIncrease ? '+' : ''}${formatMoney(amount, currency)}`;
 }

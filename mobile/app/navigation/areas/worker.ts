@@ -2,6 +2,7 @@ import { ShiftDetailScreen } from '@/app/pages/shift-detail';
 import { ApprovalsScreen, useApprovalCount } from '@/app/tabs/approvals';
 import { BoardScreen } from '@/app/tabs/board';
 import { MyShiftsScreen } from '@/app/tabs/shifts';
+import { useLiveOfferCount } from '@/hooks/useMyAssignments';
 import { useIncomingSwapCount } from '@/hooks/useSwaps';
 import type { Area } from '../area';
 
@@ -16,7 +17,7 @@ export type WorkerRoutes = {
 
 export const workerArea: Area<WorkerRoutes> = {
   tabs: {
-    Shifts: { component: MyShiftsScreen },
+    Shifts: { component: MyShiftsScreen, useBadgeCount: useLiveOfferCount },
     Board: { component: BoardScreen, useBadgeCount: useIncomingSwapCount },
     Approvals: { component: ApprovalsScreen, useBadgeCount: useApprovalCount },
   },
@@ -37,6 +38,6 @@ export const workerArea: Area<WorkerRoutes> = {
       name: 'Approvals',
       params: { tab: 'swaps' },
     }),
-    shift_claimed: () => ({ name: 'Approvals', params: { tab: 'requests' } }),
+    shift_claimed: (shiftId) => ({ name: 'Rota', params: { shiftId } }),
   },
 };

@@ -1,0 +1,138 @@
+import {
+  assignmentEndpoints,
+  type AssignmentWithShift,
+} from '@rotaloom/core/contract/assignments';
+import { shiftEndpoints } from '@rotaloom/core/contract/shifts';
+import { swapEndpoints } from '@rotaloom/core/contract/swaps';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ShiftDetailScreen } from '@/app/pages/shift-detail';
+import { MyShiftsScreen } from '@/app/tabs/shifts';
+import { createPage, FakeApiClient } from './fakeApiClient';
+import { renderScreen } from './renderScreen';
+import { buildAssignment, TEST_PAY } from './shiftFixtures';
+
+const offer = buildAssignment('offered');
+const booking = buildAssignment('accepted');
+
+function createApi(assignment: AssignmentWithShift): FakeApiClient {
+  return new FakeApiClient()
+    .stubResponse(assignmentEndpoints.list, createPage([assignment]))
+    .stubResponse(swapEndpoints.list, createPage([]));
+}
+
+function renderMyShifts(api = createApi(offer)) {
+  return renderScreen(<MyShiftsScreen />, { api, role: 'worker' });
+}
+
+function renderShiftDetail(api = createApi(booking)) {
+  return renderScreen(<ShiftDetailScreen />, {
+    api,
+    role: 'worker',
+    params: { shiftId: booking.shiftId },
+  });
+}
+
+describe('My shifts', () => {
+  it('shows a shift and its pay under its day', async () => {
+    await renderMyShifts();
+    expect(await screen.findByText('Tomorrow')).toBeOnTheScreen();
+    expect(screen.getByText('Carer · £12.00/h · £96.00')).toBeOnTheScreen();
+  });
+
+  it('sends the displayed terms with an accept', async () => {
+    const { api } = await renderMyShifts(
+      createApi(offer).stubResponse(assignmentEndpoints.accept, booking),
+    );
+    fireEvent.press(await screen.findByText('Accept'));
+    const seen = {
+      start: offer.shift.start,
+      end: offer.shift.end,
+      rate: '12.00',
+    };
+    await waitFor(() =>
+      expect(api.listRequests(assignmentEndpoints.accept)).toMatchObject([
+        { body: { seen } },
+      ]),
+    );
+  });
+
+  it('replaces the buttons with a pending badge after an offline accept', async () => {
+    const { api } = await renderMyShifts();
+    const acceptButton = await screen.findByText('Accept');
+    api.isOffline = true;
+    fireEvent.press(acceptButton);
+    expect(await screen.findByText('Accept pending')).toBeOnTheScreen();
+    expect(screen.queryByText('Decline')).not.toBeOnTheScreen();
+  });
+
+  it('shows the new terms when an accept fails because they changed', async () => {
+    const { api } = await renderMyShifts();
+    const acceptButton = await screen.findByText('Accept');
+    api
+      .stubError(assignmentEndpoints.accept, {
+        code: 'terms_changed',
+        detail: 'This shift has changed.',
+      })
+      .stubResponse(
+        assignmentEndpoints.list,
+        createPage([{ ...offer, rate: '11.00', pay: '88.00' }]),
+      );
+    fireEvent.press(acceptButton);
+    expect(
+      await screen.findByText('This shift has changed.'),
+    ).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Carer · £11.00/h · £88.00'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Shift detail', () => {
+  it('shows the address and colleagues', async () => {
+    await renderShiftDetail(
+      createApi(booking).stubResponse(shiftEndpoints.get, {
+        ...booking.shift,
+        ...TEST_PAY,
+        rotaStatus: 'published',
+        addressText: '4 Elm Road',
+        assignment: booking,
+        colleagues: [{ displayName: 'Ben Costa', jobName: 'Carer' }],
+      }),
+    );
+    expect(await screen.findByText('4 Elm Road')).toBeOnTheScreen();
+    expect(screen.getByText('Ben Costa')).toBeOnTheScreen();
+  });
+
+  it('falls back on the list of assignments when its request fails', async () => {
+    await renderShiftDetail(
+      createApi(booking).stubError(shiftEndpoints.get, { status: 503 }),
+    );
+    expect(await screen.findByText('Use the side door')).toBeOnTheScreen();
+  });
+
+  it('sends the reason when an accepted shift is declined', async () => {
+    const { api } = await renderShiftDetail(
+      createApi(booking).stubResponse(
+        assignmentEndpoints.decline,
+        buildAssignment('declined'),
+      ),
+    );
+    fireEvent.press(await screen.findByText('Can’t make it'));
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Unwell');
+    fireEvent.press(screen.getByText('Give up shift'));
+    await waitFor(() =>
+      expect(api.listRequests(assignmentEndpoints.decline)).toMatchObject([
+        { body: { reason: 'Unwell' } },
+      ]),
+    );
+  });
+
+  it('queues a board post while offline', async () => {
+    const { api } = await renderShiftDetail();
+    const swapButton = await screen.findByText('Swap');
+    api.isOffline = true;
+    fireEvent.press(swapButton);
+    fireEvent.press(await screen.findByText('Post to the board'));
+    expect(await screen.findByText('Swap pending')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,216 @@
+import { expect, type Page } from '@playwright/test';
+import {
+  addDays,
+  getLocalDate,
+  resolveLocalTime,
+} from '@rotaloom/core/rules/time';
+import { createAgency, type TestMember } from '../support/agency';
+import {
+  createAcceptedAssignment,
+  createPublishedShift,
+  getAssignment,
+} from '../support/scheduling';
+import {
+  acceptSwap,
+  createAgreedSwap,
+  createSwapFixture,
+  listAcceptedMemberIds,
+  listSwaps,
+  offerSwap,
+} from '../support/swaps';
+import { openApp } from './appSession';
+import { test } from './fixtures';
+
+const TIME_ZONE = 'Europe/London';
+
+/** 09:00 at the agency, `dayCount` days from today. */
+function getShiftStart(dayCount: number): string {
+  const today = getLocalDate(new Date().toISOString(), TIME_ZONE);
+  return resolveLocalTime(addDays(today, dayCount), '09:00', TIME_ZONE);
+}
+
+async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+async function expectText(page: Page, text: string | RegExp): Promise<void> {
+  await expect(
+    page.getByText(text, { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
+}
+
+async function offerAndAcceptSwap(
+  page: Page,
+  giver: TestMember,
+  target: TestMember,
+): Promise<void> {
+  await openApp(page, giver, '/app/shifts');
+  await pressButton(page, /09:00–17:00/);
+  await pressButton(page, 'Swap');
+  await pressButton(page, `Offer to ${target.displayName}`);
+  await expectText(page, 'Swap offered');
+
+  await openApp(page, target, '/app/board');
+  await expectText(page, `${giver.displayName} is offering you this shift`);
+  await pressButton(page, 'Accept');
+  await page.getByRole('tab', { name: /My swaps/ }).click();
+}
+
+test('acceptance check 6: without approval, an accepted swap moves the shift at once', async ({
+  page,
+  server,
+}) => {
+  const { agency, giver, target, assignment } = await createSwapFixture(
+    server,
+    { start: getShiftStart(3), swapNeedsApproval: false },
+  );
+
+  await offerAndAcceptSwap(page, giver, target);
+
+  await expectText(page, 'You took this from Ann Reid');
+  expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
+    target.id,
+  ]);
+  expect((await getAssignment(agency, assignment))?.status).toBe('swapped_out');
+  await openApp(page, giver, '/app/shifts');
+  await expectText(page, 'Swapped out');
+});
+
+test('acceptance check 7: with approval, a swap is pending until a manager approves it', async ({
+  page,
+  server,
+}) => {
+  const { agency, manager, giver, target, assignment } =
+    await createSwapFixture(server, { start: getShiftStart(3) });
+
+  await offerAndAcceptSwap(page, giver, target);
+
+  await expectText(page, 'Awaiting approval');
+  expect(await listSwaps(giver, 'mine')).toMatchObject([
+    { status: 'pending_manager' },
+  ]);
+  expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
+    giver.id,
+  ]);
+
+  await openApp(page, manager, '/app/approvals');
+  await pressButton(page, 'Approve');
+
+  await expectText(page, 'No swaps to approve');
+  expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
+    target.id,
+  ]);
+});
+
+test("a manager's reason for rejecting a swap reaches the giver", async ({
+  page,
+  server,
+}) => {
+  const { manager, giver, target, assignment } = await createSwapFixture(
+    server,
+    { start: getShiftStart(3) },
+  );
+  await createAgreedSwap(giver, assignment, target);
+
+  await openApp(page, manager, '/app/approvals');
+  await pressButton(page, 'Reject');
+  await page.getByLabel('Reason').fill('Ben needs an induction');
+  await pressButton(page, 'Reject swap');
+  await expectText(page, 'No swaps to approve');
+
+  await openApp(page, giver, '/app/board?tab=mine');
+  await expectText(page, 'Ben needs an induction');
+});
+
+test('two colleagues trade shifts', async ({ page, server }) => {
+  const { agency, giver, target, assignment } = await createSwapFixture(
+    server,
+    { start: getShiftStart(3), swapNeedsApproval: false },
+  );
+  const returnAssignment = await createAcceptedAssignment(agency, target, {
+    start: getShiftStart(4),
+  });
+  await offerSwap(giver, assignment, target);
+
+  await openApp(page, target, '/app/board?tab=mine');
+  await pressButton(page, 'Propose a trade');
+  await pressButton(page, /^Offer /);
+  await expectText(page, 'You proposed a trade to Ann Reid');
+  await openApp(page, giver, '/app/board?tab=mine');
+  await pressButton(page, 'Accept');
+
+  await expectText(page, 'Swapped');
+  expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
+    target.id,
+  ]);
+  expect(await listAcceptedMemberIds(agency, returnAssignment.shift)).toEqual([
+    giver.id,
+  ]);
+});
+
+test('a swap taken offline shows the error when a colleague was first', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { agency, giver, target, assignment } = await createSwapFixture(
+    server,
+    { start: getShiftStart(3) },
+  );
+  const swap = await offerSwap(giver, assignment);
+  await openApp(page, target, '/app/board');
+  await expectText(page, 'From Ann Reid');
+
+  await context.setOffline(true);
+  await pressButton(page, 'Take');
+  await expectText(page, 'Take pending');
+  await acceptSwap(await agency.addMember(), swap);
+  await context.setOffline(false);
+
+  await expectText(page, 'Someone else took this shift first.');
+  await expectText(page, 'Nothing to pick up');
+});
+
+test('a shift opened for the first time offline can be posted to the board', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { giver } = await createSwapFixture(server, {
+    start: getShiftStart(3),
+    notes: 'Use the side door',
+  });
+  await openApp(page, giver, '/app/shifts');
+  await expectText(page, 'Accepted');
+
+  await context.setOffline(true);
+  await pressButton(page, /09:00–17:00/);
+  await expectText(page, 'Use the side door');
+  await pressButton(page, 'Swap');
+  await pressButton(page, /Post to the board/);
+  await expectText(page, 'Swap pending');
+  await context.setOffline(false);
+
+  await expectText(page, 'On the board');
+});
+
+test('a manager gives an open shift to a worker who asked for it', async ({
+  page,
+  server,
+}) => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember({ displayName: 'Ann Reid' });
+  const shift = await createPublishedShift(agency, {
+    start: getShiftStart(3),
+    open: 'manager_picks',
+  });
+
+  await openApp(page, worker, '/app/board');
+  await pressButton(page, 'Ask for this shift');
+  await expectText(page, 'Requested');
+  await openApp(page, agency.admin, '/app/approvals?tab=requests');
+  await pressButton(page, 'Give shift to Ann Reid');
+
+  await expectText(page, 'No shift requests');
+  expect(await listAcceptedMemberIds(agency, shift)).toEqual([worker.id]);
+});
