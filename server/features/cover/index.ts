@@ -1,3 +1,31 @@
+import { coverEndpoints } from '@rotaloom/core/contract/cover';
+import { weekOverviewEndpoints } from '@rotaloom/core/contract/weekOverview';
 import type { Feature } from '../../platform/feature';
+import { defineRoute } from '../../platform/http/route';
+import { countCoverIssues, listCoverShifts } from './board';
+import { nudgeAssignee } from './nudges';
+import { copyWeek, listLocationWeeks, publishWeek } from './weekOverview';
 
-export const coverFeature: Feature = {};
+export const coverFeature: Feature = {
+  routes: [
+    defineRoute(coverEndpoints.list, (context, { query }) =>
+      listCoverShifts(context, query),
+    ),
+    defineRoute(coverEndpoints.countIssues, (context, { query }) =>
+      countCoverIssues(context, query),
+    ),
+    defineRoute(coverEndpoints.nudge, async (context, { params }) => {
+      await nudgeAssignee(context, params.id);
+      return { nudgedAt: context.now };
+    }),
+    defineRoute(weekOverviewEndpoints.list, (context, { query }) =>
+      listLocationWeeks(context, query),
+    ),
+    defineRoute(weekOverviewEndpoints.copyLastWeek, (context, { body }) =>
+      copyWeek(context, body),
+    ),
+    defineRoute(weekOverviewEndpoints.publish, (context, { body }) =>
+      publishWeek(context, body),
+    ),
+  ],
+};

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { defineEndpoint } from './endpoint';
+import { dateSchema, idParamsSchema, idSchema } from './fields';
+import { createPageSchema, pageQuerySchema } from './pagination';
+import { locatedShiftSchema, ROTA_STATUSES } from './shiftRecords';
+
+const ASSIGNMENT_ISSUES = ['dropout', 'unanswered', 'at_risk'] as const;
+export const COVER_ISSUES = ['vacancy', ...ASSIGNMENT_ISSUES] as const;
+export type CoverIssue = (typeof COVER_ISSUES)[number];
+
+export const MIN_NUDGE_INTERVAL_MINUTES = 30;
+
+const coverScopeSchema = z.object({
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+  locationId: idSchema.optional(),
+  /** Includes the job's descendants. */
+  jobId: idSchema.optional(),
+});
+
+const coverQuerySchema = pageQuerySchema.extend({
+  ...coverScopeSchema.shape,
+  issue: z.enum(COVER_ISSUES).optional(),
+});
+
+const flaggedAssignmentSchema = z.object({
+  id: z.string(),
+  memberId: z.string(),
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  issue: z.enum(ASSIGNMENT_ISSUES),
+  /** Why the member dropped out. */
+  reason: z.string().nullable(),
+  /** Required documents that will not be valid on the shift's date. */
+  missingTypeNames: z.array(z.string()),
+  nudgedAt: z.string().nullable(),
+});
+
+const coverShiftSchema = locatedShiftSchema.extend({
+  weekStart: z.string(),
+  rotaStatus: z.enum(ROTA_STATUSES),
+  vacancyCount: z.number(),
+  flaggedAssignments: z.array(flaggedAssignmentSchema),
+});
+
+/** `vacancy` counts vacancies, and each of the others counts shifts. */
+const coverCountsSchema = z.record(z.enum(COVER_ISSUES), z.number());
+
+export type CoverScope = z.output<typeof coverScopeSchema>;
+export type CoverQuery = z.output<typeof coverQuerySchema>;
+export type FlaggedAssignment = z.output<typeof flaggedAssignmentSchema>;
+export type CoverShift = z.output<typeof coverShiftSchema>;
+export type CoverCounts = z.output<typeof coverCountsSchema>;
+
+const COVER_TOPICS = ['shifts', 'documents', 'jobs', 'locations'] as const;
+
+export const coverEndpoints = {
+  list: defineEndpoint({
+    method: 'GET',
+    path: '/cover',
+    summary:
+      "List the shifts that need attention at one's locations, soonest first",
+    access: 'manager',
+    topics: COVER_TOPICS,
+    query: coverQuerySchema,
+    response: createPageSchema(coverShiftSchema),
+  }),
+  countIssues: defineEndpoint({
+    method: 'GET',
+    path: '/cover/counts',
+    summary: 'Count each kind of issue on the cover board',
+    access: 'manager',
+    topics: COVER_TOPICS,
+    query: coverScopeSchema,
+    response: coverCountsSchema,
+  }),
+  nudge: defineEndpoint({
+    method: 'POST',
+    path: '/assignments/:id/nudge',
+    summary:
+      'Remind a person to respond to an offer, or to upload a document that the shift needs',
+    access: 'manager',
+    topics: ['shifts'],
+    params: idParamsSchema,
+    response: z.object({ nudgedAt: z.string() }),
+  }),
+};

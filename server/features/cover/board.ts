@@ -1,0 +1,131 @@
+import {
+  COVER_ISSUES,
+  type CoverCounts,
+  type CoverIssue,
+  type CoverQuery,
+  type CoverScope,
+  type CoverShift,
+} from '@rotaloom/core/contract/cover';
+import type { Page } from '@rotaloom/core/contract/pagination';
+import { listJobAndDescendants } from '@rotaloom/core/rules/jobTree';
+import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
+import { sql, type RawBuilder } from 'kysely';
+import { matchManagedLocation } from '../../platform/actions/authorisation';
+import type { MemberContext } from '../../platform/actions/context';
+import { assertRecordsExist } from '../../platform/actions/records';
+import { matchAnyId } from '../../platform/database/bulk';
+import { fetchPage } from '../../platform/database/pagination';
+import { selectShiftSummaries } from '../booking/shiftSummaries';
+import { selectVacancyCount } from '../openShifts/vacancies';
+import { loadPricing } from '../pricing/loadPricing';
+import { getManagedLocation } from '../shifts/queries';
+import { loadFlaggedAssignments, matchIssue } from './issues';
+
+/** Further ahead than this, a draft's vacancies are unfinished planning and would bury the rest. */
+const DRAFT_HORIZON_MS = 7 * DAY_MS;
+
+type ShiftSelect = ReturnType<typeof selectShiftSummaries>;
+
+/** A shift that has started stays until it ends, since it can still be filled. */
+function selectUpcomingShifts(context: MemberContext): ShiftSelect {
+  const { now } = context;
+  return (
+    selectShiftSummaries(context)
+      .where(matchManagedLocation(context, 'shifts.locationId'))
+      .where('shifts.cancelled', '=', false)
+      .where('shifts.end', '>', now)
+      // Redundant beside end, but start is the indexed column.
+      .where('shifts.start', '>', addMilliseconds(now, -DAY_MS))
+      .where((eb) =>
+        eb.or([
+          eb('rotas.status', '=', 'published'),
+          eb('shifts.start', '<', addMilliseconds(now, DRAFT_HORIZON_MS)),
+        ]),
+      )
+  );
+}
+
+/** Checks access to the ids of the scope, and returns its condition. */
+async function buildScopeCondition(
+  context: MemberContext,
+  { from, to, locationId, jobId }: CoverScope,
+): Promise<RawBuilder<boolean>> {
+  const conditions = [sql<boolean>`true`];
+  if (jobId) {
+    await assertRecordsExist(context, 'jobs', [jobId]);
+    const { jobTree } = await loadPricing(context);
+    conditions.push(
+      matchAnyId(
+        'shifts.jobId',
+        listJobAndDescendants(jobTree, jobId).map((job) => job.id),
+      ),
+    );
+  }
+  if (locationId) {
+    await getManagedLocation(context, locationId);
+    conditions.push(sql`shifts.location_id = ${locationId}`);
+  }
+  if (from) conditions.push(sql`shifts.date >= ${from}`);
+  if (to) conditions.push(sql`shifts.date <= ${to}`);
+  return sql`${sql.join(conditions, sql` and `)}`;
+}
+
+export async function listCoverShifts(
+  context: MemberContext,
+  { cursor, issue, ...scope }: CoverQuery,
+): Promise<Page<CoverShift>> {
+  const issues = issue ? [issue] : COVER_ISSUES;
+  const query = selectUpcomingShifts(context)
+    .select(selectVacancyCount().as('vacancyCount'))
+    .where(await buildScopeCondition(context, scope))
+    .where((eb) => eb.or(issues.map((kind) => matchIssue(context, kind))));
+  const page = await fetchPage(context.db, query, {
+    cursor,
+    sortKeys: [
+      ['shifts.start', 'timestamptz'],
+      ['shifts.id', 'uuid'],
+    ],
+  });
+  const flaggedByShiftId = await loadFlaggedAssignments(
+    context,
+    page.items.map((shift) => shift.id),
+  );
+  return {
+    ...page,
+    items: page.items.map((shift) => ({
+      ...shift,
+      flaggedAssignments: flaggedByShiftId.get(shift.id) ?? [],
+    })),
+  };
+}
+
+function sumVacancies(): RawBuilder<number> {
+  return sql`coalesce(sum(${selectVacancyCount()}), 0)::integer`;
+}
+
+export async function countVacancies(context: MemberContext): Promise<number> {
+  const { vacancyCount } = await selectUpcomingShifts(context)
+    .clearSelect()
+    .select(sumVacancies().as('vacancyCount'))
+    .executeTakeFirstOrThrow();
+  return vacancyCount;
+}
+
+export async function countCoverIssues(
+  context: MemberContext,
+  scope: CoverScope,
+): Promise<CoverCounts> {
+  const countShifts = (issue: CoverIssue): RawBuilder<number> =>
+    sql`count(*) filter (where ${matchIssue(context, issue)})`;
+  const { atRisk, ...counts } = await selectUpcomingShifts(context)
+    .where(await buildScopeCondition(context, scope))
+    .clearSelect()
+    .select([
+      sumVacancies().as('vacancy'),
+      countShifts('dropout').as('dropout'),
+      countShifts('unanswered').as('unanswered'),
+      countShifts('at_risk').as('atRisk'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { ...counts, at_risk: atRisk };
+}
