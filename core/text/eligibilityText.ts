@@ -70,6 +70,12 @@ function describeReason(
   }
 }
 
+function describeRest(booking: Booking, shift: ShiftFacts): string {
+  const gapMinutes = getGapMinutes(booking, shift);
+  const amount = gapMinutes === 0 ? 'No' : `Only ${describeHours(gapMinutes)}`;
+  return `${amount} rest ${booking.startMs < shift.startMs ? 'before' : 'after'} this shift`;
+}
+
 function describeWarning(
   warning: EligibilityWarning,
   { shift, eligibility }: Evaluation,
@@ -84,7 +90,7 @@ function describeWarning(
       return 'Usually unavailable at this time';
     case 'rest':
       return shortRestBooking
-        ? `Only ${describeHours(getGapMinutes(shortRestBooking, shift))} rest ${shortRestBooking.startMs < shift.startMs ? 'before' : 'after'} this shift`
+        ? describeRest(shortRestBooking, shift)
         : 'Too little rest';
     case 'average':
       return 'Would average over 48 h a week';

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -34,6 +35,7 @@ function NoLocationState(): ReactNode {
 
 export function RotaScreen(): ReactNode {
   const { width } = useWindowDimensions();
+  const isFocused = useIsFocused();
   const locations = useAllPages(locationEndpoints.list, {});
   const selection = useRotaSelection(locations.data ?? []);
   const [lastChange, setLastChange] = useState<UndoableChange>();
@@ -58,7 +60,7 @@ export function RotaScreen(): ReactNode {
           lastChange={lastChange}
           onUndone={() => setLastChange(undefined)}
         />
-        {shiftId ? (
+        {shiftId && isFocused ? (
           <ShiftSheet
             key={shiftId}
             shiftId={shiftId}

@@ -1,6 +1,5 @@
 import type { Candidate } from '@rotaloom/core/contract/shifts';
 import type { IneligibilityReason } from '@rotaloom/core/rules/eligibility';
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -11,7 +10,7 @@ import {
   Text,
   type BadgeProps,
 } from '@/components/common';
-import { useToast } from '@/hooks';
+import { usePhoneCall } from '@/hooks/usePhoneCall';
 import { formatHours } from '@/utils/format';
 
 const REASON_BADGES: Record<IneligibilityReason, BadgeProps> = {
@@ -50,7 +49,7 @@ export function CandidateRow({
   disabled,
   onSelect,
 }: CandidateRowProps): ReactNode {
-  const { showToast } = useToast();
+  const startCall = usePhoneCall();
   const {
     displayName,
     eligible,
@@ -62,13 +61,9 @@ export function CandidateRow({
   } = candidate;
   const actionLabel = getActionLabel(candidate, assignLabel);
 
-  function callMember(phoneNumber: string): void {
-    openURL(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`).catch(() =>
-      showToast(`This device cannot make calls. Dial ${phoneNumber}.`, {
-        tone: 'info',
-      }),
-    );
-  }
+  const reasonBadges = reasons.map((reason) => (
+    <Badge key={reason} {...REASON_BADGES[reason]} />
+  ));
 
   return (
     <View
@@ -97,14 +92,11 @@ export function CandidateRow({
             {explanation}
           </Text>
         ))}
-        {!eligible && (
-          <View className="flex-row flex-wrap gap-1 pt-1">
-            {reasons.map((reason) => (
-              <Badge key={reason} {...REASON_BADGES[reason]} />
-            ))}
-          </View>
+        {!eligible && actionLabel && (
+          <View className="pt-1">{reasonBadges}</View>
         )}
       </View>
+      {!actionLabel && <View className="items-end gap-1">{reasonBadges}</View>}
       {actionLabel && (
         <View className="flex-row items-center gap-1">
           {phone ? (
@@ -112,7 +104,7 @@ export function CandidateRow({
               icon="phone"
               color="muted"
               label={`Call ${displayName} on ${phone}`}
-              onPress={() => callMember(phone)}
+              onPress={() => startCall(phone)}
             />
           ) : null}
           <Button

@@ -55,7 +55,7 @@ export function RotaBuilder({
   const rota = query.data ?? null;
   const week = { location, weekStart, rota };
   const fill = useRotaFill(week, reportOutcome);
-  const actions = useRotaActions(rota, (name) => setModal({ name }));
+  const actions = useRotaActions(week, (name) => setModal({ name }));
   const hasShifts = rota !== null && rota.shifts.length > 0;
   const closeModal = (): void => setModal(undefined);
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { RotaTransferSheet } from '@/components/exports/RotaTransferSheet';
 import { OpenWeekSheet } from '@/components/openShifts/OpenWeekSheet';
 import { ApplyTemplateSheet } from '@/components/templates/ApplyTemplateSheet';
 import { SaveTemplateSheet } from '@/components/templates/TemplateNameSheet';
@@ -63,6 +64,15 @@ export function RotaModal({
       return rota && <SaveTemplateSheet rotaId={rota.id} onClose={onClose} />;
     case 'openWeek':
       return rota && <OpenWeekSheet rotaId={rota.id} onClose={onClose} />;
+    case 'export':
+      return (
+        <RotaTransferSheet
+          rotaId={rota?.id}
+          locationId={location.id}
+          weekStart={weekStart}
+          onClose={onClose}
+        />
+      );
     case 'publish':
       return (
         rota && (

@@ -1,5 +1,6 @@
-import type { RotaDetail } from '@rotaloom/core/contract/rotas';
 import type { SheetAction } from '@/components/modals/ActionSheet';
+import { useAppNavigation } from '@/hooks';
+import type { RotaWeek } from '@/hooks/useRotaQuery';
 import { countVacancies } from './shiftStatus';
 
 export type RotaModalName =
@@ -10,6 +11,7 @@ export type RotaModalName =
   | 'applyTemplate'
   | 'saveTemplate'
   | 'openWeek'
+  | 'export'
   | 'publish';
 
 export interface RotaAction extends SheetAction {
@@ -18,9 +20,10 @@ export interface RotaAction extends SheetAction {
 }
 
 export function useRotaActions(
-  rota: RotaDetail | null | undefined,
+  { location, weekStart, rota }: RotaWeek,
   openModal: (name: RotaModalName) => void,
 ): RotaAction[] {
+  const { navigate } = useAppNavigation();
   const hasShifts = rota?.shifts.some((shift) => !shift.cancelled) ?? false;
   const hasVacancies =
     rota?.shifts.some((shift) => countVacancies(shift) > 0) ?? false;
@@ -45,6 +48,15 @@ export function useRotaActions(
       isPrimary: true,
       onPress: () => openModal('applyTemplate'),
     },
+    hasVacancies && {
+      title: 'Auto-fill',
+      subtitle: 'Propose people for every open place',
+      icon: 'zap',
+      tone: 'warning',
+      isPrimary: true,
+      onPress: () =>
+        navigate('AutoFill', { weekStart, locationId: location.id }),
+    },
     rota?.status === 'published' &&
       hasVacancies && {
         title: 'Post open places',
@@ -59,6 +71,20 @@ export function useRotaActions(
       icon: 'bookmark',
       tone: 'success',
       onPress: () => openModal('saveTemplate'),
+    },
+    {
+      title: 'Print, export or import',
+      subtitle: 'A wall rota, or a spreadsheet',
+      icon: 'printer',
+      tone: 'neutral',
+      onPress: () => openModal('export'),
+    },
+    {
+      title: 'All locations',
+      subtitle: 'Copy or publish this week for many',
+      icon: 'grid',
+      tone: 'neutral',
+      onPress: () => navigate('WeekOverview', { weekStart }),
     },
   ];
   return actions.filter((action) => action !== false);

@@ -6,7 +6,7 @@ import {
   type Selectable,
   type SelectQueryBuilder,
 } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
+import type { QueryContext } from '../../platform/actions/context';
 import type { Assignments, DB } from '../../platform/database/schema.generated';
 
 export interface AssignmentRow extends Selectable<Assignments> {
@@ -22,7 +22,7 @@ export type AssignmentSelect = SelectQueryBuilder<
 export function selectAssignments({
   db,
   orgId,
-}: OrganisationContext): AssignmentSelect {
+}: QueryContext): AssignmentSelect {
   return db
     .selectFrom('assignments')
     .selectAll('assignments')
@@ -31,7 +31,7 @@ export function selectAssignments({
 }
 
 export function selectActiveAssignments(
-  context: OrganisationContext,
+  context: QueryContext,
 ): AssignmentSelect {
   return selectAssignments(context).where(
     'assignments.status',

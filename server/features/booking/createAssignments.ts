@@ -7,6 +7,7 @@ import { announceOffers } from './offers';
 import {
   planAssignments,
   type AssignmentRequest,
+  type ExtraCheck,
   type PlannedAssignment,
   type SkippedRequest,
 } from './planAssignments';
@@ -86,6 +87,7 @@ function recordCreation(
 export async function createAssignmentsWherePossible(
   context: OrganisationContext,
   requests: readonly AssignmentRequest[],
+  extraCheck: ExtraCheck = {},
 ): Promise<{ created: AssignmentRow[]; skipped: SkippedRequest[] }> {
   if (requests.length === 0) return { created: [], skipped: [] };
   const shiftIds = requests.map((request) => request.shiftId);
@@ -98,6 +100,7 @@ export async function createAssignmentsWherePossible(
     context,
     requests,
     shiftsById,
+    extraCheck,
   );
 
   const created = planned.map((assignment) =>

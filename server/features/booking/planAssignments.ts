@@ -9,6 +9,8 @@ import {
   type AssignmentSnapshot,
   type Pricing,
 } from '@rotaloom/core/rules/payTerms';
+import type { PlainDate } from '@rotaloom/core/rules/time';
+import type { Evaluation } from '@rotaloom/core/text/eligibilityText';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { ApiError, ConflictError, NotFoundError } from '../../platform/errors';
@@ -49,7 +51,16 @@ export interface SkippedRequest extends AssignmentRequest {
   error: ApiError;
 }
 
-interface Batch {
+/** For a caller that is stricter than eligibility, as auto-fill is about warnings. */
+export interface ExtraCheck {
+  averagingWeekStart?: PlainDate;
+  findError?: (
+    evaluation: Evaluation,
+    shift: ShiftSummary,
+  ) => ApiError | undefined;
+}
+
+interface Batch extends Pick<ExtraCheck, 'findError'> {
   shiftsById: ReadonlyMap<string, ShiftSummary>;
   assigneeIdsByShiftId: Map<string, Set<string>>;
   facts: EligibilityFacts;
@@ -102,6 +113,8 @@ function planAssignment(
   });
   if (!evaluation.eligibility.eligible)
     return createIneligibleError(context, evaluation);
+  const extraError = batch.findError?.(evaluation, shift);
+  if (extraError) return extraError;
 
   const snapshot = request.accept ? takeSnapshot(pricing, shift) : null;
   if (request.accept && !snapshot) return createNoRateError();
@@ -120,9 +133,11 @@ export async function planAssignments(
   context: OrganisationContext,
   requests: readonly AssignmentRequest[],
   shiftsById: ReadonlyMap<string, ShiftSummary>,
+  { averagingWeekStart, findError }: ExtraCheck,
 ): Promise<{ planned: PlannedAssignment[]; skipped: SkippedRequest[] }> {
   const shifts = [...shiftsById.values()];
   const batch: Batch = {
+    findError,
     shiftsById,
     assigneeIdsByShiftId: await loadAssigneeIds(context, [
       ...shiftsById.keys(),
@@ -130,6 +145,7 @@ export async function planAssignments(
     facts: await loadEligibilityFacts(context, {
       memberIds: requests.map((request) => request.memberId),
       shifts,
+      averagingWeekStart,
     }),
     pricing: await loadPricing(context, shifts),
   };

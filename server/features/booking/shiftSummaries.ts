@@ -4,7 +4,7 @@ import type { PayTerms } from '@rotaloom/core/rules/payTerms';
 import { priceWork, type WorkPeriod } from '@rotaloom/core/rules/pricing';
 import { describeInterval } from '@rotaloom/core/text/messageFormat';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
+import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import type {
   DB,
@@ -26,7 +26,7 @@ export function selectShiftSummaries({
   db,
   orgId,
   organisation,
-}: OrganisationContext): SelectQueryBuilder<
+}: QueryContext): SelectQueryBuilder<
   DB,
   'shifts' | 'rotas' | 'jobs' | 'locations',
   ShiftSummary
@@ -60,7 +60,7 @@ export function selectShiftSummaries({
 }
 
 export async function loadShiftSummaries(
-  context: OrganisationContext,
+  context: QueryContext,
   shiftIds: readonly string[],
 ): Promise<Map<string, ShiftSummary>> {
   if (shiftIds.length === 0) return new Map();
@@ -72,7 +72,7 @@ export async function loadShiftSummaries(
 }
 
 export function getShiftSummary(
-  context: OrganisationContext,
+  context: QueryContext,
   shiftId: string,
 ): Promise<ShiftSummary> {
   return selectShiftSummaries(context)

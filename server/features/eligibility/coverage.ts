@@ -2,12 +2,12 @@ import { NO_EXPIRY_DATE } from '@rotaloom/core/rules/eligibilityFacts';
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import { getRequired } from '@rotaloom/core/collections';
 import { sql } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
+import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 
 /** For every member of `memberIds`, the last date that an approved upload covers, by compliance type id. */
 export async function loadCoverage(
-  { db, orgId }: OrganisationContext,
+  { db, orgId }: QueryContext,
   memberIds: readonly string[],
   typeIds: readonly string[],
 ): Promise<Map<string, Map<string, PlainDate>>> {

@@ -15,7 +15,7 @@ import {
 } from '@rotaloom/core/rules/eligibilityFacts';
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import type { Evaluation } from '@rotaloom/core/text/eligibilityText';
-import type { OrganisationContext } from '../../platform/actions/context';
+import type { QueryContext } from '../../platform/actions/context';
 import { loadMemberFacts } from './memberFacts';
 import { loadRequirements } from './requirements';
 
@@ -33,7 +33,7 @@ interface FactsQuery {
 
 /** All that `evaluateEligibility` needs for any pair of these members and shifts, in at most seven statements. */
 export async function loadEligibilityFacts(
-  context: OrganisationContext,
+  context: QueryContext,
   { memberIds, shifts, averagingWeekStart }: FactsQuery,
 ): Promise<EligibilityFacts> {
   if (shifts.length === 0) return { members: new Map(), shifts: new Map() };

@@ -10,7 +10,7 @@ import {
   toWeeklyRange,
 } from '@rotaloom/core/rules/workingTime';
 import { sql, type RawBuilder } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
+import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { loadCoverage } from './coverage';
 import { listRequiredTypeIds } from './requirements';
@@ -44,7 +44,7 @@ function computeAverageLimit(
 
 /** `shifts` must not be empty. The facts hold only what can affect those shifts. */
 export async function loadMemberFacts(
-  context: OrganisationContext,
+  context: QueryContext,
   memberIds: readonly string[],
   shifts: readonly ShiftFacts[],
   averagingWeekStart: PlainDate | undefined,

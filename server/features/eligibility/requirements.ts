@@ -8,7 +8,7 @@ import type {
   ShiftRequirements,
 } from '@rotaloom/core/rules/eligibilityFacts';
 import { sql, type RawBuilder } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
+import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 
 interface JobAtLocation {
@@ -38,7 +38,7 @@ function selectTypes(
 
 /** Returns a look-up for any of `shifts`. */
 export async function loadRequirements(
-  { db, orgId, organisation }: OrganisationContext,
+  { db, orgId, organisation }: QueryContext,
   shifts: readonly JobAtLocation[],
 ): Promise<(shift: JobAtLocation) => ShiftRequirements> {
   const jobIds = removeDuplicates(shifts.map((shift) => shift.jobId));

@@ -18,7 +18,7 @@ import {
   createBookedPeriod,
 } from '@rotaloom/core/rules/workingTime';
 import { sql } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
+import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 
 export interface WorkHistory {
@@ -51,7 +51,7 @@ function getBookingWindow(shifts: readonly ShiftFacts[]): Interval {
 
 /** By member id, the assignments that can affect eligibility for `shifts`. */
 export async function loadBookings(
-  { db, orgId, organisation }: OrganisationContext,
+  { db, orgId, organisation }: QueryContext,
   memberIds: readonly string[],
   shifts: readonly ShiftFacts[],
 ): Promise<Map<string, Booking[]>> {
@@ -102,7 +102,7 @@ export async function loadBookings(
 
 /** By member id, the work in the weeks that are averaged with the week of `weekStart`. */
 export async function loadWorkHistory(
-  { db, orgId }: OrganisationContext,
+  { db, orgId }: QueryContext,
   memberIds: readonly string[],
   weekStart: PlainDate,
 ): Promise<Map<string, WorkHistory>> {

@@ -52,7 +52,7 @@ export async function listShifts(
   };
 }
 
-/** The most used first. */
+/** The most used times, in order of their start. */
 export async function listRecentTimes(
   context: MemberContext,
   locationId: string,
@@ -80,6 +80,7 @@ export async function listRecentTimes(
   return {
     times: groups
       .slice(0, MAX_RECENT_TIMES)
-      .flatMap((group) => group.slice(0, 1)),
+      .flatMap((group) => group.slice(0, 1))
+      .sort((first, second) => first.start.localeCompare(second.start)),
   };
 }

@@ -15,7 +15,7 @@ export function DayHeaderRow({
   corner: ReactNode;
 }): ReactNode {
   return (
-    <View className="flex-row border-b border-border">
+    <View className="z-10 -mb-px flex-row border-b border-border">
       <PinnedCell>{corner}</PinnedCell>
       {listWeekDates(weekStart).map((date) => (
         <View

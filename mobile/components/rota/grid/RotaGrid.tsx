@@ -8,6 +8,7 @@ import {
   View,
   type ScrollView,
 } from 'react-native';
+import { Divider } from '@/components/common';
 import { ContentLayoutContext } from '@/components/common/contentLayout';
 import { useRefreshControl } from '@/components/common/useRefreshControl';
 import { useIsWide } from '@/hooks';
@@ -107,6 +108,7 @@ export function RotaGrid({
                 paddingBottom: isWide ? 0 : bottomPadding,
               }}
               maintainVisibleContentPosition={{ disabled: true }}
+              ListFooterComponent={Divider}
               refreshControl={refreshControl}
             />
           </View>

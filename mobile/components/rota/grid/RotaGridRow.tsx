@@ -56,7 +56,7 @@ function DayCell({
 }
 
 export function RotaGridRow({
-  row: { group, isFirstInGroup, isLastInGroup, cells },
+  row: { group, isFirstInGroup, cells },
 }: {
   row: GridRow;
 }): ReactNode {
@@ -64,7 +64,7 @@ export function RotaGridRow({
     <View
       className={joinClasses(
         'flex-row border-border',
-        isLastInGroup && 'border-b',
+        isFirstInGroup && 'border-t',
       )}
     >
       <PinnedCell>

@@ -38,7 +38,6 @@ export interface GridRow {
   key: string;
   group: GridGroup;
   isFirstInGroup: boolean;
-  isLastInGroup: boolean;
   cells: GridCell[];
 }
 
@@ -83,13 +82,11 @@ export function groupByJob(
 
 export function groupByMember(shifts: readonly ManagedShift[]): GridGroup[] {
   const entries = shifts.flatMap((shift) =>
-    shift.assignments
-      .filter(isActiveAssignment)
-      .map((assignment) => ({
-        kind: 'assignment' as const,
-        shift,
-        assignment,
-      })),
+    shift.assignments.filter(isActiveAssignment).map((assignment) => ({
+      kind: 'assignment' as const,
+      shift,
+      assignment,
+    })),
   );
   const memberGroups = [
     ...groupByKey(entries, (entry) => entry.assignment.memberId),
@@ -134,7 +131,6 @@ export function buildGridRows(
         key: `${group.jobId ?? group.memberId ?? group.title} ${rowIndex}`,
         group,
         isFirstInGroup: rowIndex === 0,
-        isLastInGroup: rowIndex === rowCount - 1,
         cells: dates.map((date) => ({
           group,
           date,
