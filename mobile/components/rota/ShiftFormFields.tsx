@@ -7,7 +7,6 @@ import {
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
-  ChoiceField,
   FieldFrame,
   Grid,
   Pill,
@@ -17,23 +16,10 @@ import {
   TextField,
   TimeField,
 } from '@/components/common';
-import { useApiQuery } from '@/hooks';
+import { OpenModePicker } from '@/components/openShifts/OpenModePicker';
+import { useApiQuery, useField } from '@/hooks';
 import { useJobPicker } from '@/hooks/usePickers';
 import type { ShiftForm } from './shiftForm';
-
-const OPEN_MODE_OPTIONS = [
-  { value: 'no', label: 'I assign' },
-  { value: 'first_come', label: 'First come' },
-  { value: 'manager_picks', label: 'On request' },
-];
-
-const OPEN_MODE_HINTS = {
-  no: 'Only the people you assign see this shift.',
-  first_come:
-    'Once published, eligible people can take a place from the board.',
-  manager_picks:
-    'Once published, eligible people can ask for a place, and you pick.',
-};
 
 /** Job, days, times, places and break. `children` is the field for the days. */
 export function ShiftPatternFields({
@@ -107,16 +93,12 @@ export function ShiftOfferFields({
 }: {
   form: ShiftForm;
 }): ReactNode {
-  const openMode = useWatch({ control, name: 'open' });
+  const openMode = useField(control, 'open');
   return (
     <>
-      <ChoiceField
-        control={control}
-        name="open"
-        label="Filling the places"
-        options={OPEN_MODE_OPTIONS}
-        hint={OPEN_MODE_HINTS[openMode]}
-      />
+      <FieldFrame label="Post to the board once published">
+        <OpenModePicker value={openMode.value} onChange={openMode.onChange} />
+      </FieldFrame>
       <TextField
         control={control}
         name="notes"

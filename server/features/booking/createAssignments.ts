@@ -87,7 +87,7 @@ function recordCreation(
 export async function createAssignmentsWherePossible(
   context: OrganisationContext,
   requests: readonly AssignmentRequest[],
-  extraCheck: ExtraCheck = {},
+  extraCheck?: ExtraCheck,
 ): Promise<{ created: AssignmentRow[]; skipped: SkippedRequest[] }> {
   if (requests.length === 0) return { created: [], skipped: [] };
   const shiftIds = requests.map((request) => request.shiftId);

@@ -133,7 +133,7 @@ export async function planAssignments(
   context: OrganisationContext,
   requests: readonly AssignmentRequest[],
   shiftsById: ReadonlyMap<string, ShiftSummary>,
-  { averagingWeekStart, findError }: ExtraCheck,
+  { averagingWeekStart, findError }: ExtraCheck = {},
 ): Promise<{ planned: PlannedAssignment[]; skipped: SkippedRequest[] }> {
   const shifts = [...shiftsById.values()];
   const batch: Batch = {
