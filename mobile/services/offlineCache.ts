@@ -5,9 +5,11 @@ import type { Endpoint } from '@rotaloom/core/contract/endpoint';
 import { jobEndpoints } from '@rotaloom/core/contract/jobs';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { notificationEndpoints } from '@rotaloom/core/contract/notifications';
+import { openShiftEndpoints } from '@rotaloom/core/contract/openShifts';
 import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
 import { rotaEndpoints } from '@rotaloom/core/contract/rotas';
 import { shiftEndpoints } from '@rotaloom/core/contract/shifts';
+import { swapEndpoints } from '@rotaloom/core/contract/swaps';
 import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
 import { uploadEndpoints } from '@rotaloom/core/contract/uploads';
 import { DAY_MS } from '@rotaloom/core/rules/time';
@@ -29,6 +31,8 @@ const ALLOW_LIST: [endpoint: Endpoint, maxEntries: number][] = [
   [organisationEndpoints.listMemberships, 1],
   [assignmentEndpoints.list, 8],
   [documentEndpoints.list, 8],
+  [swapEndpoints.list, 8],
+  [openShiftEndpoints.list, 2],
   [organisationEndpoints.get, 4],
   [locationEndpoints.list, 4],
   [jobEndpoints.getTree, 2],
@@ -40,6 +44,7 @@ const ALLOW_LIST: [endpoint: Endpoint, maxEntries: number][] = [
   [uploadEndpoints.listForDocument, 20],
   [notificationEndpoints.list, 2],
   [notificationEndpoints.countUnread, 2],
+  [shiftEndpoints.listCandidates, 5],
 ];
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];

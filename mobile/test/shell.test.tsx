@@ -234,7 +234,7 @@ describe('settings', () => {
   test('signing out revokes the token', async () => {
     const auth = new FakeAuthClient();
     await openSignedIn('settings', { auth });
-    await pressButton(/Sign out.*amara/);
+    await pressButton('Sign out');
     await screen.findByLabelText('E-mail address');
     expect(auth.revokedTokens).toEqual([TEST_SESSION.token]);
   });

@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import { addDays, getLocalDate, getWeekStart } from '@rotaloom/core/rules/time';
 import type { TestUser } from '../support/agency';
 
 /** Opens `path` in `user`'s organisation, skipping the sign-in screens. */
@@ -20,4 +21,15 @@ export async function openApp(
     },
   );
   await page.goto(path);
+}
+
+/** Covered screens stay in the page, hidden, so `getByText` alone can match them too. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** 09:00 UTC on Tuesday of next week. Browser tests run on the real clock. */
+export function getNextWeekShiftStart(): string {
+  const today = getLocalDate(new Date().toISOString(), 'Europe/London');
+  return `${addDays(getWeekStart(today), 8)}T09:00:00.000Z`;
 }

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { parse } from 'expo-linking';
 import { useEffect, type ReactNode } from 'react';
 import { CreateOrganisationScreen } from '@/app/forms/create-organisation';
+import { DeleteAccountScreen } from '@/app/pages/delete-account';
 import { OrganisationsScreen } from '@/app/pages/organisations';
 import { RouteFrame } from '@/components/shell/RouteFrame';
 import { useOrganisations } from '@/contexts/OrganisationsContext';
@@ -37,6 +38,7 @@ export function OnboardingNavigator(): ReactNode {
           name="CreateOrganisation"
           component={CreateOrganisationScreen}
         />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
     </ThemedContainer>
   );

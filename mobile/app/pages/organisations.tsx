@@ -6,6 +6,7 @@ import {
   QueryView,
   Screen,
 } from '@/components/common';
+import { DeleteAccountRow } from '@/components/shell/DeleteAccountRow';
 import { MembershipCard } from '@/components/shell/MembershipCard';
 import { SignOutRow } from '@/components/shell/SignOutRow';
 import { useOrganisations } from '@/contexts/OrganisationsContext';
@@ -59,6 +60,7 @@ export function OrganisationsScreen(): ReactNode {
       {!currentMembership && (
         <MenuGroup title="Account">
           <SignOutRow />
+          <DeleteAccountRow />
         </MenuGroup>
       )}
     </Screen>

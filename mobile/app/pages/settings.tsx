@@ -8,6 +8,7 @@ import {
   Screen,
   type PillOption,
 } from '@/components/common';
+import { DeleteAccountRow } from '@/components/shell/DeleteAccountRow';
 import { SignOutRow } from '@/components/shell/SignOutRow';
 import type { ThemePreference } from '@/contexts/ThemeContext';
 import {
@@ -91,13 +92,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => navigate('CloseOrganisation')}
           />
         )}
-        <MenuRow
-          icon="trash-2"
-          tone="danger"
-          title="Delete account"
-          subtitle="Leave every organisation for good"
-          onPress={() => navigate('DeleteAccount')}
-        />
+        <DeleteAccountRow />
       </MenuGroup>
     </Screen>
   );

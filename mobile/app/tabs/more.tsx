@@ -1,3 +1,4 @@
+import { ROLE_LABELS } from '@rotaloom/core/text/roles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MENU_GROUPS, type MenuEntry } from '@/app/navigation/area';
@@ -5,7 +6,6 @@ import { Avatar, MenuGroup, MenuRow, Screen } from '@/components/common';
 import { SignOutRow } from '@/components/shell/SignOutRow';
 import { useRegistry } from '@/contexts/RegistryContext';
 import { useAppNavigation, useIsWide, useMembership } from '@/hooks';
-import { ROLE_LABELS } from '@/utils/roleLabels';
 
 type GroupName = MenuEntry['group'];
 

@@ -29,6 +29,7 @@ export { FormError, Notice } from './Notice';
 export { PagedList, VirtualList } from './PagedList';
 export { Pill, PillRow, PillTabs, type PillOption } from './Pills';
 export { ProgressBar } from './ProgressBar';
+export { QueryScreen } from './QueryScreen';
 export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';
 export { Section } from './Section';

@@ -3,6 +3,7 @@ import {
   type Membership,
 } from '@rotaloom/core/contract/organisations';
 import { getLocalDate } from '@rotaloom/core/rules/time';
+import { ROLE_LABELS } from '@rotaloom/core/text/roles';
 import type { ReactNode } from 'react';
 import {
   Avatar,
@@ -15,7 +16,6 @@ import { isAccessible } from '@/contexts/OrganisationsContext';
 import { useApiMutation } from '@/hooks';
 import { useOpenOrganisation } from '@/hooks/useOpenOrganisation';
 import { formatDate } from '@/utils/format';
-import { ROLE_LABELS } from '@/utils/roleLabels';
 
 interface MembershipCardProps {
   membership: Membership;

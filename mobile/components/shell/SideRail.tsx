@@ -1,3 +1,4 @@
+import { ROLE_LABELS } from '@rotaloom/core/text/roles';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,7 +6,6 @@ import { Avatar, Badge, Icon, Text, Touchable } from '@/components/common';
 import { useAppNavigation, useMembership } from '@/hooks';
 import { joinClasses } from '@/utils/classNames';
 import { formatNumber } from '@/utils/format';
-import { ROLE_LABELS } from '@/utils/roleLabels';
 import { Logo } from './Logo';
 import { getTabLabel, useTabItems, type TabItem } from './useTabItems';
 
