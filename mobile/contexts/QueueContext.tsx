@@ -17,6 +17,7 @@ import { getStorageKey } from '@/services/userStorage';
 import { useSession } from './AuthContext';
 import { MembershipContext, useMembership } from './MembershipContext';
 import { isAccessible, useOrganisations } from './OrganisationsContext';
+import { useToast } from './ToastContext';
 import { useRequiredContext } from './useRequiredContext';
 
 export const QueueContext = createContext<ActionQueue | null>(null);
@@ -24,6 +25,7 @@ export const QueueContext = createContext<ActionQueue | null>(null);
 export function QueueProvider({ children }: PropsWithChildren): ReactNode {
   const api = useApi();
   const queryClient = useQueryClient();
+  const { showToast } = useToast();
   const storageKey = getStorageKey(
     'queue',
     useSession().userId,
@@ -37,6 +39,9 @@ export function QueueProvider({ children }: PropsWithChildren): ReactNode {
         api.request(endpoint, input, { idempotencyKey }),
       refreshData: ({ endpoint }) =>
         invalidateTopics(queryClient, endpoint.topics),
+      onSuccess({ successMessage }) {
+        if (successMessage) showToast(successMessage);
+      },
     });
     function flushIfActive(isActive: boolean): void {
       if (isActive) void queue.flush();
@@ -48,7 +53,7 @@ export function QueueProvider({ children }: PropsWithChildren): ReactNode {
       unsubscribeFromFocus();
       queue.stop();
     };
-  }, [queue, api, queryClient]);
+  }, [queue, api, queryClient, showToast]);
 
   return <QueueContext value={queue}>{children}</QueueContext>;
 }

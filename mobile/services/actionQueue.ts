@@ -12,6 +12,8 @@ export interface ActionSummary {
   label: string;
   /** Identifies the record to the user if the action fails, such as "Thu 14 Jan, 22:00–06:00". */
   description: string;
+  /** Shown as a toast when the server has confirmed the action. */
+  successMessage?: string;
 }
 
 export interface QueuedAction extends ActionSummary {
@@ -28,6 +30,7 @@ export interface QueueTransport {
   sendAction(action: QueuedAction): Promise<unknown>;
   /** Reloads the data that `action` affects. */
   refreshData(action: QueuedAction): Promise<void>;
+  onSuccess?: (action: QueuedAction) => void;
 }
 
 const MAX_SERVER_ERRORS = 5;
@@ -124,6 +127,7 @@ export class ActionQueue {
     // Refreshing first keeps the old state from showing between "pending" and the new state.
     await transport.refreshData(action);
     await this.removeAction(action);
+    this.transport?.onSuccess?.(action);
     this.retryDelayMs = FIRST_RETRY_DELAY_MS;
     return true;
   }

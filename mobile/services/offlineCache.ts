@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
 import { documentEndpoints } from '@rotaloom/core/contract/documents';
+import { earningsEndpoints } from '@rotaloom/core/contract/earnings';
 import type { Endpoint } from '@rotaloom/core/contract/endpoint';
 import { jobEndpoints } from '@rotaloom/core/contract/jobs';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
@@ -30,6 +31,7 @@ const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 const ALLOW_LIST: [endpoint: Endpoint, maxEntries: number][] = [
   [organisationEndpoints.listMemberships, 1],
   [assignmentEndpoints.list, 8],
+  [timesheetEndpoints.listCurrent, 2],
   [documentEndpoints.list, 8],
   [swapEndpoints.list, 8],
   [openShiftEndpoints.list, 2],
@@ -39,7 +41,7 @@ const ALLOW_LIST: [endpoint: Endpoint, maxEntries: number][] = [
   [rotaEndpoints.list, 8],
   [rotaEndpoints.get, 3],
   [shiftEndpoints.get, 50],
-  [timesheetEndpoints.list, 10],
+  [earningsEndpoints.get, 2],
   [documentEndpoints.get, 20],
   [uploadEndpoints.listForDocument, 20],
   [notificationEndpoints.list, 2],

@@ -13,6 +13,11 @@
   scrollbar-width: thin;
 }
 
+/* Lets a long unbroken word wrap inside a row, as it does on a phone. */
+:where(.shrink, .flex-1) {
+  min-width: 0;
+}
+
 :root :focus-visible {
   outline: 2px solid var(--color-info-text);
   outline-offset: -2px;

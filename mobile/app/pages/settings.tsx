@@ -80,6 +80,13 @@ export function SettingsScreen(): ReactNode {
           subtitle="Sign out of a lost or old one"
           onPress={() => navigate('Devices')}
         />
+        <MenuRow
+          icon="download"
+          tone="accent"
+          title="Download my data"
+          subtitle="A copy of what is held about you"
+          onPress={() => navigate('PersonalData')}
+        />
         <SignOutRow />
       </MenuGroup>
       <MenuGroup title="Leaving Rotaloom">

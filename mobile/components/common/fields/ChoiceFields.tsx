@@ -65,13 +65,14 @@ export function ChoiceField<Values extends FieldValues, Output>({
   );
 }
 
-/** Holds a sorted array of weekdays, 1 (Monday) to 7. */
+/** Holds a sorted array of weekdays, 1 (Monday) to 7. With `single` it holds one. */
 export function WeekdaysField<Values extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
-}: FieldProps<Values, Output>): ReactNode {
+  single,
+}: FieldProps<Values, Output> & { single?: boolean }): ReactNode {
   const { value, onChange, error } = useField(control, name);
   const selectedWeekdays: number[] = value ?? [];
 
@@ -85,16 +86,22 @@ export function WeekdaysField<Values extends FieldValues, Output>({
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View role="group" aria-label={label} className="-mx-0.5 flex-row">
+      <View
+        role={single ? 'radiogroup' : 'group'}
+        aria-label={label}
+        className="-mx-0.5 flex-row"
+      >
         {WEEKDAYS.map((weekday) => {
           const isSelected = selectedWeekdays.includes(weekday);
           return (
             <Touchable
               key={weekday}
-              role="checkbox"
+              role={single ? 'radio' : 'checkbox'}
               aria-checked={isSelected}
               aria-label={formatWeekday(weekday)}
-              onPress={() => toggleWeekday(weekday)}
+              onPress={() =>
+                single ? onChange([weekday]) : toggleWeekday(weekday)
+              }
               className="flex-1 rounded-lg p-0.5"
             >
               <View
