@@ -3,7 +3,10 @@ import type { Instant } from '@rotaloom/core/rules/time';
 import { sql } from 'kysely';
 import type { DocumentQuery } from '../compliance/documentQuery';
 
-export interface DocumentCheck extends DocumentSummary {
+export interface DocumentCheck extends Pick<
+  DocumentSummary,
+  'typeName' | 'complianceStatus' | 'coveredUntil'
+> {
   /** The approval that lasts longest, even if it has expired. */
   approval: {
     reviewerName: string | null;
@@ -14,7 +17,7 @@ export interface DocumentCheck extends DocumentSummary {
 
 export function selectApprovals(
   query: DocumentQuery,
-): DocumentQuery<DocumentCheck> {
+): DocumentQuery<DocumentSummary & DocumentCheck> {
   return query.select(
     sql<DocumentCheck['approval']>`(
       select json_build_object(

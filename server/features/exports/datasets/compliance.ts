@@ -12,6 +12,7 @@ import {
 import { CURSOR_BATCH_SIZE } from './dataset';
 
 type ComplianceRow = DocumentCheck & {
+  memberName: string;
   email: string | null;
   payrollId: string | null;
 };

@@ -27,19 +27,28 @@ const CELL_PADDING = 5;
 const SHIFT_GAP = 5;
 const MIN_ROW_HEIGHT = 70;
 
+export type WallShift = Pick<
+  StaffedShift,
+  | 'jobId'
+  | 'jobName'
+  | 'date'
+  | 'start'
+  | 'end'
+  | 'timeZone'
+  | 'headcount'
+  | 'assignees'
+>;
+
 export interface WallRota {
   organisationName: string;
   locationName: string;
   weekStart: PlainDate;
   isDraft: boolean;
   printedOn: PlainDate;
-  shifts: StaffedShift[];
+  shifts: WallShift[];
 }
 
-function describeShift(
-  shift: StaffedShift,
-  includesDrafts: boolean,
-): TextBlock[] {
+function describeShift(shift: WallShift, includesDrafts: boolean): TextBlock[] {
   const { start, end, timeZone, headcount } = shift;
   const assignees = shift.assignees.filter(
     ({ status }) => includesDrafts || status !== 'draft',
