@@ -11,6 +11,7 @@ import {
   FormScreen,
   TextField,
 } from '@/components/common';
+import { FullExportCard } from '@/components/exports/ArchiveCards';
 import { useApiForm, useApiMutation, useMembership } from '@/hooks';
 import { formatDate, getToday } from '@/utils/format';
 
@@ -46,6 +47,7 @@ export function CloseOrganisationScreen(): ReactNode {
           text={`On ${erasureDate}, its people, rotas, documents and pay records are erased for good.`}
         />
       </Card>
+      <FullExportCard />
       <FormCard>
         <TextField
           control={form.control}

@@ -10,6 +10,7 @@ import {
   Screen,
   Text,
 } from '@/components/common';
+import { PersonalDataCard } from '@/components/exports/ArchiveCards';
 import { ConfirmDialog } from '@/components/modals';
 import {
   isAccessible,
@@ -77,6 +78,11 @@ export function DeleteAccountScreen(): ReactNode {
             ))
         }
       </QueryView>
+      <Text color="muted" className="px-1">
+        An organisation that you have already left keeps your approved
+        documents, and your name on worked shifts, for its own legal period.
+      </Text>
+      <PersonalDataCard />
       {dialog.isOpen && (
         <ConfirmDialog
           title="Delete your account?"

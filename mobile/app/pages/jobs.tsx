@@ -7,6 +7,7 @@ import {
   Screen,
   SearchBox,
 } from '@/components/common';
+import { TransferButton } from '@/components/exports/TransferButton';
 import { JobSheet } from '@/components/jobs/JobSheet';
 import { JobTreeList } from '@/components/jobs/JobTreeList';
 import { useApiQuery } from '@/hooks';
@@ -48,6 +49,7 @@ export function JobsScreen(): ReactNode {
       scroll={false}
       action={
         <>
+          <TransferButton kind="jobs" />
           <Button
             label="Add"
             accessibilityLabel="Add job"

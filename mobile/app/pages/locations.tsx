@@ -11,6 +11,7 @@ import {
   SearchBox,
   type EmptyStateProps,
 } from '@/components/common';
+import { TransferButton } from '@/components/exports/TransferButton';
 import { LocationRow } from '@/components/locations/LocationRow';
 import { LocationSheet } from '@/components/locations/LocationSheet';
 import { useDebouncedValue, usePagedQuery } from '@/hooks';
@@ -61,6 +62,7 @@ export function LocationsScreen(): ReactNode {
       scroll={false}
       action={
         <>
+          <TransferButton kind="locations" />
           <Button
             label="Add"
             accessibilityLabel="Add location"

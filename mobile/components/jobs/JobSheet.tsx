@@ -22,7 +22,13 @@ import {
   TextField,
 } from '@/components/common';
 import { FormSheet, type Option } from '@/components/modals';
-import { useApiForm, useApiMutation, useMembership, useToast } from '@/hooks';
+import {
+  useApiForm,
+  useApiMutation,
+  useAppNavigation,
+  useMembership,
+  useToast,
+} from '@/hooks';
 import { useComplianceTypeOptions } from '@/hooks/useDocuments';
 import { useEditBaseline } from '@/hooks/useEditBaseline';
 import { toNamedOption, useJobPicker } from '@/hooks/usePickers';
@@ -81,6 +87,7 @@ export function JobSheet({
 }: JobSheetProps): ReactNode {
   const { timeZone } = useMembership();
 
+  const { navigate } = useAppNavigation();
   const { showToast } = useToast();
   const tree = buildJobTree(jobs);
   const subtree = job ? listJobAndDescendants(tree, job.id) : [];
@@ -103,7 +110,11 @@ export function JobSheet({
   ): Promise<void> {
     await update.mutateAsync({ params: { id: jobId }, body: changes });
     if ('payRate' in changes || 'upcomingRate' in changes) {
-      showToast('Saved. Accepted shifts keep their rate.');
+      const action = {
+        label: 'Reprice',
+        onPress: () => navigate('Reprice', { jobId }),
+      };
+      showToast('Saved. Accepted shifts keep their rate.', { action });
     } else showToast('Job saved');
   }
 

@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from 'react';
 import { SelectField, SwitchField, TextField } from '@/components/common';
 import { FormSheet } from '@/components/modals';
+import { ClientField } from '@/components/rates/ClientField';
 import { useApiForm, useApiMutation, useMembership } from '@/hooks';
 import { useEditBaseline } from '@/hooks/useEditBaseline';
 import { toTimeZoneOption, useRegionOptions } from '@/hooks/useRegionOptions';
@@ -75,6 +76,11 @@ export function LocationSheet({
         icon="globe"
         options={timeZones}
         clearable
+      />
+      <ClientField
+        control={control}
+        name="clientId"
+        label="Client (optional)"
       />
       {location && (
         <SwitchField

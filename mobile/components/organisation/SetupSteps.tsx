@@ -48,7 +48,9 @@ export function SetupSteps({ setup }: { setup: Setup }): ReactNode {
       <View className="gap-3 p-4">
         <View>
           <Text variant="section" role="heading" aria-level={2}>
-            Get ready for your first rota
+            {isSetupComplete(setup)
+              ? 'You are ready to build a rota'
+              : 'Get ready for your first rota'}
           </Text>
           <Text color="muted">{`${doneCount} of ${STEPS.length} steps done`}</Text>
         </View>

@@ -1,12 +1,11 @@
 import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
 import { useState, type ReactNode } from 'react';
 import {
-  Badge,
   Button,
+  Card,
+  DetailRow,
   ErrorState,
   LoadingState,
-  MenuGroup,
-  MenuRow,
   PillTabs,
   Section,
   Text,
@@ -14,9 +13,9 @@ import {
 import { ShiftSheet } from '@/components/rota/ShiftSheet';
 import { getAssignmentBadge } from '@/components/rota/shiftStatus';
 import { usePagedQuery } from '@/hooks';
-import { formatDate, formatTimeRange } from '@/utils/format';
+import { formatInterval } from '@/utils/format';
 
-const INITIAL_SHIFT_COUNT = 4;
+const INITIAL_SHIFT_COUNT = 3;
 const SHIFT_COUNT_STEP = 20;
 const PERIODS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -51,23 +50,28 @@ function ShiftRows({
     );
   return (
     <>
-      {assignments.items.length === 0 ? (
+      {assignments.items.length === 0 && (
         <Text color="muted">{`No ${when} shifts.`}</Text>
-      ) : (
-        <MenuGroup>
-          {assignments.items
-            .slice(0, visibleCount)
-            .map(({ shift, ...assignment }) => (
-              <MenuRow
-                key={assignment.id}
-                title={formatDate(shift.date, 'short')}
-                subtitle={`${formatTimeRange(shift, shift.timeZone)} · ${shift.jobName} · ${shift.locationName}`}
-                trailing={<Badge {...getAssignmentBadge(assignment)} />}
-                onPress={() => setOpenShiftId(shift.id)}
-              />
-            ))}
-        </MenuGroup>
       )}
+      {assignments.items
+        .slice(0, visibleCount)
+        .map(({ shift, ...assignment }) => {
+          const badge = getAssignmentBadge(assignment);
+          return (
+            <Card
+              key={assignment.id}
+              tone={badge.tone}
+              title={formatInterval(shift, shift.timeZone)}
+              badge={badge}
+              onPress={() => setOpenShiftId(shift.id)}
+            >
+              <DetailRow
+                icon="briefcase"
+                text={`${shift.jobName} · ${shift.locationName}`}
+              />
+            </Card>
+          );
+        })}
       {(assignments.hasMore || assignments.items.length > visibleCount) && (
         <Button
           label="Show more shifts"

@@ -13,6 +13,7 @@ import {
   Screen,
   SearchBox,
 } from '@/components/common';
+import { TransferButton } from '@/components/exports/TransferButton';
 import {
   useAppNavigation,
   useDebouncedValue,
@@ -91,6 +92,7 @@ export function PeopleList({
           label="Select people"
           onPress={() => setCheckedIds([])}
         />
+        <TransferButton kind="members" />
         {membership.role === 'admin' && (
           <Button
             label="Invite"

@@ -16,6 +16,7 @@ import {
 import { AuditHistory } from '@/components/audit/AuditHistory';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { MemberDocuments } from '@/components/documents/MemberDocuments';
+import { ComplianceSheetButton } from '@/components/exports/ComplianceSheetButton';
 import { useApiQuery, useDisclosure, useMembership } from '@/hooks';
 import { usePhoneCall } from '@/hooks/usePhoneCall';
 import { formatDate } from '@/utils/format';
@@ -96,8 +97,13 @@ function PersonScreen({
       {member.status === 'invited' && <InvitationCard member={member} />}
       {isRemoved && <RemovedCard member={member} />}
       <WorkSummary member={member} />
+      {canOpenRecords && (
+        <>
+          <MemberDocuments memberId={memberId} />
+          <ComplianceSheetButton memberId={memberId} />
+        </>
+      )}
       <MemberShifts memberId={memberId} />
-      {canOpenRecords && <MemberDocuments memberId={memberId} />}
       {canOpenRecords && <AuditHistory memberId={memberId} />}
       {role === 'admin' && !isRemoved && <RemoveMemberButton member={member} />}
       {editSheet.isOpen && (

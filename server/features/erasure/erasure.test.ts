@@ -177,6 +177,20 @@ describe('the nightly job', () => {
     expect(await listTablesContaining(details.displayName)).toEqual([]);
   });
 
+  test('after 6 years no table keeps a reason given about the person', async () => {
+    const agency = await createAgency(server);
+    const worker = await agency.addMember();
+    const assignment = await createAcceptedAssignment(agency, worker);
+    const reason = `Unwell ${randomUUID()}`;
+    await worker.post(`/assignments/${assignment.id}/decline`, { reason });
+    await agency.admin.delete(`/members/${worker.id}`);
+    expect(await listTablesContaining(reason)).toContain('assignments');
+
+    await runNightlyJobAt('2033-02-01T09:00Z');
+
+    expect(await listTablesContaining(reason)).toEqual([]);
+  });
+
   test('worked shifts remain under an anonymous name', async () => {
     const { agency, worker, assignment } = await createWorkerWithHistory();
     await worker.delete('/me');

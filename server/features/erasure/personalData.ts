@@ -75,6 +75,36 @@ async function eraseMentions(
       ),
     )
     .execute();
+}
+
+/** Reasons are free text, so they can name the person or describe their health or conduct. */
+async function eraseReasons(
+  { db, orgId }: OrganisationContext,
+  memberIds: string[],
+): Promise<void> {
+  for (const table of ['locationBars', 'timeOff'] as const)
+    await db
+      .deleteFrom(table)
+      .where('orgId', '=', orgId)
+      .where(matchAnyId('memberId', memberIds))
+      .execute();
+  await db
+    .updateTable('assignments')
+    .set({ reason: null, overrideReason: null })
+    .where('orgId', '=', orgId)
+    .where(matchAnyId('memberId', memberIds))
+    .execute();
+  await db
+    .updateTable('swaps')
+    .set({ reason: null })
+    .where('orgId', '=', orgId)
+    .where((eb) =>
+      eb.or([
+        matchAnyId('fromMemberId', memberIds),
+        matchAnyId('toMemberId', memberIds),
+      ]),
+    )
+    .execute();
   await db
     .updateTable('auditEntries')
     .set({ reason: null })
@@ -97,6 +127,7 @@ export async function eraseIdentities(
   const memberIds = members.map((member) => member.id);
   await eraseContactDetails(context, memberIds);
   await eraseMentions(context, memberIds);
+  await eraseReasons(context, memberIds);
   await erasePayIdentities(context, memberIds, ERASED_NAME);
   await eraseStoredResponses(
     context,
