@@ -1,0 +1,127 @@
+import {
+  weekOverviewEndpoints,
+  type LocationWeek,
+} from '@rotaloom/core/contract/weekOverview';
+import { useState, type ReactNode } from 'react';
+import {
+  Checkbox,
+  EmptyState,
+  Figure,
+  Grid,
+  QueryView,
+  Screen,
+  VirtualList,
+  WeekSwitcher,
+} from '@/components/common';
+import { LocationWeekRow } from '@/components/weekOverview/LocationWeekRow';
+import {
+  countFilled,
+  listLocationIds,
+  sumCounts,
+} from '@/components/weekOverview/locationWeeks';
+import { WeekActions } from '@/components/weekOverview/WeekActions';
+import { useAllPages, useAppNavigation, useRouteParams } from '@/hooks';
+import { useWeekParam } from '@/hooks/useWeekParam';
+import { formatNumber } from '@/utils/format';
+import { toggleItem } from '@/utils/toggleItem';
+
+function WeekFigures({ weeks }: { weeks: readonly LocationWeek[] }): ReactNode {
+  const headcount = sumCounts(weeks, (week) => week.headcount);
+  const filledCount = sumCounts(weeks, countFilled);
+  const publishedCount = weeks.filter(
+    ({ status }) => status === 'published',
+  ).length;
+  return (
+    <Grid columns={3}>
+      <Figure
+        value={
+          headcount > 0
+            ? `${Math.floor((100 * filledCount) / headcount)}%`
+            : '–'
+        }
+        label="Places filled"
+      />
+      <Figure
+        value={formatNumber(headcount - filledCount)}
+        label="Open places"
+        tone="accent"
+      />
+      <Figure value={`${publishedCount}/${weeks.length}`} label="Published" />
+    </Grid>
+  );
+}
+
+export function WeekOverviewScreen(): ReactNode {
+  const { navigate, setParams } = useAppNavigation();
+  const weekStart = useWeekParam(useRouteParams<'WeekOverview'>()?.weekStart);
+  const query = useAllPages(weekOverviewEndpoints.list, {
+    query: { weekStart },
+  });
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const selectedWeeks = (query.data ?? []).filter(
+    ({ locationId }) => !excludedIds.includes(locationId),
+  );
+
+  function renderWeeks(weeks: LocationWeek[]): ReactNode {
+    if (weeks.length === 0)
+      return (
+        <EmptyState
+          icon="map-pin"
+          title="No locations"
+          message="Once an Admin has given you a location, its week shows here."
+        />
+      );
+    return (
+      <VirtualList
+        items={weeks}
+        getKey={({ locationId }) => locationId}
+        header={
+          <>
+            <WeekFigures weeks={weeks} />
+            <Checkbox
+              label={
+                selectedWeeks.length === weeks.length
+                  ? 'All locations'
+                  : `${selectedWeeks.length} of ${weeks.length} locations`
+              }
+              value={selectedWeeks.length === weeks.length}
+              onChange={(selectsAll) =>
+                setExcludedIds(selectsAll ? [] : listLocationIds(weeks))
+              }
+            />
+          </>
+        }
+        renderItem={(week) => (
+          <LocationWeekRow
+            week={week}
+            selected={!excludedIds.includes(week.locationId)}
+            onToggle={() =>
+              setExcludedIds(toggleItem(excludedIds, week.locationId))
+            }
+            onPress={() =>
+              navigate('Rota', { locationId: week.locationId, weekStart })
+            }
+          />
+        )}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Week overview"
+      scroll={false}
+      toolbar={
+        <WeekSwitcher
+          weekStart={weekStart}
+          onChange={(value) => setParams<'WeekOverview'>({ weekStart: value })}
+        />
+      }
+      footer={
+        <WeekActions weekStart={weekStart} selectedWeeks={selectedWeeks} />
+      }
+    >
+      <QueryView query={query}>{renderWeeks}</QueryView>
+    </Screen>
+  );
+}

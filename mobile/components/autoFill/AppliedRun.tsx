@@ -1,0 +1,65 @@
+import {
+  autoFillEndpoints,
+  type AutoFillDetail,
+} from '@rotaloom/core/contract/autoFills';
+import { describeCount } from '@rotaloom/core/text/messageFormat';
+import type { ReactNode } from 'react';
+import { Button, ButtonRow, EmptyState } from '@/components/common';
+import { PublishWeekButton } from '@/components/weekOverview/PublishWeekButton';
+import { useApiMutation, useAppNavigation } from '@/hooks';
+import { useRunWeeks } from './useRunWeeks';
+
+export function AppliedSummary({ run }: { run: AutoFillDetail }): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { weekStart, locationIds, appliedCount, draftCount } = run;
+  return (
+    <>
+      <EmptyState
+        icon="check-circle"
+        title={`${describeCount(appliedCount, 'place')} filled`}
+        message={
+          draftCount > 0
+            ? `Nobody sees the ${describeCount(draftCount, 'draft')} until you publish, and until then you can undo.`
+            : 'Nothing from this plan is waiting to be published.'
+        }
+      />
+      {locationIds.length === 1 ? (
+        <Button
+          label="Open the rota"
+          variant="tinted"
+          className="self-center"
+          onPress={() =>
+            navigate('Rota', { weekStart, locationId: locationIds[0] })
+          }
+        />
+      ) : (
+        <Button
+          label="See the week"
+          variant="tinted"
+          className="self-center"
+          onPress={() => navigate('WeekOverview', { weekStart })}
+        />
+      )}
+    </>
+  );
+}
+
+export function AppliedActions({ run }: { run: AutoFillDetail }): ReactNode {
+  const { navigate } = useAppNavigation();
+  const undo = useApiMutation(autoFillEndpoints.undo);
+  const weeks = useRunWeeks(run);
+  if (run.draftCount === 0)
+    return <Button label="Done" onPress={() => navigate('Home')} />;
+  return (
+    <ButtonRow>
+      <Button
+        label="Undo"
+        icon="rotate-ccw"
+        variant="secondary"
+        loading={undo.isPending}
+        onPress={() => undo.mutate({ params: { id: run.id } })}
+      />
+      <PublishWeekButton weekStart={run.weekStart} weeks={weeks} />
+    </ButtonRow>
+  );
+}

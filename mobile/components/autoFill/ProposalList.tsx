@@ -1,0 +1,110 @@
+import {
+  autoFillEndpoints,
+  type Proposal,
+} from '@rotaloom/core/contract/autoFills';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Button,
+  PagedList,
+  SearchBox,
+  Text,
+} from '@/components/common';
+import { useApiMutation, useDebouncedValue, usePagedQuery } from '@/hooks';
+import { joinClasses } from '@/utils/classNames';
+import { formatDate, formatInterval, formatTimeRange } from '@/utils/format';
+
+function ProposalRow({
+  runId,
+  proposal,
+}: {
+  runId: string;
+  proposal: Proposal;
+}): ReactNode {
+  const { shiftId, memberId, displayName, dropped, timeZone } = proposal;
+  const update = useApiMutation(autoFillEndpoints.updateProposal);
+  const actionLabel = dropped ? 'Put back' : 'Drop';
+  return (
+    <View
+      testID="proposal"
+      className="flex-row items-center gap-3 border-b border-border py-2"
+    >
+      <Avatar name={displayName} />
+      <View className="flex-1 wide:flex-row wide:items-center wide:gap-3">
+        <Text
+          variant="label"
+          color={dropped ? 'muted' : 'foreground'}
+          className={joinClasses('wide:w-56', dropped && 'line-through')}
+        >
+          {displayName}
+        </Text>
+        <Text
+          color="muted"
+          className="wide:flex-1"
+        >{`${formatTimeRange(proposal, timeZone)} · ${proposal.jobName}`}</Text>
+        <Text color="muted" className="wide:w-56">
+          {proposal.locationName}
+        </Text>
+      </View>
+      <Button
+        label={actionLabel}
+        accessibilityLabel={`${actionLabel} ${displayName}, ${formatInterval(proposal, timeZone)}`}
+        variant={dropped ? 'tinted' : 'secondary'}
+        size="small"
+        className="wide:w-24"
+        disabled={update.isPending}
+        onPress={() =>
+          update.mutate({
+            params: { id: runId },
+            body: { shiftId, memberId, dropped: !dropped },
+          })
+        }
+      />
+    </View>
+  );
+}
+
+export function ProposalList({
+  runId,
+  header,
+}: {
+  runId: string;
+  header: ReactNode;
+}): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText);
+  const proposals = usePagedQuery(
+    autoFillEndpoints.listProposals,
+    { params: { id: runId }, query: { q, includeDropped: true } },
+    { keepPrevious: true },
+  );
+  return (
+    <PagedList
+      query={proposals}
+      dense
+      header={
+        <>
+          {header}
+          <SearchBox
+            label="Search people, jobs or locations"
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </>
+      }
+      getKey={({ shiftId, memberId }) => `${shiftId} ${memberId}`}
+      getSectionTitle={({ date }) => formatDate(date, 'heading')}
+      renderItem={(proposal) => (
+        <ProposalRow runId={runId} proposal={proposal} />
+      )}
+      empty={{
+        icon: 'search',
+        title: 'No proposals',
+        message: q
+          ? 'Nothing in the plan matches that search.'
+          : 'Nobody can take these places. “Left empty” says why.',
+      }}
+    />
+  );
+}

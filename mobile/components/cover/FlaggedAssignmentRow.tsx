@@ -1,0 +1,70 @@
+import {
+  coverEndpoints,
+  MIN_NUDGE_INTERVAL_MINUTES,
+  type FlaggedAssignment,
+} from '@rotaloom/core/contract/cover';
+import { getElapsedMinutes } from '@rotaloom/core/rules/time';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar, Button, IconButton, Text } from '@/components/common';
+import { useApiMutation, useNow } from '@/hooks';
+import { usePhoneCall } from '@/hooks/usePhoneCall';
+import { describeAssignmentIssue } from './coverText';
+
+function ContactButtons({
+  assignment: { id, displayName, phone, nudgedAt },
+}: {
+  assignment: FlaggedAssignment;
+}): ReactNode {
+  const now = useNow();
+  const callPhone = usePhoneCall();
+  const nudge = useApiMutation(coverEndpoints.nudge, {
+    successMessage: `Reminder sent to ${displayName}`,
+  });
+  const wasRecentlyNudged =
+    nudgedAt !== null &&
+    getElapsedMinutes({ start: nudgedAt, end: now }) <
+      MIN_NUDGE_INTERVAL_MINUTES;
+  const label = wasRecentlyNudged ? 'Nudged' : 'Nudge';
+  return (
+    <View className="flex-row">
+      {phone && (
+        <IconButton
+          icon="phone"
+          label={`Call ${displayName}`}
+          color="info-text"
+          onPress={() => callPhone(phone)}
+        />
+      )}
+      <Button
+        label={label}
+        accessibilityLabel={`${label} ${displayName}`}
+        variant="tinted"
+        size="small"
+        disabled={wasRecentlyNudged}
+        loading={nudge.isPending}
+        onPress={() => nudge.mutate({ params: { id } })}
+      />
+    </View>
+  );
+}
+
+export function FlaggedAssignmentRow({
+  assignment,
+}: {
+  assignment: FlaggedAssignment;
+}): ReactNode {
+  const isDropout = assignment.issue === 'dropout';
+  return (
+    <View className="flex-row items-center gap-2 border-t border-border pb-1 pt-3">
+      <Avatar name={assignment.displayName} size="small" />
+      <View className="flex-1">
+        <Text variant="label">{assignment.displayName}</Text>
+        <Text variant="caption" color={isDropout ? 'danger' : 'warning'}>
+          {describeAssignmentIssue(assignment)}
+        </Text>
+      </View>
+      {!isDropout && <ContactButtons assignment={assignment} />}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { LocationWeek } from '@rotaloom/core/contract/weekOverview';
+
+export function countFilled({
+  draftCount,
+  offeredCount,
+  acceptedCount,
+}: LocationWeek): number {
+  return draftCount + offeredCount + acceptedCount;
+}
+
+export function needsPublishing({ status, draftCount }: LocationWeek): boolean {
+  return status === 'draft' || draftCount > 0;
+}
+
+export function sumCounts(
+  weeks: readonly LocationWeek[],
+  getCount: (week: LocationWeek) => number,
+): number {
+  return weeks.reduce((sum, week) => sum + getCount(week), 0);
+}
+
+export function listLocationIds(weeks: readonly LocationWeek[]): string[] {
+  return weeks.map((week) => week.locationId);
+}
