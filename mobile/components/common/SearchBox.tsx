@@ -9,12 +9,14 @@ interface SearchBoxProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  autoFocus?: boolean;
 }
 
 export function SearchBox({
   label,
   value,
   onChange,
+  autoFocus,
 }: SearchBoxProps): ReactNode {
   const { colors } = useTheme();
   return (
@@ -28,6 +30,7 @@ export function SearchBox({
         value={value}
         onChangeText={onChange}
         maxLength={120}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

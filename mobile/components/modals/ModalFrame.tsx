@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { ToastOutlet } from '@/components/common/ToastOutlet';
@@ -18,8 +19,11 @@ export function ModalFrame({
   className,
   children,
 }: ModalFrameProps): ReactNode {
+  // A link or the browser's Back button can change the route while a modal is open.
+  const isRouteFocused = useIsFocused();
   return (
     <Modal
+      visible={isRouteFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

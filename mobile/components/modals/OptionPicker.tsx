@@ -8,6 +8,7 @@ import { EmptyState, type EmptyStateProps } from '@/components/common/States';
 import { Text } from '@/components/common/Text';
 import { CheckMark } from '@/components/common/Toggles';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsWide } from '@/hooks/useIsWide';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { joinClasses } from '@/utils/classNames';
 import { Sheet } from './Sheet';
@@ -64,6 +65,7 @@ export function OptionPicker({
   onSelect,
   onClose,
 }: OptionPickerProps): ReactNode {
+  const isWide = useIsWide();
   const [localSearch, setLocalSearch] = useState('');
   const { query, search, setSearch } =
     'query' in options
@@ -153,7 +155,12 @@ export function OptionPicker({
       onClose={closePicker}
       toolbar={
         isSearchable && (
-          <SearchBox label="Search" value={search} onChange={setSearch} />
+          <SearchBox
+            label="Search"
+            value={search}
+            onChange={setSearch}
+            autoFocus={isWide}
+          />
         )
       }
       footer={multiple && <Button label="Done" onPress={closePicker} />}
