@@ -3,6 +3,7 @@ import {
   auditEndpoints,
   type AuditFilter,
 } from '@rotaloom/core/contract/audit';
+import { exportEndpoints } from '@rotaloom/core/contract/exports';
 import { getLocalClockTime, getLocalDate } from '@rotaloom/core/rules/time';
 import { useState, type ReactNode } from 'react';
 import {
@@ -15,6 +16,7 @@ import {
 import { AuditEntryRow } from '@/components/audit/AuditEntryRow';
 import { CATEGORY_STYLES } from '@/components/audit/categories';
 import { DateRangePill } from '@/components/audit/DateRangePill';
+import { ExportButton } from '@/components/exports/ExportButton';
 import { useMembership, usePagedQuery } from '@/hooks';
 import { useLocationPicker, useMemberPicker } from '@/hooks/usePickers';
 import { formatDate } from '@/utils/format';
@@ -38,6 +40,13 @@ export function AuditTrailScreen(): ReactNode {
   return (
     <Screen
       title="Audit trail"
+      action={
+        <ExportButton
+          label="Export audit trail"
+          endpoint={exportEndpoints.audit}
+          getInput={(format) => ({ query: { ...filter, format } })}
+        />
+      }
       scroll={false}
       toolbar={
         <PillRow>

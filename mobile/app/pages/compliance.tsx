@@ -2,6 +2,7 @@ import {
   complianceEndpoints,
   type ComplianceScope,
 } from '@rotaloom/core/contract/compliance';
+import { exportEndpoints } from '@rotaloom/core/contract/exports';
 import {
   ACTIONABLE_COMPLIANCE_STATUSES,
   COMPLIANCE_STATUSES,
@@ -25,6 +26,7 @@ import {
   COMPLIANCE_BADGES,
   COMPLIANCE_STATUS_OPTIONS,
 } from '@/components/documents/documentText';
+import { ExportButton } from '@/components/exports/ExportButton';
 import {
   useApiQuery,
   useAppNavigation,
@@ -96,6 +98,65 @@ export function ComplianceScreen(): ReactNode {
     </Grid>
   );
 
+  const list = (
+    <Screen
+      title="Compliance"
+      action={
+        <ExportButton
+          label="Export compliance"
+          endpoint={exportEndpoints.compliance}
+          getInput={(format) => ({ query: { ...scope, status, format } })}
+        />
+      }
+      scroll={false}
+      floating={
+        <FloatingButton
+          icon="plus"
+          label="Ask for a document"
+          onPress={requestSheet.open}
+        />
+      }
+      toolbar={
+        <PillTabs
+          value={tab}
+          options={[
+            { value: 'documents', label: 'Documents' },
+            {
+              value: 'risks',
+              label: 'Shifts at risk',
+              count: summary?.bookingRiskCount,
+            },
+          ]}
+          onChange={(value) => setParams<'Compliance'>({ tab: value })}
+        />
+      }
+    >
+      {tab === 'risks' ? (
+        <BookingRiskList scope={scope} header={filters} />
+      ) : (
+        <ComplianceDocumentList
+          filter={{ ...scope, status }}
+          header={
+            <>
+              {figures}
+              {filters}
+            </>
+          }
+          selectedId={isWide ? selectedId : undefined}
+          onSelect={(documentId) =>
+            isWide
+              ? setSelectedId(documentId)
+              : navigate('DocumentDetail', { documentId })
+          }
+        />
+      )}
+      {requestSheet.isOpen && (
+        <RequestDocumentSheet onClose={requestSheet.close} />
+      )}
+    </Screen>
+  );
+
+  if (tab === 'risks') return list;
   return (
     <SplitView
       detail={
@@ -112,56 +173,7 @@ export function ComplianceScreen(): ReactNode {
         title: 'Choose a document',
         message: 'See its history, or upload it for the worker.',
       }}
-      list={
-        <Screen
-          title="Compliance"
-          scroll={false}
-          floating={
-            <FloatingButton
-              icon="plus"
-              label="Ask for a document"
-              onPress={requestSheet.open}
-            />
-          }
-          toolbar={
-            <PillTabs
-              value={tab}
-              options={[
-                { value: 'documents', label: 'Documents' },
-                {
-                  value: 'risks',
-                  label: 'Shifts at risk',
-                  count: summary?.bookingRiskCount,
-                },
-              ]}
-              onChange={(value) => setParams<'Compliance'>({ tab: value })}
-            />
-          }
-        >
-          {tab === 'risks' ? (
-            <BookingRiskList scope={scope} header={filters} />
-          ) : (
-            <ComplianceDocumentList
-              filter={{ ...scope, status }}
-              header={
-                <>
-                  {figures}
-                  {filters}
-                </>
-              }
-              selectedId={isWide ? selectedId : undefined}
-              onSelect={(documentId) =>
-                isWide
-                  ? setSelectedId(documentId)
-                  : navigate('DocumentDetail', { documentId })
-              }
-            />
-          )}
-          {requestSheet.isOpen && (
-            <RequestDocumentSheet onClose={requestSheet.close} />
-          )}
-        </Screen>
-      }
+      list={list}
     />
   );
 }

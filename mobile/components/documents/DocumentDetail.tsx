@@ -77,7 +77,7 @@ function UploadHistory({
             <UploadCard
               key={upload.id}
               upload={upload}
-              preview={index === 0}
+              isCurrent={index === 0}
               canReview={canReview}
             />
           ))

@@ -50,7 +50,7 @@ function FileSources({
           <MenuRow
             icon="camera"
             title="Take a photo"
-            subtitle="Lay it flat, with all four corners showing"
+            subtitle="Show all four corners"
             onPress={() => handlePick(pickPhoto('camera'))}
           />
         )}

@@ -20,7 +20,8 @@ import { StoredFile } from './StoredFile';
 
 interface UploadCardProps {
   upload: Upload;
-  preview: boolean;
+  /** The current upload shows its image, and leaves its review note to the document's card. */
+  isCurrent?: boolean;
   canReview: boolean;
 }
 
@@ -59,7 +60,7 @@ function RevokeButton({ upload }: { upload: Upload }): ReactNode {
 
 export function UploadCard({
   upload,
-  preview,
+  isCurrent = false,
   canReview,
 }: UploadCardProps): ReactNode {
   const { timeZone } = useMembership();
@@ -77,7 +78,7 @@ export function UploadCard({
       actions={
         (hasFile || isRevocable) && (
           <>
-            {hasFile && <StoredFile upload={upload} preview={preview} />}
+            {hasFile && <StoredFile upload={upload} preview={isCurrent} />}
             {isReviewable && (
               <Button
                 label="Review"
@@ -91,7 +92,7 @@ export function UploadCard({
         )
       }
     >
-      <ReasonQuote reason={upload.reviewNote} />
+      {!isCurrent && <ReasonQuote reason={upload.reviewNote} />}
       <DetailRow
         icon="calendar"
         text={describeExpiry(upload.expiresOn, timeZone)}

@@ -44,7 +44,6 @@ function EarlierUploads({ upload }: { upload: Upload }): ReactNode {
         <UploadCard
           key={earlierUpload.id}
           upload={earlierUpload}
-          preview={false}
           canReview={false}
         />
       ))}
@@ -154,7 +153,7 @@ export function UploadReview({
               tone="info"
               message="This upload no longer needs a review."
             />
-            <UploadCard upload={upload} preview={false} canReview />
+            <UploadCard upload={upload} canReview />
           </>
         )}
       </QueryView>

@@ -11,17 +11,18 @@ import {
   getLocalDate,
   type PlainDate,
 } from '@rotaloom/core/rules/time';
+import { COMPLIANCE_STATUS_LABELS } from '@rotaloom/core/text/complianceLabels';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { BadgeProps } from '@/components/common';
 import type { Option } from '@/components/modals';
 import { formatDate, formatNumber, getToday } from '@/utils/format';
 
 export const COMPLIANCE_BADGES: Record<ComplianceStatus, BadgeProps> = {
-  expired: { label: 'Expired', tone: 'danger' },
-  missing: { label: 'Missing', tone: 'danger' },
-  pending: { label: 'In review', tone: 'warning' },
-  expiring: { label: 'Expiring', tone: 'warning' },
-  compliant: { label: 'Compliant', tone: 'success' },
+  expired: { label: COMPLIANCE_STATUS_LABELS.expired, tone: 'danger' },
+  missing: { label: COMPLIANCE_STATUS_LABELS.missing, tone: 'danger' },
+  pending: { label: COMPLIANCE_STATUS_LABELS.pending, tone: 'warning' },
+  expiring: { label: COMPLIANCE_STATUS_LABELS.expiring, tone: 'warning' },
+  compliant: { label: COMPLIANCE_STATUS_LABELS.compliant, tone: 'success' },
 };
 
 export const COMPLIANCE_STATUS_OPTIONS: Option[] = COMPLIANCE_STATUSES.map(

@@ -26,25 +26,31 @@ export function selectBookingRisks({
   now,
   organisation,
 }: OrganisationContext): RawBuilder<BookingRiskRow> {
+  // Applied in each branch of the union, where the planner's row estimates are good enough to hash it.
+  const isUncovered = sql`not exists (
+    select from documents
+    where org_id = ${orgId} and member_id = bookings.member_id and type_id = requirements.type_id
+      and covering_upload_id is not null and coalesce(covered_until, 'infinity') >= bookings.date
+  )`;
   return sql`(
     with bookings as not materialized (
       select assignments.id as assignment_id, member_id, override_type_ids, shift_id, job_id, location_id, date, shifts.start, shifts."end"
       from assignments join shifts on shifts.org_id = assignments.org_id and shifts.id = shift_id
       where assignments.org_id = ${orgId} and status in ('offered', 'accepted')
         and assignments.start > ${now} and shifts.start > ${now}
-    ), requirements as (
-      select bookings.*, type_id from bookings join ${selectShiftJobRequirements(orgId)} job_types using (job_id)
+    ), uncovered as (
+      select bookings.*, type_id from bookings
+      join ${selectShiftJobRequirements(orgId)} requirements using (job_id)
+      where ${isUncovered}
       union all
-      select bookings.*, type_id from bookings join location_compliance_types using (location_id) where org_id = ${orgId}
+      select bookings.*, type_id from bookings
+      join location_compliance_types requirements using (location_id)
+      where org_id = ${orgId} and ${isUncovered}
     ), gaps as (
       select assignment_id, member_id, shift_id, job_id, location_id, date, start, "end",
         array_agg(distinct type_id) as type_ids, array_agg(distinct name) as type_names
-      from requirements join compliance_types on compliance_types.org_id = ${orgId} and compliance_types.id = type_id
-      where (cannot_be_overridden or type_id <> all (override_type_ids)) and not exists (
-        select from documents
-        where org_id = ${orgId} and member_id = requirements.member_id and type_id = requirements.type_id
-          and covering_upload_id is not null and coalesce(covered_until, 'infinity') >= date
-      )
+      from uncovered join compliance_types on compliance_types.org_id = ${orgId} and compliance_types.id = type_id
+      where cannot_be_overridden or type_id <> all (override_type_ids)
       group by assignment_id, member_id, shift_id, job_id, location_id, date, start, "end"
     )
     select gaps.*, members.display_name as member_name, jobs.name as job_name, locations.name as location_name,

@@ -23,6 +23,11 @@ export async function syncRequiredDocuments(
   const isInScope = memberIds
     ? matchAnyId('memberId', memberIds)
     : sql.lit(true);
+  // A Manager's locations are the ones that they run, so without a job they need nothing for them.
+  const canWorkShifts = sql`(
+    exists (select from members where org_id = ${orgId} and id = member_id and role = 'worker')
+    or exists (select from member_jobs where org_id = ${orgId} and member_id = member_locations.member_id)
+  )`;
   const { rows } = await sql<{ memberId: string }>`
     with by_job as (
       select member_id, type_id from member_jobs
@@ -32,6 +37,7 @@ export async function syncRequiredDocuments(
       select member_id, type_id from member_locations
       join location_compliance_types using (org_id, location_id)
       where org_id = ${orgId} and ${isInScope}
+        and ${canWorkShifts}
         and location_id in (select id from locations where org_id = ${orgId} and not archived)
     ), expected as (
       select member_id, type_id from (table by_job union table by_location) requirements

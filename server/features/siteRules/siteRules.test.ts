@@ -56,6 +56,16 @@ describe("a location's extra type", () => {
     });
   });
 
+  test('is not asked of a Manager who has no job', async () => {
+    const officeManager = await agency.addMember({
+      role: 'manager',
+      jobIds: [],
+    });
+    expect((await officeManager.get('/documents')).body).toMatchObject({
+      items: [],
+    });
+  });
+
   test('is needed for its shifts', async () => {
     expect(await assignShift()).toMatchObject({
       status: 409,

@@ -1,0 +1,137 @@
+import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { startTestServer, TEST_START_TIME } from '../support/testServer';
+import { COMMANDS, type CommandName } from './commands';
+import { listViolations } from './invariants';
+import { createModel, type Model } from './model';
+import { readSnapshot, type Snapshot } from './snapshot';
+
+// For a longer search: MODEL_SEED=2 MODEL_RUNS=20 npx vitest run test/model
+const SEED = Number(process.env.MODEL_SEED ?? 1);
+const RUN_COUNT = Number(process.env.MODEL_RUNS ?? 1);
+const STEP_COUNT = 160;
+const RUN_TIMEOUT_MS = 240_000;
+/** The clock moves from Monday into Saturday, so documents expire and the first shifts start. */
+const STEP_DURATION_MS = (5.25 * DAY_MS) / STEP_COUNT;
+
+const COMMAND_WEIGHTS: Record<CommandName, number> = {
+  assignWorker: 8,
+  assignWithOverride: 6,
+  publishRota: 4,
+  acceptOffer: 12,
+  declineShift: 2,
+  claimAnyShift: 8,
+  claimAsAnyWorker: 8,
+  approveClaim: 8,
+  offerSwap: 5,
+  takeSwap: 6,
+  tradeShifts: 12,
+  approveSwap: 8,
+  editTimes: 4,
+  editJob: 2,
+  cancelSwap: 4,
+  editHeadcount: 3,
+  renewDocument: 6,
+  revokeDocument: 2,
+  expireDocuments: 1,
+  approveTimeOff: 1,
+  setCap: 3,
+  removeWorker: 1,
+};
+const COMMAND_NAMES = Object.keys(COMMANDS) as CommandName[];
+
+const choiceArbitrary = fc.noBias(fc.nat());
+const commandArbitrary = fc.record({
+  name: fc.oneof(
+    ...COMMAND_NAMES.map((name) => ({
+      arbitrary: fc.constant(name),
+      weight: COMMAND_WEIGHTS[name],
+    })),
+  ),
+  choices: fc.array(choiceArbitrary, { minLength: 4, maxLength: 4 }),
+});
+/** The commands of one step run concurrently. */
+const stepArbitrary = fc.record({
+  workerChoice: choiceArbitrary,
+  shiftChoice: choiceArbitrary,
+  commands: fc.array(commandArbitrary, { minLength: 1, maxLength: 6 }),
+});
+type Step =
+  typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+/** Resolves to the names of the commands that the server applied. */
+async function runStep(
+  model: Model,
+  snapshot: Snapshot,
+  { workerChoice, shiftChoice, commands }: Step,
+) {
+  const stepContext = {
+    ...model,
+    snapshot,
+    admin: model.agency.admin,
+    worker: model.workers[workerChoice % model.workers.length]!,
+    shift: snapshot.shifts[shiftChoice % snapshot.shifts.length]!,
+  };
+  const results = await Promise.all(
+    commands.map(({ name, choices }) => {
+      const remainingChoices = [...choices];
+      return COMMANDS[name]({
+        ...stepContext,
+        pickItem: (items) => items[remainingChoices.pop()! % items.length],
+      });
+    }),
+  );
+  return commands.filter((_, index) => results[index]).map(({ name }) => name);
+}
+
+const server = await startTestServer();
+
+async function runSequence(steps: Step[], swapNeedsApproval: boolean) {
+  await server.setTime(TEST_START_TIME);
+  const model = await createModel(server, swapNeedsApproval);
+  const appliedNames: CommandName[] = [];
+  let before = await readSnapshot(model);
+  for (const [index, step] of steps.entries()) {
+    server.clock.setTime(
+      addMilliseconds(TEST_START_TIME, index * STEP_DURATION_MS),
+    );
+    const names = await runStep(model, before, step);
+    const after = await readSnapshot(model);
+    expect(
+      listViolations({ model, before, after }),
+      `step ${index} applied ${names.join(', ')}`,
+    ).toEqual([]);
+    appliedNames.push(...names);
+    before = after;
+  }
+  return appliedNames;
+}
+
+test(
+  'no random sequence of commands breaks a booking invariant',
+  { timeout: RUN_COUNT * RUN_TIMEOUT_MS },
+  async () => {
+    // Sampled instead of asserted as a property, because a concurrent failure does not shrink reliably.
+    const sequences = fc.sample(
+      fc.noBias(
+        fc.array(stepArbitrary, {
+          minLength: STEP_COUNT,
+          maxLength: STEP_COUNT,
+        }),
+      ),
+      {
+        seed: SEED,
+        numRuns: 2 * RUN_COUNT,
+      },
+    );
+    const appliedNames: CommandName[] = [];
+    for (const [index, steps] of sequences.entries())
+      appliedNames.push(...(await runSequence(steps, index % 2 === 0)));
+
+    expect(
+      COMMAND_NAMES.filter((name) => !appliedNames.includes(name)),
+      'commands that never applied',
+    ).toEqual([]);
+  },
+);

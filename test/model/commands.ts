@@ -1,0 +1,295 @@
+import { uploadEndpoints, type Upload } from '@rotaloom/core/contract/uploads';
+import type { RawResponse } from '@rotaloom/dev/scriptClient';
+import type { TestMember } from '../support/agency';
+import { createPdfFile } from '../support/documents';
+import {
+  createInterval,
+  EXPIRY_DATES,
+  SHIFT_DATES,
+  START_HOURS,
+  type Model,
+} from './model';
+import type { Snapshot } from './snapshot';
+
+const MAX_REMOVED_COUNT = 2;
+
+export interface CommandContext extends Model {
+  admin: TestMember;
+  snapshot: Snapshot;
+  /** The step's worker and shift. Its concurrent commands share them, so that they contend. */
+  worker: TestMember;
+  shift: Snapshot['shifts'][number];
+  /** Returns a seeded choice, or undefined for an empty list. */
+  pickItem<Item>(items: readonly Item[]): Item | undefined;
+}
+
+/** Resolves to whether the server applied it. */
+type Command = (context: CommandContext) => Promise<boolean>;
+
+/** Returns the body of a successful response, and null if the server rejected the request. */
+async function readBody<Body = { id: string }>(
+  request: Promise<RawResponse>,
+): Promise<Body | null> {
+  const { status, body } = await request;
+  if (status >= 500) throw new Error(`Request failed with status ${status}`);
+  return status < 400 ? (body as Body) : null;
+}
+
+async function isApplied(request: Promise<RawResponse> | undefined) {
+  return request !== undefined && (await readBody(request)) !== null;
+}
+
+function getWorker({ workers }: CommandContext, memberId: string) {
+  return workers.find((worker) => worker.id === memberId)!;
+}
+
+/** Prefers an assignment of the step's worker or shift. */
+function pickAssignment(
+  { snapshot, worker, shift, pickItem }: CommandContext,
+  status: string,
+) {
+  const assignments = snapshot.assignments.filter(
+    (assignment) => assignment.status === status,
+  );
+  const contended = assignments.filter(
+    ({ memberId, shiftId }) => memberId === worker.id || shiftId === shift.id,
+  );
+  return pickItem(contended) ?? pickItem(assignments);
+}
+
+function pickSwap({ snapshot, pickItem }: CommandContext, statuses: string[]) {
+  return pickItem(
+    snapshot.liveSwaps.filter((swap) => statuses.includes(swap.status)),
+  );
+}
+
+export const COMMANDS = {
+  assignWorker: ({ admin, worker, shiftIds, pickItem }) =>
+    isApplied(
+      admin.post('/assignments', {
+        shiftId: pickItem(shiftIds),
+        memberId: worker.id,
+      }),
+    ),
+
+  async assignWithOverride({ admin, shift, workers, facts, pickItem }) {
+    const body = {
+      shiftId: shift.id,
+      memberId: pickItem(workers)!.id,
+      overrideReason: 'Seen in person',
+    };
+    const assignment = await readBody(admin.post('/assignments', body));
+    if (assignment) facts.overriddenAssignmentIds.add(assignment.id);
+    return assignment !== null;
+  },
+
+  publishRota: ({ admin, shift }) =>
+    isApplied(admin.post(`/rotas/${shift.rotaId}/publish`)),
+
+  acceptOffer(context) {
+    const offer = pickAssignment(context, 'offered');
+    return isApplied(
+      offer &&
+        getWorker(context, offer.memberId).post(
+          `/assignments/${offer.id}/accept`,
+        ),
+    );
+  },
+
+  declineShift(context) {
+    const assignment = pickAssignment(context, 'accepted');
+    return isApplied(
+      assignment &&
+        getWorker(context, assignment.memberId).post(
+          `/assignments/${assignment.id}/decline`,
+          { reason: 'Unwell' },
+        ),
+    );
+  },
+
+  claimAnyShift: ({ worker, shiftIds, pickItem }) =>
+    isApplied(worker.post(`/shifts/${pickItem(shiftIds)}/claim`)),
+
+  claimAsAnyWorker: ({ workers, shift, pickItem }) =>
+    isApplied(pickItem(workers)!.post(`/shifts/${shift.id}/claim`)),
+
+  approveClaim({ admin, snapshot, pickItem }) {
+    const claim = pickItem(snapshot.pendingClaims);
+    return isApplied(claim && admin.post(`/claims/${claim.id}/approve`));
+  },
+
+  offerSwap(context) {
+    const assignment = pickAssignment(context, 'accepted');
+    const toMemberId = context.pickItem([
+      null,
+      context.pickItem(context.workers),
+    ])?.id;
+    return isApplied(
+      assignment &&
+        getWorker(context, assignment.memberId).post('/swaps', {
+          assignmentId: assignment.id,
+          toMemberId,
+        }),
+    );
+  },
+
+  takeSwap(context) {
+    const swap = pickSwap(context, ['open', 'pending_target']);
+    return isApplied(
+      swap &&
+        getWorker(context, swap.toMemberId ?? context.worker.id).post(
+          `/swaps/${swap.id}/accept`,
+        ),
+    );
+  },
+
+  async tradeShifts(context) {
+    const { snapshot, pickItem } = context;
+    const candidates = snapshot.assignments.filter(
+      ({ id, status }) =>
+        status === 'accepted' &&
+        !snapshot.liveSwaps.some((swap) => swap.assignmentId === id),
+    );
+    const given = pickItem(candidates);
+    const returned = pickItem(
+      candidates.filter(
+        ({ memberId, shiftId }) =>
+          memberId !== given?.memberId && shiftId !== given?.shiftId,
+      ),
+    );
+    if (!given || !returned) return false;
+    const giver = getWorker(context, given.memberId);
+    const target = getWorker(context, returned.memberId);
+    const swap = await readBody(
+      giver.post('/swaps', { assignmentId: given.id, toMemberId: target.id }),
+    );
+    return (
+      swap !== null &&
+      (await isApplied(
+        target.post(`/swaps/${swap.id}/trade`, { assignmentId: returned.id }),
+      )) &&
+      isApplied(giver.post(`/swaps/${swap.id}/accept`))
+    );
+  },
+
+  cancelSwap(context) {
+    const swap = pickSwap(context, ['pending_target']);
+    return isApplied(
+      swap &&
+        getWorker(context, swap.fromMemberId).post(`/swaps/${swap.id}/cancel`),
+    );
+  },
+
+  approveSwap(context) {
+    const swap = pickSwap(context, ['pending_manager']);
+    return isApplied(swap && context.admin.post(`/swaps/${swap.id}/approve`));
+  },
+
+  editTimes({ admin, shift, pickItem }) {
+    const interval = createInterval(
+      pickItem([shift.date, ...SHIFT_DATES])!,
+      pickItem(START_HOURS)!,
+      pickItem([4, 8, 12]),
+    );
+    return isApplied(
+      admin.patch(`/shifts/${shift.id}`, {
+        ...interval,
+        reconfirm: pickItem([true, false]),
+      }),
+    );
+  },
+
+  editJob: ({ admin, shift, typeIdsByJobId, pickItem }) =>
+    isApplied(
+      admin.patch(`/shifts/${shift.id}`, {
+        jobId: pickItem([...typeIdsByJobId.keys()]),
+      }),
+    ),
+
+  editHeadcount: ({ admin, shift, pickItem }) =>
+    isApplied(
+      admin.patch(`/shifts/${shift.id}`, { headcount: pickItem([1, 2, 3]) }),
+    ),
+
+  async renewDocument({ admin, documentIds, facts, pickItem }) {
+    const input = {
+      params: { id: pickItem(documentIds) },
+      body: { expiresOn: pickItem(EXPIRY_DATES) },
+      file: createPdfFile(),
+    };
+    const upload = await readBody<Upload>(
+      admin.sendToEndpoint(uploadEndpoints.create, input),
+    );
+    if (
+      !upload ||
+      !(await isApplied(admin.post(`/uploads/${upload.id}/approve`)))
+    )
+      return false;
+    facts.approvedUploads.push({
+      ...upload,
+      expiresOn: upload.expiresOn!,
+      isRevoked: false,
+    });
+    return true;
+  },
+
+  async revokeDocument({ admin, worker, facts, pickItem }) {
+    const upload = pickItem(
+      facts.approvedUploads.filter(
+        ({ memberId, isRevoked }) => memberId === worker.id && !isRevoked,
+      ),
+    );
+    if (
+      !upload ||
+      !(await isApplied(
+        admin.post(`/uploads/${upload.id}/revoke`, { reason: 'Withdrawn' }),
+      ))
+    )
+      return false;
+    upload.isRevoked = true;
+    return true;
+  },
+
+  async expireDocuments({ server }) {
+    await server.runNightlyJob();
+    return true;
+  },
+
+  async approveTimeOff({ admin, worker, facts, pickItem }) {
+    const date = pickItem(SHIFT_DATES)!;
+    const timeOff = await readBody(
+      worker.post('/time-off', { from: date, to: date, kind: 'holiday' }),
+    );
+    if (
+      !timeOff ||
+      !(await isApplied(admin.post(`/time-off/${timeOff.id}/approve`)))
+    )
+      return false;
+    facts.approvedTimeOff.push({ memberId: worker.id, date });
+    return true;
+  },
+
+  async setCap({ admin, worker, facts, pickItem }) {
+    const maxWeeklyHours = pickItem([10, 16, 24, null, null]) ?? null;
+    if (
+      !(await isApplied(
+        admin.patch(`/members/${worker.id}`, { maxWeeklyHours }),
+      ))
+    )
+      return false;
+    facts.capChanges.push({ memberId: worker.id, maxWeeklyHours });
+    return true;
+  },
+
+  async removeWorker({ admin, worker, facts }) {
+    if (
+      facts.removedMemberIds.size >= MAX_REMOVED_COUNT ||
+      !(await isApplied(admin.delete(`/members/${worker.id}`)))
+    )
+      return false;
+    facts.removedMemberIds.add(worker.id);
+    return true;
+  },
+} satisfies Record<string, Command>;
+
+export type CommandName = keyof typeof COMMANDS;
