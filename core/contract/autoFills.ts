@@ -36,7 +36,6 @@ const totalsSchema = z.object({
   assignedCount: z.number(),
   proposalCount: z.number(),
   unfilledCount: z.number(),
-  workerCount: z.number(),
   requiredMinutes: z.number(),
   assignedMinutes: z.number(),
   proposedMinutes: z.number(),

@@ -13,6 +13,7 @@ import {
 } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { assertRecordsExist } from '../../platform/actions/records';
+import { lockStructureShared } from '../../platform/actions/structureLock';
 import { matchAnyId } from '../../platform/database/bulk';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
@@ -135,6 +136,7 @@ export async function copyWeek(
   { withPeople, ...scope }: WeekScope & { withPeople: boolean },
 ): Promise<WeekCopyResult> {
   await assertManagesLocations(context, scope.locationIds);
+  await lockStructureShared(context);
   const locationIds = await listCopyableLocationIds(context, scope);
   const rotas = await ensureRotas(
     context,

@@ -1,0 +1,4 @@
+import { serveThread } from '../../platform/threads';
+import { planWeek } from './planWeek';
+
+await serveThread(planWeek);
