@@ -3,7 +3,7 @@ import { defineEndpoint } from './endpoint';
 import { spreadsheetFormatSchema } from './exports';
 import { createTextSchema, idParamsSchema, idSchema } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
-import { createPeriodSchema } from './payFields';
+import { createPeriodSchema, priceLineSchema } from './payFields';
 
 const runPeriodSchema = createPeriodSchema(731);
 
@@ -44,6 +44,14 @@ const runAccountSchema = z.object({
   total: z.string(),
 });
 
+const runLineSchema = priceLineSchema.extend({
+  sequence: z.number(),
+  adjustment: z.boolean(),
+  /** Null for holiday pay, which belongs to no shift. */
+  date: z.string().nullable(),
+  locationName: z.string().nullable(),
+});
+
 const payrollFormatSchema = z
   .enum(['csv', 'xlsx', 'sage'], 'Choose csv, xlsx or sage')
   .default('csv');
@@ -66,6 +74,7 @@ export type RunTotals = z.output<typeof runTotalsSchema>;
 export type Run = z.output<typeof runSchema>;
 export type RunPreview = z.output<typeof runPreviewSchema>;
 export type RunAccount = z.output<typeof runAccountSchema>;
+export type RunLine = z.output<typeof runLineSchema>;
 export type PayrollFormat = z.output<typeof payrollFormatSchema>;
 export type ChargeExportQuery = z.output<typeof chargeExportQuerySchema>;
 export type PayCodes = z.output<typeof payCodesSchema>;
@@ -128,6 +137,13 @@ export const payRunEndpoints = {
     path: '/pay-runs/:id/workers',
     summary: "List each worker's total in a pay run",
   }),
+  listLines: defineEndpoint({
+    ...getRun,
+    path: '/pay-runs/:id/lines',
+    summary: "List one worker's lines in a pay run",
+    query: pageQuerySchema.extend({ memberId: idSchema }),
+    response: createPageSchema(runLineSchema),
+  }),
   export: defineEndpoint({
     ...readRuns,
     path: '/pay-runs/:id/export',
@@ -163,6 +179,13 @@ export const chargeRunEndpoints = {
     ...listAccounts,
     path: '/charge-runs/:id/clients',
     summary: "List each client's total in a charge run",
+  }),
+  listLines: defineEndpoint({
+    ...getRun,
+    path: '/charge-runs/:id/lines',
+    summary: "List one client's lines in a charge run",
+    query: pageQuerySchema.extend({ clientId: idSchema }),
+    response: createPageSchema(runLineSchema),
   }),
   export: defineEndpoint({
     ...readRuns,

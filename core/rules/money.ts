@@ -10,9 +10,13 @@ const FACTOR_DECIMALS = 4;
 const FACTOR_SCALE = 10_000n;
 const MINUTES_PER_HOUR = 60n;
 
-// All arithmetic is on scaled integers: exact, and several times faster than a decimal library.
+// All arithmetic is on scaled integers: exact, and cheap enough to price a whole rota per request.
 function toScaledInteger(decimal: string, decimalCount: number): bigint {
-  const [whole = '', fraction = ''] = decimal.split('.');
+  const pointIndex = decimal.includes('.')
+    ? decimal.indexOf('.')
+    : decimal.length;
+  const whole = decimal.slice(0, pointIndex);
+  const fraction = decimal.slice(pointIndex + 1);
   if (fraction.length > decimalCount)
     throw new RangeError(`${decimal} has more than ${decimalCount} decimals`);
   return BigInt(whole + fraction.padEnd(decimalCount, '0'));

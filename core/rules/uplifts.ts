@@ -1,5 +1,5 @@
 import type { Multiplier } from './money';
-import { DAY_MS, type ClockTime, type PlainDate } from './time';
+import { DAY_MS, toInstant, type ClockTime, type PlainDate } from './time';
 import {
   MINUTES_PER_DAY,
   toWallClockRanges,
@@ -40,9 +40,10 @@ function toMinuteOfDay(clockTime: ClockTime | null): number {
 
 function isActiveOnDay(uplift: UpliftRule, epochDay: number): boolean {
   const weekday = (epochDay + EPOCH_WEEKDAY) % 7 || 7;
+  if (uplift.weekdays.includes(weekday)) return true;
   return (
-    uplift.weekdays.includes(weekday) ||
-    uplift.dates.some((date) => Date.parse(date) === epochDay * DAY_MS)
+    uplift.dates.length > 0 &&
+    uplift.dates.includes(toInstant(epochDay * DAY_MS).slice(0, 10))
   );
 }
 
@@ -100,10 +101,12 @@ export function splitIntoRateBands(
   utcRange: MinuteRange,
   timeZone: string,
 ): RateBand[] {
-  const ranges =
-    uplifts.length === 0 ? [utcRange] : toWallClockRanges(utcRange, timeZone);
   const bands: RateBand[] = [];
-  for (const range of ranges) {
+  if (uplifts.length === 0) {
+    addToBand(bands, undefined, utcRange.end - utcRange.start);
+    return bands;
+  }
+  for (const range of toWallClockRanges(utcRange, timeZone)) {
     const windows = listWindows(uplifts, range);
     const boundaries = [range.end];
     for (const { start, end } of windows) boundaries.push(start, end);

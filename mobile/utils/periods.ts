@@ -31,9 +31,15 @@ const PRESETS = {
   thisWeek: { label: 'This week', resolve: (today) => getWeeks(today, 0, 0) },
   lastWeek: { label: 'Last week', resolve: (today) => getWeeks(today, -1, -1) },
   lastMonth: { label: 'Last month', resolve: getPreviousMonth },
-  fourWeeks: { label: '4 weeks', resolve: (today) => getWeeks(today, -3, 0) },
-  quarter: { label: '13 weeks', resolve: (today) => getWeeks(today, -12, 0) },
-  year: { label: 'Year', resolve: (today) => getWeeks(today, -52, 0) },
+  fourWeeks: {
+    label: 'Last 4 weeks',
+    resolve: (today) => getWeeks(today, -3, 0),
+  },
+  quarter: {
+    label: 'Last 13 weeks',
+    resolve: (today) => getWeeks(today, -12, 0),
+  },
+  year: { label: 'Past year', resolve: (today) => getWeeks(today, -52, 0) },
   upcoming: {
     label: 'Next 4 weeks',
     resolve: (today) => getWeeks(today, 1, 4),

@@ -139,8 +139,8 @@ test('a forgotten uplift is added and applied to an unpaid shift', async ({
   await pressButton(page, 'Add uplift');
   await page.getByLabel('Name').fill('Bank holiday');
   await page.getByLabel('Multiplier').fill('2');
-  await page.getByLabel('Or on certain dates').fill(timesheet.date);
-  await pressButton(page, 'Add date');
+  await pressButton(page, 'Add a date');
+  await page.getByLabel('Date 1', { exact: true }).fill(timesheet.date);
   await pressButton(page, 'Save');
   await pressButton(page, 'Reprice');
   await expect(page.getByText('Pay £96.00 → £192.00')).toBeVisible();

@@ -6,7 +6,6 @@ import { useWatch } from 'react-hook-form';
 import {
   Button,
   DateField,
-  FormCard,
   FormError,
   Grid,
   QueryView,
@@ -69,29 +68,29 @@ export function RepriceScreen(): ReactNode {
         An accepted shift keeps the rates it had then. Repricing gives it
         today’s rates and uplifts. Pay that has gone to payroll never changes.
       </Text>
-      <FormCard>
-        <Grid columns={2}>
-          <DateField control={control} name="from" label="First day" />
-          <DateField control={control} name="to" label="Last day" />
-        </Grid>
-        <FormError message={error?.issues[0]?.message} />
-        <SelectField
-          control={control}
-          name="jobId"
-          label="Job"
-          placeholder="All jobs"
-          clearable
-          {...jobPicker}
-        />
-        <SelectField
-          control={control}
-          name="locationId"
-          label="Location"
-          placeholder="All locations"
-          clearable
-          {...locationPicker}
-        />
-      </FormCard>
+
+      <Grid columns={2}>
+        <DateField control={control} name="from" label="First day" />
+        <DateField control={control} name="to" label="Last day" />
+      </Grid>
+      <FormError message={error?.issues[0]?.message} />
+      <SelectField
+        control={control}
+        name="jobId"
+        label="Job"
+        placeholder="All jobs"
+        clearable
+        {...jobPicker}
+      />
+      <SelectField
+        control={control}
+        name="locationId"
+        label="Location"
+        placeholder="All locations"
+        clearable
+        {...locationPicker}
+      />
+
       {scope && (
         <QueryView query={preview}>
           {(repricing) => <RepricingPreview repricing={repricing} />}

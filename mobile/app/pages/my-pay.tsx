@@ -1,10 +1,14 @@
-import { earningsEndpoints } from '@rotaloom/core/contract/earnings';
-import { sumMoney } from '@rotaloom/core/rules/money';
-import { useState, type ReactNode } from 'react';
 import {
+  earningsEndpoints,
+  type EarningsWeek,
+} from '@rotaloom/core/contract/earnings';
+import { sumMoney } from '@rotaloom/core/rules/money';
+import { describeCount } from '@rotaloom/core/text/messageFormat';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Card,
   EmptyState,
-  Figure,
-  Grid,
   PillTabs,
   QueryView,
   Screen,
@@ -13,22 +17,48 @@ import {
 } from '@/components/common';
 import { EarningsWeekSection } from '@/components/payRuns/EarningsWeekSection';
 import { useApiQuery, useMembership } from '@/hooks';
-import { formatHours, formatMoney, getToday } from '@/utils/format';
+import { formatDuration, formatMoney, getToday } from '@/utils/format';
 import {
   listPresetOptions,
   resolvePreset,
   type PeriodPreset,
 } from '@/utils/periods';
 
-const PERIOD_OPTIONS = listPresetOptions([
-  'thisWeek',
-  'lastWeek',
-  'fourWeeks',
-  'year',
-]);
+const PERIOD_OPTIONS = listPresetOptions(['thisWeek', 'fourWeeks', 'year']);
+
+function EarningsTotal({
+  weeks,
+}: {
+  weeks: readonly EarningsWeek[];
+}): ReactNode {
+  const { currency, holidayPayPercent } = useMembership();
+  const gross = sumMoney(weeks.map((week) => week.gross));
+  const paidMinutes = weeks.reduce(
+    (total, week) => total + week.paidMinutes,
+    0,
+  );
+  const workedEntries = weeks
+    .flatMap((week) => week.entries)
+    .filter((entry) => entry.status !== 'no_show');
+  return (
+    <Card tone="success">
+      <View accessible>
+        <Text color="muted">Pay before tax</Text>
+        <Text variant="display">{formatMoney(gross, currency)}</Text>
+        <Text variant="label">{`${formatDuration(paidMinutes)} · ${describeCount(workedEntries.length, 'shift')}`}</Text>
+      </View>
+      {Number(holidayPayPercent) > 0 && (
+        <Text
+          variant="caption"
+          color="muted"
+        >{`Holiday pay of ${holidayPayPercent}% is added when hours go to payroll.`}</Text>
+      )}
+    </Card>
+  );
+}
 
 export function MyPayScreen(): ReactNode {
-  const { timeZone, currency } = useMembership();
+  const { timeZone } = useMembership();
   const [preset, setPreset] = useState<PeriodPreset>('fourWeeks');
   const earnings = useApiQuery(earningsEndpoints.get, {
     query: resolvePreset(preset, getToday(timeZone)),
@@ -48,54 +78,25 @@ export function MyPayScreen(): ReactNode {
       }
     >
       <QueryView query={earnings}>
-        {({ weeks }) => {
-          const gross = sumMoney(weeks.map((week) => week.gross));
-          const paidMinutes = weeks.reduce(
-            (total, week) => total + week.paidMinutes,
-            0,
-          );
-          const workedEntries = weeks
-            .flatMap((week) => week.entries)
-            .filter((entry) => entry.status !== 'no_show');
-          return (
-            <VirtualList
-              items={weeks}
-              getKey={({ weekStart }) => weekStart}
-              renderItem={(week) => <EarningsWeekSection week={week} />}
-              onRefresh={earnings.refetch}
-              header={
-                weeks.length > 0 && (
-                  <Grid columns={3}>
-                    <Figure
-                      label="Gross pay"
-                      value={formatMoney(gross, currency)}
-                      tone="success"
-                    />
-                    <Figure
-                      label="Hours"
-                      value={formatHours(paidMinutes / 60)}
-                    />
-                    <Figure label="Shifts" value={workedEntries.length} />
-                  </Grid>
-                )
-              }
-              footer={
-                weeks.length === 0 ? (
-                  <EmptyState
-                    icon="credit-card"
-                    title="No pay in this period"
-                    message="Each shift you work shows here with its pay, line by line."
-                  />
-                ) : (
-                  <Text variant="caption" color="muted" className="text-center">
-                    Amounts are before tax. Any holiday pay is added when your
-                    hours go to payroll.
-                  </Text>
-                )
-              }
-            />
-          );
-        }}
+        {({ weeks }) => (
+          <VirtualList
+            items={weeks}
+            getKey={({ weekStart }) => weekStart}
+            renderItem={(week) => <EarningsWeekSection week={week} />}
+            onRefresh={earnings.refetch}
+            header={
+              weeks.length > 0 ? (
+                <EarningsTotal weeks={weeks} />
+              ) : (
+                <EmptyState
+                  icon="credit-card"
+                  title="No pay in this period"
+                  message="Each shift you work shows here with its pay, line by line."
+                />
+              )
+            }
+          />
+        )}
       </QueryView>
     </Screen>
   );

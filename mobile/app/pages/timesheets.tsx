@@ -1,6 +1,10 @@
 import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
 import { weekStartSchema } from '@rotaloom/core/contract/rotas';
-import { getWeekStart } from '@rotaloom/core/rules/time';
+import {
+  addDays,
+  getWeekStart,
+  type PlainDate,
+} from '@rotaloom/core/rules/time';
 import type { TimesheetStatus } from '@rotaloom/core/rules/timesheets';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,10 +17,9 @@ import {
   WeekSwitcher,
   type EmptyStateProps,
 } from '@/components/common';
-import { Sheet } from '@/components/modals';
 import { STATUS_BADGES } from '@/components/timesheets/labels';
 import { LocationFilter } from '@/components/timesheets/LocationFilter';
-import { TimesheetDetails } from '@/components/timesheets/TimesheetDetails';
+import { TimesheetSheet } from '@/components/timesheets/TimesheetDetails';
 import { TimesheetListItem } from '@/components/timesheets/TimesheetListItem';
 import {
   countTimesheets,
@@ -75,7 +78,14 @@ export function TimesheetsScreen(): ReactNode {
     query: { ...scope, status, q },
   });
 
-  const closeDetails = (): void => setOpenId(undefined);
+  function showWeek(value: PlainDate): void {
+    setParams<'Timesheets'>({ weekStart: value });
+  }
+
+  const previousWeekAction = {
+    label: 'See the week before',
+    onPress: () => showWeek(addDays(weekStart, -7)),
+  };
   const statuses = STATUS_ORDER.filter(
     (option) => option === status || countTimesheets(totals, option) > 0,
   );
@@ -91,12 +101,7 @@ export function TimesheetsScreen(): ReactNode {
         <>
           <View className="flex-row gap-3">
             <View className="flex-1">
-              <WeekSwitcher
-                weekStart={weekStart}
-                onChange={(value) =>
-                  setParams<'Timesheets'>({ weekStart: value })
-                }
-              />
+              <WeekSwitcher weekStart={weekStart} onChange={showWeek} />
             </View>
             {isWide && <View className="flex-1">{searchBox}</View>}
           </View>
@@ -140,12 +145,17 @@ export function TimesheetsScreen(): ReactNode {
             onPress={() => setOpenId(timesheet.id)}
           />
         )}
-        empty={status || q ? NO_MATCHES : EMPTY_WEEK}
+        empty={
+          status || q
+            ? NO_MATCHES
+            : { ...EMPTY_WEEK, action: previousWeekAction }
+        }
       />
       {openId && (
-        <Sheet title="Timesheet" onClose={closeDetails}>
-          <TimesheetDetails timesheetId={openId} onDone={closeDetails} />
-        </Sheet>
+        <TimesheetSheet
+          timesheetId={openId}
+          onClose={() => setOpenId(undefined)}
+        />
       )}
     </Screen>
   );

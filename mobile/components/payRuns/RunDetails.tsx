@@ -4,7 +4,7 @@ import {
 } from '@rotaloom/core/contract/payRuns';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
 import { getLocalDate } from '@rotaloom/core/rules/time';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Avatar,
@@ -12,6 +12,8 @@ import {
   QueryView,
   Screen,
   Text,
+  Touchable,
+  Icon,
 } from '@/components/common';
 import { useApiQuery, useMembership, usePagedQuery } from '@/hooks';
 import {
@@ -20,6 +22,7 @@ import {
   formatHours,
   formatMoney,
 } from '@/utils/format';
+import { AccountLinesSheet } from './AccountLinesSheet';
 import { DownloadButton } from './DownloadButton';
 import { RUN_TEXT } from './runText';
 import { RunTotalsCard } from './RunTotalsCard';
@@ -37,21 +40,28 @@ export function RunDetails({ kind, runId }: RunDetailsProps): ReactNode {
   const accounts = usePagedQuery(endpoints.listAccounts, {
     params: { id: runId },
   });
+  const [openAccount, setOpenAccount] = useState<RunAccount>();
   const run = runQuery.data;
 
   function renderAccount(account: RunAccount): ReactNode {
     const reference = account.reference ?? `No ${text.referenceName}`;
     return (
-      <View className="flex-row items-center gap-3 border-b border-border py-2.5">
-        <Avatar name={account.name} square={kind === 'charge'} />
-        <View className="flex-1">
-          <Text variant="label">{account.name}</Text>
-          <Text
-            variant="caption"
-            color="muted"
-          >{`${reference} · ${formatHours(account.paidMinutes / 60)}`}</Text>
-        </View>
-        <Text variant="label">{formatMoney(account.total, currency)}</Text>
+      <View className="flex-row items-center gap-3 border-b border-border">
+        <Touchable
+          onPress={() => setOpenAccount(account)}
+          className="flex-1 flex-row items-center gap-3 py-2.5"
+        >
+          {kind === 'pay' && <Avatar name={account.name} />}
+          <View className="flex-1">
+            <Text variant="label">{account.name}</Text>
+            <Text
+              variant="caption"
+              color="muted"
+            >{`${reference} · ${formatHours(account.paidMinutes / 60)}`}</Text>
+          </View>
+          <Text variant="label">{formatMoney(account.total, currency)}</Text>
+          <Icon name="chevron-right" size={16} color="muted" />
+        </Touchable>
         {kind === 'charge' && (
           <DownloadButton kind={kind} runId={runId} client={account} />
         )}
@@ -88,6 +98,14 @@ export function RunDetails({ kind, runId }: RunDetailsProps): ReactNode {
           />
         )}
       </QueryView>
+      {openAccount && (
+        <AccountLinesSheet
+          kind={kind}
+          runId={runId}
+          account={openAccount}
+          onClose={() => setOpenAccount(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,14 +1,16 @@
-import { removeDuplicates } from '@rotaloom/core/collections';
-import { dateSchema } from '@rotaloom/core/contract/fields';
 import type { PlainDate } from '@rotaloom/core/rules/time';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button, DateTimeInput, FormError } from '@/components/common';
+import {
+  Button,
+  DateTimeInput,
+  FieldFrame,
+  IconButton,
+} from '@/components/common';
 import { useField, type FieldProps } from '@/hooks';
-import { formatDate } from '@/utils/format';
 
-/** Holds a sorted array of dates. */
+/** Holds an array of dates, with one input for each. */
 export function DateListField<Values extends FieldValues, Output>({
   control,
   name,
@@ -16,47 +18,42 @@ export function DateListField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output>): ReactNode {
   const { value, onChange, error } = useField(control, name);
   const dates: PlainDate[] = value ?? [];
-  const [draftDate, setDraftDate] = useState('');
 
-  function addDraftDate(): void {
-    onChange(removeDuplicates([...dates, draftDate]).sort());
-    setDraftDate('');
+  function replaceDate(index: number, replacement: PlainDate[]): void {
+    onChange([
+      ...dates.slice(0, index),
+      ...replacement,
+      ...dates.slice(index + 1),
+    ]);
   }
 
   return (
-    <View className="gap-2">
-      <View className="flex-row items-end gap-2">
-        <View className="flex-1">
-          <DateTimeInput
-            mode="date"
-            label={label}
-            value={draftDate}
-            onChange={setDraftDate}
+    <FieldFrame label={label} error={error}>
+      {dates.map((date, index) => (
+        <View key={index} className="flex-row items-end gap-2 pb-1">
+          <View className="flex-1">
+            <DateTimeInput
+              mode="date"
+              label={`Date ${index + 1}`}
+              value={date}
+              onChange={(newDate) => replaceDate(index, [newDate])}
+            />
+          </View>
+          <IconButton
+            icon="x"
+            color="muted"
+            label={`Remove date ${index + 1}`}
+            onPress={() => replaceDate(index, [])}
           />
         </View>
-        <Button
-          label="Add date"
-          variant="tinted"
-          disabled={!dateSchema.safeParse(draftDate).success}
-          onPress={addDraftDate}
-        />
-      </View>
-      {dates.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          {dates.map((date) => (
-            <Button
-              key={date}
-              label={formatDate(date, 'medium')}
-              accessibilityLabel={`Remove ${formatDate(date, 'medium')}`}
-              icon="x"
-              size="small"
-              variant="secondary"
-              onPress={() => onChange(dates.filter((other) => other !== date))}
-            />
-          ))}
-        </View>
-      )}
-      <FormError message={error} />
-    </View>
+      ))}
+      <Button
+        label="Add a date"
+        icon="plus"
+        size="small"
+        variant="tinted"
+        onPress={() => onChange([...dates, ''])}
+      />
+    </FieldFrame>
   );
 }

@@ -106,22 +106,21 @@ export function UpliftSheet({ uplift, onClose }: UpliftSheetProps): ReactNode {
       submitLabel="Save"
       onClose={onClose}
     >
-      <Grid columns={2}>
-        <TextField
-          control={control}
-          name="name"
-          label="Name"
-          placeholder="Nights"
-        />
-        <TextField
-          control={control}
-          name="multiplier"
-          label="Multiplier"
-          kind="decimal"
-          prefix="×"
-          placeholder="1.25"
-        />
-      </Grid>
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Nights"
+      />
+      <TextField
+        control={control}
+        name="multiplier"
+        label="Multiplier"
+        kind="decimal"
+        prefix="×"
+        placeholder="1.25"
+        hint="Applies to hourly pay. 1.5 is time and a half."
+      />
       <WeekdaysField control={control} name="weekdays" label="Every week on" />
       <DateListField
         control={control}

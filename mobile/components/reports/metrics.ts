@@ -40,11 +40,11 @@ export const METRICS: Metric[] = [
   FILL_RATE,
   {
     label: 'Hours',
-    tone: 'info',
+    tone: 'warning',
     getValue: ({ paidMinutes }) => paidMinutes / 60,
     formatValue: formatHours,
   },
-  createMoneyMetric('Cost', 'warning', 'cost'),
+  createMoneyMetric('Cost', 'info', 'cost'),
   createMoneyMetric('Charge', 'info', 'charge'),
   createMoneyMetric('Margin', 'success', 'margin'),
 ];

@@ -29,9 +29,11 @@ export function PayLines({ lines }: PayLinesProps): ReactNode {
             ? `Adjustment: ${line.description}`
             : line.description}
         </Text>
-        <Text variant="caption" color="muted">
-          {formatCalculation(line)}
-        </Text>
+        {line.kind !== 'holiday' && (
+          <Text variant="caption" color="muted">
+            {formatCalculation(line)}
+          </Text>
+        )}
       </View>
       <Text variant="label">{formatAmount(line.amount)}</Text>
     </View>

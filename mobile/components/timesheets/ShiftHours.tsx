@@ -78,11 +78,7 @@ function AcceptedShiftHours({ assignment }: ShiftHoursProps): ReactNode {
           title="Your hours"
           badge={getOwnBadge(timesheet)}
           onPress={() => navigate('Timesheet', { timesheetId: id })}
-          actions={
-            timesheet.queryText === null && (
-              <OwnTimesheetActions timesheet={timesheet} />
-            )
-          }
+          actions={<OwnTimesheetActions timesheet={timesheet} />}
         >
           <DetailRow
             icon="clock"

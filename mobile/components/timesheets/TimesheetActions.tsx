@@ -31,13 +31,12 @@ export function OwnTimesheetActions({ timesheet }: TimesheetProps): ReactNode {
   return (
     <>
       <ButtonRow>
-        {queryText === null && (
-          <Button
-            label="Query"
-            variant="secondary"
-            onPress={queryDialog.open}
-          />
-        )}
+        <Button
+          label={queryText ? 'Query sent' : 'Query'}
+          variant="secondary"
+          disabled={queryText !== null}
+          onPress={queryDialog.open}
+        />
         {approvedAt === null && source !== 'corrected' && (
           <Button
             label={source === 'planned' ? 'Enter hours' : 'Edit hours'}

@@ -14,6 +14,7 @@ import {
   QueryView,
   ValueRow,
 } from '@/components/common';
+import { Sheet } from '@/components/modals';
 import { useApiQuery, useMembership } from '@/hooks';
 import { useFormatMoney } from '@/hooks/useFormatMoney';
 import { formatDate, formatDuration } from '@/utils/format';
@@ -89,72 +90,99 @@ function PayCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
   );
 }
 
-interface TimesheetDetailsProps {
-  timesheetId: string;
+function useIsManaged({ locationId }: Timesheet): boolean {
+  return canManageLocation(useMembership(), locationId);
+}
+
+export function TimesheetDetails({
+  timesheet,
+}: {
+  timesheet: Timesheet;
+}): ReactNode {
+  const { status, queryText, managerNote } = timesheet;
+  const badge = useIsManaged(timesheet)
+    ? STATUS_BADGES[status]
+    : getOwnBadge(timesheet);
+  return (
+    <View className="gap-3">
+      <Card tone={badge.tone} title={timesheet.displayName} badge={badge}>
+        <DetailRow
+          icon="calendar"
+          text={formatDate(timesheet.date, 'heading')}
+        />
+        <DetailRow
+          icon="map-pin"
+          text={`${timesheet.locationName} · ${timesheet.jobName}`}
+        />
+      </Card>
+      {queryText && (
+        <Notice
+          tone="danger"
+          icon="help-circle"
+          title="Query"
+          message={queryText}
+        />
+      )}
+      {managerNote && (
+        <Notice
+          tone="info"
+          icon="message-square"
+          title="Manager’s note"
+          message={managerNote}
+        />
+      )}
+      {status === 'planned' && (
+        <Notice
+          tone="warning"
+          message="Nothing was clocked or entered, so these are the planned times."
+        />
+      )}
+      <TimesCard timesheet={timesheet} />
+      <PayCard timesheet={timesheet} />
+    </View>
+  );
+}
+
+interface TimesheetFooterProps {
+  timesheet: Timesheet;
   /** Called after a manager approves it or marks a no-show. */
   onDone: () => void;
 }
 
-export function TimesheetDetails({
-  timesheetId,
+export function TimesheetFooter({
+  timesheet,
   onDone,
-}: TimesheetDetailsProps): ReactNode {
+}: TimesheetFooterProps): ReactNode {
+  return useIsManaged(timesheet) ? (
+    <ManagerTimesheetActions timesheet={timesheet} onDone={onDone} />
+  ) : (
+    <OwnTimesheetActions timesheet={timesheet} />
+  );
+}
+
+export function TimesheetSheet({
+  timesheetId,
+  onClose,
+}: {
+  timesheetId: string;
+  onClose: () => void;
+}): ReactNode {
   const query = useApiQuery(timesheetEndpoints.get, {
     params: { id: timesheetId },
   });
-  const membership = useMembership();
-
-  function renderDetails(timesheet: Timesheet): ReactNode {
-    const isManaged = canManageLocation(membership, timesheet.locationId);
-    const badge = isManaged
-      ? STATUS_BADGES[timesheet.status]
-      : getOwnBadge(timesheet);
-    return (
-      <View className="gap-3">
-        <Card tone={badge.tone} title={timesheet.displayName} badge={badge}>
-          <DetailRow
-            icon="calendar"
-            text={formatDate(timesheet.date, 'heading')}
-          />
-          <DetailRow
-            icon="map-pin"
-            text={`${timesheet.locationName} · ${timesheet.jobName}`}
-          />
-        </Card>
-        {timesheet.queryText && (
-          <Notice
-            tone="danger"
-            icon="help-circle"
-            title="Query"
-            message={timesheet.queryText}
-          />
-        )}
-        {timesheet.managerNote && (
-          <Notice
-            tone="info"
-            icon="message-square"
-            title="Manager’s note"
-            message={timesheet.managerNote}
-          />
-        )}
-        {timesheet.status === 'planned' && (
-          <Notice
-            tone="warning"
-            message="Nothing was clocked or entered, so these are the planned times."
-          />
-        )}
-        <TimesCard timesheet={timesheet} />
-        <PayCard timesheet={timesheet} />
-        <View className="gap-2">
-          {isManaged ? (
-            <ManagerTimesheetActions timesheet={timesheet} onDone={onDone} />
-          ) : (
-            <OwnTimesheetActions timesheet={timesheet} />
-          )}
-        </View>
-      </View>
-    );
-  }
-
-  return <QueryView query={query}>{renderDetails}</QueryView>;
+  return (
+    <Sheet
+      title="Timesheet"
+      footer={
+        query.data && (
+          <TimesheetFooter timesheet={query.data} onDone={onClose} />
+        )
+      }
+      onClose={onClose}
+    >
+      <QueryView query={query}>
+        {(timesheet) => <TimesheetDetails timesheet={timesheet} />}
+      </QueryView>
+    </Sheet>
+  );
 }

@@ -10,9 +10,10 @@ import {
 } from '@rotaloom/core/rules/timesheets';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
-import { Button, ButtonRow, Figure, Grid, Notice } from '@/components/common';
+import { View } from 'react-native';
+import { Button, Figure, Grid, Notice } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
-import { useApiMutation, useDisclosure, useToast } from '@/hooks';
+import { useApiMutation, useDisclosure, useIsWide, useToast } from '@/hooks';
 import { formatDate, formatHours } from '@/utils/format';
 import { PlannedTimesSheet } from './PlannedTimesSheet';
 
@@ -55,6 +56,7 @@ export function WeekApproval({ scope, totals }: WeekApprovalProps): ReactNode {
   const approveMatching = useApiMutation(timesheetEndpoints.approveMatching);
   const [skipped, setSkipped] = useState<BulkApproval['skipped']>([]);
   const { showToast } = useToast();
+  const isCompact = !useIsWide();
   const matchingCount = countTimesheets(totals, 'matching');
   const plannedCount = countTimesheets(totals, 'planned');
   const pendingCount = countTimesheets(
@@ -76,23 +78,30 @@ export function WeekApproval({ scope, totals }: WeekApprovalProps): ReactNode {
     <>
       <Grid columns={3}>
         <Figure
+          compact={isCompact}
           label="Planned"
           value={formatHours(totals.plannedMinutes / 60)}
         />
-        <Figure label="Worked" value={formatHours(totals.paidMinutes / 60)} />
         <Figure
+          compact={isCompact}
+          label="Worked"
+          value={formatHours(totals.paidMinutes / 60)}
+        />
+        <Figure
+          compact={isCompact}
           label="To approve"
           value={pendingCount}
           tone={pendingCount > 0 ? 'warning' : 'success'}
         />
       </Grid>
       {matchingCount + plannedCount > 0 && (
-        <ButtonRow>
+        <View className="flex-row flex-wrap gap-2">
           {plannedCount > 0 && (
             <Button
-              label={`Review ${plannedCount} untimed`}
+              label={`Review ${plannedCount} unclocked`}
               size="small"
               variant="tinted"
+              className="grow"
               onPress={plannedSheet.open}
             />
           )}
@@ -100,10 +109,11 @@ export function WeekApproval({ scope, totals }: WeekApprovalProps): ReactNode {
             <Button
               label={`Approve ${matchingCount} matching`}
               size="small"
+              className="grow"
               onPress={matchingDialog.open}
             />
           )}
-        </ButtonRow>
+        </View>
       )}
       {skipped.length > 0 && <SkippedNotice skipped={skipped} />}
       {matchingDialog.isOpen && (

@@ -9,7 +9,7 @@ import { formatDuration, formatTimeRange } from '@/utils/format';
 
 export const STATUS_BADGES: Record<TimesheetStatus, BadgeProps> = {
   in_progress: { label: 'On shift', tone: 'accent' },
-  planned: { label: 'No times', tone: 'neutral' },
+  planned: { label: 'Not clocked', tone: 'neutral' },
   matching: { label: 'Matches plan', tone: 'info' },
   differing: { label: 'Differs', tone: 'warning' },
   queried: { label: 'Queried', tone: 'danger' },

@@ -7,15 +7,10 @@ import type { Period } from '@rotaloom/core/contract/payFields';
 import { sumMoney, ZERO_MONEY, type Money } from '@rotaloom/core/rules/money';
 import { sumLines } from '@rotaloom/core/rules/pricing';
 import { listDueLines, listPayLines } from '@rotaloom/core/rules/settlement';
-import {
-  addDays,
-  getWeekStart,
-  type PlainDate,
-} from '@rotaloom/core/rules/time';
+import { getWeekStart, type PlainDate } from '@rotaloom/core/rules/time';
 import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
 import {
-  matchPeriod,
   matchStarted,
   selectTimesheetRows,
   toPricedWork,
@@ -52,16 +47,14 @@ export async function getEarnings(
   { from, to }: Period,
 ): Promise<{ weeks: EarningsWeek[] }> {
   const { actor, now } = context;
-  const wholeWeeks = {
-    from: getWeekStart(from),
-    to: addDays(getWeekStart(to), 6),
-  };
+
   const rows = await selectTimesheetRows(context)
     .where('assignments.memberId', '=', actor.id)
     .where(
       sql<boolean>`(assignments.status = 'accepted' or assignments.no_show)`,
     )
-    .where(matchPeriod(wholeWeeks))
+    .where('assignments.weekStart', '>=', getWeekStart(from))
+    .where('assignments.weekStart', '<=', to)
     .where(matchStarted(now))
     .orderBy('assignments.start', 'desc')
     .execute();

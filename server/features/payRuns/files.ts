@@ -12,11 +12,10 @@ import {
 import type { Selectable } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
 import type { RunLines } from '../../platform/database/schema.generated';
-import { NotFoundError } from '../../platform/errors';
 import type { Download } from '../../platform/http/route';
 import { createSpreadsheetDownload } from '../../platform/spreadsheet/download';
 import type { Column } from '../../platform/spreadsheet/table';
-import { getRun, selectRunAccounts } from './queries';
+import { getRun, getRunAccount } from './queries';
 
 const STREAM_CHUNK_SIZE = 1000;
 
@@ -30,21 +29,26 @@ function streamLines(
   runId: string,
   accountId?: string,
 ): AsyncIterable<FileLine> {
+  // The lateral join makes this one index look-up for each account, whatever the planner estimates.
   const lines = db
     .selectFrom('runAccounts')
-    .innerJoin('runLines', (join) =>
-      join
-        .on('runLines.orgId', '=', orgId)
-        .on('runLines.runId', '=', runId)
-        .onRef('runLines.accountId', '=', 'runAccounts.accountId'),
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('runLines')
+        .selectAll('runLines')
+        .where('runLines.orgId', '=', orgId)
+        .where('runLines.runId', '=', runId)
+        .whereRef('runLines.accountId', '=', 'runAccounts.accountId')
+        .orderBy('runLines.sequence')
+        .as('lines'),
     )
-    .selectAll('runLines')
+    .selectAll('lines')
     .select(['runAccounts.name', 'runAccounts.reference'])
     .where('runAccounts.orgId', '=', orgId)
     .where('runAccounts.runId', '=', runId)
     .orderBy('runAccounts.name')
     .orderBy('runAccounts.accountId')
-    .orderBy('runLines.sequence');
+    .orderBy('lines.sequence');
   const query = accountId
     ? lines.where('runAccounts.accountId', '=', accountId)
     : lines;
@@ -152,9 +156,7 @@ export async function exportChargeRun(
   const run = await getRun(context, 'charge', runId);
   let prefix = 'charges';
   if (clientId) {
-    const { name } = await selectRunAccounts(context, runId)
-      .where('accountId', '=', clientId)
-      .executeTakeFirstOrThrow(() => new NotFoundError('client'));
+    const { name } = await getRunAccount(context, runId, clientId);
     prefix = `${name.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '-')}-charges`;
   }
   return createSpreadsheetDownload(buildFileName(prefix, run), format, {

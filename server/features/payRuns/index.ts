@@ -12,7 +12,13 @@ import { createRun } from './createRun';
 import { getEarnings } from './earnings';
 import { exportChargeRun, exportPayRun } from './files';
 import { getPayCodes, updatePayCodes } from './payCodes';
-import { getRun, listRunAccounts, listRuns, previewRun } from './queries';
+import {
+  getRun,
+  listRunAccounts,
+  listRunLines,
+  listRuns,
+  previewRun,
+} from './queries';
 
 function defineRunRoutes(kind: RunKind): Route[] {
   const endpoints = RUN_ENDPOINTS_BY_KIND[kind];
@@ -39,6 +45,18 @@ export const payRunsFeature: Feature = {
   routes: [
     ...defineRunRoutes('pay'),
     ...defineRunRoutes('charge'),
+    defineRoute(payRunEndpoints.listLines, (context, { params, query }) =>
+      listRunLines(context, 'pay', params.id, {
+        ...query,
+        accountId: query.memberId,
+      }),
+    ),
+    defineRoute(chargeRunEndpoints.listLines, (context, { params, query }) =>
+      listRunLines(context, 'charge', params.id, {
+        ...query,
+        accountId: query.clientId,
+      }),
+    ),
     defineRoute(payRunEndpoints.export, (context, { params, query }) =>
       exportPayRun(context, params.id, query.format),
     ),

@@ -18,7 +18,6 @@ import { matchAnyId } from '../../platform/database/bulk';
 import {
   joinTimesheets,
   matchPeriod,
-  matchWeek,
   selectTimesheetRows,
   toPricedWork,
   type TimesheetRow,
@@ -114,7 +113,7 @@ export async function* generateSettlements(
       due.map((row) => row.id),
     );
     const rows = await selectTimesheetRows(context)
-      .where(matchWeek(weekStart))
+      .where('assignments.weekStart', '=', weekStart)
       .where(matchAnyId('assignments.memberId', memberIds))
       .where((eb) =>
         eb(SETTLEMENT_COLUMNS[kind].runId, 'is not', null).or(isDue),

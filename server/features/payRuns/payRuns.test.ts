@@ -157,6 +157,24 @@ describe('a pay run', () => {
     });
   });
 
+  test("lists one worker's lines", async () => {
+    await createApprovedTimesheet(agency, worker);
+    await createApprovedTimesheet(agency, await agency.addMember(), {
+      breakMinutes: 60,
+    });
+    const { items } = await admin.call(payRunEndpoints.listLines, {
+      params: await createPayRun(),
+      query: { memberId: worker.id },
+    });
+    expect(items).toMatchObject([{ date: '2026-12-29', amount: '96.00' }]);
+  });
+
+  test('still pays a worker who has been removed', async () => {
+    await createApprovedTimesheet(agency, worker);
+    await admin.delete(`/members/${worker.id}`);
+    expect((await createPayRun()).total).toBe('96.00');
+  });
+
   test('has a preview that locks nothing and counts unapproved hours', async () => {
     await createApprovedTimesheet(agency, worker);
     await createTimesheet(agency, await agency.addMember());

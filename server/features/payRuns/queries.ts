@@ -4,6 +4,7 @@ import type {
   PayCodes,
   Run,
   RunAccount,
+  RunLine,
   RunPreview,
 } from '@rotaloom/core/contract/payRuns';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
@@ -61,7 +62,7 @@ export function getRun(
     .executeTakeFirstOrThrow(() => new NotFoundError(`${kind} run`));
 }
 
-export function selectRunAccounts(
+function selectRunAccounts(
   { db, orgId }: MemberContext,
   runId: string,
 ): SelectQueryBuilder<DB, 'runAccounts', RunAccount> {
@@ -86,6 +87,32 @@ export async function listRunAccounts(
       ['accountId', 'uuid'],
     ],
   });
+}
+
+export function getRunAccount(
+  context: MemberContext,
+  runId: string,
+  accountId: string,
+): Promise<RunAccount> {
+  return selectRunAccounts(context, runId)
+    .where('accountId', '=', accountId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('worker or client'));
+}
+
+export async function listRunLines(
+  context: MemberContext,
+  kind: RunKind,
+  runId: string,
+  { accountId, cursor }: { accountId: string; cursor?: string },
+): Promise<Page<RunLine>> {
+  const { db, orgId } = context;
+  await getRun(context, kind, runId);
+  await getRunAccount(context, runId, accountId);
+  const query = db
+    .selectFrom('runLines')
+    .selectAll()
+    .where((eb) => eb.and({ orgId, runId, accountId }));
+  return fetchPage(db, query, { cursor, sortKeys: [['sequence', 'bigint']] });
 }
 
 export async function previewRun(

@@ -87,7 +87,7 @@ export async function applyRepricing(
     memberIds: members.map((row) => row.memberId),
   });
 
-  const changes = listPriceChanges(pricing, await query.execute());
+  const changes = await listPriceChanges(pricing, query);
   await saveSnapshots(context, changes);
   for (const change of changes) {
     const { payBefore, payAfter, affectsPay } = change;

@@ -33,8 +33,12 @@ import {
 } from '../timesheets/rows';
 
 const MAX_ASSIGNMENT_COUNT = 50_000;
+const STREAM_CHUNK_SIZE = 500;
 
-export interface PriceChange extends TimesheetRow, RepricedAssignment {
+export interface PriceChange
+  extends
+    RepricedAssignment,
+    Pick<TimesheetRow, 'memberId' | 'shiftId' | 'locationId'> {
   snapshot: AssignmentSnapshot;
   /** False when only the client's charge changes, which the worker must not learn of. */
   affectsPay: boolean;
@@ -73,34 +77,52 @@ function getNewTerms(pricing: Pricing, row: TimesheetRow): PayTerms | null {
   return { ...getAcceptedTerms(row), charge: terms.charge };
 }
 
-export function listPriceChanges(
+function findPriceChange(
   pricing: Pricing,
-  rows: readonly TimesheetRow[],
-): PriceChange[] {
-  return rows.flatMap((row) => {
-    const oldTerms = getAcceptedTerms(row);
-    const newTerms = getNewTerms(pricing, row);
-    if (!newTerms) return [];
-    const before = calculateCosting(oldTerms, row);
-    const after = calculateCosting(newTerms, row);
-    const affectsPay =
-      before.cost !== after.cost ||
-      Number(oldTerms.overtimeMultiplier) !==
-        Number(newTerms.overtimeMultiplier);
-    const affectsCharge =
-      before.charge !== after.charge ||
-      oldTerms.charge?.clientId !== newTerms.charge?.clientId;
-    if (!affectsPay && !affectsCharge) return [];
-    return {
-      ...row,
-      snapshot: toSnapshot(newTerms, row.date),
-      affectsPay,
-      payBefore: before.cost,
-      payAfter: after.cost,
-      chargeBefore: before.charge ?? ZERO_MONEY,
-      chargeAfter: after.charge ?? ZERO_MONEY,
-    };
-  });
+  row: TimesheetRow,
+): PriceChange | null {
+  const oldTerms = getAcceptedTerms(row);
+  const newTerms = getNewTerms(pricing, row);
+  if (!newTerms) return null;
+  const before = calculateCosting(oldTerms, row);
+  const after = calculateCosting(newTerms, row);
+  const affectsPay =
+    before.cost !== after.cost ||
+    Number(oldTerms.overtimeMultiplier) !== Number(newTerms.overtimeMultiplier);
+  const affectsCharge =
+    before.charge !== after.charge ||
+    oldTerms.charge?.clientId !== newTerms.charge?.clientId;
+  if (!affectsPay && !affectsCharge) return null;
+  const { id, memberId, shiftId, locationId, displayName, jobName, date } = row;
+  return {
+    id,
+    memberId,
+    shiftId,
+    locationId,
+    displayName,
+    jobName,
+    date,
+    snapshot: toSnapshot(newTerms, date),
+    affectsPay,
+    payBefore: before.cost,
+    payAfter: after.cost,
+    chargeBefore: before.charge ?? ZERO_MONEY,
+    chargeAfter: after.charge ?? ZERO_MONEY,
+  };
+}
+
+/** Earliest first. The rows are streamed, so only those that change are held in memory. */
+export async function listPriceChanges(
+  pricing: Pricing,
+  query: TimesheetSelect<TimesheetRow>,
+): Promise<PriceChange[]> {
+  const rows = query.orderBy('assignments.start').stream(STREAM_CHUNK_SIZE);
+  const changes: PriceChange[] = [];
+  for await (const row of rows) {
+    const change = findPriceChange(pricing, row);
+    if (change) changes.push(change);
+  }
+  return changes;
 }
 
 export function summariseChanges(
@@ -108,9 +130,7 @@ export function summariseChanges(
   changes: readonly PriceChange[],
 ): Repricing {
   const payChanges = changes.filter((change) => change.affectsPay);
-  const earliestFirst = [...changes].sort(
-    (first, second) => Date.parse(first.start) - Date.parse(second.start),
-  );
+
   return {
     assignmentCount: changes.length,
     workerCount: new Set(payChanges.map((change) => change.memberId)).size,
@@ -121,7 +141,7 @@ export function summariseChanges(
     payAfter: sumMoney(changes.map((change) => change.payAfter)),
     chargeBefore: sumMoney(changes.map((change) => change.chargeBefore)),
     chargeAfter: sumMoney(changes.map((change) => change.chargeAfter)),
-    sample: earliestFirst.slice(0, PAGE_SIZE),
+    sample: changes.slice(0, PAGE_SIZE),
   };
 }
 
@@ -130,8 +150,5 @@ export async function previewRepricing(
   scope: RepricingScope,
 ): Promise<Repricing> {
   const { pricing, query } = await resolveScope(context, scope);
-  return summariseChanges(
-    context,
-    listPriceChanges(pricing, await query.execute()),
-  );
+  return summariseChanges(context, await listPriceChanges(pricing, query));
 }

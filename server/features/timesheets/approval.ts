@@ -18,11 +18,7 @@ import {
   findOverlappingIds,
   OVERLAP_MESSAGE,
 } from './overlaps';
-import {
-  buildLocationFilter,
-  getTimesheet,
-  matchWeekTimesheets,
-} from './queries';
+import { buildWeekFilter, getTimesheet } from './queries';
 import {
   buildStatusExpression,
   joinTimesheets,
@@ -155,12 +151,11 @@ async function approveInBulk(
 
 export async function approveMatchingTimesheets(
   context: MemberContext,
-  { weekStart, locationId }: WeekScope,
+  scope: WeekScope,
 ): Promise<BulkApproval> {
   const targets = await joinTimesheets(context)
     .select(['assignments.id', 'assignments.memberId'])
-    .where(matchWeekTimesheets(context, weekStart))
-    .where(await buildLocationFilter(context, locationId))
+    .where(await buildWeekFilter(context, scope))
     .where(buildStatusExpression(context.now), '=', 'matching')
     .execute();
   return approveInBulk(context, targets, 'matching');

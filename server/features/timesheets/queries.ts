@@ -24,7 +24,6 @@ import {
   getAcceptedTerms,
   joinTimesheets,
   matchStarted,
-  matchWeek,
   selectAcceptedRows,
   selectTimesheetRows,
   WORKED_BREAK,
@@ -50,23 +49,42 @@ function toTimesheet({ actor }: MemberContext, row: TimesheetRow): Timesheet {
   return { ...timesheet, charge, margin };
 }
 
-/** Matches the shifts of `locationId`, which the actor must manage, or else of every managed location. */
+/** Matches `locationId`, which the actor must manage, or else every managed location. */
 export async function buildLocationFilter(
   context: MemberContext,
   locationId: string | null | undefined,
+  column = 'shifts.locationId',
 ): Promise<RawBuilder<boolean>> {
-  if (!locationId) return matchManagedLocation(context, 'shifts.locationId');
+  if (!locationId) return matchManagedLocation(context, column);
   await assertRecordsExist(context, 'locations', [locationId]);
   assertManagesLocation(context, locationId);
-  return sql<boolean>`shifts.location_id = ${locationId}`;
+  return sql<boolean>`${sql.ref(column)} = ${locationId}`;
 }
 
-/** The accepted assignments of a week whose shifts have started or are clocked in. */
-export function matchWeekTimesheets(
-  { now }: MemberContext,
-  weekStart: string,
-): RawBuilder<boolean> {
-  return sql<boolean>`(assignments.status = 'accepted' and ${matchWeek(weekStart)} and ${matchStarted(now)})`;
+/** The started or clocked-in timesheets of a week: a worker's own, or those of the managed locations. */
+export async function buildWeekFilter(
+  context: MemberContext,
+  { weekStart, locationId }: WeekScope,
+): Promise<RawBuilder<boolean>> {
+  const { orgId, actor, now } = context;
+  const conditions = [
+    sql`assignments.status = 'accepted' and assignments.week_start = ${weekStart}`,
+    matchStarted(now),
+  ];
+  if (locationId || actor.role === 'manager') {
+    // Starting from the rotas keeps the cost independent of the other locations.
+    const isInScope = await buildLocationFilter(
+      context,
+      locationId,
+      'rotas.locationId',
+    );
+    conditions.push(sql`shifts.rota_id in (
+      select id from rotas where org_id = ${orgId} and week_start = ${weekStart} and ${isInScope}
+    )`);
+  }
+  if (actor.role === 'worker')
+    conditions.push(sql`assignments.member_id = ${actor.id}`);
+  return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
 }
 
 async function fetchTimesheetPage(
@@ -86,17 +104,12 @@ async function fetchTimesheetPage(
 
 export async function listTimesheets(
   context: MemberContext,
-  { weekStart, locationId, status, q, cursor }: TimesheetQuery,
+  { status, q, cursor, ...scope }: TimesheetQuery,
 ): Promise<Page<Timesheet>> {
-  const { db, orgId, actor, now } = context;
-  const isManaged = await buildLocationFilter(context, locationId);
-  let query = selectTimesheetRows(context)
-    .where(matchWeekTimesheets(context, weekStart))
-    .where((eb) =>
-      locationId
-        ? isManaged
-        : eb('assignments.memberId', '=', actor.id).or(isManaged),
-    );
+  const { db, orgId, now } = context;
+  let query = selectTimesheetRows(context).where(
+    await buildWeekFilter(context, scope),
+  );
   if (status) query = query.where(buildStatusExpression(now), '=', status);
   if (q) {
     const memberIds = db
@@ -134,7 +147,7 @@ function sumPaidMinutes(
 
 export async function getTimesheetTotals(
   context: MemberContext,
-  { weekStart, locationId }: WeekScope,
+  scope: WeekScope,
 ): Promise<TimesheetTotals> {
   const rows = await joinTimesheets(context)
     .select([
@@ -147,8 +160,7 @@ export async function getTimesheetTotals(
         sql.ref('assignments.breakMinutes'),
       ).as('plannedMinutes'),
     ])
-    .where(matchWeekTimesheets(context, weekStart))
-    .where(await buildLocationFilter(context, locationId))
+    .where(await buildWeekFilter(context, scope))
     .groupBy('timesheetStatus')
     .execute();
   return {

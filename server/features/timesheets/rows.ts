@@ -7,11 +7,7 @@ import {
   type PricingSnapshot,
 } from '@rotaloom/core/rules/payTerms';
 import type { PricedWork } from '@rotaloom/core/rules/settlement';
-import {
-  addDays,
-  type Instant,
-  type PlainDate,
-} from '@rotaloom/core/rules/time';
+import { addDays, type Instant } from '@rotaloom/core/rules/time';
 import {
   MATCH_TOLERANCE_MINUTES,
   type TimesheetSource,
@@ -77,10 +73,6 @@ export function matchPeriod({ from, to }: Period): RawBuilder<boolean> {
   const startRange = sql`between ${addDays(from, -1)} and ${addDays(to, 2)}`;
   return sql<boolean>`(shifts.date between ${from} and ${to}
     and shifts.start ${startRange} and assignments.start ${startRange})`;
-}
-
-export function matchWeek(weekStart: PlainDate): RawBuilder<boolean> {
-  return matchPeriod({ from: weekStart, to: addDays(weekStart, 6) });
 }
 
 export function matchStarted(now: Instant): RawBuilder<boolean> {

@@ -386,6 +386,18 @@ describe('the week', () => {
     expect(await listWeek(worker)).toMatchObject([{ id: own.id }]);
   });
 
+  test('the current list holds recent and upcoming shifts only', async () => {
+    await createTimesheet(agency, worker);
+    const recent = await createTimesheet(agency, worker, {
+      start: '2027-01-03T09:00:00.000Z',
+    });
+    const upcoming = await createTimesheet(agency, worker, {
+      start: '2027-01-12T09:00:00.000Z',
+    });
+    const { items } = await worker.call(timesheetEndpoints.listCurrent);
+    expect(items.map(({ id }) => id)).toEqual([recent.id, upcoming.id]);
+  });
+
   test('a Manager lists nothing of another location', async () => {
     await createTimesheet(agency, worker);
     const location = await admin.call(locationEndpoints.create, {

@@ -84,7 +84,10 @@ export function toAuditSubject({
   memberId,
   shiftId,
   locationId,
-}: TimesheetRow): Omit<NewAuditEntry, 'action'> {
+}: Pick<TimesheetRow, 'memberId' | 'shiftId' | 'locationId'>): Omit<
+  NewAuditEntry,
+  'action'
+> {
   return { memberId, shiftId, locationId };
 }
 

@@ -113,7 +113,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (org_id, run_id, account_id, sequence),
       foreign key (org_id, run_id) references runs on delete cascade
     );
-    create index run_lines_by_week on run_lines (org_id, run_kind, week_start, member_id);
+    -- Without org_id in front, the planner cannot mistake this for an index on a new run,
+    -- which its statistics have never seen.
+    create index run_lines_by_member on run_lines (member_id, week_start);
 
     -- id is the assignment's id. An accepted assignment without a row here, or with
     -- null times, has its planned times. pay_run_id is the last run that took the
@@ -140,6 +142,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index timesheets_pay_adjustments on timesheets (org_id) where pay_due and pay_run_id is not null;
     create index timesheets_charge_adjustments on timesheets (org_id) where charge_due and charge_run_id is not null;
+    create index assignments_by_week on assignments (org_id, week_start, start, id);
     create index assignments_no_shows on assignments (org_id) where no_show;
   `.execute(db);
 }

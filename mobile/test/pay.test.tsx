@@ -1,0 +1,344 @@
+import { clientEndpoints, type Client } from '@rotaloom/core/contract/clients';
+import { earningsEndpoints } from '@rotaloom/core/contract/earnings';
+import { jobEndpoints } from '@rotaloom/core/contract/jobs';
+import {
+  chargeRunEndpoints,
+  payCodeEndpoints,
+  payRunEndpoints,
+  type Run,
+} from '@rotaloom/core/contract/payRuns';
+import { reportEndpoints } from '@rotaloom/core/contract/reports';
+import { repricingEndpoints } from '@rotaloom/core/contract/repricing';
+import {
+  timesheetEndpoints,
+  type Timesheet,
+} from '@rotaloom/core/contract/timesheets';
+import { upliftEndpoints } from '@rotaloom/core/contract/uplifts';
+import { HOUR_MS, toInstant } from '@rotaloom/core/rules/time';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PayCodesScreen } from '@/app/forms/pay-codes';
+import { RepriceScreen } from '@/app/forms/reprice';
+import { ClientScreen, ClientsScreen } from '@/app/pages/clients';
+import { MyPayScreen } from '@/app/pages/my-pay';
+import { ReportsScreen } from '@/app/pages/reports';
+import {
+  ChargeRunScreen,
+  ChargeRunsScreen,
+  PayRunScreen,
+  PayRunsScreen,
+} from '@/app/pages/runs';
+import { TimesheetScreen } from '@/app/pages/timesheet';
+import { TimesheetsScreen } from '@/app/pages/timesheets';
+import { UpliftsScreen } from '@/app/pages/uplifts';
+import { HomeClock } from '@/components/timesheets/HomeClock';
+import { createPage, FakeApiClient } from './fakeApiClient';
+import { pressButton, renderScreen } from './renderScreen';
+
+const START = '2027-01-12T09:00:00.000Z';
+const END = '2027-01-12T17:00:00.000Z';
+
+const TIMESHEET: Timesheet = {
+  id: 'timesheet-1',
+  assignmentId: 'timesheet-1',
+  shiftId: 'shift-1',
+  memberId: 'member-1',
+  displayName: 'Ann Ash',
+  jobName: 'Carer',
+  locationId: 'location-1',
+  locationName: 'Elm House',
+  timeZone: 'Europe/London',
+  date: '2027-01-12',
+  weekStart: '2027-01-11',
+  status: 'planned',
+  source: 'planned',
+  plannedStart: START,
+  plannedEnd: END,
+  plannedBreakMinutes: 0,
+  start: START,
+  end: END,
+  breakMinutes: 0,
+  clockedInAt: null,
+  clockedOutAt: null,
+  clockDelayed: false,
+  queryText: null,
+  managerNote: null,
+  approvedAt: null,
+  payRunId: null,
+  paidMinutes: 480,
+  pay: '96.00',
+  lines: [
+    {
+      kind: 'basic',
+      description: 'Basic hours',
+      rate: '12.00',
+      multiplier: '1',
+      minutes: 480,
+      amount: '96.00',
+    },
+  ],
+};
+
+const RUN: Run = {
+  id: 'run-1',
+  orgId: 'org-1',
+  number: 1,
+  from: '2027-01-11',
+  to: '2027-01-17',
+  createdAt: END,
+  total: '107.59',
+  overtime: '0.00',
+  holidayPay: '11.59',
+  adjustments: '0.00',
+  paidMinutes: 480,
+  accountCount: 1,
+};
+
+const CLIENT: Client = {
+  id: 'client-1',
+  orgId: 'org-1',
+  name: 'Elm Care Group',
+  accountCode: 'ELM1',
+  locations: [{ id: 'location-1', name: 'Elm House' }],
+  chargeRates: [],
+};
+
+/** A shift that began an hour ago and ends in an hour. */
+async function renderClock({ isClockedIn = false } = {}) {
+  const plannedStart = toInstant(Date.now() - HOUR_MS);
+  const plannedEnd = toInstant(Date.now() + HOUR_MS);
+  const clockedInAt = isClockedIn ? plannedStart : null;
+  const api = new FakeApiClient().stubResponse(
+    timesheetEndpoints.listCurrent,
+    createPage([{ ...TIMESHEET, plannedStart, plannedEnd, clockedInAt }]),
+  );
+  await renderScreen(<HomeClock />, { api, role: 'worker' });
+  await screen.findByText(/^Elm House/);
+  return api;
+}
+
+test('a clock-in made offline shows at once, as waiting to send', async () => {
+  const api = await renderClock();
+  api.isOffline = true;
+  await pressButton('Clock in');
+  expect(await screen.findByText(/waiting to send/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
+});
+
+test('clocking out early asks first', async () => {
+  const api = await renderClock({ isClockedIn: true });
+  await pressButton('Clock out');
+  expect(screen.getByText('Clock out early?')).toBeOnTheScreen();
+  expect(api.listRequests(timesheetEndpoints.clockOut)).toEqual([]);
+});
+
+test('a worker enters a break on their timesheet', async () => {
+  const api = new FakeApiClient()
+    .stubResponse(timesheetEndpoints.get, TIMESHEET)
+    .stubResponse(timesheetEndpoints.update, TIMESHEET);
+  await renderScreen(<TimesheetScreen />, {
+    api,
+    role: 'worker',
+    params: { timesheetId: TIMESHEET.id },
+  });
+  await pressButton('Enter hours');
+  fireEvent.changeText(screen.getByLabelText('Unpaid break'), '30');
+  await pressButton('Save hours');
+  expect(api.listRequests(timesheetEndpoints.update)).toMatchObject([
+    { body: { start: START, end: END, breakMinutes: 30 } },
+  ]);
+});
+
+test('approving planned times leaves out an unticked person', async () => {
+  const other = { ...TIMESHEET, id: 'timesheet-2', displayName: 'Bo Birch' };
+  const api = new FakeApiClient()
+    .stubResponse(timesheetEndpoints.list, createPage([TIMESHEET, other]))
+    .stubResponse(timesheetEndpoints.getTotals, {
+      plannedMinutes: 960,
+      paidMinutes: 960,
+      statuses: [{ status: 'planned', count: 2 }],
+    })
+    .stubResponse(timesheetEndpoints.approvePlanned, {
+      approvedCount: 1,
+      skipped: [],
+    });
+  await renderScreen(<TimesheetsScreen />, { api });
+  await pressButton('Review 2 unclocked');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Bo Birch/ }));
+  await pressButton('Approve 1 timesheet');
+  expect(api.listRequests(timesheetEndpoints.approvePlanned)).toMatchObject([
+    { body: { timesheetIds: [TIMESHEET.id] } },
+  ]);
+});
+
+test('My pay shows how each line is calculated', async () => {
+  const entry = {
+    ...TIMESHEET,
+    timesheetId: TIMESHEET.id,
+    status: 'paid' as const,
+    total: '96.00',
+  };
+  const api = new FakeApiClient().stubResponse(earningsEndpoints.get, {
+    weeks: [
+      {
+        weekStart: '2027-01-11',
+        paidMinutes: 480,
+        gross: '107.59',
+        holidayPay: '11.59',
+        entries: [entry],
+      },
+    ],
+  });
+  await renderScreen(<MyPayScreen />, { api, role: 'worker' });
+  expect(await screen.findByText('8 h at £12.00')).toBeOnTheScreen();
+});
+
+test('a new pay run warns of unapproved timesheets', async () => {
+  const api = new FakeApiClient()
+    .stubResponse(payRunEndpoints.list, createPage([RUN]))
+    .stubResponse(payRunEndpoints.preview, {
+      ...RUN,
+      unapprovedCount: 3,
+      unratedCount: 0,
+      missingReferenceCount: 0,
+    });
+  await renderScreen(<PayRunsScreen />, { api });
+  await pressButton('New pay run');
+  expect(
+    await screen.findByText(/^3 timesheets are not approved/),
+  ).toBeOnTheScreen();
+});
+
+test('a pay run downloads its Sage file', async () => {
+  const api = new FakeApiClient().stubResponse(payRunEndpoints.get, RUN);
+  await renderScreen(<PayRunScreen />, { api, params: { runId: RUN.id } });
+  await pressButton('Download for payroll');
+  await pressButton(/^Sage/);
+  await waitFor(() =>
+    expect(api.listRequests(payRunEndpoints.export)).toMatchObject([
+      { query: { format: 'sage' } },
+    ]),
+  );
+});
+
+test('with no charge runs the list explains what one does', async () => {
+  const api = new FakeApiClient().stubResponse(
+    chargeRunEndpoints.list,
+    createPage([]),
+  );
+  await renderScreen(<ChargeRunsScreen />, { api });
+  expect(await screen.findByText('No charges yet')).toBeOnTheScreen();
+});
+
+test("a charge run downloads one client's file", async () => {
+  const account = {
+    id: CLIENT.id,
+    name: CLIENT.name,
+    reference: null,
+    paidMinutes: 480,
+    total: '160.00',
+  };
+  const api = new FakeApiClient()
+    .stubResponse(chargeRunEndpoints.get, RUN)
+    .stubResponse(chargeRunEndpoints.listAccounts, createPage([account]));
+  await renderScreen(<ChargeRunScreen />, { api, params: { runId: RUN.id } });
+  await pressButton('Download for Elm Care Group');
+  await pressButton(/^Excel/);
+  await waitFor(() =>
+    expect(api.listRequests(chargeRunEndpoints.export)).toMatchObject([
+      { query: { format: 'xlsx', clientId: CLIENT.id } },
+    ]),
+  );
+});
+
+test('an uplift without a day shows the error beside the days', async () => {
+  const api = new FakeApiClient().stubResponse(
+    upliftEndpoints.list,
+    createPage([]),
+  );
+  await renderScreen(<UpliftsScreen />, { api });
+  await screen.findByText('No uplifts yet');
+  fireEvent.press(screen.getByText('Add uplift'));
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Nights');
+  fireEvent.changeText(screen.getByLabelText('Multiplier'), '1.25');
+  await pressButton('Save');
+  expect(
+    await screen.findByText('Choose at least one day or date'),
+  ).toBeOnTheScreen();
+});
+
+test('a client in the list opens its page on a phone', async () => {
+  const api = new FakeApiClient().stubResponse(
+    clientEndpoints.list,
+    createPage([CLIENT]),
+  );
+  const { onNavigate } = await renderScreen(<ClientsScreen />, { api });
+  await pressButton(/Elm Care Group/);
+  expect(onNavigate).toHaveBeenCalledWith('Client', { clientId: CLIENT.id });
+});
+
+test("a client's page lists its locations", async () => {
+  const api = new FakeApiClient()
+    .stubResponse(clientEndpoints.get, CLIENT)
+    .stubResponse(jobEndpoints.getTree, { jobs: [] });
+  await renderScreen(<ClientScreen />, {
+    api,
+    params: { clientId: CLIENT.id },
+  });
+  expect(await screen.findByText('Elm House')).toBeOnTheScreen();
+});
+
+test('the repricing preview warns of pay under the minimum wage', async () => {
+  const api = new FakeApiClient().stubResponse(repricingEndpoints.preview, {
+    assignmentCount: 1,
+    workerCount: 1,
+    belowMinimumWageCount: 1,
+    payBefore: '96.00',
+    payAfter: '9.60',
+    chargeBefore: '0.00',
+    chargeAfter: '0.00',
+    sample: [],
+  });
+  await renderScreen(<RepriceScreen />, { api });
+  expect(
+    await screen.findByText('1 shift would pay less than your minimum wage.'),
+  ).toBeOnTheScreen();
+});
+
+test('a changed pay code is saved', async () => {
+  const payCodes = {
+    basic: '1',
+    uplift: '2',
+    shift: '3',
+    overtime: '4',
+    holiday: '5',
+  };
+  const api = new FakeApiClient()
+    .stubResponse(payCodeEndpoints.get, payCodes)
+    .stubResponse(payCodeEndpoints.update, payCodes);
+  await renderScreen(<PayCodesScreen />, { api });
+  fireEvent.changeText(await screen.findByLabelText('Overtime'), 'OT');
+  await pressButton('Save');
+  expect(api.listRequests(payCodeEndpoints.update)).toMatchObject([
+    { body: { ...payCodes, overtime: 'OT' } },
+  ]);
+});
+
+test('choosing a total switches the charts to it', async () => {
+  const totals = {
+    headcount: 4,
+    filledCount: 3,
+    paidMinutes: 1440,
+    cost: '288.00',
+    charge: null,
+    margin: null,
+  };
+  const api = new FakeApiClient().stubResponse(reportEndpoints.get, {
+    totals,
+    byWeek: [],
+    byClient: [],
+    byJob: [{ ...totals, key: 'job-1', name: 'Carer' }],
+  });
+  await renderScreen(<ReportsScreen />, { api, role: 'manager' });
+  fireEvent.press(await screen.findByText('75%'));
+  expect(await screen.findByText('Fill rate by job')).toBeOnTheScreen();
+});
