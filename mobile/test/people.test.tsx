@@ -19,7 +19,7 @@ import { SetupScreen } from '@/app/pages/setup';
 import { PeopleScreen } from '@/app/tabs/people';
 import { createPage, FakeApiClient } from './fakeApiClient';
 import { CARE, ELM_HOUSE, SUPPORT_WORKER, TOM } from './peopleFixtures';
-import { createMembership, renderScreen } from './renderScreen';
+import { createMembership, pressButton, renderScreen } from './renderScreen';
 
 const params = { memberId: TOM.id };
 
@@ -38,10 +38,6 @@ function createApi(overrides?: Partial<Membership>) {
     .stubResponse(jobEndpoints.getTree, { jobs: [CARE, SUPPORT_WORKER] })
     .stubResponse(memberEndpoints.list, createPage([TOM]))
     .stubResponse(memberEndpoints.get, TOM);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillField(label: string, text: string) {

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { generateEmail } from '../support/agency';
+import { getVisibleText } from './appSession';
 import { signIn, test } from './fixtures';
 
 async function createOrganisation(page: Page): Promise<void> {
@@ -20,10 +21,6 @@ async function checkOption(
   await page.getByRole('button', { name: fieldLabel }).click();
   await page.getByRole('checkbox', { name: optionLabel }).click();
   await page.getByRole('button', { name: 'Done' }).click();
-}
-
-function getVisibleText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 test('acceptance check 1: a new user who creates an organisation is its Admin, with 0 of 3 steps done', async ({

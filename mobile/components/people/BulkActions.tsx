@@ -1,5 +1,4 @@
 import { memberEndpoints } from '@rotaloom/core/contract/members';
-import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button, ButtonRow } from '@/components/common';
@@ -13,6 +12,7 @@ import {
   useToast,
 } from '@/hooks';
 import { WorkFields } from './MemberFields';
+import { describePeople } from './peopleText';
 
 const additionsSchema = memberEndpoints.addToMany.body
   .omit({ memberIds: true })
@@ -24,10 +24,6 @@ const additionsSchema = memberEndpoints.addToMany.body
 interface BulkModalProps {
   memberIds: string[];
   onClose: () => void;
-}
-
-function describePeople(count: number): string {
-  return describeCount(count, 'person', 'people');
 }
 
 function AddWorkSheet({ memberIds, onClose }: BulkModalProps): ReactNode {

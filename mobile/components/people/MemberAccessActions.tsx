@@ -11,12 +11,28 @@ import {
 } from '@/hooks';
 import { formatDateTime } from '@/utils/format';
 
+export function SendInvitationButton({
+  member,
+}: {
+  member: Member;
+}): ReactNode {
+  const send = useApiMutation(memberEndpoints.resendInvitation, {
+    successMessage: 'Invitation sent',
+  });
+  return (
+    <Button
+      label={member.invitationSentAt ? 'Resend invite' : 'Send invite'}
+      variant="secondary"
+      size="small"
+      loading={send.isPending}
+      onPress={() => send.mutate({ params: { id: member.id } })}
+    />
+  );
+}
+
 export function InvitationCard({ member }: { member: Member }): ReactNode {
   const { timeZone } = useMembership();
   const isAdmin = useHasAccess('admin');
-  const resend = useApiMutation(memberEndpoints.resendInvitation, {
-    successMessage: 'Invitation sent',
-  });
   const activate = useApiMutation(memberEndpoints.activate, {
     successMessage: `${member.displayName} can now be booked`,
   });
@@ -28,13 +44,7 @@ export function InvitationCard({ member }: { member: Member }): ReactNode {
       actions={
         isAdmin && (
           <ButtonRow>
-            <Button
-              label={member.invitationSentAt ? 'Send again' : 'Send invitation'}
-              variant="secondary"
-              size="small"
-              loading={resend.isPending}
-              onPress={() => resend.mutate({ params: { id: member.id } })}
-            />
+            <SendInvitationButton member={member} />
             {canActivate && (
               <Button
                 label="Activate"
@@ -104,6 +114,7 @@ export function RemoveMemberButton({ member }: { member: Member }): ReactNode {
         label="Remove from organisation"
         icon="user-x"
         variant="dangerTinted"
+        size="small"
         onPress={dialog.open}
       />
       {dialog.isOpen && (

@@ -1,20 +1,18 @@
 import type { Member } from '@rotaloom/core/contract/members';
-import { ROLES, type Role } from '@rotaloom/core/rules/permissions';
-import { ROLE_LABELS } from '@rotaloom/core/text/roles';
+import type { Role } from '@rotaloom/core/rules/permissions';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { ChoiceField, MultiSelectField, TextField } from '@/components/common';
+import type { Option } from '@/components/modals';
+import { useHasAccess } from '@/hooks';
 import {
   toNamedOption,
   useJobPicker,
   useLocationPicker,
 } from '@/hooks/usePickers';
+import { ROLE_OPTIONS } from './peopleText';
 
 // The invite, edit and profile forms share these through a FormProvider.
-
-const ROLE_OPTIONS = [...ROLES]
-  .reverse()
-  .map((role) => ({ value: role, label: ROLE_LABELS[role] }));
 
 const ROLE_DESCRIPTIONS: Record<Role, string> = {
   worker: 'Sees and answers their own shifts, and uploads their documents.',
@@ -73,10 +71,28 @@ export function RoleField(): ReactNode {
   );
 }
 
-/** `member` supplies the names of jobs and locations that the pickers do not list. */
+/** A member can have jobs or locations that the pickers omit: archived ones, or another Manager's. */
+function appendUnlisted(
+  options: Option[],
+  records: Member['jobs'] = [],
+  disabled = false,
+): Option[] {
+  const unlistedRecords = records.filter(
+    ({ id }) => !options.some(({ value }) => value === id),
+  );
+  return [
+    ...options,
+    ...unlistedRecords.map((record) => ({
+      ...toNamedOption(record),
+      disabled,
+    })),
+  ];
+}
+
 export function WorkFields({ member }: { member?: Member }): ReactNode {
   const { control } = useFormContext<Member>();
   const role = useWatch({ control, name: 'role' });
+  const isAdmin = useHasAccess('admin');
   const jobPicker = useJobPicker();
   const locationPicker = useLocationPicker();
   return (
@@ -86,8 +102,8 @@ export function WorkFields({ member }: { member?: Member }): ReactNode {
         name="jobIds"
         label="Qualified jobs"
         hint="A job includes every job under it."
-        initialOptions={member?.jobs.map(toNamedOption)}
         {...jobPicker}
+        options={appendUnlisted(jobPicker.options, member?.jobs)}
       />
       <MultiSelectField
         control={control}
@@ -98,8 +114,12 @@ export function WorkFields({ member }: { member?: Member }): ReactNode {
             ? 'The locations they manage.'
             : 'Where they can be booked.'
         }
-        initialOptions={member?.locations.map(toNamedOption)}
         {...locationPicker}
+        options={appendUnlisted(
+          locationPicker.options,
+          member?.locations,
+          !isAdmin,
+        )}
       />
     </>
   );

@@ -2,18 +2,14 @@ import {
   memberEndpoints,
   type MemberQuery,
 } from '@rotaloom/core/contract/members';
-import { MEMBER_STATUSES, ROLES } from '@rotaloom/core/rules/permissions';
-import { ROLE_LABELS } from '@rotaloom/core/text/roles';
+import { MEMBER_STATUSES } from '@rotaloom/core/rules/permissions';
 import type { ReactNode } from 'react';
 import { FilterPill, PillRow } from '@/components/common';
 import { COMPLIANCE_STATUS_OPTIONS } from '@/components/documents/documentText';
 import { useLocationPicker } from '@/hooks/usePickers';
 import { STATUS_BADGES } from './MemberBadges';
+import { ROLE_OPTIONS } from './peopleText';
 
-const ROLE_OPTIONS = ROLES.map((role) => ({
-  value: role,
-  label: ROLE_LABELS[role],
-}));
 const STATUS_OPTIONS = MEMBER_STATUSES.map((status) => ({
   value: status,
   label: STATUS_BADGES[status].label,

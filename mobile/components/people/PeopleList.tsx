@@ -4,7 +4,6 @@ import {
   type MemberQuery,
 } from '@rotaloom/core/contract/members';
 import { canManageMember } from '@rotaloom/core/rules/permissions';
-import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import {
   Button,
@@ -24,6 +23,7 @@ import { toggleItem } from '@/utils/toggleItem';
 import { BulkActions } from './BulkActions';
 import { MemberFilterPills } from './MemberFilterPills';
 import { MemberRow } from './MemberRow';
+import { describePeople } from './peopleText';
 import { SelectionBar } from './SelectionBar';
 import { UnsentInvitationsCard } from './UnsentInvitationsCard';
 
@@ -108,9 +108,7 @@ export function PeopleList({
     <Screen
       title="People"
       subtitle={
-        members.total === undefined
-          ? undefined
-          : describeCount(members.total, 'person', 'people')
+        members.total === undefined ? undefined : describePeople(members.total)
       }
       scroll={false}
       action={renderActions()}

@@ -12,6 +12,7 @@ import {
   DetailRow,
   IconButton,
   Screen,
+  Section,
 } from '@/components/common';
 import { AuditHistory } from '@/components/audit/AuditHistory';
 import { QueryScreen } from '@/components/common/QueryScreen';
@@ -25,6 +26,7 @@ import {
   InvitationCard,
   RemovedCard,
   RemoveMemberButton,
+  SendInvitationButton,
 } from './MemberAccessActions';
 import { MemberBadges } from './MemberBadges';
 import { MemberShifts } from './MemberShifts';
@@ -105,7 +107,14 @@ function PersonScreen({
       )}
       <MemberShifts memberId={memberId} />
       {canOpenRecords && <AuditHistory memberId={memberId} />}
-      {role === 'admin' && !isRemoved && <RemoveMemberButton member={member} />}
+      {role === 'admin' && !isRemoved && (
+        <Section title="Access">
+          {member.status === 'active' && memberId !== viewerId && (
+            <SendInvitationButton member={member} />
+          )}
+          <RemoveMemberButton member={member} />
+        </Section>
+      )}
       {editSheet.isOpen && (
         <EditMemberSheet
           member={member}

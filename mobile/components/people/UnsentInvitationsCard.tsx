@@ -10,6 +10,7 @@ import {
   useHasAccess,
   useToast,
 } from '@/hooks';
+import { describePeople } from './peopleText';
 
 /** Renders nothing unless an Admin has people left to invite. */
 export function UnsentInvitationsCard(): ReactNode {
@@ -22,7 +23,7 @@ export function UnsentInvitationsCard(): ReactNode {
   );
   const send = useApiMutation(memberEndpoints.sendInvitations);
   if (!data?.unsentCount) return null;
-  const people = describeCount(data.unsentCount, 'person', 'people');
+  const people = describePeople(data.unsentCount);
 
   async function sendInvitations(): Promise<void> {
     const { sentCount } = await send.mutateAsync({});

@@ -20,6 +20,7 @@ import { applyJobChanges } from './edits';
 import { loadJobs, type JobRow } from './queries';
 import {
   assertFutureShiftsHaveRates,
+  assertNoArchivedParent,
   assertUniqueCodes,
   assertUpcomingRatesHaveUnits,
   assertWithinJobLimit,
@@ -99,6 +100,7 @@ function applyBatch(
   assertWithinMaxDepth(jobs);
   assertUniqueCodes(jobs);
   propagateArchiving(storedTree, jobs);
+  assertNoArchivedParent(jobs);
   return jobs;
 }
 

@@ -342,6 +342,22 @@ describe('the tree', () => {
     expect(jobs.map((job) => job.archived)).toEqual([false, false, true, true]);
   });
 
+  test('a job cannot be added under an archived job', async () => {
+    const agency = await createAgency(server);
+    await patchJob(agency, agency.jobId, { archived: true });
+
+    const response = await agency.admin.post('/jobs', {
+      name: 'Cook',
+      code: 'COOK',
+      parentId: agency.jobId,
+    });
+
+    expect(response).toMatchObject({
+      status: 409,
+      body: { code: 'job_archived' },
+    });
+  });
+
   test('restoring a job restores its ancestors', async () => {
     const agency = await createAgency(server);
     const { third } = await createDescendants(agency);

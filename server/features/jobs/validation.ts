@@ -60,6 +60,22 @@ export function assertWithinMaxDepth(jobs: JobRow[]): void {
     );
 }
 
+export function assertNoArchivedParent(jobs: JobRow[]): void {
+  const archivedIds = new Set(
+    jobs.filter((job) => job.archived).map((job) => job.id),
+  );
+  const job = jobs.find(
+    ({ archived, parentId }) =>
+      !archived && parentId !== null && archivedIds.has(parentId),
+  );
+  if (job)
+    throw new ConflictError(
+      'job_archived',
+      `${job.name} cannot sit under an archived job. Restore that one first.`,
+      { jobId: job.id },
+    );
+}
+
 export function assertUniqueCodes(jobs: JobRow[]): void {
   const seenCodes = new Set<string>();
   for (const { id, code } of jobs) {

@@ -7,6 +7,9 @@ import {
 } from '@rotaloom/test/people';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { describe, expect, test } from 'vitest';
+import { recordRateLimitEvent } from '../../platform/actions/rateLimit';
+import { createReadContext } from '../../platform/actions/transaction';
+import { getInvitationMailLimit } from './mail';
 
 const server = await startTestServer();
 
@@ -94,6 +97,26 @@ describe('inviting', () => {
       displayName: 'Amara Okafor',
       payrollId: '007',
       removedAt: null,
+    });
+  });
+
+  test("an account's invitations past 20,000 in a day are rate-limited", async () => {
+    const agency = await createAgency(server);
+    await recordRateLimitEvent(
+      createReadContext(server.services),
+      getInvitationMailLimit(agency.admin.userId),
+      19_999,
+    );
+    await inviteMember(agency);
+
+    const response = await agency.admin.post('/members', {
+      email: generateEmail(),
+      role: 'worker',
+    });
+
+    expect(response).toMatchObject({
+      status: 429,
+      body: { code: 'rate_limited' },
     });
   });
 

@@ -1,6 +1,9 @@
 import { DAY_MS } from '@rotaloom/core/rules/time';
 import type { MemberContext } from '../../platform/actions/context';
-import { consumeRateLimit } from '../../platform/actions/rateLimit';
+import {
+  consumeRateLimit,
+  type RateLimit,
+} from '../../platform/actions/rateLimit';
 import { matchAnyId } from '../../platform/database/bulk';
 import { enqueueMail } from '../../platform/mail/outbox';
 import type { MailContent } from '../../platform/mail/template';
@@ -8,6 +11,15 @@ import type { MailContent } from '../../platform/mail/template';
 const MAX_MESSAGES_PER_DAY = 20_000;
 
 /** Counted by account rather than by member, so that more organisations give no more mail. */
+export function getInvitationMailLimit(userId: string | null): RateLimit {
+  return {
+    key: `invitation-mail ${userId}`,
+    maxCount: MAX_MESSAGES_PER_DAY,
+    windowMs: DAY_MS,
+    message: `One person can send ${MAX_MESSAGES_PER_DAY.toLocaleString('en-GB')} invitations a day.`,
+  };
+}
+
 async function enqueueLimitedMail(
   context: MemberContext,
   messages: (MailContent & { memberId: string })[],
@@ -19,13 +31,11 @@ async function enqueueLimitedMail(
     .where('orgId', '=', context.orgId)
     .where('id', '=', context.actor.id)
     .executeTakeFirstOrThrow();
-  const limit = {
-    key: `invitation-mail ${userId}`,
-    maxCount: MAX_MESSAGES_PER_DAY,
-    windowMs: DAY_MS,
-    message: `One person can send ${MAX_MESSAGES_PER_DAY.toLocaleString('en-GB')} invitations a day.`,
-  };
-  await consumeRateLimit(context, limit, messages.length);
+  await consumeRateLimit(
+    context,
+    getInvitationMailLimit(userId),
+    messages.length,
+  );
   await enqueueMail(context, messages);
 }
 
