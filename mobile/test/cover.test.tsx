@@ -1,0 +1,257 @@
+import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
+import { autoFillEndpoints } from '@rotaloom/core/contract/autoFills';
+import { coverEndpoints } from '@rotaloom/core/contract/cover';
+import { dashboardEndpoints } from '@rotaloom/core/contract/dashboard';
+import { memberEndpoints } from '@rotaloom/core/contract/members';
+import { openShiftEndpoints } from '@rotaloom/core/contract/openShifts';
+import { timeOffEndpoints } from '@rotaloom/core/contract/timeOff';
+import { weekOverviewEndpoints } from '@rotaloom/core/contract/weekOverview';
+import type { Endpoint } from '@rotaloom/core/contract/endpoint';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AutoFillScreen } from '@/app/pages/auto-fill';
+import { AutoFillRunScreen } from '@/app/pages/auto-fill-run';
+import { AvailabilityScreen } from '@/app/pages/availability';
+import { CoverBoardScreen } from '@/app/pages/cover-board';
+import { MyTimeOffScreen, TeamTimeOffScreen } from '@/app/pages/time-off';
+import { WeekOverviewScreen } from '@/app/pages/week-overview';
+import { HomeScreen } from '@/app/tabs/home';
+import { TimeOffApprovals } from '@/components/timeOff/TimeOffApprovals';
+import {
+  buildCoverShift,
+  buildLocationWeek,
+  HOLIDAY,
+  PREVIEW_SHIFT,
+  READY_RUN,
+  UNANSWERED_OFFER,
+} from './coverFixtures';
+import { createPage, FakeApiClient } from './fakeApiClient';
+import { TOM } from './peopleFixtures';
+import { renderScreen } from './renderScreen';
+import { buildAssignment } from './shiftFixtures';
+
+async function pressText(text: string): Promise<void> {
+  fireEvent.press(await screen.findByText(text));
+}
+
+async function expectRequest(
+  api: FakeApiClient,
+  endpoint: Endpoint,
+  request: object,
+): Promise<void> {
+  await waitFor(() =>
+    expect(api.listRequests(endpoint)).toMatchObject([request]),
+  );
+}
+
+describe('Home', () => {
+  it('opens the first approval queue that has work', async () => {
+    const api = new FakeApiClient().stubResponse(dashboardEndpoints.get, {
+      vacancyCount: 14,
+      expiringDocumentCount: 9,
+      approvalCounts: { swaps: 0, documents: 0, timeOff: 2, requests: 3 },
+    });
+    const { onNavigate } = await renderScreen(<HomeScreen />, {
+      api,
+      role: 'manager',
+    });
+    await pressText('5');
+    expect(onNavigate).toHaveBeenCalledWith('Approvals', { tab: 'timeOff' });
+  });
+
+  it('posts a vacancy to the board in one tap', async () => {
+    const api = new FakeApiClient().stubResponse(
+      coverEndpoints.list,
+      createPage([buildCoverShift()]),
+    );
+    await renderScreen(<HomeScreen />, { api, role: 'manager' });
+    await pressText('Post to board');
+    await expectRequest(api, openShiftEndpoints.openShift, {
+      body: { open: 'first_come' },
+    });
+  });
+
+  it('shows a worker the offers that need a response', async () => {
+    const api = new FakeApiClient().stubResponse(
+      assignmentEndpoints.list,
+      createPage([buildAssignment('offered')]),
+    );
+    await renderScreen(<HomeScreen />, { api, role: 'worker' });
+    expect(await screen.findByText('Needs your answer')).toBeOnTheScreen();
+    expect(screen.getByText('Accept')).toBeOnTheScreen();
+  });
+});
+
+it('nudges an unanswered offer from the cover board', async () => {
+  const shift = buildCoverShift({
+    vacancyCount: 0,
+    flaggedAssignments: [UNANSWERED_OFFER],
+  });
+  const api = new FakeApiClient().stubResponse(
+    coverEndpoints.list,
+    createPage([shift]),
+  );
+  await renderScreen(<CoverBoardScreen />, { api });
+  await pressText('Nudge');
+  await expectRequest(api, coverEndpoints.nudge, {
+    params: { id: UNANSWERED_OFFER.id },
+  });
+});
+
+it('publishes only the selected locations of the week overview', async () => {
+  const api = new FakeApiClient().stubResponse(
+    weekOverviewEndpoints.list,
+    createPage([buildLocationWeek('Elm'), buildLocationWeek('Oak')]),
+  );
+  await renderScreen(<WeekOverviewScreen />, { api });
+  fireEvent.press(await screen.findByLabelText('Include Elm'));
+  await pressText('Publish 1 rota');
+  await pressText('Publish');
+  await expectRequest(api, weekOverviewEndpoints.publish, {
+    body: { locationIds: ['Oak'] },
+  });
+});
+
+it("keeps the other weekdays when one weekday's availability is saved", async () => {
+  const fridayPeriod = { weekday: 5, start: '18:00', end: '23:00' };
+  const api = new FakeApiClient().stubResponse(memberEndpoints.get, {
+    ...TOM,
+    unavailable: [fridayPeriod],
+  });
+  await renderScreen(<AvailabilityScreen />, { api, role: 'worker' });
+  await pressText('Monday');
+  await pressText('Not at all');
+  await pressText('Save');
+  await expectRequest(api, memberEndpoints.update, {
+    body: {
+      unavailable: [fridayPeriod, { weekday: 1, start: '00:00', end: '00:00' }],
+    },
+  });
+});
+
+describe('time off', () => {
+  it('shows a worker why a request was rejected', async () => {
+    const api = new FakeApiClient().stubResponse(
+      timeOffEndpoints.list,
+      createPage([{ ...HOLIDAY, status: 'rejected', reason: 'Too few staff' }]),
+    );
+    await renderScreen(<MyTimeOffScreen />, { api, role: 'worker' });
+    expect(await screen.findByText('Too few staff')).toBeOnTheScreen();
+  });
+
+  it('requires a member before a manager records it', async () => {
+    const api = new FakeApiClient().stubResponse(
+      timeOffEndpoints.list,
+      createPage([]),
+    );
+    await renderScreen(<TeamTimeOffScreen />, { api });
+    await pressText('Record time off');
+    await pressText('Record');
+    expect(
+      await screen.findByText('Choose one from the list'),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports the shifts that approving released', async () => {
+    const conflicts = [
+      {
+        ...PREVIEW_SHIFT,
+        assignmentId: 'assignment',
+        status: 'accepted',
+      } as const,
+    ];
+    const api = new FakeApiClient()
+      .stubResponse(
+        timeOffEndpoints.list,
+        createPage([{ ...HOLIDAY, conflicts }]),
+      )
+      .stubResponse(timeOffEndpoints.approve, {
+        ...HOLIDAY,
+        status: 'approved',
+        released: conflicts,
+      });
+    await renderScreen(<TimeOffApprovals />, { api });
+    await pressText('Approve');
+    expect(
+      await screen.findByText('Time off approved · 1 shift freed'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('auto-fill', () => {
+  const params = { autoFillId: READY_RUN.id };
+
+  it('starts with the week and location that it was opened for', async () => {
+    const api = new FakeApiClient().stubResponse(
+      weekOverviewEndpoints.list,
+      createPage([buildLocationWeek('Elm'), buildLocationWeek('Oak')]),
+    );
+    await renderScreen(<AutoFillScreen />, {
+      api,
+      params: { weekStart: '2027-01-11', locationId: 'Oak' },
+    });
+    await screen.findByText('6 open places');
+    await pressText('Preview a plan');
+    await expectRequest(api, autoFillEndpoints.create, {
+      body: { weekStart: '2027-01-11', locationIds: ['Oak'] },
+    });
+  });
+
+  it('cancels a run in progress', async () => {
+    const api = new FakeApiClient().stubResponse(autoFillEndpoints.get, {
+      ...READY_RUN,
+      status: 'running',
+      totals: null,
+    });
+    await renderScreen(<AutoFillRunScreen />, { api, params });
+    await pressText('Cancel');
+    await expectRequest(api, autoFillEndpoints.cancel, {
+      params: { id: READY_RUN.id },
+    });
+  });
+
+  it('says why a shift is left unfilled', async () => {
+    const explanation = '2 qualified: 2 at their cap';
+    const api = new FakeApiClient()
+      .stubResponse(autoFillEndpoints.get, READY_RUN)
+      .stubResponse(
+        autoFillEndpoints.listUnfilledShifts,
+        createPage([
+          {
+            ...PREVIEW_SHIFT,
+            unfilledCount: 1,
+            explanation,
+            suggestion: 'Raise a cap.',
+          },
+        ]),
+      );
+    await renderScreen(<AutoFillRunScreen />, { api, params });
+    await pressText('Left empty');
+    expect(await screen.findByText(explanation)).toBeOnTheScreen();
+  });
+
+  it('lists the stale proposals after applying', async () => {
+    const skipped = [
+      {
+        code: 'shift_full',
+        shiftId: 'shift',
+        memberId: 'member',
+        label: 'Carer at Elm House',
+        detail: 'Shift full',
+      },
+    ];
+    const api = new FakeApiClient()
+      .stubResponse(autoFillEndpoints.get, READY_RUN)
+      .stubResponse(
+        weekOverviewEndpoints.list,
+        createPage([buildLocationWeek('Elm')]),
+      )
+      .stubResponse(autoFillEndpoints.apply, {
+        ...READY_RUN,
+        status: 'applied',
+        skipped,
+      });
+    await renderScreen(<AutoFillRunScreen />, { api, params });
+    await pressText('Apply 5');
+    expect(await screen.findByText('1 proposal left out')).toBeOnTheScreen();
+  });
+});

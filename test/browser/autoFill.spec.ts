@@ -1,0 +1,46 @@
+import { expect } from '@playwright/test';
+import { weekOverviewEndpoints } from '@rotaloom/core/contract/weekOverview';
+import {
+  addDays,
+  getLocalDate,
+  getWeekStart,
+  toInstant,
+} from '@rotaloom/core/rules/time';
+import { DEMO_TIME_ZONE } from '@rotaloom/dev/demo/context';
+import { openApp } from './appSession';
+import { test } from './demoFixture';
+
+test("an Admin fills and publishes the demo agency's draft week", async ({
+  page,
+  demo,
+}) => {
+  const admin = await demo.signIn('admin');
+  const weekStart = addDays(
+    getWeekStart(getLocalDate(toInstant(Date.now()), DEMO_TIME_ZONE)),
+    14,
+  );
+
+  await openApp(page, admin, `/app/auto-fill?weekStart=${weekStart}`);
+  await page.getByRole('button', { name: 'Preview a plan' }).click();
+  await page
+    .getByRole('button', { name: /^Drop / })
+    .first()
+    .click();
+  await expect(page.getByRole('button', { name: /^Put back / })).toBeVisible();
+  await page.getByRole('button', { name: /^Apply \d+$/ }).click();
+  await expect(
+    page.getByRole('heading', { name: /^\d+ places filled$/ }),
+  ).toBeVisible();
+  await page.getByRole('button', { name: 'Publish 4 rotas' }).click();
+  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+  await expect(
+    page.getByText(/^4 rotas published · \d+ people told$/).first(),
+  ).toBeVisible();
+
+  const { items } = await admin.call(weekOverviewEndpoints.list, {
+    query: { weekStart },
+  });
+  expect(items.map(({ status }) => status)).toEqual(Array(4).fill('published'));
+  for (const { offeredCount, headcount } of items)
+    expect(offeredCount / headcount).toBeGreaterThan(0.6);
+});
