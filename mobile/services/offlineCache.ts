@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
+import { coverEndpoints } from '@rotaloom/core/contract/cover';
+import { dashboardEndpoints } from '@rotaloom/core/contract/dashboard';
 import { documentEndpoints } from '@rotaloom/core/contract/documents';
 import { earningsEndpoints } from '@rotaloom/core/contract/earnings';
 import type { Endpoint } from '@rotaloom/core/contract/endpoint';
@@ -46,6 +48,8 @@ const ALLOW_LIST: [endpoint: Endpoint, maxEntries: number][] = [
   [uploadEndpoints.listForDocument, 20],
   [notificationEndpoints.list, 2],
   [notificationEndpoints.countUnread, 2],
+  [dashboardEndpoints.get, 1],
+  [coverEndpoints.list, 2],
   [shiftEndpoints.listCandidates, 5],
 ];
 

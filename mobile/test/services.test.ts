@@ -171,16 +171,14 @@ describe('HTTP client', () => {
   });
 
   test('shares a download under the file name that the server gave', async () => {
-    jest
-      .mocked(downloadAsync)
-      .mockResolvedValue({
-        uri: '',
-        mimeType: null,
-        status: 200,
-        headers: {
-          'Content-Disposition': "attachment; filename*=UTF-8''%C5%81ucja.pdf",
-        },
-      });
+    jest.mocked(downloadAsync).mockResolvedValue({
+      uri: '',
+      mimeType: null,
+      status: 200,
+      headers: {
+        'Content-Disposition': "attachment; filename*=UTF-8''%C5%81ucja.pdf",
+      },
+    });
     await createClient().client.downloadFile(
       uploadEndpoints.downloadFile,
       input,

@@ -40,6 +40,7 @@ const RELATIVE_DAY_NAMES: Record<number, string> = {
   0: 'Today',
   1: 'Tomorrow',
 };
+const MAX_BADGE_COUNT = 99;
 const REFERENCE_MONDAY = '2024-01-01';
 
 // Constructing an Intl formatter is far slower than using one.
@@ -148,6 +149,10 @@ export function formatAge(instant: Instant, now: Instant): string {
 
 export function formatNumber(value: number): string {
   return numberFormatter.format(value);
+}
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 /** "7.5 h" */

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -65,20 +64,9 @@ export function MainNavigator(): ReactNode {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        layout={({
-          children,
-          state: {
-            routes: [tabsRoute],
-          },
-        }) => (
+        layout={({ children, state }) => (
           <View className="flex-1 flex-row">
-            {isWide && (
-              <SideRail
-                focusedName={
-                  tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)
-                }
-              />
-            )}
+            {isWide && <SideRail routes={state.routes} />}
             <View role="main" className="flex-1">
               {children}
             </View>

@@ -20,11 +20,11 @@ export interface PageScreen {
 }
 
 export const MENU_GROUPS = [
-  'My work',
   'Team',
   'Pay',
   'Organisation',
   'Data',
+  'My work',
   'Account',
 ] as const;
 
@@ -42,8 +42,8 @@ export interface MenuEntry {
 
 /** What one area of the product adds to the app's navigation. */
 export interface Area<Routes> {
-  tabs?: Partial<Record<keyof Routes & TabName, TabScreen>>;
-  pages?: Partial<Record<Exclude<keyof Routes, TabName>, PageScreen>>;
+  tabs?: Partial<Record<TabName, TabScreen>>;
+  pages: Record<Exclude<keyof Routes, TabName>, PageScreen>;
   menu?: MenuEntry[];
   /** The screen that each kind of notification opens. */
   notifications?: Partial<

@@ -1,3 +1,4 @@
+import type { ParamListBase } from '@react-navigation/native';
 import type { MemberAccess } from '@rotaloom/core/contract/endpoint';
 import type { NotificationKind } from '@rotaloom/core/contract/notificationKinds';
 import { hasAccess, type Role } from '@rotaloom/core/rules/permissions';
@@ -11,15 +12,10 @@ import { schedulingArea } from './areas/scheduling';
 import { shellArea } from './areas/shell';
 import { transferArea } from './areas/transfer';
 import { workerArea } from './areas/worker';
-import {
-  TAB_NAMES,
-  type Destination,
-  type RouteParams,
-  type TabName,
-} from './routes';
+import { TAB_NAMES, type Destination, type TabName } from './routes';
 
 // Rows within a group of the More menu follow this order.
-const AREAS: Area<RouteParams>[] = [
+const AREAS: Area<ParamListBase>[] = [
   shellArea,
   workerArea,
   coverArea,
@@ -83,7 +79,7 @@ export function createRegistry(role: Role): Registry {
       isInTabBar: role === 'worker' || !WORKER_TAB_NAMES.includes(name),
     })),
   ).filter(isPermitted);
-  const pages = AREAS.flatMap((area) => Object.entries(area.pages ?? {}))
+  const pages = AREAS.flatMap((area) => Object.entries(area.pages))
     .map(([name, page]) => ({ ...page, name }))
     .filter(isPermitted);
   const routeNames = new Set([...tabs, ...pages].map(({ name }) => name));

@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactNode {
           icon="bell"
           tone="warning"
           title="Notification settings"
-          subtitle="What reaches you by push and e-mail"
+          subtitle="Push and e-mail, by kind"
           onPress={() => navigate('NotificationSettings')}
         />
       </MenuGroup>

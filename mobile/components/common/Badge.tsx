@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONE_CLASSES, type Tone } from '@/theme/tones';
 import { joinClasses } from '@/utils/classNames';
+import { formatBadgeCount } from '@/utils/format';
 import { Text } from './Text';
-
-const MAX_DISPLAYED_COUNT = 99;
 
 export interface BadgeProps {
   label: string;
@@ -40,7 +39,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
         color="on-primary"
         maxFontSizeMultiplier={1.2}
       >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

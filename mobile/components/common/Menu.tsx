@@ -70,7 +70,11 @@ export function MenuRow({
         <Text variant="title" weight="medium">
           {title}
         </Text>
-        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="footnote" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {trailing}
       {onPress && <Icon name="chevron-right" color="muted" />}

@@ -84,7 +84,7 @@ export function VirtualList<Item>({
       ListHeaderComponent={
         <View
           className={joinClasses(
-            'gap-3 pt-3',
+            'gap-3 pt-2',
             columnClassName,
             !!header && 'pb-3',
           )}

@@ -65,7 +65,7 @@ export function Screen({
         <ScreenHeader width={width} {...headerProps} />
         {showsSyncStatus && <SyncStatus className={columnClassName} />}
         {toolbar ? (
-          <View className={joinClasses('gap-2 pt-3', columnClassName)}>
+          <View className={joinClasses('gap-2 pb-1 pt-3', columnClassName)}>
             {toolbar}
           </View>
         ) : null}

@@ -34,7 +34,7 @@ export function SearchBox({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 text-[16px] text-foreground"
+        className="min-h-11 min-w-0 flex-1 text-[16px] text-foreground web:placeholder:text-muted-inset"
       />
       {value !== '' && (
         <IconButton

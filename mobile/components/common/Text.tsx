@@ -16,6 +16,7 @@ type Weight = keyof typeof WEIGHT_CLASSES;
 const VARIANTS = {
   caption: { size: 'text-xs', weight: 'regular' },
   overline: { size: 'text-xs uppercase tracking-wide', weight: 'semibold' },
+  footnote: { size: 'text-[13px] leading-[18px]', weight: 'regular' },
   body: { size: 'text-sm', weight: 'regular' },
   label: { size: 'text-sm', weight: 'semibold' },
   lead: { size: 'text-base', weight: 'regular' },

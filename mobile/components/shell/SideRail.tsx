@@ -1,16 +1,40 @@
+import {
+  CommonActions,
+  getFocusedRouteNameFromRoute,
+  useNavigation,
+  type NavigationState,
+} from '@react-navigation/native';
 import { ROLE_LABELS } from '@rotaloom/core/text/roles';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, Badge, Icon, Text, Touchable } from '@/components/common';
+import type { RouteName } from '@/app/navigation/routes';
+import {
+  Avatar,
+  Badge,
+  Divider,
+  Icon,
+  Text,
+  Touchable,
+} from '@/components/common';
+import { useRegistry } from '@/contexts/RegistryContext';
 import { useAppNavigation, useMembership } from '@/hooks';
 import { joinClasses } from '@/utils/classNames';
-import { formatNumber } from '@/utils/format';
+import { formatBadgeCount } from '@/utils/format';
 import { Logo } from './Logo';
 import { getTabLabel, useTabItems, type TabItem } from './useTabItems';
 
+/** Rows of More that the office opens many times a day, so the rail repeats them. */
+const SHORTCUT_NAMES: RouteName[] = [
+  'CoverBoard',
+  'Compliance',
+  'Timesheets',
+  'PayRuns',
+  'Reports',
+];
+
 function RailButton({
-  name,
+  label,
   icon,
   useBadgeCount,
   isSelected,
@@ -20,7 +44,7 @@ function RailButton({
   return (
     <Touchable
       role="tab"
-      aria-label={getTabLabel(name, badgeCount)}
+      aria-label={getTabLabel(label, badgeCount)}
       aria-selected={isSelected}
       onPress={onPress}
       className={joinClasses(
@@ -35,24 +59,45 @@ function RailButton({
         color={isSelected ? 'info' : 'foreground'}
         className="flex-1"
       >
-        {name}
+        {label}
       </Text>
       {badgeCount > 0 && (
-        <Badge label={formatNumber(badgeCount)} tone="warning" />
+        <Badge label={formatBadgeCount(badgeCount)} tone="warning" />
       )}
     </Touchable>
   );
 }
 
+/** `routes` is the root stack: the tabs, then any pages pushed over them. */
 export function SideRail({
-  focusedName,
-}: {
-  focusedName: string | undefined;
-}): ReactNode {
+  routes: [tabsRoute, pageRoute],
+}: Pick<NavigationState, 'routes'>): ReactNode {
   const insets = useSafeAreaInsets();
-  const items = useTabItems(focusedName);
   const membership = useMembership();
+  const { menu } = useRegistry();
   const { navigate } = useAppNavigation();
+  const navigation = useNavigation();
+  const tabs = useTabItems(
+    tabsRoute && getFocusedRouteNameFromRoute(tabsRoute),
+  );
+  const shortcuts = SHORTCUT_NAMES.flatMap((name) =>
+    menu.filter(({ destination }) => destination.name === name),
+  ).map(({ title, icon, destination }): TabItem => ({
+    label: title,
+    icon,
+    useBadgeCount: () => 0,
+    isSelected: destination.name === pageRoute?.name,
+    // Replaces the open pages, so that the stack does not grow all day.
+    onPress: () =>
+      navigation.dispatch((state) =>
+        CommonActions.reset({
+          ...state,
+          index: 1,
+          routes: [...state.routes.slice(0, 1), destination],
+        }),
+      ),
+  }));
+  const isShortcutSelected = shortcuts.some(({ isSelected }) => isSelected);
 
   return (
     <View
@@ -64,7 +109,10 @@ export function SideRail({
         paddingLeft: insets.left,
       }}
     >
-      <ScrollView className="w-52" contentContainerClassName="grow gap-4 p-3">
+      <ScrollView
+        className="w-[216px]"
+        contentContainerClassName="grow gap-4 p-3"
+      >
         <View className="flex-row items-center gap-2.5 px-2 pb-1 pt-3.5">
           <Logo size={28} />
           <Text variant="figure" color="info" allowFontScaling={false}>
@@ -72,8 +120,20 @@ export function SideRail({
           </Text>
         </View>
         <View role="tablist" aria-label="Main" className="grow gap-1">
-          {items.map((item) => (
-            <RailButton key={item.name} {...item} />
+          {tabs.map((tab) => (
+            <RailButton
+              key={tab.label}
+              {...tab}
+              isSelected={tab.isSelected && !isShortcutSelected}
+            />
+          ))}
+          {shortcuts.length > 0 && (
+            <View className="px-3 py-2">
+              <Divider />
+            </View>
+          )}
+          {shortcuts.map((shortcut) => (
+            <RailButton key={shortcut.label} {...shortcut} />
           ))}
         </View>
         <Touchable

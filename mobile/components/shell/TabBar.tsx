@@ -8,7 +8,7 @@ import { getTabLabel, useTabItems, type TabItem } from './useTabItems';
 const MIN_BOTTOM_PADDING = 19;
 
 function TabButton({
-  name,
+  label,
   icon,
   useBadgeCount,
   isSelected,
@@ -18,7 +18,7 @@ function TabButton({
   return (
     <Touchable
       role="tab"
-      aria-label={getTabLabel(name, badgeCount)}
+      aria-label={getTabLabel(label, badgeCount)}
       aria-selected={isSelected}
       onPress={onPress}
       className="min-h-[60px] flex-1 items-center gap-1 pt-3"
@@ -40,7 +40,7 @@ function TabButton({
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
       >
-        {name}
+        {label}
       </Text>
     </Touchable>
   );
@@ -65,7 +65,7 @@ export function TabBar({
       }}
     >
       {items.map((item) => (
-        <TabButton key={item.name} {...item} />
+        <TabButton key={item.label} {...item} />
       ))}
     </View>
   );

@@ -1,8 +1,10 @@
-import type { Tab } from '@/app/navigation/registry';
+import type { IconName } from '@/components/common';
 import { useRegistry } from '@/contexts/RegistryContext';
 import { useAppNavigation } from '@/hooks';
 
-export interface TabItem extends Tab {
+export interface TabItem {
+  label: string;
+  icon: IconName;
   useBadgeCount: () => number;
   isSelected: boolean;
   onPress: () => void;
@@ -15,8 +17,9 @@ export function useTabItems(focusedName: string = 'Home'): TabItem[] {
     ? focusedName
     : 'More';
   return tabs.map((tab) => ({
-    useBadgeCount: () => 0,
-    ...tab,
+    label: tab.name,
+    icon: tab.icon,
+    useBadgeCount: tab.useBadgeCount ?? (() => 0),
     isSelected: tab.name === selectedName,
     onPress: () => navigate(tab.name),
   }));

@@ -79,7 +79,7 @@ export const shellArea: Area<ShellRoutes> = {
     {
       group: 'My work',
       title: 'Board',
-      subtitle: 'Open shifts and swaps you can take',
+      subtitle: 'Open shifts and swaps to take',
       icon: 'repeat',
       tone: 'accent',
       destination: { name: 'Board' },
@@ -88,7 +88,7 @@ export const shellArea: Area<ShellRoutes> = {
     {
       group: 'My work',
       title: 'My documents',
-      subtitle: 'Your own checks and certificates',
+      subtitle: 'Your checks and certificates',
       icon: 'file-text',
       tone: 'success',
       destination: { name: 'Documents' },
@@ -105,7 +105,7 @@ export const shellArea: Area<ShellRoutes> = {
     {
       group: 'Account',
       title: 'Settings',
-      subtitle: 'Organisation, alerts, theme and devices',
+      subtitle: 'Alerts, theme and devices',
       icon: 'settings',
       tone: 'neutral',
       destination: { name: 'Settings' },

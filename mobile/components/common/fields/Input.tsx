@@ -75,7 +75,7 @@ export function Input({
             onBlur?.();
           }}
           className={joinClasses(
-            'min-w-0 flex-1 py-2.5 text-[16px] text-foreground',
+            'min-w-0 flex-1 py-2.5 text-[16px] text-foreground web:placeholder:text-muted',
             inputProps.multiline ? 'min-h-24' : 'min-h-11',
           )}
           {...KIND_PROPS[kind]}
