@@ -5,6 +5,7 @@ import type {
   ShiftFacts,
 } from './eligibilityFacts';
 import type { PlainDate } from './time';
+import { overlapsDates } from './timeOff';
 import {
   getGapMinutes,
   hasWeeklyOverlap,
@@ -119,11 +120,7 @@ export function evaluateEligibility(
   if (missingTypes.length > 0) reasons.push('compliance');
   if (member.barredLocationIds.includes(shift.locationId))
     reasons.push('barred');
-  if (
-    member.timeOff.some(
-      ({ from, to }) => from <= shift.lastDate && shift.date <= to,
-    )
-  )
+  if (member.timeOff.some((dates) => overlapsDates(dates, shift)))
     reasons.push('time_off');
   if (exceedsWeeklyCap(member.maxWeeklyMinutes, bookings, shift))
     reasons.push('hours');

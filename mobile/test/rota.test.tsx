@@ -8,7 +8,7 @@ import { TemplateDetailScreen } from '@/app/pages/template-detail';
 import { TemplatesScreen } from '@/app/pages/templates';
 import { RotaScreen } from '@/app/tabs/rota';
 import { createPage } from './fakeApiClient';
-import { renderScreen } from './renderScreen';
+import { pressButton, renderScreen } from './renderScreen';
 import {
   createRotaApi,
   TEST_ROTA,
@@ -22,10 +22,6 @@ function renderRota(api = createRotaApi()) {
     api,
     params: { weekStart: TEST_ROTA.weekStart },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Rota', () => {

@@ -4,17 +4,16 @@ import {
   getLocalClockTime,
   getWeekday,
   getWeekStart,
-  listWeekDates,
   resolveLocalInterval,
 } from '@rotaloom/core/rules/time';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField, Notice, SwitchField } from '@/components/common';
+import { Notice, SwitchField, WeekdaysField } from '@/components/common';
 import { FormSheet } from '@/components/modals';
 import { useApiForm } from '@/hooks';
 import { useShiftEditing } from '@/hooks/useShiftEditing';
 import { hasErrorCode } from '@/services/apiErrors';
-import { formatDate, formatInterval } from '@/utils/format';
+import { formatInterval } from '@/utils/format';
 import { shiftFormSchema, type ShiftFormValues } from './shiftForm';
 import { ShiftOfferFields, ShiftPatternFields } from './ShiftFormFields';
 
@@ -115,14 +114,11 @@ export function EditShiftSheet({
       onClose={onClose}
     >
       <ShiftPatternFields form={form} locationId={shift.locationId}>
-        <ChoiceField
+        <WeekdaysField
+          single
           control={form.control}
-          name="weekdays.0"
+          name="weekdays"
           label="Day"
-          options={listWeekDates(weekStart).map((date) => ({
-            value: getWeekday(date),
-            label: formatDate(date, 'weekdayShort'),
-          }))}
         />
       </ShiftPatternFields>
       {hasAccepted && hasNewJob && (

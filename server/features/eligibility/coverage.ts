@@ -1,7 +1,6 @@
 import { NO_EXPIRY_DATE } from '@rotaloom/core/rules/eligibilityFacts';
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import { getRequired } from '@rotaloom/core/collections';
-import { sql } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 
@@ -18,20 +17,14 @@ export async function loadCoverage(
 
   const rows = await db
     .selectFrom('documents')
-    .select([
-      'memberId',
-      'typeId',
-      sql<PlainDate | null>`(
-        select max(coalesce(expires_on, ${NO_EXPIRY_DATE})) from uploads
-        where org_id = documents.org_id and document_id = documents.id and status = 'approved'
-      )`.as('coveredUntil'),
-    ])
+    .select(['memberId', 'typeId', 'coveredUntil'])
     .where('orgId', '=', orgId)
     .where(matchAnyId('memberId', memberIds))
     .where(matchAnyId('typeId', typeIds))
+    .where('coveringUploadId', 'is not', null)
     .execute();
   for (const { memberId, typeId, coveredUntil } of rows) {
-    if (coveredUntil) getRequired(coverage, memberId).set(typeId, coveredUntil);
+    getRequired(coverage, memberId).set(typeId, coveredUntil ?? NO_EXPIRY_DATE);
   }
   return coverage;
 }

@@ -3,6 +3,7 @@ import {
   indexById,
   removeDuplicates,
 } from '@rotaloom/core/collections';
+import { memoize } from '@rotaloom/core/memoize';
 import type {
   RequiredType,
   ShiftRequirements,
@@ -59,7 +60,10 @@ export async function loadRequirements(
   `.execute(db);
   const rowsBySubjectId = groupByKey(rows, (row) => row.subjectId);
 
-  return ({ jobId, locationId }) => {
+  function mergeRequirements({
+    jobId,
+    locationId,
+  }: JobAtLocation): ShiftRequirements {
     const jobRows = rowsBySubjectId.get(jobId) ?? [];
     const types = [
       ...jobRows,
@@ -70,7 +74,11 @@ export async function loadRequirements(
       requiredTypes: [...indexById(types).values()],
       minRestMinutes: organisation.minRestHours * 60,
     };
-  };
+  }
+  return memoize(
+    mergeRequirements,
+    ({ jobId, locationId }) => `${jobId} ${locationId}`,
+  );
 }
 
 export function listRequiredTypeIds(

@@ -1,5 +1,6 @@
 import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import type { TemplateSlot } from '@rotaloom/core/contract/templates';
+import { memoize } from '@rotaloom/core/memoize';
 import { addLocalDays } from '@rotaloom/core/rules/shiftTiming';
 import {
   addDays,
@@ -13,16 +14,6 @@ import { selectActiveAssignments } from '../booking/assignmentRows';
 import type { RotaSummary } from '../booking/rotaSummaries';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
 import { addProposedShifts, getRotaFields, type FillResult } from './fillRotas';
-
-/** Zone arithmetic is slow, and a week's shifts share few distinct times. */
-function createWeekAdder(): (instant: Instant, timeZone: string) => Instant {
-  const cache = new Map<string, Instant>();
-  return (instant, timeZone) => {
-    const key = `${instant} ${timeZone}`;
-    if (!cache.has(key)) cache.set(key, addLocalDays(instant, 7, timeZone));
-    return getRequired(cache, key);
-  };
-}
 
 /** Adds to each rota its location's shifts of the week before, at the same clock times. */
 export async function copyLastWeek(
@@ -61,7 +52,11 @@ export async function copyLastWeek(
   const rotasByKey = new Map(
     rotas.map((rota) => [`${rota.locationId} ${rota.weekStart}`, rota]),
   );
-  const addWeek = createWeekAdder();
+  // Zone arithmetic is slow, and a week's shifts share few distinct times.
+  const addWeek = memoize(
+    (instant: Instant, timeZone: string) => addLocalDays(instant, 7, timeZone),
+    (instant, timeZone) => `${instant} ${timeZone}`,
+  );
   return addProposedShifts(
     context,
     sourceShifts.map((shift) => ({

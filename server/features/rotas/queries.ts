@@ -1,32 +1,19 @@
-import { removeDuplicates } from '@rotaloom/core/collections';
 import type { Page } from '@rotaloom/core/contract/pagination';
 import type { Rota, RotaDetail } from '@rotaloom/core/contract/rotas';
-import {
-  ACTIVE_ASSIGNMENT_STATUSES,
-  isActiveAssignment,
-} from '@rotaloom/core/rules/assignments';
-import type { Money } from '@rotaloom/core/rules/money';
-import type { PricingSnapshot } from '@rotaloom/core/rules/payTerms';
+import type { ManagedShift } from '@rotaloom/core/contract/shiftRecords';
+import type { Pricing } from '@rotaloom/core/rules/payTerms';
 import { estimateOvertime, sumCostings } from '@rotaloom/core/rules/shiftCost';
-import { addDays } from '@rotaloom/core/rules/time';
 import { matchManagedLocation } from '../../platform/actions/authorisation';
 import type {
   MemberContext,
   OrganisationContext,
 } from '../../platform/actions/context';
-import { matchAnyId } from '../../platform/database/bulk';
 import { fetchPage } from '../../platform/database/pagination';
 import type { RotaSummary } from '../booking/rotaSummaries';
-import {
-  selectShiftSummaries,
-  type ShiftSummary,
-} from '../booking/shiftSummaries';
-import {
-  loadStaffing,
-  toManagedShift,
-  type Staffing,
-} from '../shifts/managedShifts';
+import { selectShiftSummaries } from '../booking/shiftSummaries';
+import { loadStaffing, addStaffing } from '../shifts/managedShifts';
 import { getManagedLocation } from '../shifts/queries';
+import { loadOvertimeBookings } from './overtime';
 
 export async function listRotas(
   context: MemberContext,
@@ -56,79 +43,38 @@ export async function listRotas(
   });
 }
 
-/** The premium that falls on the rota's own shifts, counting its people's hours at every location. */
-async function estimateRotaOvertime(
-  { db, orgId }: OrganisationContext,
-  { weekStart, locationId }: RotaSummary,
-  shifts: readonly ShiftSummary[],
-  { pricing, assignmentsByShiftId }: Staffing,
-): Promise<Money> {
-  const ownBookings = shifts.flatMap((shift) =>
-    (assignmentsByShiftId.get(shift.id) ?? [])
-      .filter(isActiveAssignment)
-      .map((assignment) => ({ ...shift, ...assignment })),
-  );
-  const otherBookings = await db
-    .selectFrom('assignments')
-    .innerJoin('shifts', (join) =>
-      join.on('shifts.orgId', '=', orgId).onRef('shifts.id', '=', 'shiftId'),
-    )
-    .select([
-      'memberId',
-      'status',
-      'rateSnapshot',
-      'unitSnapshot',
-      'pricingSnapshot',
-      'jobId',
-      'locationId',
-      'date',
-      'shifts.weekStart',
-      'shifts.start',
-      'shifts.end',
-      'shifts.breakMinutes',
-    ])
-    .where('assignments.orgId', '=', orgId)
-    .where(
-      matchAnyId(
-        'memberId',
-        removeDuplicates(ownBookings.map((booking) => booking.memberId)),
-      ),
-    )
-    // Redundant beside weekStart, but start is the indexed column.
-    .where('assignments.start', '>=', addDays(weekStart, -1))
-    .where('assignments.start', '<', addDays(weekStart, 8))
-    .where('assignments.weekStart', '=', weekStart)
-    .where('status', 'in', ACTIVE_ASSIGNMENT_STATUSES)
-    .where('locationId', '<>', locationId)
-    .$narrowType<{ pricingSnapshot: PricingSnapshot | null }>()
+async function loadRotaShifts(
+  context: OrganisationContext,
+  rotaId: string,
+): Promise<{ shifts: ManagedShift[]; pricing: Pricing }> {
+  const shifts = await selectShiftSummaries(context)
+    .where('shifts.rotaId', '=', rotaId)
+    .orderBy('shifts.start')
+    .orderBy('shifts.id')
     .execute();
-  return estimateOvertime(
-    pricing,
-    [...ownBookings, ...otherBookings],
-    (booking) => booking.locationId === locationId,
-  );
+  const staffing = await loadStaffing(context, shifts);
+  return {
+    shifts: shifts.map((shift) => addStaffing(shift, staffing)),
+    pricing: staffing.pricing,
+  };
 }
 
 export async function loadRotaDetail(
   context: OrganisationContext,
   rota: RotaSummary,
 ): Promise<RotaDetail> {
-  const shifts = await selectShiftSummaries(context)
-    .where('shifts.rotaId', '=', rota.id)
-    .orderBy('shifts.start')
-    .orderBy('shifts.id')
-    .execute();
-  const staffing = await loadStaffing(context, shifts);
-  const managedShifts = shifts.map((shift) => toManagedShift(shift, staffing));
+  const [{ shifts, pricing }, overtimeBookings] = await Promise.all([
+    loadRotaShifts(context, rota.id),
+    loadOvertimeBookings(context, rota),
+  ]);
   return {
     ...rota,
-    ...sumCostings(managedShifts),
-    overtimeEstimate: await estimateRotaOvertime(
-      context,
-      rota,
-      shifts,
-      staffing,
+    ...sumCostings(shifts),
+    overtimeEstimate: estimateOvertime(
+      pricing,
+      overtimeBookings,
+      (booking) => booking.locationId === rota.locationId,
     ),
-    shifts: managedShifts,
+    shifts,
   };
 }

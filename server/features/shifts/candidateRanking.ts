@@ -1,3 +1,4 @@
+import { createTextSchema, idSchema } from '@rotaloom/core/contract/fields';
 import { OVERTIME_THRESHOLD_MINUTES } from '@rotaloom/core/rules/overtime';
 import type { Evaluation } from '@rotaloom/core/text/eligibilityText';
 import { z } from 'zod';
@@ -6,17 +7,17 @@ import { z } from 'zod';
 export const sortKeySchema = z.object({
   tier: z.number(),
   weekMinutes: z.number(),
-  displayName: z.string(),
-  id: z.string(),
+  displayName: createTextSchema(1000),
+  id: idSchema,
 });
 
-type SortKey = z.output<typeof sortKeySchema>;
+export type SortKey = z.output<typeof sortKeySchema>;
 
 const OVERTIME_TIER = 1;
 const WARNING_TIER = 2;
 const QUALIFIED_INELIGIBLE_TIER = 4;
 const UNQUALIFIED_TIER = 5;
-const OTHER_LOCATION_TIER = 6;
+export const OTHER_LOCATION_TIER = 6;
 
 const nameCollator = new Intl.Collator('en');
 
@@ -26,11 +27,10 @@ export function causesOvertime({ shift, eligibility }: Evaluation): boolean {
   );
 }
 
-/** Eligible people rank by no warnings, then no overtime, then fewest hours. People of other locations have no `evaluation`. */
+/** Eligible people rank by no warnings, then no overtime, then fewest hours. */
 export function getRank(
-  evaluation: Evaluation | undefined,
+  evaluation: Evaluation,
 ): Pick<SortKey, 'tier' | 'weekMinutes'> {
-  if (!evaluation) return { tier: OTHER_LOCATION_TIER, weekMinutes: 0 };
   const { eligible, reasons, warnings, weekMinutes } = evaluation.eligibility;
   if (!eligible)
     return {

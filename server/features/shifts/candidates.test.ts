@@ -41,8 +41,11 @@ async function listCandidateNames(
   );
 }
 
-/** Inserted directly, because the API would take minutes. They have the location but not the job. */
-async function insertUnqualifiedWorkers(count: number) {
+/** Inserted directly, because the API would take minutes. They have a location but no job. */
+async function insertUnqualifiedWorkers(
+  count: number,
+  locationId = agency.locationId,
+) {
   await server.services.pool.query(
     `with inserted as (
        insert into members (org_id, role, status, display_name, created_at)
@@ -50,7 +53,7 @@ async function insertUnqualifiedWorkers(count: number) {
        returning id
      )
      insert into member_locations (org_id, member_id, location_id) select $1, id, $4 from inserted`,
-    [agency.id, server.clock.getNow(), count, agency.locationId],
+    [agency.id, server.clock.getNow(), count, locationId],
   );
 }
 
@@ -65,7 +68,8 @@ describe('order', () => {
   });
 
   test('pages of 50 hold everyone once, whatever names repeat', async () => {
-    await insertUnqualifiedWorkers(118);
+    await insertUnqualifiedWorkers(59);
+    await insertUnqualifiedWorkers(59, (await createLocation(agency)).id);
     const shift = await createShift(agency);
     const pages = [await listCandidates(shift)];
     while (pages.at(-1).nextCursor)

@@ -1,17 +1,20 @@
+import { getRequired } from '@rotaloom/core/collections';
 import { PAGE_SIZE, type Page } from '@rotaloom/core/contract/pagination';
 import type { Candidate } from '@rotaloom/core/contract/shifts';
 import { canOverride } from '@rotaloom/core/rules/eligibility';
-import { canViewMember, type Role } from '@rotaloom/core/rules/permissions';
+import { canViewMember } from '@rotaloom/core/rules/permissions';
 import {
   describeReasons,
   describeWarnings,
   type Evaluation,
 } from '@rotaloom/core/text/eligibilityText';
-import { sql } from 'kysely';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
-import { decodeCursor, encodeCursor } from '../../platform/database/pagination';
-import { matchSearchText } from '../../platform/database/search';
+import {
+  countRows,
+  decodeCursor,
+  encodeCursor,
+} from '../../platform/database/pagination';
 import { ForbiddenError, NotFoundError } from '../../platform/errors';
 import {
   selectActiveAssignments,
@@ -26,20 +29,16 @@ import {
   isEligibleRank,
   sortKeySchema,
 } from './candidateRanking';
-import { getRequired } from '@rotaloom/core/collections';
+import {
+  loadOtherCandidates,
+  selectCandidates,
+  type CandidateRow,
+} from './candidateRows';
 
 interface CandidateQuery {
   cursor?: string;
   q?: string | null;
   eligibleOnly?: boolean;
-}
-
-interface CandidateRow {
-  id: string;
-  displayName: string;
-  role: Role;
-  phone: string | null;
-  isAtLocation: boolean;
 }
 
 function assertMayListCandidates(
@@ -58,28 +57,6 @@ function assertMayListCandidates(
   ) {
     throw new ForbiddenError('You are not on this shift.');
   }
-}
-
-function loadCandidateRows(
-  { db, orgId }: MemberContext,
-  locationId: string,
-  searchText: CandidateQuery['q'],
-): Promise<CandidateRow[]> {
-  return db
-    .selectFrom('members')
-    .select([
-      'id',
-      'displayName',
-      'role',
-      'phone',
-      sql<boolean>`id in (select member_id from member_locations where org_id = ${orgId} and location_id = ${locationId})`.as(
-        'isAtLocation',
-      ),
-    ])
-    .where('orgId', '=', orgId)
-    .where('status', '<>', 'removed')
-    .where(matchSearchText(['displayName'], searchText))
-    .execute();
 }
 
 async function evaluateMembers(
@@ -153,32 +130,39 @@ export async function listCandidates(
     cursor === undefined ? undefined : decodeCursor(cursor, sortKeySchema);
   const isWorker = context.actor.role === 'worker';
 
-  const assigneeIds = new Set(
-    assignments
-      .filter((row) => !isWorker || row.status !== 'draft')
-      .map((row) => row.memberId),
-  );
-  const rows = (await loadCandidateRows(context, shift.locationId, q)).filter(
-    (row) => !assigneeIds.has(row.id),
-  );
-  const localEvaluations = await evaluateMembers(
-    context,
-    shift,
-    rows.filter((row) => row.isAtLocation),
-  );
-  const rankedRows = rows
-    .map((row) => ({ ...row, ...getRank(localEvaluations.get(row.id)) }))
-    .filter((row) => isEligibleRank(row) || !(eligibleOnly || isWorker))
+  const includesIneligible = !eligibleOnly && !isWorker;
+  const assigneeIds = assignments
+    .filter((row) => !isWorker || row.status !== 'draft')
+    .map((row) => row.memberId);
+  const filter = { locationId: shift.locationId, searchText: q, assigneeIds };
+
+  const localRows = await selectCandidates(context, filter, 'in').execute();
+  const localEvaluations = await evaluateMembers(context, shift, localRows);
+  const rankedRows = localRows
+    .map((row) => ({
+      ...row,
+      ...getRank(getRequired(localEvaluations, row.id)),
+    }))
+    .filter((row) => includesIneligible || isEligibleRank(row))
     // A worker's list is by name, because its order and cursor would give away colleagues' hours.
     .map((row) => (isWorker ? { ...row, tier: 0, weekMinutes: 0 } : row))
     .filter((row) => !lastSeen || compareSortKeys(row, lastSeen) > 0)
     .sort(compareSortKeys);
 
-  const pageRows = rankedRows.slice(0, PAGE_SIZE);
+  const otherQuery = selectCandidates(context, filter, 'not in');
+  const otherRows = includesIneligible
+    ? await loadOtherCandidates(otherQuery, lastSeen)
+    : [];
+  const otherCount =
+    includesIneligible && !lastSeen
+      ? await countRows(context.db, otherQuery)
+      : 0;
+  const rows = [...rankedRows, ...otherRows];
+  const pageRows = rows.slice(0, PAGE_SIZE);
   const otherEvaluations = await evaluateMembers(
     context,
     shift,
-    pageRows.filter((row) => !row.isAtLocation),
+    pageRows.slice(rankedRows.length),
   );
   return {
     items: pageRows.map((row) =>
@@ -189,9 +173,9 @@ export async function listCandidates(
       ),
     ),
     nextCursor:
-      rankedRows.length > PAGE_SIZE
+      rows.length > PAGE_SIZE
         ? encodeCursor(sortKeySchema.parse(pageRows.at(-1)))
         : null,
-    total: lastSeen ? undefined : rankedRows.length,
+    total: lastSeen ? undefined : rankedRows.length + otherCount,
   };
 }

@@ -1,15 +1,17 @@
 import {
   getRequired,
   groupByKey,
-  indexById,
   removeDuplicates,
 } from '@rotaloom/core/collections';
-import type { ManagedShift } from '@rotaloom/core/contract/shiftRecords';
+import type {
+  ManagedAssignment,
+  ManagedShift,
+} from '@rotaloom/core/contract/shiftRecords';
 import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
 import { listMissingTypes } from '@rotaloom/core/rules/eligibility';
 import { getEffectiveRate } from '@rotaloom/core/rules/jobTree';
 import type { Pricing } from '@rotaloom/core/rules/payTerms';
-import { priceShift, type Costing } from '@rotaloom/core/rules/shiftCost';
+import { priceShift } from '@rotaloom/core/rules/shiftCost';
 import { sql } from 'kysely';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type {
@@ -29,29 +31,27 @@ import {
 } from '../eligibility/requirements';
 import { loadPricing } from '../pricing/loadPricing';
 
-interface NamedAssignment extends AssignmentRecord {
-  displayName: string;
-  overrideReason: string | null;
-  overrideTypeIds: string[];
-}
+type StaffedAssignment = AssignmentRecord &
+  ManagedAssignment & { overrideTypeIds: string[] | null };
 
 /** What a manager sees of some shifts beyond their own rows. */
-export interface Staffing {
+interface Staffing {
   pricing: Pricing;
-  assignmentsByShiftId: ReadonlyMap<string, NamedAssignment[]>;
-  atRiskTypeNamesByAssignmentId: ReadonlyMap<string, string[]>;
+  assignmentsByShiftId: ReadonlyMap<string, StaffedAssignment[]>;
 }
 
-function loadNamedAssignments(
+async function loadStaffedAssignments(
   { db, orgId }: OrganisationContext,
   shiftIds: readonly string[],
-): Promise<NamedAssignment[]> {
-  return db
+): Promise<StaffedAssignment[]> {
+  const rows = await db
     .selectFrom('assignments')
     .select([
       ...ASSIGNMENT_RECORD_COLUMNS,
       'overrideReason',
-      'overrideTypeIds',
+      sql<string[] | null>`nullif(override_type_ids, '{}')`.as(
+        'overrideTypeIds',
+      ),
       sql<string>`(select display_name from members where org_id = ${orgId} and id = member_id)`.as(
         'displayName',
       ),
@@ -59,99 +59,76 @@ function loadNamedAssignments(
     .where('orgId', '=', orgId)
     .where(matchAnyId('shiftId', shiftIds))
     .orderBy('createdAt')
-    .orderBy('displayName')
+    .orderBy('id')
     .$narrowType<Pick<AssignmentRecord, 'pricingSnapshot'>>()
     .execute();
-}
-
-/** For assignments to shifts that have not ended, the documents that will not be valid on the day. */
-async function loadAtRiskTypeNames(
-  context: OrganisationContext,
-  shifts: readonly ShiftSummary[],
-  assignments: readonly NamedAssignment[],
-): Promise<Map<string, string[]>> {
-  const upcomingShifts = indexById(
-    shifts.filter((shift) => shift.end > context.now),
-  );
-  const bookings = assignments.filter(
-    (row) => isActiveAssignment(row) && upcomingShifts.has(row.shiftId),
-  );
-  if (bookings.length === 0) return new Map();
-
-  const getRequirements = await loadRequirements(context, shifts);
-  const requirements = [...upcomingShifts.values()].map((shift) => ({
-    id: shift.id,
-    date: shift.date,
-    ...getRequirements(shift),
-  }));
-  const requirementsByShiftId = indexById(requirements);
-  const coverage = await loadCoverage(
-    context,
-    removeDuplicates(bookings.map((row) => row.memberId)),
-    listRequiredTypeIds(requirements),
-  );
-
-  return new Map(
-    bookings.map(({ id, memberId, shiftId, overrideTypeIds }) => {
-      const missingTypes = listMissingTypes(
-        getRequired(coverage, memberId),
-        getRequired(requirementsByShiftId, shiftId),
-        overrideTypeIds,
-      );
-      return [id, missingTypes.map((type) => type.name)];
-    }),
-  );
+  // Rows are extended in place here and below: copying thousands of them was the slowest part of a week.
+  return rows.map((row) => Object.assign(row, { atRiskTypeNames: [] }));
 }
 
 export async function loadStaffing(
   context: OrganisationContext,
   shifts: readonly ShiftSummary[],
 ): Promise<Staffing> {
-  const [pricing, assignments] = await Promise.all([
+  const [pricing, assignments, getRequirements] = await Promise.all([
     loadPricing(context, shifts),
-    loadNamedAssignments(
+    loadStaffedAssignments(
       context,
       shifts.map((shift) => shift.id),
     ),
+    loadRequirements(context, shifts),
   ]);
-  return {
-    pricing,
-    assignmentsByShiftId: groupByKey(
-      assignments,
-      (assignment) => assignment.shiftId,
-    ),
-    atRiskTypeNamesByAssignmentId: await loadAtRiskTypeNames(
-      context,
-      shifts,
-      assignments,
-    ),
-  };
+  const assignmentsByShiftId = groupByKey(
+    assignments,
+    (assignment) => assignment.shiftId,
+  );
+  const memberIds = removeDuplicates(
+    assignments.map((assignment) => assignment.memberId),
+  );
+
+  const upcomingShifts = shifts.filter((shift) => shift.end > context.now);
+  const coverage = await loadCoverage(
+    context,
+    memberIds,
+    listRequiredTypeIds(upcomingShifts.map(getRequirements)),
+  );
+  for (const shift of upcomingShifts) {
+    const requirements = {
+      date: shift.date,
+      requiredTypes: getRequirements(shift).requiredTypes,
+    };
+    for (const assignment of assignmentsByShiftId
+      .get(shift.id)
+      ?.filter(isActiveAssignment) ?? []) {
+      const missingTypes = listMissingTypes(
+        getRequired(coverage, assignment.memberId),
+        requirements,
+        assignment.overrideTypeIds ?? [],
+      );
+      assignment.atRiskTypeNames = missingTypes.map((type) => type.name);
+    }
+  }
+  return { pricing, assignmentsByShiftId };
 }
 
-export function toManagedShift(
+/** Adds the cost and the assignments to `shift`. */
+export function addStaffing(
   shift: ShiftSummary,
-  staffing: Staffing,
-): ManagedShift & Costing {
-  const { pricing, assignmentsByShiftId, atRiskTypeNamesByAssignmentId } =
-    staffing;
+  { pricing, assignmentsByShiftId }: Staffing,
+): ManagedShift {
   const assignments = assignmentsByShiftId.get(shift.id) ?? [];
   const effectiveRate = getEffectiveRate(
     pricing.jobTree,
     shift.jobId,
     shift.date,
   );
-  return {
-    ...shift,
-    ...priceShift(pricing, shift, assignments),
+  return Object.assign(shift, priceShift(pricing, shift, assignments), {
     jobRate: effectiveRate && {
       amount: effectiveRate.rate,
       unit: effectiveRate.unit,
     },
-    assignments: assignments.map((assignment) => ({
-      ...assignment,
-      atRiskTypeNames: atRiskTypeNamesByAssignmentId.get(assignment.id) ?? [],
-    })),
-  };
+    assignments,
+  });
 }
 
 export async function getManagedShift(
@@ -159,7 +136,7 @@ export async function getManagedShift(
   shiftId: string,
 ): Promise<ManagedShift> {
   const shift = await getShiftSummary(context, shiftId);
-  return toManagedShift(shift, await loadStaffing(context, [shift]));
+  return addStaffing(shift, await loadStaffing(context, [shift]));
 }
 
 export async function authoriseShift(

@@ -9,7 +9,7 @@ import { fetchPage } from '../../platform/database/pagination';
 import { NotFoundError } from '../../platform/errors';
 import { getManagedRota } from '../booking/rotaSummaries';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
-import { loadStaffing, toManagedShift } from './managedShifts';
+import { loadStaffing, addStaffing } from './managedShifts';
 
 const RECENT_SHIFT_COUNT = 150;
 const MAX_RECENT_TIMES = 6;
@@ -48,7 +48,7 @@ export async function listShifts(
   const staffing = await loadStaffing(context, page.items);
   return {
     ...page,
-    items: page.items.map((shift) => toManagedShift(shift, staffing)),
+    items: page.items.map((shift) => addStaffing(shift, staffing)),
   };
 }
 

@@ -18,7 +18,7 @@ import {
 } from '../booking/shiftSummaries';
 import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
 import { loadPricing } from '../pricing/loadPricing';
-import { loadStaffing, toManagedShift } from './managedShifts';
+import { loadStaffing, addStaffing } from './managedShifts';
 
 /** Whether an undecided swap of the shift is on the board or offered to the actor, as a gift or in return. */
 async function isOfferedBySwap(
@@ -112,7 +112,7 @@ export async function getShiftDetail(
     canTake || isManager ? getCurrentTerms(pricing, shift) : null;
   return {
     ...shift,
-    ...(staffing && toManagedShift(shift, staffing)),
+    ...(staffing && addStaffing(shift, staffing)),
     ...toVisiblePay(
       heldAssignment
         ? getAssignmentTerms(pricing, shift, heldAssignment)

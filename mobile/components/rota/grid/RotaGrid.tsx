@@ -108,7 +108,7 @@ export function RotaGrid({
                 paddingBottom: isWide ? 0 : bottomPadding,
               }}
               maintainVisibleContentPosition={{ disabled: true }}
-              ListFooterComponent={Divider}
+              ListFooterComponent={<Divider />}
               refreshControl={refreshControl}
             />
           </View>
