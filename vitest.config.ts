@@ -25,6 +25,8 @@ export default defineConfig({
           execArgv: ['--import', './dev/registerThreadLoader.js'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
+          // Keeps interpolated test names whole.
+          chaiConfig: { truncateThreshold: 200 },
           expect: { poll: { timeout: 30_000 } },
         },
       },

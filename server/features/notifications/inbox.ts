@@ -34,7 +34,10 @@ export function listNotifications(
     .$if(unread, (builder) => builder.where('read', '=', false));
   return fetchPage(context.db, query, {
     cursor,
-    sortKeys: [['sequence', 'bigint']],
+    sortKeys: [
+      ['createdAt', 'timestamptz'],
+      ['sequence', 'bigint'],
+    ],
     direction: 'desc',
   });
 }

@@ -9,7 +9,11 @@ export async function registerWebApp(
   app: FastifyInstance,
   buildDirectory: string,
 ): Promise<void> {
-  await app.register(fastifyStatic, { root: buildDirectory, serve: false });
+  await app.register(fastifyStatic, {
+    root: buildDirectory,
+    serve: false,
+    preCompressed: true,
+  });
 
   for (const directory of HASHED_DIRECTORIES) {
     app.get<{ Params: { '*': string } }>(

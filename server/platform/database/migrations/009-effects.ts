@@ -58,7 +58,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (org_id, id),
       foreign key (org_id, member_id) references members on delete cascade
     );
-    create index notifications_by_member on notifications (org_id, member_id, sequence);
+    create index notifications_by_member on notifications (org_id, member_id, created_at, sequence);
     create index notifications_unread on notifications (org_id, member_id) where not read;
     create index notifications_to_mail on notifications (org_id) where mail_pending;
 
