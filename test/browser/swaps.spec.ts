@@ -1,9 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import {
-  addDays,
-  getLocalDate,
-  resolveLocalTime,
-} from '@rotaloom/core/rules/time';
+import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import { createAgency, type TestMember } from '../support/agency';
 import {
   createAcceptedAssignment,
@@ -18,25 +14,18 @@ import {
   listSwaps,
   offerSwap,
 } from '../support/swaps';
-import { openApp } from './appSession';
+import { getNextWeekShiftStart, getVisibleText, openApp } from './appSession';
 import { test } from './fixtures';
 
-const TIME_ZONE = 'Europe/London';
-
-/** 09:00 at the agency, `dayCount` days from today. */
-function getShiftStart(dayCount: number): string {
-  const today = getLocalDate(new Date().toISOString(), TIME_ZONE);
-  return resolveLocalTime(addDays(today, dayCount), '09:00', TIME_ZONE);
-}
+const start = getNextWeekShiftStart();
+const SHIFT_CARD_NAME = /Carer · £12.00/;
 
 async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
 async function expectText(page: Page, text: string | RegExp): Promise<void> {
-  await expect(
-    page.getByText(text, { exact: true }).filter({ visible: true }),
-  ).toBeVisible();
+  await expect(getVisibleText(page, text)).toBeVisible();
 }
 
 async function offerAndAcceptSwap(
@@ -45,7 +34,7 @@ async function offerAndAcceptSwap(
   target: TestMember,
 ): Promise<void> {
   await openApp(page, giver, '/app/shifts');
-  await pressButton(page, /09:00–17:00/);
+  await pressButton(page, SHIFT_CARD_NAME);
   await pressButton(page, 'Swap');
   await pressButton(page, `Offer to ${target.displayName}`);
   await expectText(page, 'Swap offered');
@@ -62,7 +51,7 @@ test('acceptance check 6: without approval, an accepted swap moves the shift at 
 }) => {
   const { agency, giver, target, assignment } = await createSwapFixture(
     server,
-    { start: getShiftStart(3), swapNeedsApproval: false },
+    { start, swapNeedsApproval: false },
   );
 
   await offerAndAcceptSwap(page, giver, target);
@@ -81,7 +70,7 @@ test('acceptance check 7: with approval, a swap is pending until a manager appro
   server,
 }) => {
   const { agency, manager, giver, target, assignment } =
-    await createSwapFixture(server, { start: getShiftStart(3) });
+    await createSwapFixture(server, { start });
 
   await offerAndAcceptSwap(page, giver, target);
 
@@ -108,7 +97,7 @@ test("a manager's reason for rejecting a swap reaches the giver", async ({
 }) => {
   const { manager, giver, target, assignment } = await createSwapFixture(
     server,
-    { start: getShiftStart(3) },
+    { start },
   );
   await createAgreedSwap(giver, assignment, target);
 
@@ -125,10 +114,10 @@ test("a manager's reason for rejecting a swap reaches the giver", async ({
 test('two colleagues trade shifts', async ({ page, server }) => {
   const { agency, giver, target, assignment } = await createSwapFixture(
     server,
-    { start: getShiftStart(3), swapNeedsApproval: false },
+    { start, swapNeedsApproval: false },
   );
   const returnAssignment = await createAcceptedAssignment(agency, target, {
-    start: getShiftStart(4),
+    start: addMilliseconds(start, DAY_MS),
   });
   await offerSwap(giver, assignment, target);
 
@@ -155,7 +144,7 @@ test('a swap taken offline shows the error when a colleague was first', async ({
 }) => {
   const { agency, giver, target, assignment } = await createSwapFixture(
     server,
-    { start: getShiftStart(3) },
+    { start },
   );
   const swap = await offerSwap(giver, assignment);
   await openApp(page, target, '/app/board');
@@ -177,14 +166,14 @@ test('a shift opened for the first time offline can be posted to the board', asy
   server,
 }) => {
   const { giver } = await createSwapFixture(server, {
-    start: getShiftStart(3),
+    start,
     notes: 'Use the side door',
   });
   await openApp(page, giver, '/app/shifts');
   await expectText(page, 'Accepted');
 
   await context.setOffline(true);
-  await pressButton(page, /09:00–17:00/);
+  await pressButton(page, SHIFT_CARD_NAME);
   await expectText(page, 'Use the side door');
   await pressButton(page, 'Swap');
   await pressButton(page, /Post to the board/);
@@ -201,7 +190,7 @@ test('a manager gives an open shift to a worker who asked for it', async ({
   const agency = await createAgency(server);
   const worker = await agency.addMember({ displayName: 'Ann Reid' });
   const shift = await createPublishedShift(agency, {
-    start: getShiftStart(3),
+    start,
     open: 'manager_picks',
   });
 

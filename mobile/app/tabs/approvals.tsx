@@ -1,53 +1,24 @@
-import { openShiftEndpoints } from '@rotaloom/core/contract/openShifts';
-import type { ComponentType, ReactNode } from 'react';
-import type { ApprovalsTab } from '@/app/navigation/areas/worker';
+import type { ReactNode } from 'react';
 import { PillTabs, Screen } from '@/components/common';
 import { DocumentApprovals } from '@/components/documents/DocumentApprovals';
 import { ClaimApprovals } from '@/components/openShifts/ClaimApprovals';
 import { SwapApprovals } from '@/components/swaps/SwapApprovals';
-import { useAppNavigation, usePagedQuery, useRouteParams } from '@/hooks';
-import { useDocumentApprovalCount } from '@/hooks/useDocuments';
-import { useSwaps } from '@/hooks/useSwaps';
+import { TimeOffApprovals } from '@/components/timeOff/TimeOffApprovals';
+import { useAppNavigation, useRouteParams } from '@/hooks';
+import { useDashboard } from '@/hooks/useDashboard';
 
-interface ApprovalQueue {
-  value: ApprovalsTab;
-  label: string;
-  count: number;
-  List: ComponentType;
-}
-
-function useApprovalQueues(): [ApprovalQueue, ...ApprovalQueue[]] {
-  const swapCount = useSwaps('approvals').total ?? 0;
-  const documentCount = useDocumentApprovalCount();
-  const claimCount =
-    usePagedQuery(openShiftEndpoints.listClaims, {}).total ?? 0;
-  return [
-    { value: 'swaps', label: 'Swaps', count: swapCount, List: SwapApprovals },
-    {
-      value: 'documents',
-      label: 'Documents',
-      count: documentCount,
-      List: DocumentApprovals,
-    },
-    {
-      value: 'requests',
-      label: 'Shift requests',
-      count: claimCount,
-      List: ClaimApprovals,
-    },
-  ];
-}
-
-export function useApprovalCount(): number {
-  return useApprovalQueues().reduce((total, { count }) => total + count, 0);
-}
+const TABS = [
+  { value: 'swaps', label: 'Swaps', List: SwapApprovals },
+  { value: 'documents', label: 'Documents', List: DocumentApprovals },
+  { value: 'timeOff', label: 'Time off', List: TimeOffApprovals },
+  { value: 'requests', label: 'Shift requests', List: ClaimApprovals },
+] as const;
 
 export function ApprovalsScreen(): ReactNode {
   const { setParams } = useAppNavigation();
   const requestedTab = useRouteParams<'Approvals'>()?.tab;
-  const queues = useApprovalQueues();
-  const { value, List } =
-    queues.find((queue) => queue.value === requestedTab) ?? queues[0];
+  const counts = useDashboard().data?.approvalCounts;
+  const activeTab = TABS.find((tab) => tab.value === requestedTab) ?? TABS[0];
   return (
     <Screen
       title="Approvals"
@@ -55,13 +26,17 @@ export function ApprovalsScreen(): ReactNode {
       scroll={false}
       toolbar={
         <PillTabs
-          options={queues}
-          value={value}
+          options={TABS.map(({ value, label }) => ({
+            value,
+            label,
+            count: counts?.[value],
+          }))}
+          value={activeTab.value}
           onChange={(tab) => setParams<'Approvals'>({ tab })}
         />
       }
     >
-      <List />
+      <activeTab.List />
     </Screen>
   );
 }

@@ -37,7 +37,13 @@ function ClaimButton({ shift }: { shift: OpenShift }): ReactNode {
       onPress={() =>
         claimShift(
           { params: { id }, body: { seen: toSeenTerms(shift, rate) } },
-          { ...summary, label: isFirstCome ? 'Take' : 'Request' },
+          isFirstCome
+            ? {
+                ...summary,
+                label: 'Take',
+                successMessage: 'The shift is yours',
+              }
+            : { ...summary, label: 'Request' },
         )
       }
     />

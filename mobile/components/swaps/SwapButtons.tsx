@@ -2,7 +2,7 @@ import { swapEndpoints, type Swap } from '@rotaloom/core/contract/swaps';
 import type { SwapAction } from '@rotaloom/core/rules/swaps';
 import type { ReactNode } from 'react';
 import { Button, ButtonRow } from '@/components/common';
-import { useDisclosure, useQueuedAction } from '@/hooks';
+import { useDisclosure, useMembership, useQueuedAction } from '@/hooks';
 import { formatShiftTime, toSeenTerms } from '@/utils/shiftText';
 import { TradeSheet } from './TradeSheet';
 
@@ -13,6 +13,7 @@ export function SwapButtons({
   swap: Swap;
   actions: readonly SwapAction[];
 }): ReactNode {
+  const { memberId, swapNeedsApproval } = useMembership();
   const acceptSwap = useQueuedAction(swapEndpoints.accept);
   const rejectSwap = useQueuedAction(swapEndpoints.reject);
   const cancelSwap = useQueuedAction(swapEndpoints.cancel);
@@ -27,10 +28,10 @@ export function SwapButtons({
   const seen = toSeenTerms(receivedShift, receivedShift.rate);
   const canAccept = actions.includes('accept');
   const acceptLabel = swap.status === 'open' ? 'Take' : 'Accept';
-  const rejectLabel =
-    canAccept || (swap.status === 'pending_target' && !swap.returnShift)
-      ? 'Turn down'
-      : 'Withdraw';
+  const hasAgreed =
+    memberId === swap.toMemberId &&
+    (swap.status === 'pending_manager' || swap.returnShift !== null);
+  const rejectLabel = hasAgreed ? 'Withdraw' : 'Turn down';
 
   return (
     <>
@@ -62,7 +63,13 @@ export function SwapButtons({
             onPress={() =>
               acceptSwap(
                 { params, body: { seen } },
-                { ...summary, label: acceptLabel },
+                {
+                  ...summary,
+                  label: acceptLabel,
+                  successMessage: swapNeedsApproval
+                    ? 'Agreed. A manager must now approve it.'
+                    : 'The shift is yours',
+                },
               )
             }
           />

@@ -145,9 +145,9 @@ describe('a claim on a shift whose manager picks', () => {
     expect(await listNotificationTexts(worker, 'claim_rejected')).toEqual([]);
   });
 
-  it('is rejected by the background job after the shift is cancelled', async () => {
-    const { manager, worker, shift } = await createClaimFixture();
-    await manager.post(`/shifts/${shift.id}/cancel`);
+  it('is rejected by the background job after the shift has ended', async () => {
+    const { worker, shift } = await createClaimFixture();
+    await server.setTime(shift.end);
     await server.runNightlyJob();
     expect(await listNotificationTexts(worker, 'claim_rejected')).toHaveLength(
       1,

@@ -1,8 +1,10 @@
 import { ACTIVE_ASSIGNMENT_STATUSES } from '@rotaloom/core/rules/assignments';
 import type { Instant } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
-import { ConflictError } from '../../platform/errors';
-import { createShiftCancelledError } from '../booking/errors';
+import {
+  createShiftCancelledError,
+  createShiftEndedError,
+} from '../booking/errors';
 import type { ShiftSummary } from '../booking/shiftSummaries';
 
 // The SQL fragments here need `shifts` in the query.
@@ -43,6 +45,5 @@ export function matchCurrentClaim(now: Instant): RawBuilder<boolean> {
 
 export function assertShiftUpcoming(shift: ShiftSummary, now: Instant): void {
   if (shift.cancelled) throw createShiftCancelledError();
-  if (shift.end <= now)
-    throw new ConflictError('shift_ended', 'This shift has ended.');
+  if (shift.end <= now) throw createShiftEndedError();
 }

@@ -133,6 +133,26 @@ describe('approving a swap', () => {
     ).toMatchObject({ status: 403, code: 'own_approval' });
   });
 
+  it('allows and audits self-approval when every approver is a party', async () => {
+    const { agency, manager } = await createSwapFixture(server);
+    const { admin, jobId, locationId } = agency;
+    await admin.patch(`/members/${admin.id}`, {
+      jobIds: [jobId],
+      locationIds: [locationId],
+    });
+    const swap = await createAgreedSwap(
+      admin,
+      await createAcceptedAssignment(agency, admin),
+      manager,
+    );
+    await approveSwap(admin, swap);
+    const { items } = await admin.call(auditEndpoints.list);
+    expect(items.slice(0, 2).map(({ action }) => action)).toEqual([
+      'swap.approved',
+      'member.self_approved',
+    ]);
+  });
+
   it("asks the Admin to approve the location manager's own swap", async () => {
     const { agency, manager, giver, assignment } =
       await createSwapFixture(server);

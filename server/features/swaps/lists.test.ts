@@ -1,3 +1,5 @@
+import { swapEndpoints } from '@rotaloom/core/contract/swaps';
+import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import { createAcceptedAssignment } from '@rotaloom/test/scheduling';
 import {
   approveSwap,
@@ -126,4 +128,36 @@ describe('approvals', () => {
       ],
     });
   });
+});
+
+it('pages 51 swaps without a gap or a repeat, on the board and for their giver', async () => {
+  const { agency, giver, target, assignment } = await createSwapFixture(server);
+  await Promise.all(
+    Array.from({ length: 51 }, async (_, index) => {
+      const start = addMilliseconds(
+        assignment.shift.start,
+        (index + 1) * 7 * DAY_MS,
+      );
+      return offerSwap(
+        giver,
+        await createAcceptedAssignment(agency, giver, { start }),
+      );
+    }),
+  );
+
+  for (const [member, view] of [
+    [target, 'board'],
+    [giver, 'mine'],
+  ] as const) {
+    const firstPage = await member.call(swapEndpoints.list, {
+      query: { view },
+    });
+    const lastPage = await member.call(swapEndpoints.list, {
+      query: { view, cursor: firstPage.nextCursor! },
+    });
+    const swapIds = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
+    expect([firstPage.total, swapIds.length, new Set(swapIds).size]).toEqual([
+      51, 51, 51,
+    ]);
+  }
 });

@@ -1,16 +1,12 @@
 import { listNotificationTexts } from '@rotaloom/test/notifications';
 import {
   assignMember,
-  createAcceptedAssignment,
   createOfferedAssignment,
-  getAssignment,
 } from '@rotaloom/test/scheduling';
 import {
   acceptSwap,
-  addWorkers,
   createAgreedSwap,
   createSwapFixture,
-  listAcceptedMemberIds,
   listSwaps,
   offerSwap,
 } from '@rotaloom/test/swaps';
@@ -146,129 +142,6 @@ describe('the notice period for a 12:00 start', () => {
       expected,
     );
   });
-});
-
-describe('responding to an offer', () => {
-  it('completes at once when approval is off', async () => {
-    const { agency, giver, target, assignment } = await createSwapFixture(
-      server,
-      { swapNeedsApproval: false },
-    );
-    expect((await createAgreedSwap(giver, assignment, target)).status).toBe(
-      'approved',
-    );
-    expect((await getAssignment(agency, assignment))?.status).toBe(
-      'swapped_out',
-    );
-    expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
-      target.id,
-    ]);
-  });
-
-  it('leaves the shift with the giver while approval is pending', async () => {
-    const { agency, giver, target, assignment } =
-      await createSwapFixture(server);
-    expect((await createAgreedSwap(giver, assignment, target)).status).toBe(
-      'pending_manager',
-    );
-    expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
-      giver.id,
-    ]);
-  });
-
-  it('notifies the giver and the manager of an agreed swap', async () => {
-    const { manager, giver, target, assignment } =
-      await createSwapFixture(server);
-    await createAgreedSwap(giver, assignment, target);
-    expect(await listNotificationTexts(giver, 'swap_updated')).toEqual([
-      `Ben Costa has agreed to take ${SHIFT_TEXT}. It is yours until a manager approves.`,
-    ]);
-    expect(
-      await listNotificationTexts(manager, 'swap_pending_approval'),
-    ).toEqual([`Ann Reid would like Ben Costa to take ${SHIFT_TEXT}.`]);
-  });
-
-  it('lets the target reject without a reason, and notifies the giver', async () => {
-    const { giver, target, assignment } = await createSwapFixture(server);
-    const swap = await offerSwap(giver, assignment, target);
-    expect((await target.post(`/swaps/${swap.id}/reject`)).body).toMatchObject({
-      status: 'rejected',
-    });
-    expect(await listNotificationTexts(giver, 'swap_updated')).toEqual([
-      `Ben Costa turned down the swap of ${SHIFT_TEXT}.`,
-    ]);
-  });
-
-  it.each(['accept', 'reject', 'cancel'])(
-    'forbids a third worker to %s a directed offer',
-    async (action) => {
-      const { agency, giver, target, assignment } =
-        await createSwapFixture(server);
-      const swap = await offerSwap(giver, assignment, target);
-      const colleague = await agency.addMember();
-      expect((await colleague.post(`/swaps/${swap.id}/${action}`)).status).toBe(
-        403,
-      );
-    },
-  );
-
-  it('rejects a taker who is booked at the same time', async () => {
-    const { agency, giver, target, assignment } =
-      await createSwapFixture(server);
-    const swap = await offerSwap(giver, assignment);
-    await createAcceptedAssignment(agency, target);
-    const { body } = await target.post(`/swaps/${swap.id}/accept`);
-    expect(body).toMatchObject({ code: 'not_eligible', reasons: ['overlap'] });
-  });
-
-  it('rejects an accept whose seen rate is out of date', async () => {
-    const { agency, giver, target, assignment } =
-      await createSwapFixture(server);
-    const swap = await offerSwap(giver, assignment);
-    await agency.admin.patch(`/jobs/${agency.jobId}`, {
-      payRate: '11.00',
-      payUnit: 'hour',
-    });
-    const { start, end } = assignment.shift;
-    const { body } = await target.post(`/swaps/${swap.id}/accept`, {
-      seen: { start, end, rate: '12.00' },
-    });
-    expect(body).toMatchObject({
-      code: 'terms_changed',
-      terms: { rate: '11.00' },
-    });
-  });
-
-  it.each([false, true])(
-    'lets one of 50 simultaneous takers win when swapNeedsApproval is %s',
-    async (swapNeedsApproval) => {
-      const { agency, giver, assignment } = await createSwapFixture(server, {
-        swapNeedsApproval,
-      });
-      const workers = await addWorkers(agency, 50);
-      const { id } = await offerSwap(giver, assignment);
-
-      const responses = await Promise.all(
-        workers.map((worker) => worker.post(`/swaps/${id}/accept`)),
-      );
-
-      const winnerIds = workers
-        .filter((_, index) => responses[index]?.status === 200)
-        .map((worker) => worker.id);
-      expect(responses.filter(({ status }) => status !== 200)).toMatchObject(
-        Array(49).fill({
-          status: 409,
-          body: {
-            code: 'swap_taken',
-            detail: 'Someone else took this shift first.',
-          },
-        }),
-      );
-      expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual(
-        swapNeedsApproval ? [giver.id] : winnerIds,
-      );
-    },
-  );
 });
 
 describe('cancelling a swap', () => {

@@ -1,7 +1,8 @@
 import { ShiftDetailScreen } from '@/app/pages/shift-detail';
-import { ApprovalsScreen, useApprovalCount } from '@/app/tabs/approvals';
+import { ApprovalsScreen } from '@/app/tabs/approvals';
 import { BoardScreen } from '@/app/tabs/board';
 import { MyShiftsScreen } from '@/app/tabs/shifts';
+import { useApprovalCount } from '@/hooks/useDashboard';
 import { useLiveOfferCount } from '@/hooks/useMyAssignments';
 import { useIncomingSwapCount } from '@/hooks/useSwaps';
 import type { Area } from '../area';
