@@ -5,7 +5,8 @@ import {
   type Proposal,
 } from '@rotaloom/core/contract/autoFills';
 import type { WeekScope } from '@rotaloom/core/contract/weekOverview';
-import type { TestMember } from './agency';
+import { planWeek } from '@rotaloom/server/features/autoFill/planWeek';
+import type { ServerHandle, TestMember } from './agency';
 import { DEFAULT_WEEK_START } from './scheduling';
 
 export function startAutoFill(
@@ -24,18 +25,21 @@ export function getAutoFill(
   return manager.call(autoFillEndpoints.get, { params: { id } });
 }
 
-/** Starts a run, executes its job, and returns it with its first page of proposals. */
+/** A ready run with its first page of proposals. It plans in this thread, because starting one is slow. */
 export async function createPlan(
-  server: { runJobs(): Promise<void> },
+  { services: { settings, clock } }: ServerHandle,
   manager: TestMember,
   scope?: Partial<WeekScope>,
 ): Promise<AutoFillDetail & { proposals: Proposal[] }> {
-  const { id } = await startAutoFill(manager, scope);
-  await server.runJobs();
+  const run = await startAutoFill(manager, scope);
+  await planWeek(
+    { run, databaseUrl: settings.DATABASE_URL, now: clock.getNow() },
+    () => {},
+  );
   const { items } = await manager.call(autoFillEndpoints.listProposals, {
-    params: { id },
+    params: { id: run.id },
   });
-  return { ...(await getAutoFill(manager, { id })), proposals: items };
+  return { ...(await getAutoFill(manager, run)), proposals: items };
 }
 
 export function applyPlan(manager: TestMember, { id }: { id: string }) {

@@ -1,6 +1,7 @@
 import { createAgency, type Agency } from '@rotaloom/test/agency';
 import { getAutoFill, startAutoFill } from '@rotaloom/test/autoFill';
 import { createLocation } from '@rotaloom/test/people';
+import { createShift } from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { sql } from 'kysely';
 import { beforeEach, expect, it, vi } from 'vitest';
@@ -34,6 +35,17 @@ it('responds with 202 before the job has run', async () => {
   expect(
     await agency.admin.post('/auto-fills', { weekStart: '2027-01-11' }),
   ).toMatchObject({ status: 202, body: { status: 'running', progress: 0 } });
+});
+
+it('saves a plan when the job runs', async () => {
+  await agency.addMember();
+  await createShift(agency);
+  const run = await startAutoFill(agency.admin);
+  await server.runJobs();
+  expect(await getAutoFill(agency.admin, run)).toMatchObject({
+    status: 'ready',
+    totals: { proposalCount: 1 },
+  });
 });
 
 it('rejects applying a run that is not ready', async () => {
