@@ -16,6 +16,7 @@ import {
 } from '@/components/common';
 import { Sheet } from '@/components/modals';
 import { useApiQuery } from '@/hooks';
+import { hasErrorStatus } from '@/services/apiErrors';
 import { formatDate, formatTimeRange } from '@/utils/format';
 import { AssignTab } from './AssignTab';
 import { ShiftActions, ShiftDetailsTab } from './ShiftDetailsTab';
@@ -69,8 +70,11 @@ export function ShiftSheet({
   onClose,
 }: ShiftSheetProps): ReactNode {
   const query = useApiQuery(shiftEndpoints.get, { params: { id: shiftId } });
+  const isRemoved = hasErrorStatus(query.error, 404);
   const shift =
-    query.data && isManagedShiftDetail(query.data) ? query.data : undefined;
+    query.data && !isRemoved && isManagedShiftDetail(query.data)
+      ? query.data
+      : undefined;
   const [selectedTab, setSelectedTab] = useState(initialTab);
   // Chosen once, so that filling the last vacancy does not switch the tab.
   if (shift && !selectedTab) setSelectedTab(getDefaultTab(shift));

@@ -55,7 +55,7 @@ export function matchVisibleToAssignee(): RawBuilder<boolean> {
 }
 
 /** What a response and pricing need. Long lists select only these, because parsing instants is slow. */
-export const ASSIGNMENT_RECORD_COLUMNS = [
+const RECORD_FIELDS = [
   'id',
   'orgId',
   'shiftId',
@@ -68,7 +68,11 @@ export const ASSIGNMENT_RECORD_COLUMNS = [
   'noShow',
 ] as const;
 
+export const ASSIGNMENT_RECORD_COLUMNS = RECORD_FIELDS.map(
+  (field) => `assignments.${field}` as const,
+);
+
 export type AssignmentRecord = Pick<
   AssignmentRow,
-  (typeof ASSIGNMENT_RECORD_COLUMNS)[number]
+  (typeof RECORD_FIELDS)[number]
 >;

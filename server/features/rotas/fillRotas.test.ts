@@ -3,7 +3,7 @@ import {
   type Agency,
   type TestMember,
 } from '@rotaloom/test/agency';
-import { createJob } from '@rotaloom/test/people';
+import { createJob, createLocation } from '@rotaloom/test/people';
 import {
   assignMember,
   createAcceptedAssignment,
@@ -167,6 +167,20 @@ describe('applying a template', () => {
     const { rotaId } = await createShift(agency);
     expect((await applySlots(Array(2000).fill({}))).code).toBe('rota_full');
     expect((await getRota(agency, rotaId)).shifts).toHaveLength(1);
+  });
+
+  test("another location's template is rejected", async () => {
+    const { body: template } = await agency.admin.post('/templates', {
+      locationId: (await createLocation(agency)).id,
+      name: 'Days',
+    });
+    expect(
+      (
+        await postRotaAction('2027-01-11', 'apply-template', {
+          templateId: template.id,
+        })
+      ).detail,
+    ).toBe('This template is for Oak Lodge.');
   });
 
   test('a saved week gives the same clock times in summer', async () => {

@@ -1,5 +1,5 @@
 import { getRequired, groupByKey } from '@rotaloom/core/collections';
-import type { TemplateSlot } from '@rotaloom/core/contract/templates';
+import type { Template } from '@rotaloom/core/contract/templates';
 import { memoize } from '@rotaloom/core/memoize';
 import { addLocalDays } from '@rotaloom/core/rules/shiftTiming';
 import {
@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId, toRecordSet } from '../../platform/database/bulk';
+import { ConflictError } from '../../platform/errors';
 import { selectActiveAssignments } from '../booking/assignmentRows';
 import type { RotaSummary } from '../booking/rotaSummaries';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
@@ -79,11 +80,16 @@ export async function copyLastWeek(
   );
 }
 
-export function applyTemplateSlots(
+export function applyTemplate(
   context: OrganisationContext,
   rota: RotaSummary,
-  slots: readonly TemplateSlot[],
+  { locationId, locationName, slots }: Template,
 ): Promise<FillResult> {
+  if (locationId !== rota.locationId)
+    throw new ConflictError(
+      'other_location',
+      `This template is for ${locationName}.`,
+    );
   return addProposedShifts(
     context,
     slots.map((slot) => {

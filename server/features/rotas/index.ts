@@ -7,7 +7,7 @@ import { getManagedRota, type RotaSummary } from '../booking/rotaSummaries';
 import { getTemplate } from '../templates/queries';
 import { createRota } from './createRotas';
 import { addStaffedShifts, type FillResult } from './fillRotas';
-import { applyTemplateSlots, copyLastWeek } from './fillSources';
+import { applyTemplate, copyLastWeek } from './fillSources';
 import { publishRotas } from './publishRotas';
 import { listRotas, loadRotaDetail } from './queries';
 import { removeDraftShifts } from './removeShifts';
@@ -46,10 +46,13 @@ export const rotasFeature: Feature = {
       ),
     ),
     defineRoute(rotaEndpoints.applyTemplate, (context, { params, body }) =>
-      fillRota(context, params.id, async (rota) => {
-        const { slots } = await getTemplate(context, body.templateId);
-        return applyTemplateSlots(context, rota, slots);
-      }),
+      fillRota(context, params.id, async (rota) =>
+        applyTemplate(
+          context,
+          rota,
+          await getTemplate(context, body.templateId),
+        ),
+      ),
     ),
     defineRoute(rotaEndpoints.addShifts, (context, { params, body }) =>
       fillRota(context, params.id, (rota) =>

@@ -2,7 +2,6 @@ import { getRequired } from '@rotaloom/core/collections';
 import { PAGE_SIZE, type Page } from '@rotaloom/core/contract/pagination';
 import type { Candidate } from '@rotaloom/core/contract/shifts';
 import { canOverride } from '@rotaloom/core/rules/eligibility';
-import { canViewMember } from '@rotaloom/core/rules/permissions';
 import {
   describeReasons,
   describeWarnings,
@@ -21,6 +20,7 @@ import {
   type AssignmentRow,
 } from '../booking/assignmentRows';
 import { getShiftSummary, type ShiftSummary } from '../booking/shiftSummaries';
+import { canViewFacts, OTHER_LOCATION_TEXT } from '../eligibility/errors';
 import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
 import {
   causesOvertime,
@@ -80,17 +80,14 @@ async function evaluateMembers(
 }
 
 function toCandidate(
-  { actor }: MemberContext,
+  context: MemberContext,
   row: CandidateRow,
   evaluation: Evaluation,
 ): Candidate {
   const { member, eligibility } = evaluation;
   const { eligible, reasons, warnings } = eligibility;
   // Of someone at another Manager's location, only enough is shown to borrow them.
-  const isVisible = canViewMember(actor, {
-    role: row.role,
-    locationIds: [...member.locationIds],
-  });
+  const isVisible = canViewFacts(context, member);
   const explanations = eligible
     ? describeWarnings(evaluation)
     : describeReasons(evaluation);
@@ -100,7 +97,7 @@ function toCandidate(
     eligible,
     reasons,
     warnings,
-    explanations: isVisible ? explanations : ['Works at other locations'],
+    explanations: isVisible ? explanations : [OTHER_LOCATION_TEXT],
     weekHours: Number((eligibility.weekMinutes / 60).toFixed(2)),
     causesOvertime: causesOvertime(evaluation),
     canOverride: canOverride(eligibility),
