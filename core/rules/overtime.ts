@@ -5,7 +5,7 @@ import type { PayTerms } from './payTerms';
 import { getPaidMinutes, type PriceLine, type WorkPeriod } from './pricing';
 import type { PlainDate } from './time';
 
-const OVERTIME_THRESHOLD_MINUTES = 40 * 60;
+export const OVERTIME_THRESHOLD_MINUTES = 40 * 60;
 
 export interface MemberWork extends WorkPeriod {
   memberId: string;
