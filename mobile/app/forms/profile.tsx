@@ -8,6 +8,8 @@ import {
   DetailRow,
   FormCard,
   FormScreen,
+  MenuGroup,
+  MenuRow,
   Text,
 } from '@/components/common';
 import { QueryScreen } from '@/components/common/QueryScreen';
@@ -20,7 +22,7 @@ const TITLE = 'My profile';
 
 function ProfileForm({ member }: { member: Member }): ReactNode {
   const { name: organisationName } = useMembership();
-  const { goBack } = useAppNavigation();
+  const { goBack, navigate } = useAppNavigation();
   const form = useMemberForm(member, goBack);
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Save">
@@ -38,6 +40,14 @@ function ProfileForm({ member }: { member: Member }): ReactNode {
         <FormCard title="About you">
           <ContactFields />
         </FormCard>
+        <MenuGroup>
+          <MenuRow
+            title="Availability"
+            subtitle="Times when you cannot work"
+            icon="clock"
+            onPress={() => navigate('Availability')}
+          />
+        </MenuGroup>
         {member.role === 'admin' ? (
           <FormCard title="If you work shifts yourself">
             <WorkFields member={member} />

@@ -56,7 +56,7 @@ export function LocationRow({
         icon="users"
         text={describeCount(activeWorkerCount, 'active worker')}
       />
-      {clientName !== null && <DetailRow icon="briefcase" text={clientName} />}
+      {clientName !== null && <DetailRow icon="tag" text={clientName} />}
       {timeZone !== null && (
         <DetailRow
           icon="globe"

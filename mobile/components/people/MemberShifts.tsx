@@ -1,4 +1,7 @@
-import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
+import {
+  assignmentEndpoints,
+  type AssignmentQuery,
+} from '@rotaloom/core/contract/assignments';
 import { useState, type ReactNode } from 'react';
 import {
   Button,
@@ -6,7 +9,6 @@ import {
   DetailRow,
   ErrorState,
   LoadingState,
-  PillTabs,
   Section,
   Text,
 } from '@/components/common';
@@ -15,14 +17,10 @@ import { getAssignmentBadge } from '@/components/rota/shiftStatus';
 import { usePagedQuery } from '@/hooks';
 import { formatInterval } from '@/utils/format';
 
-const INITIAL_SHIFT_COUNT = 3;
+const INITIAL_SHIFT_COUNT = 5;
 const SHIFT_COUNT_STEP = 20;
-const PERIODS = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
-] as const;
 
-type Period = (typeof PERIODS)[number]['value'];
+type Period = AssignmentQuery['when'];
 
 function ShiftRows({
   memberId,
@@ -92,11 +90,14 @@ function ShiftRows({
 }
 
 export function MemberShifts({ memberId }: { memberId: string }): ReactNode {
-  const [when, setWhen] = useState<Period>('upcoming');
   return (
-    <Section title="Shifts">
-      <PillTabs options={PERIODS} value={when} onChange={setWhen} />
-      <ShiftRows key={when} memberId={memberId} when={when} />
-    </Section>
+    <>
+      <Section title="Upcoming">
+        <ShiftRows memberId={memberId} when="upcoming" />
+      </Section>
+      <Section title="Past">
+        <ShiftRows memberId={memberId} when="past" />
+      </Section>
+    </>
   );
 }

@@ -3,53 +3,61 @@ import {
   canManageMember,
   listEditableFields,
 } from '@rotaloom/core/rules/permissions';
-import { getLocalDate } from '@rotaloom/core/rules/time';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { AuditHistory } from '@/components/audit/AuditHistory';
+import { AvailabilityEditor } from '@/components/availability/AvailabilityEditor';
 import {
-  Avatar,
   Button,
-  Card,
-  DetailRow,
   IconButton,
+  PillTabs,
   Screen,
   Section,
 } from '@/components/common';
-import { AuditHistory } from '@/components/audit/AuditHistory';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { MemberDocuments } from '@/components/documents/MemberDocuments';
 import { ComplianceSheetButton } from '@/components/exports/ComplianceSheetButton';
+import { MemberTimeOff } from '@/components/timeOff/MemberTimeOff';
 import { useApiQuery, useDisclosure, useMembership } from '@/hooks';
 import { usePhoneCall } from '@/hooks/usePhoneCall';
-import { formatDate } from '@/utils/format';
 import { EditMemberSheet } from './EditMemberSheet';
-import {
-  InvitationCard,
-  RemovedCard,
-  RemoveMemberButton,
-  SendInvitationButton,
-} from './MemberAccessActions';
-import { MemberBadges } from './MemberBadges';
 import { MemberShifts } from './MemberShifts';
-import { WorkSummary } from './WorkSummary';
+import { PersonOverview } from './PersonOverview';
 
-function ContactCard({ member }: { member: Member }): ReactNode {
-  const { timeZone } = useMembership();
-  const { displayName, email, phone, joinedAt, removedAt } = member;
-  const formatDay = (instant: string): string =>
-    formatDate(getLocalDate(instant, timeZone));
-  return (
-    <Card leading={<Avatar name={displayName} size="large" />}>
-      <MemberBadges member={member} />
-      {email !== null && <DetailRow icon="mail" text={email} />}
-      {phone !== null && <DetailRow icon="phone" text={phone} />}
-      {joinedAt !== null && (
-        <DetailRow icon="calendar" text={`Joined ${formatDay(joinedAt)}`} />
-      )}
-      {removedAt !== null && (
-        <DetailRow icon="user-x" text={`Left ${formatDay(removedAt)}`} />
-      )}
-    </Card>
-  );
+const TABS = [
+  { value: 'details', label: 'Details' },
+  { value: 'shifts', label: 'Shifts' },
+  { value: 'documents', label: 'Documents' },
+  { value: 'availability', label: 'Availability' },
+  { value: 'history', label: 'History' },
+] as const;
+
+type Tab = (typeof TABS)[number]['value'];
+
+function TabContent({ tab, member }: { tab: Tab; member: Member }): ReactNode {
+  switch (tab) {
+    case 'details':
+      return <PersonOverview member={member} />;
+    case 'shifts':
+      return <MemberShifts memberId={member.id} />;
+    case 'documents':
+      return (
+        <>
+          <MemberDocuments memberId={member.id} />
+          <ComplianceSheetButton memberId={member.id} />
+        </>
+      );
+    case 'availability':
+      return (
+        <>
+          <Section title="Weekly availability">
+            <AvailabilityEditor member={member} />
+          </Section>
+          <MemberTimeOff memberId={member.id} />
+        </>
+      );
+    case 'history':
+      return <AuditHistory memberId={member.id} />;
+  }
 }
 
 function PersonScreen({
@@ -60,19 +68,27 @@ function PersonScreen({
   onRefresh: () => Promise<unknown>;
 }): ReactNode {
   const { memberId: viewerId, role, locationIds } = useMembership();
+  const [tab, setTab] = useState<Tab>('details');
   const startCall = usePhoneCall();
   const editSheet = useDisclosure();
   const viewer = { id: viewerId, role, locationIds };
-  const { id: memberId, phone } = member;
+  const { displayName, phone } = member;
   const isRemoved = member.status === 'removed';
   const editableFields = isRemoved ? [] : listEditableFields(viewer, member);
   const canOpenRecords = isRemoved
     ? role === 'admin'
     : canManageMember(viewer, member);
+  const tabVisibility: Record<Tab, boolean> = {
+    details: true,
+    shifts: true,
+    documents: canOpenRecords,
+    availability: canOpenRecords && !isRemoved,
+    history: canOpenRecords,
+  };
 
   return (
     <Screen
-      title={member.displayName}
+      title={displayName}
       width="narrow"
       onRefresh={onRefresh}
       action={
@@ -80,7 +96,7 @@ function PersonScreen({
           {phone !== null && (
             <IconButton
               icon="phone"
-              label={`Call ${member.displayName}`}
+              label={`Call ${displayName}`}
               onPress={() => startCall(phone)}
             />
           )}
@@ -94,27 +110,15 @@ function PersonScreen({
           )}
         </>
       }
+      toolbar={
+        <PillTabs
+          options={TABS.filter(({ value }) => tabVisibility[value])}
+          value={tab}
+          onChange={setTab}
+        />
+      }
     >
-      <ContactCard member={member} />
-      {member.status === 'invited' && <InvitationCard member={member} />}
-      {isRemoved && <RemovedCard member={member} />}
-      <WorkSummary member={member} />
-      {canOpenRecords && (
-        <>
-          <MemberDocuments memberId={memberId} />
-          <ComplianceSheetButton memberId={memberId} />
-        </>
-      )}
-      <MemberShifts memberId={memberId} />
-      {canOpenRecords && <AuditHistory memberId={memberId} />}
-      {role === 'admin' && !isRemoved && (
-        <Section title="Access">
-          {member.status === 'active' && memberId !== viewerId && (
-            <SendInvitationButton member={member} />
-          )}
-          <RemoveMemberButton member={member} />
-        </Section>
-      )}
+      <TabContent tab={tab} member={member} />
       {editSheet.isOpen && (
         <EditMemberSheet
           member={member}

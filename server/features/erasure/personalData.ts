@@ -45,6 +45,7 @@ export async function eraseContactDetails(
     'notificationPreferences',
     'mailOutbox',
     'idempotencyKeys',
+    'timeOff',
   ] as const)
     await db
       .deleteFrom(table)
@@ -82,12 +83,11 @@ async function eraseReasons(
   { db, orgId }: OrganisationContext,
   memberIds: string[],
 ): Promise<void> {
-  for (const table of ['locationBars', 'timeOff'] as const)
-    await db
-      .deleteFrom(table)
-      .where('orgId', '=', orgId)
-      .where(matchAnyId('memberId', memberIds))
-      .execute();
+  await db
+    .deleteFrom('locationBars')
+    .where('orgId', '=', orgId)
+    .where(matchAnyId('memberId', memberIds))
+    .execute();
   await db
     .updateTable('assignments')
     .set({ reason: null, overrideReason: null })

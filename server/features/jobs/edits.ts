@@ -27,8 +27,11 @@ export function applyJobChanges(
   changes: Partial<NewJob>,
   today: PlainDate,
 ): JobRow {
-  const changesRate =
-    changes.payRate !== undefined || changes.upcomingRate !== undefined;
+  const changesRate = [
+    changes.payRate,
+    changes.payUnit,
+    changes.upcomingRate,
+  ].some((value) => value !== undefined);
   const current = changesRate
     ? promoteUpcomingRate(storedTree, job, today)
     : job;
