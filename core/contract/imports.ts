@@ -18,6 +18,13 @@ export const IMPORT_KIND_NAMES: Record<ImportKind, string> = {
   shifts: 'shifts',
 };
 
+export type ExpiryKey = `expiry:${string}`;
+
+/** The key of the field that holds a compliance type's expiry date. */
+export function toExpiryKey(complianceType: { id: string }): ExpiryKey {
+  return `expiry:${complianceType.id}`;
+}
+
 /** A multipart field that holds JSON. */
 function createJsonFieldSchema<Output>(
   schema: z.ZodType<Output>,

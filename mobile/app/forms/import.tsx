@@ -78,9 +78,7 @@ export function ImportScreen(): ReactNode {
             pending={pending}
             serverStep={`Saving ${describeRecordCount(kind, result.created + result.updated)}`}
           />
-          <Text color="muted">
-            The whole file is saved in one go, or none of it is.
-          </Text>
+          <Text color="muted">The file is saved whole, or not at all.</Text>
         </FormCard>
       </Screen>
     );
@@ -104,6 +102,7 @@ export function ImportScreen(): ReactNode {
             <ColumnsCard
               layout={result}
               mapping={options.mapping}
+              canCreateComplianceType={kind === 'members'}
               onChange={(mapping) => updatePreview({ mapping })}
             />
           )}
@@ -111,16 +110,18 @@ export function ImportScreen(): ReactNode {
         {result && (
           <View className="gap-3 wide:flex-1">
             <ImportPreview kind={kind} result={result} session={session}>
-              {kind === 'members' && result.created > 0 && (
-                <FormCard>
-                  <Switch
-                    label="Activate the new workers"
-                    hint="Book them today, before they have the app. Nobody is e-mailed until you send the invitations."
-                    value={shouldActivate}
-                    onChange={setShouldActivate}
-                  />
-                </FormCard>
-              )}
+              {kind === 'members' &&
+                result.created > 0 &&
+                result.problemCount === 0 && (
+                  <FormCard>
+                    <Switch
+                      label="Activate the new workers"
+                      hint="Book them today, before they have the app. Nobody is e-mailed until you send the invitations."
+                      value={shouldActivate}
+                      onChange={setShouldActivate}
+                    />
+                  </FormCard>
+                )}
             </ImportPreview>
           </View>
         )}

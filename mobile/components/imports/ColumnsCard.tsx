@@ -5,16 +5,26 @@ import type {
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Divider, Icon, Text, Touchable } from '@/components/common';
-import { OptionPicker } from '@/components/modals';
+import {
+  Button,
+  Card,
+  Divider,
+  Icon,
+  Text,
+  Touchable,
+} from '@/components/common';
+import { useDisclosure, useIsWide } from '@/hooks';
+import { FieldPicker } from './FieldPicker';
 
-const NO_FIELD = 'none';
+/** A phone lists only this many at first, so that the preview's questions stay in sight. */
+const COLLAPSED_COLUMN_COUNT = 3;
 
 type Column = FileLayout['columns'][number];
 
 interface ColumnsCardProps {
   layout: FileLayout;
   mapping: ColumnMapping | undefined;
+  canCreateComplianceType: boolean;
   onChange: (mapping: ColumnMapping) => void;
 }
 
@@ -57,23 +67,29 @@ function ColumnRow({
 export function ColumnsCard({
   layout: { columns, fields },
   mapping,
+  canCreateComplianceType,
   onChange,
 }: ColumnsCardProps): ReactNode {
   const [editedColumn, setEditedColumn] = useState<Column | null>(null);
+  const isWide = useIsWide();
+  const expansion = useDisclosure();
+  const visibleColumns =
+    isWide || expansion.isOpen
+      ? columns
+      : columns.slice(0, COLLAPSED_COLUMN_COUNT);
   const unmatchedHeaders = columns
     .filter((column) => !column.field)
     .map((column) => column.header);
   const matchedCount = columns.length - unmatchedHeaders.length;
 
-  function assignField({ header }: Column, key: string): void {
+  function assignField({ header }: Column, key: string | null): void {
     const field = fields.find((candidate) => candidate.key === key);
-    const displacedColumn = field?.isList
-      ? undefined
-      : columns.find((column) => column.field === key);
+    const displacedColumn =
+      field && !field.isList && columns.find((column) => column.field === key);
     onChange({
       ...mapping,
       ...(displacedColumn && { [displacedColumn.header]: null }),
-      [header]: field?.key ?? null,
+      [header]: key,
     });
   }
 
@@ -85,14 +101,11 @@ export function ColumnsCard({
         tone: unmatchedHeaders.length > 0 ? 'warning' : 'success',
       }}
     >
-      <Text color="muted">
-        {unmatchedHeaders.length > 0
-          ? `Left out: ${describeList(unmatchedHeaders)}. `
-          : ''}
-        Choose a column to change what it holds.
-      </Text>
+      {unmatchedHeaders.length > 0 && (
+        <Text color="muted">{`Left out: ${describeList(unmatchedHeaders)}`}</Text>
+      )}
       <View className="-mb-2 mt-1.5">
-        {columns.map((column) => (
+        {visibleColumns.map((column) => (
           <ColumnRow
             key={column.header}
             column={column}
@@ -102,16 +115,21 @@ export function ColumnsCard({
             onPress={() => setEditedColumn(column)}
           />
         ))}
+        {visibleColumns.length < columns.length && (
+          <Button
+            label={`Check all ${columns.length} columns`}
+            variant="plain"
+            size="small"
+            onPress={expansion.open}
+          />
+        )}
       </View>
       {editedColumn && (
-        <OptionPicker
-          title={`What is in “${editedColumn.header}”?`}
-          options={[
-            { value: NO_FIELD, label: 'Leave out' },
-            ...fields.map(({ key, label }) => ({ value: key, label })),
-          ]}
-          selectedValues={[editedColumn.field ?? NO_FIELD]}
-          onSelect={({ value }) => assignField(editedColumn, value)}
+        <FieldPicker
+          column={editedColumn}
+          fields={fields}
+          canCreateComplianceType={canCreateComplianceType}
+          onSelect={(key) => assignField(editedColumn, key)}
           onClose={() => setEditedColumn(null)}
         />
       )}

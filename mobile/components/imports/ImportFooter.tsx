@@ -1,6 +1,6 @@
 import type { ImportKind, ImportResult } from '@rotaloom/core/contract/imports';
 import type { ReactNode } from 'react';
-import { Button, FormError, Text } from '@/components/common';
+import { Button, FormError, Notice } from '@/components/common';
 import { formatNumber } from '@/utils/format';
 import { describeRecordCount } from './importKinds';
 import { ImportProgress } from './ImportProgress';
@@ -17,12 +17,11 @@ function findBlockingReason({
   created,
   updated,
 }: ImportResult): string | null {
-  if (problemCount === 1)
-    return 'Fix 1 problem first. Nothing is saved until then.';
+  if (problemCount === 1) return 'Fix 1 problem to import this file.';
   if (problemCount > 1)
-    return `Fix ${formatNumber(problemCount)} problems first. Nothing is saved until then.`;
+    return `Fix ${formatNumber(problemCount)} problems to import this file.`;
   return created + updated === 0
-    ? 'Rotaloom already has everything in this file.'
+    ? 'You already have everything in this file.'
     : null;
 }
 
@@ -48,19 +47,17 @@ export function ImportFooter({
   }
 
   const blockingReason = findBlockingReason(result);
-  if (!blockingReason)
+  if (blockingReason)
     return (
-      <Button
-        label={`Import ${describeRecordCount(kind, result.created + result.updated)}`}
-        onPress={onConfirm}
+      <Notice
+        tone={result.problemCount > 0 ? 'warning' : 'success'}
+        message={blockingReason}
       />
     );
   return (
-    <>
-      <Text color="muted" className="text-center" aria-live="polite">
-        {blockingReason}
-      </Text>
-      <Button label="Import" disabled onPress={onConfirm} />
-    </>
+    <Button
+      label={`Import ${describeRecordCount(kind, result.created + result.updated)}`}
+      onPress={onConfirm}
+    />
   );
 }

@@ -25,16 +25,20 @@ interface RowListProps {
   totalCount: number;
 }
 
-function EntryRow({ entry }: { entry: RowEntry }): ReactNode {
+function EntryRow({
+  entry: { row, title, message },
+}: {
+  entry: RowEntry;
+}): ReactNode {
   return (
-    <View accessible className="flex-row gap-3 py-1.5">
-      <Text color="muted" className="min-w-14">{`Row ${entry.row}`}</Text>
-      <View className="flex-1">
-        {entry.title ? <Text variant="label">{entry.title}</Text> : null}
-        {entry.message ? (
-          <Text color={entry.title ? 'muted' : undefined}>{entry.message}</Text>
-        ) : null}
+    <View accessible className="gap-0.5 border-t border-border py-2.5">
+      <View className="flex-row items-baseline gap-3">
+        <Text variant={title ? 'label' : 'body'} className="flex-1">
+          {title ?? message}
+        </Text>
+        <Text variant="caption" color="muted">{`Row ${row}`}</Text>
       </View>
+      {title && message ? <Text color="muted">{message}</Text> : null}
     </View>
   );
 }
@@ -87,7 +91,7 @@ export function RowListCard({
         )
       }
     >
-      <View>
+      <View className="-mb-2 mt-1.5">
         {entries.slice(0, VISIBLE_ENTRY_COUNT).map((entry, index) => (
           <EntryRow key={index} entry={entry} />
         ))}

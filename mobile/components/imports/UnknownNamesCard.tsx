@@ -53,9 +53,7 @@ export function UnknownNamesCard({
       actions={
         <Button
           label={
-            unknownNames.length === 1
-              ? 'Add it as new'
-              : `Add all ${unknownNames.length} as new`
+            unknownNames.length === 1 ? 'Add it as new' : 'Add them as new'
           }
           icon="plus"
           variant="secondary"

@@ -32,7 +32,7 @@ export function getOutcomeGroup(
       .map(({ row, title, details }) => ({
         row,
         title,
-        message: details.join(status === 'updated' ? '\n' : ' · '),
+        message: details.join('\n'),
       })),
   };
 }

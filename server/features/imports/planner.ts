@@ -4,7 +4,7 @@ import type { MemberContext } from '../../platform/actions/context';
 import type { FieldSet, ParsedRow } from './parsing/field';
 import type { ImportReport } from './report';
 
-const ROWS_PER_TICK = 200;
+const ROWS_PER_TICK = 50;
 
 export interface PlanInput<Fields extends FieldSet> {
   rows: ParsedRow<Fields>[];

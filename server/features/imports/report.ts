@@ -55,13 +55,16 @@ export class ImportReport {
     this.warnings.push({ row, message });
   }
 
-  addNewRecord(row: number, title: string, details: string[]): void {
-    this.outcomes.push({
-      row,
-      title,
-      details: details.filter((detail) => detail !== ''),
-      status: 'created',
-    });
+  /** Each of `lines` is a group of related values. Empty values are dropped. */
+  addNewRecord(
+    row: number,
+    title: string,
+    lines: (string | null | undefined)[][],
+  ): void {
+    const details = lines
+      .map((values) => values.filter(Boolean).join(' · '))
+      .filter(Boolean);
+    this.outcomes.push({ row, title, details, status: 'created' });
   }
 
   /** The row counts as unchanged if `changes` is empty. */

@@ -89,12 +89,13 @@ function planRow(
       overtimeMultiplier,
     });
     report.addNewRecord(rowNumber, name, [
-      code,
-      parent ? `Under ${parent.name}` : '',
-      rate.payRate
-        ? `${rate.payRate} per ${rate.payUnit}`
-        : 'No rate of its own',
-      overtimeMultiplier ? `Overtime × ${overtimeMultiplier}` : '',
+      [code, parent && `Under ${parent.name}`],
+      [
+        rate.payRate
+          ? `${rate.payRate} per ${rate.payUnit}`
+          : 'No rate of its own',
+        overtimeMultiplier && `Overtime × ${overtimeMultiplier}`,
+      ],
     ]);
     return;
   }

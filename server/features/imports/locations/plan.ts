@@ -42,10 +42,7 @@ export async function planLocationImport(
       const [location, ...otherLocations] = indexes.location.findMatches(name);
       if (!location) {
         created.push({ id: randomUUID(), name, addressText, timeZone });
-        report.addNewRecord(rowNumber, name, [
-          addressText ?? '',
-          timeZone ?? '',
-        ]);
+        report.addNewRecord(rowNumber, name, [[addressText], [timeZone]]);
         return;
       }
       if (otherLocations.length > 0)

@@ -1,12 +1,9 @@
+import { toExpiryKey } from '@rotaloom/core/contract/imports';
 import { describeDate } from '@rotaloom/core/text/messageFormat';
 import type { ImportedCheck } from '../../documents/importedChecks';
 import type { ParsedRow } from '../parsing/field';
 import type { ImportReport } from '../report';
-import {
-  toExpiryKey,
-  type ComplianceTypeSummary,
-  type MemberFields,
-} from './fields';
+import { type ComplianceTypeSummary, type MemberFields } from './fields';
 import type { StoredMember } from './queries';
 
 export interface PlannedCheck extends Omit<ImportedCheck, 'memberId'> {

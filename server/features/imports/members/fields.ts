@@ -3,6 +3,7 @@ import {
   emailSchema,
   nameSchema,
 } from '@rotaloom/core/contract/fields';
+import { toExpiryKey, type ExpiryKey } from '@rotaloom/core/contract/imports';
 import { memberEndpoints } from '@rotaloom/core/contract/members';
 import type { Role } from '@rotaloom/core/rules/permissions';
 import type { PlainDate } from '@rotaloom/core/rules/time';
@@ -138,16 +139,11 @@ export const MEMBER_FIELDS = {
   },
 } satisfies FieldSet;
 
-type ExpiryKey = `expiry:${string}`;
 /** Null is a document that does not expire, and undefined is no document. */
 type ExpiryField = Field<PlainDate | null | undefined>;
 
 export type MemberFields = typeof MEMBER_FIELDS &
   Record<ExpiryKey, ExpiryField>;
-
-export function toExpiryKey(type: ComplianceTypeSummary): ExpiryKey {
-  return `expiry:${type.id}`;
-}
 
 export function toExpiryLabel(type: ComplianceTypeSummary): string {
   return `${type.name} expiry`;

@@ -78,14 +78,15 @@ export function planCreation(
   const checks = planChecks(context, row);
 
   report.addNewRecord(rowNumber, displayName ?? email, [
-    ROLE_LABELS[role],
-    email,
-    phone ?? '',
-    payrollId ? `Payroll ID ${payrollId}` : '',
-    joinNames(jobs),
-    joinNames(locations),
-    maxWeeklyHours === undefined ? '' : `Up to ${maxWeeklyHours} hours a week`,
-    ...checks.map((check) => check.description),
+    [email, phone],
+    [ROLE_LABELS[role], joinNames(jobs), joinNames(locations)],
+    [
+      payrollId && `Payroll ID ${payrollId}`,
+      maxWeeklyHours === undefined
+        ? null
+        : `Up to ${maxWeeklyHours} hours a week`,
+    ],
+    ...checks.map((check) => [check.description]),
   ]);
   const jobIds = jobs.map((job) => job.id);
   const locationIds = locations.map((location) => location.id);

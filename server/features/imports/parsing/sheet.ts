@@ -25,6 +25,7 @@ export function listFilledCells({ cells }: SheetRow): Cell[] {
   return cells.filter((cell) => cell !== '');
 }
 
+/** False also for a row of punctuation only, such as a ruled line. */
 export function hasContent({ cells }: SheetRow): boolean {
-  return cells.some((cell) => cell !== '');
+  return cells.some((cell) => /[\p{L}\p{N}]/u.test(String(cell)));
 }

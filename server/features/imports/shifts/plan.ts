@@ -73,9 +73,11 @@ function planCreation(
 
   newShifts.push(shift);
   report.addNewRecord(rowNumber, describeRow(row), [
-    describeCount(headcount, 'place'),
-    breakMinutes > 0 ? `${breakMinutes}-minute break` : '',
-    notes ?? '',
+    [
+      describeCount(headcount, 'place'),
+      breakMinutes > 0 ? `${breakMinutes}-minute break` : null,
+    ],
+    [notes],
   ]);
 }
 
