@@ -66,7 +66,7 @@ export function MainNavigator(): ReactNode {
         screenOptions={{ headerShown: false }}
         layout={({ children, state }) => (
           <View className="flex-1 flex-row">
-            {isWide && <SideRail routes={state.routes} />}
+            {isWide && <SideRail state={state} />}
             <View role="main" className="flex-1">
               {children}
             </View>

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+
+const AUTO_FOCUS_DELAY_MS = 100;
 
 interface SearchBoxProps {
   /** The placeholder and the accessible name, such as "Search people". */
@@ -19,6 +21,18 @@ export function SearchBox({
   autoFocus,
 }: SearchBoxProps): ReactNode {
   const { colors } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+
+  // Deferred, because a parent modal takes the focus back until the new modal is active.
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timer = setTimeout(
+      () => inputRef.current?.focus(),
+      AUTO_FOCUS_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <View className="flex-row items-center gap-2 rounded-lg border border-transparent bg-inset pl-3 web:focus-within:border-info">
       <Icon name="search" size={18} color="muted-inset" />
@@ -30,7 +44,7 @@ export function SearchBox({
         value={value}
         onChangeText={onChange}
         maxLength={120}
-        autoFocus={autoFocus}
+        ref={inputRef}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

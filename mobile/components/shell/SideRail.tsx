@@ -68,10 +68,9 @@ function RailButton({
   );
 }
 
-/** `routes` is the root stack: the tabs, then any pages pushed over them. */
-export function SideRail({
-  routes: [tabsRoute, pageRoute],
-}: Pick<NavigationState, 'routes'>): ReactNode {
+/** `state` is the root stack's: the tabs, then any pages pushed over them. */
+export function SideRail({ state }: { state: NavigationState }): ReactNode {
+  const [tabsRoute, pageRoute] = state.routes;
   const insets = useSafeAreaInsets();
   const membership = useMembership();
   const { menu } = useRegistry();
@@ -89,11 +88,14 @@ export function SideRail({
     isSelected: destination.name === pageRoute?.name,
     // Replaces the open pages, so that the stack does not grow all day.
     onPress: () =>
-      navigation.dispatch((state) =>
+      navigation.dispatch(
         CommonActions.reset({
           ...state,
           index: 1,
-          routes: [...state.routes.slice(0, 1), destination],
+          routes: [
+            ...state.routes.slice(0, 1),
+            { ...destination, key: `shortcut-${destination.name}` },
+          ],
         }),
       ),
   }));
