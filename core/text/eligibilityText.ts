@@ -29,7 +29,7 @@ function describeBooking(
   const times = [startMs, endMs].map((epochMs) =>
     getLocalClockTime(toInstant(epochMs), timeZone),
   );
-  return `${locationName} ${times.join('–')}`;
+  return `${times.join('–')} at ${locationName}`;
 }
 
 function describeMissingTypes({ member, eligibility }: Evaluation): string {
@@ -57,7 +57,7 @@ function describeReason(
       return `Not based at ${shift.locationName}`;
     case 'overlap':
       return eligibility.overlappingBooking
-        ? `Booked at ${describeBooking(eligibility.overlappingBooking, shift.timeZone)}`
+        ? `Booked ${describeBooking(eligibility.overlappingBooking, shift.timeZone)}`
         : 'Already booked';
     case 'compliance':
       return describeMissingTypes(evaluation);

@@ -4,9 +4,7 @@ import { rotaEndpoints } from '@rotaloom/core/contract/rotas';
 import { templateEndpoints } from '@rotaloom/core/contract/templates';
 import {
   addDays,
-  addMilliseconds,
   getWeekStart,
-  HOUR_MS,
   resolveLocalTime,
   type PlainDate,
 } from '@rotaloom/core/rules/time';
@@ -113,7 +111,9 @@ export async function seedRotas(agency: DemoAgency): Promise<void> {
     await publishWeek(agency, planner, weekStart, () => 0);
   }
 
-  await agency.setTime(addMilliseconds(agency.now, -20 * HOUR_MS));
+  await agency.setTime(
+    resolveLocalTime(addDays(agency.today, -2), '15:00', DEMO_TIME_ZONE),
+  );
   await publishWeek(
     agency,
     planner,

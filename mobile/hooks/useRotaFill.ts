@@ -46,7 +46,9 @@ export function useRotaFill(
       undo: () =>
         removeShifts.mutateAsync({ params: { id }, body: { shiftIds } }),
     });
-    reportOutcome({ title: `Added ${shiftCount}`, skipped });
+    // The grid shows a plain success, and a toast would cover Undo and Publish.
+    if (skipped.length > 0)
+      reportOutcome({ title: `Added ${shiftCount}`, skipped });
   }
 
   return {

@@ -21,7 +21,7 @@ import {
 import type { Agency, TestMember } from './agency';
 
 /** The Tuesday of the week after the test clock's start. */
-export const DEFAULT_SHIFT_START = '2027-01-12T09:00:00.000Z';
+const DEFAULT_SHIFT_START = '2027-01-12T09:00:00.000Z';
 export const DEFAULT_WEEK_START = '2027-01-11';
 
 export interface ShiftOptions extends Partial<ShiftFields> {

@@ -39,6 +39,8 @@ export function RotaScreen(): ReactNode {
   const locations = useAllPages(locationEndpoints.list, {});
   const selection = useRotaSelection(locations.data ?? []);
   const [lastChange, setLastChange] = useState<UndoableChange>();
+  // Another screen, such as Auto-fill, can change the draft, and then this change is no longer the last.
+  if (!isFocused && lastChange) setLastChange(undefined);
 
   if (!locations.data || !selection) {
     return (

@@ -14,7 +14,7 @@ export type RotaModalName =
   | 'export'
   | 'publish';
 
-export interface RotaAction extends SheetAction {
+interface RotaAction extends SheetAction {
   /** Has its own button in a wide window. */
   isPrimary?: boolean;
 }
@@ -50,7 +50,7 @@ export function useRotaActions(
     },
     hasVacancies && {
       title: 'Auto-fill',
-      subtitle: 'Propose people for every open place',
+      subtitle: 'Propose people for the gaps',
       icon: 'zap',
       tone: 'warning',
       isPrimary: true,
@@ -60,7 +60,7 @@ export function useRotaActions(
     rota?.status === 'published' &&
       hasVacancies && {
         title: 'Post open places',
-        subtitle: 'Put the whole week’s gaps on the board',
+        subtitle: 'Put every gap on the board',
         icon: 'radio',
         tone: 'accent',
         onPress: () => openModal('openWeek'),

@@ -30,7 +30,7 @@ export interface FillResult {
 }
 
 /** A shift from last week or a template, placed in the week that is being filled. */
-export interface ProposedShift extends NewShift {
+interface ProposedShift extends NewShift {
   breakMinutes: number;
   locationName: string;
   timeZone: string;

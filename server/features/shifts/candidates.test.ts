@@ -154,7 +154,7 @@ describe('reasons and warnings', () => {
     await createAcceptedAssignment(agency, worker, { locationId });
     expect(await getWorkerCandidate()).toMatchObject({
       reasons: ['overlap'],
-      explanations: ['Booked at Oak Lodge 09:00–17:00'],
+      explanations: ['Booked 09:00–17:00 at Oak Lodge'],
     });
   });
 

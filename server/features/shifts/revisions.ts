@@ -1,10 +1,6 @@
 import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
 import type { Instant } from '@rotaloom/core/rules/time';
-import {
-  describeCount,
-  describeInterval,
-  describeList,
-} from '@rotaloom/core/text/messageFormat';
+import { describeList } from '@rotaloom/core/text/messageFormat';
 import { ConflictError } from '../../platform/errors';
 import type { AssignmentRow } from '../booking/assignmentRows';
 import {
@@ -100,33 +96,4 @@ export function createHeadcountError(assigneeNames: string[]): ConflictError {
     'headcount_too_low',
     `${describeList(assigneeNames)} are on this shift. Take someone off before reducing the places.`,
   );
-}
-
-/** The changes that an assignee is told of. */
-export function describeVisibleChanges({
-  before,
-  after,
-  hasNewJob,
-}: Revision): string[] {
-  const isRescheduled =
-    after.start !== before.start || after.end !== before.end;
-  return [
-    hasNewJob && `now ${after.jobName}`,
-    isRescheduled && `now ${describeInterval(after, after.timeZone)}`,
-    after.breakMinutes !== before.breakMinutes &&
-      `unpaid break of ${describeCount(after.breakMinutes, 'minute')}`,
-    after.headcount !== before.headcount &&
-      describeCount(after.headcount, 'place'),
-    after.notes !== before.notes && 'new notes',
-  ].filter((phrase) => phrase !== false);
-}
-
-export function describeAllChanges(revision: Revision): string[] {
-  const { before, after } = revision;
-  const phrases = describeVisibleChanges(revision);
-  if (after.open !== before.open)
-    phrases.push(
-      after.open === 'no' ? 'taken off the board' : 'posted to the board',
-    );
-  return phrases;
 }

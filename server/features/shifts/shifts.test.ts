@@ -149,7 +149,7 @@ describe('editing a shift', () => {
     });
     expect((await patchShift(shift, NEW_TIME)).body).toMatchObject({
       code: 'not_eligible',
-      detail: 'Wendy cannot work this shift. Booked at Elm House 18:00–02:00.',
+      detail: 'Wendy cannot work this shift. Booked 18:00–02:00 at Elm House.',
     });
   });
 

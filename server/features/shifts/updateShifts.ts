@@ -12,17 +12,16 @@ import {
 import { cancelLiveSwaps } from '../booking/liveSwaps';
 import { lockAssignments } from '../booking/locks';
 import { updateAssignments } from '../booking/releaseAssignments';
-import { describeShift, loadShiftSummaries } from '../booking/shiftSummaries';
+import { loadShiftSummaries } from '../booking/shiftSummaries';
 import { createIneligibleError } from '../eligibility/errors';
 import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
 import { loadPricing } from '../pricing/loadPricing';
+import { announceRevision, describeAllChanges } from './announceRevision';
 import { refreshBoard } from './board';
 import {
   assertWorkedHoursKept,
   createHeadcountError,
   createRevision,
-  describeAllChanges,
-  describeVisibleChanges,
   hasNewTerms,
   type Revision,
 } from './revisions';
@@ -142,39 +141,6 @@ function listAcceptedAssignments(
   return revisions.flatMap(({ assignments }) =>
     assignments.filter((assignment) => assignment.status === 'accepted'),
   );
-}
-
-function announceRevision(
-  context: OrganisationContext,
-  revision: Revision,
-): void {
-  const { before, assignments, needsReconfirmation } = revision;
-  const subject = { shiftId: before.id, locationId: before.locationId };
-  context.recordAudit({
-    ...subject,
-    action: 'shift.updated',
-    details: { changes: describeAllChanges(revision).join('; ') },
-  });
-  if (before.rotaStatus === 'published' && before.open !== 'no')
-    context.announceChange({ locationIds: [before.locationId] });
-
-  const visibleChanges = describeVisibleChanges(revision).join('; ');
-  for (const { memberId, status } of assignments) {
-    if (status === 'draft' || !visibleChanges) continue;
-    const isReoffered = needsReconfirmation && status === 'accepted';
-    if (isReoffered)
-      context.recordAudit({
-        ...subject,
-        action: 'assignment.reoffered',
-        memberId,
-      });
-    context.notifyMember({
-      memberId,
-      kind: 'shift_changed',
-      refId: before.id,
-      text: `Your shift as ${describeShift(before)} has changed: ${visibleChanges}.${isReoffered ? ' Please confirm it again.' : ''}`,
-    });
-  }
 }
 
 /** Applies every edit or throws. The caller has checked that the actor manages the shifts. */

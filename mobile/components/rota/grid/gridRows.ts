@@ -20,7 +20,7 @@ export type GridEntry =
   | { kind: 'shift' | 'vacancy'; shift: ManagedShift }
   | { kind: 'assignment'; shift: ManagedShift; assignment: ManagedAssignment };
 
-export interface GridGroup {
+interface GridGroup {
   title: string;
   caption: string;
   jobId?: string;
