@@ -103,6 +103,16 @@ describe('the full export', () => {
     );
   });
 
+  test('still works after more downloads are aborted than can run at once', async () => {
+    for (let attempt = 0; attempt < 5; attempt++) {
+      const response = await fetch(`${server.url}/exports/organisation`, {
+        headers: agency.admin.getHeaders(),
+      });
+      await response.body?.cancel();
+    }
+    expect(Object.keys(await downloadFullExport())).toContain('people.csv');
+  });
+
   test('is recorded in the audit trail', async () => {
     expect((await downloadFullExport())['audit-trail.csv']).toContain(
       'Ada Admin downloaded a full export',

@@ -84,7 +84,7 @@ export interface LocationRecord extends NamedRecord {
   timeZone: string;
 }
 
-export interface NameIndexes extends Record<ReferenceType, NameIndex> {
+interface NameIndexes extends Record<ReferenceType, NameIndex> {
   location: NameIndex<LocationRecord>;
 }
 

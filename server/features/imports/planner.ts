@@ -4,7 +4,7 @@ import type { MemberContext } from '../../platform/actions/context';
 import type { FieldSet, ParsedRow } from './parsing/field';
 import type { ImportReport } from './report';
 
-const ROWS_PER_TICK = 50;
+const MAX_BLOCKING_MS = 10;
 
 export interface PlanInput<Fields extends FieldSet> {
   rows: ParsedRow<Fields>[];
@@ -23,13 +23,16 @@ export type Planner<Fields extends FieldSet> = (
   input: PlanInput<Fields>,
 ) => Promise<ImportPlan>;
 
-/** Yields to the event loop between batches, so that a large file does not delay other requests. */
+/** Yields to the event loop at intervals, so that a large file does not delay other requests. */
 export async function visitRows<Row>(
   rows: readonly Row[],
   visitRow: (row: Row) => void,
 ): Promise<void> {
-  for (const [index, row] of rows.entries()) {
-    if (index % ROWS_PER_TICK === 0) await setImmediate();
+  let lastYieldAt = performance.now();
+  for (const row of rows) {
     visitRow(row);
+    if (performance.now() - lastYieldAt < MAX_BLOCKING_MS) continue;
+    await setImmediate();
+    lastYieldAt = performance.now();
   }
 }

@@ -11,6 +11,8 @@ import type { FieldSet } from './parsing/field';
 import type { ParsedFile } from './parsing/parseFile';
 import { toNameKey } from './parsing/text';
 
+// One cell can list thousands of unknown names, so past this problems are only counted.
+const MAX_STORED_PROBLEMS = 200_000;
 const MAX_LISTED_MESSAGES = 1000;
 const MAX_LISTED_NAMES = 200;
 const MAX_LISTED_OUTCOMES_PER_STATUS = 200;
@@ -23,6 +25,7 @@ function listFirstMessages(messages: RowMessage[]): RowMessage[] {
 
 /** Collects what an import would do to each row. */
 export class ImportReport {
+  private problemCount: number;
   private readonly layout: FileLayout;
   private readonly problems: RowMessage[];
   private readonly warnings: RowMessage[];
@@ -38,12 +41,15 @@ export class ImportReport {
   }: Omit<ParsedFile<FieldSet>, 'rows'>) {
     this.layout = layout;
     this.problems = [...problems];
+    this.problemCount = problems.length;
     this.warnings = [...warnings];
     this.rowsWithProblems = new Set(problems.map((problem) => problem.row));
   }
 
   addProblem(row: number, message: string): void {
-    this.problems.push({ row, message });
+    this.problemCount += 1;
+    if (this.problemCount <= MAX_STORED_PROBLEMS)
+      this.problems.push({ row, message });
     this.rowsWithProblems.add(row);
   }
 
@@ -79,8 +85,10 @@ export class ImportReport {
 
   addUnknownName(type: ReferenceType, name: string): void {
     const key = `${type} ${toNameKey(name)}`;
-    const entry = this.unknownNames.get(key) ?? { type, name, rowCount: 0 };
-    this.unknownNames.set(key, { ...entry, rowCount: entry.rowCount + 1 });
+    const entry = this.unknownNames.get(key);
+    if (entry) entry.rowCount += 1;
+    else if (this.unknownNames.size < MAX_LISTED_NAMES)
+      this.unknownNames.set(key, { type, name, rowCount: 1 });
   }
 
   /** Returns false, and adds a problem, if an earlier row registered `key`. */
@@ -108,13 +116,13 @@ export class ImportReport {
       updated: outcomesByStatus.get('updated')?.length ?? 0,
       unchanged: outcomesByStatus.get('unchanged')?.length ?? 0,
       problems: listFirstMessages(this.problems),
-      problemCount: this.problems.length,
+      problemCount: this.problemCount,
       warnings: listFirstMessages(this.warnings),
       warningCount: this.warnings.length,
       outcomes: [...outcomesByStatus.values()].flatMap((outcomes) =>
         outcomes.slice(0, MAX_LISTED_OUTCOMES_PER_STATUS),
       ),
-      unknownNames: [...this.unknownNames.values()].slice(0, MAX_LISTED_NAMES),
+      unknownNames: [...this.unknownNames.values()],
     };
   }
 }

@@ -12,7 +12,7 @@ export interface Column<Row> {
   getValue(row: Row): CellValue;
 }
 
-export type RowSource<Row> = Iterable<Row> | AsyncIterable<Row>;
+type RowSource<Row> = Iterable<Row> | AsyncIterable<Row>;
 
 export interface Table<Row> {
   columns: readonly Column<Row>[];

@@ -11,17 +11,29 @@ export function createAuditTable(
   filter: AuditFilter,
 ): Table<AuditRow> {
   const { timeZone } = context.organisation;
+  // Zone conversions are slow, and all the entries of one action share an instant.
+  let latest = { instant: '', date: '', clockTime: '' };
+  function getLocalTime({ createdAt: instant }: AuditRow): typeof latest {
+    if (instant !== latest.instant)
+      latest = {
+        instant,
+        date: getLocalDate(instant, timeZone),
+        clockTime: getLocalClockTime(instant, timeZone),
+      };
+    return latest;
+  }
+
   return {
     columns: [
       {
         header: 'Date',
         type: 'date',
-        getValue: (row) => getLocalDate(row.createdAt, timeZone),
+        getValue: (row) => getLocalTime(row).date,
       },
       {
         header: 'Time',
         width: 8,
-        getValue: (row) => getLocalClockTime(row.createdAt, timeZone),
+        getValue: (row) => getLocalTime(row).clockTime,
       },
       {
         header: 'Who',

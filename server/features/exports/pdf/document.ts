@@ -32,7 +32,7 @@ export interface TextBlock {
   spaceAbove?: number;
 }
 
-export interface Box {
+interface Box {
   x: number;
   y: number;
   width: number;

@@ -3,7 +3,7 @@ import { toKeyword } from './text';
 
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
-export interface HeaderMatch {
+interface HeaderMatch {
   rowIndex: number;
   knownHeaderCount: number;
   cellCount: number;

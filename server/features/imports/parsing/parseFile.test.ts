@@ -68,6 +68,7 @@ describe('text files', () => {
         ' Zoë\u00a0 Lam , Zoe@Example.test , "Cook, Carer" , 37.5',
       ],
     ],
+    ['a ruled line', [HEADER, '-----', ROW]],
     ['decomposed accents', [HEADER, ROW.normalize('NFD')]],
     [
       'a repeated header and a row of totals',
