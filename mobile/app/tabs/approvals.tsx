@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { PillTabs, Screen } from '@/components/common';
+import { View } from 'react-native';
+import { Pill, Screen } from '@/components/common';
 import { DocumentApprovals } from '@/components/documents/DocumentApprovals';
 import { ClaimApprovals } from '@/components/openShifts/ClaimApprovals';
 import { SwapApprovals } from '@/components/swaps/SwapApprovals';
@@ -25,15 +26,19 @@ export function ApprovalsScreen(): ReactNode {
       width="full"
       scroll={false}
       toolbar={
-        <PillTabs
-          options={TABS.map(({ value, label }) => ({
-            value,
-            label,
-            count: counts?.[value],
-          }))}
-          value={activeTab.value}
-          onChange={(tab) => setParams<'Approvals'>({ tab })}
-        />
+        // These wrap instead of scrolling, so that no waiting count is off screen on a phone.
+        <View role="tablist" className="flex-row flex-wrap gap-x-2">
+          {TABS.map(({ value, label }) => (
+            <Pill
+              key={value}
+              role="tab"
+              label={label}
+              count={counts?.[value]}
+              selected={value === activeTab.value}
+              onPress={() => setParams<'Approvals'>({ tab: value })}
+            />
+          ))}
+        </View>
       }
     >
       <activeTab.List />
