@@ -125,7 +125,7 @@ export async function seedDocumentActivity(agency: DemoAgency): Promise<void> {
       agency,
       worker,
       await getDocument(worker, typeName),
-      RENEWAL_VALIDITY_DAYS,
+      RENEWAL_VALIDITY_DAYS - workerIndex,
     );
   }
 

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/common';
 import { useIsWide } from '@/hooks';
@@ -16,6 +16,7 @@ export function ImagePreview({
   label: string;
 }): ReactNode {
   const maxHeight = useIsWide() ? 440 : 320;
+  const scrollRef = useRef<ScrollView>(null);
   const [frameWidth, setFrameWidth] = useState(0);
   const [aspectRatio, setAspectRatio] = useState(A4_LANDSCAPE_RATIO);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -29,6 +30,13 @@ export function ImagePreview({
       onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
     >
       <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={(contentWidth) =>
+          scrollRef.current?.scrollTo({
+            x: (contentWidth - frameWidth) / 2,
+            animated: false,
+          })
+        }
         horizontal
         scrollEnabled={isZoomed}
         contentContainerClassName="grow justify-center"

@@ -18,10 +18,11 @@ import {
   useApiForm,
   useApiMutation,
   useApiQuery,
+  useDebouncedValue,
   useDisclosure,
   useMembership,
 } from '@/hooks';
-import { getToday } from '@/utils/format';
+import { formatDate, getToday } from '@/utils/format';
 import { describeUploadTime } from './documentText';
 import { StoredFile } from './StoredFile';
 import { UploadCard } from './UploadCard';
@@ -51,13 +52,17 @@ function EarlierUploads({ upload }: { upload: Upload }): ReactNode {
   );
 }
 
+interface ReviewFormProps {
+  upload: Upload;
+  canApprove: boolean;
+  onReviewed: () => void;
+}
+
 function ReviewForm({
   upload,
+  canApprove,
   onReviewed,
-}: {
-  upload: Upload;
-  onReviewed: () => void;
-}): ReactNode {
+}: ReviewFormProps): ReactNode {
   const { timeZone } = useMembership();
   const { memberName, typeName } = upload;
   const params = { id: upload.id };
@@ -93,6 +98,7 @@ function ReviewForm({
             />
             <Button
               label="Approve"
+              disabled={!canApprove}
               loading={form.isSubmitting}
               onPress={form.submit}
             />
@@ -106,7 +112,7 @@ function ReviewForm({
           control={form.control}
           name="expiresOn"
           label="Expiry date"
-          hint="Check it against the document, and correct it if it differs."
+          hint={`They entered ${upload.expiresOn ? formatDate(upload.expiresOn) : 'no date'}. Correct it if the document differs.`}
           minDate={today}
           clearable={!upload.expiryRequired}
         />
@@ -136,9 +142,16 @@ export function UploadReview({
   onReviewed,
 }: UploadReviewProps): ReactNode {
   const query = useApiQuery(uploadEndpoints.get, { params: { id: uploadId } });
+  // Without the delay, a double tap would also approve the next upload, unseen.
+  const canApprove = useDebouncedValue(uploadId) === uploadId;
   if (query.data?.status === 'submitted')
     return (
-      <ReviewForm key={uploadId} upload={query.data} onReviewed={onReviewed} />
+      <ReviewForm
+        key={uploadId}
+        upload={query.data}
+        canApprove={canApprove}
+        onReviewed={onReviewed}
+      />
     );
   return (
     <Screen

@@ -35,14 +35,6 @@ function selectShift(defaultTimeZone: string): RawBuilder<AuditRow['shift']> {
   )`;
 }
 
-/** An entry about a shift is at that shift's location, whether or not it names one. */
-export function selectEntryLocationId(): RawBuilder<string | null> {
-  return sql`coalesce(
-    audit_entries.location_id,
-    (select location_id from shifts where org_id = audit_entries.org_id and id = audit_entries.shift_id)
-  )`;
-}
-
 function matchCategory(category: AuditCategory): RawBuilder<boolean> {
   const actions = Object.keys(AUDIT_TEMPLATES).filter(
     (action) => getAuditCategory(action) === category,
@@ -74,7 +66,7 @@ export function selectAuditEntries(
   if (actorId) query = query.where('actorId', '=', actorId);
   if (memberId)
     query = query.where((eb) => eb.or({ memberId, otherMemberId: memberId }));
-  if (locationId) query = query.where(selectEntryLocationId(), '=', locationId);
+  if (locationId) query = query.where('locationId', '=', locationId);
   if (from)
     query = query.where(
       'createdAt',

@@ -10,11 +10,7 @@ import { ForbiddenError } from '../../platform/errors';
 import { getShiftSummary } from '../booking/shiftSummaries';
 import { getLocation } from '../locations/queries';
 import { getMember } from '../members/queries';
-import {
-  selectAuditEntries,
-  selectEntryLocationId,
-  type AuditQuery,
-} from './entryQuery';
+import { selectAuditEntries, type AuditQuery } from './entryQuery';
 import { toAuditEntry } from './sentences';
 
 async function fetchEntryPage(
@@ -71,7 +67,7 @@ export async function listMemberHistory(
     actor.role !== 'admin',
     (builder) =>
       builder.where(
-        sql<boolean>`coalesce(${selectEntryLocationId()} = any (${actor.locationIds}::uuid[]), true)`,
+        sql<boolean>`coalesce(location_id = any (${actor.locationIds}::uuid[]), true)`,
       ),
   );
   return fetchEntryPage(context, query, cursor);

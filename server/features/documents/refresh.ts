@@ -21,16 +21,16 @@ export async function refreshDocuments(
         else 'approved'
       end)::document_status
     from unnest(${documentIds}::uuid[]) as changed (id)
-    left join lateral (
-      select id, status, expires_on from uploads
-      where org_id = ${orgId} and document_id = changed.id
-      order by sequence desc limit 1
-    ) newest on true
-    left join lateral (
-      select id, expires_on from uploads
-      where org_id = ${orgId} and document_id = changed.id and status = 'approved'
-      order by expires_on desc nulls first, sequence desc limit 1
-    ) covering on true
+    left join (
+      select distinct on (document_id) document_id, id, status, expires_on from uploads
+      where org_id = ${orgId} and document_id = any(${documentIds}::uuid[])
+      order by document_id, sequence desc
+    ) newest on newest.document_id = changed.id
+    left join (
+      select distinct on (document_id) document_id, id, expires_on from uploads
+      where org_id = ${orgId} and document_id = any(${documentIds}::uuid[]) and status = 'approved'
+      order by document_id, expires_on desc nulls first, sequence desc
+    ) covering on covering.document_id = changed.id
     where documents.org_id = ${orgId} and documents.id = changed.id
   `.execute(db);
 }
