@@ -8,7 +8,7 @@ import { z } from 'zod';
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/u;
 const ISO_INSTANT =
-  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2200;
 const YEAR_RANGE_MESSAGE = `Choose a year from ${MIN_YEAR} to ${MAX_YEAR}`;
@@ -84,8 +84,8 @@ export const instantSchema = z
     error: 'This date and time does not exist',
     abort: true,
   })
-  .refine(isInYearRange, YEAR_RANGE_MESSAGE)
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  .refine(isInYearRange, YEAR_RANGE_MESSAGE);
 
 export const dateSchema = z.iso
   .date({ error: 'Choose a date', abort: true })

@@ -61,10 +61,30 @@ export function listWeekDates(weekStart: PlainDate): PlainDate[] {
   );
 }
 
+// A zone look-up goes through Intl and costs more than pricing a shift, so offsets are memoised.
+const MAX_CACHED_OFFSETS = 10_000;
+const offsetCache = new Map<string, number>();
+
+export function getOffsetMinutes(
+  timeZone: string,
+  epochMinute: number,
+): number {
+  const key = `${timeZone} ${epochMinute}`;
+  let offset = offsetCache.get(key);
+  if (offset === undefined) {
+    if (offsetCache.size >= MAX_CACHED_OFFSETS) offsetCache.clear();
+    offset = Math.round(
+      IANAZone.create(timeZone).offset(epochMinute * MINUTE_MS),
+    );
+    offsetCache.set(key, offset);
+  }
+  return offset;
+}
+
 function toLocalIsoText(instant: Instant, timeZone: string): string {
-  const epochMs = Date.parse(instant);
+  const epochMinute = Math.floor(Date.parse(instant) / MINUTE_MS);
   return toInstant(
-    epochMs + IANAZone.create(timeZone).offset(epochMs) * MINUTE_MS,
+    (epochMinute + getOffsetMinutes(timeZone, epochMinute)) * MINUTE_MS,
   );
 }
 

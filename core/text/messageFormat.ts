@@ -9,6 +9,8 @@ import {
 // Text that the server writes (notifications, mail, errors) is British English.
 // Screens format with the device's locale instead.
 
+const countFormat = new Intl.NumberFormat('en-GB');
+
 function formatDate(date: PlainDate, pattern: string): string {
   return DateTime.fromISO(date, { zone: 'utc', locale: 'en' }).toFormat(
     pattern,
@@ -35,7 +37,7 @@ export function describeCount(
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** "Ann, Bo and Cy" */

@@ -31,10 +31,10 @@ export async function openServices(
   settings: Settings,
   clock: Clock,
 ): Promise<Services> {
-  // A PostgreSQL error's `detail` and `where` quote row values.
+  // A PostgreSQL error's `detail` and `where` quote row values, and a multipart error's `part` holds form fields.
   const logger = pino({
     level: settings.LOG_LEVEL,
-    redact: ['err.detail', 'err.where'],
+    redact: ['err.detail', 'err.where', 'err.part'],
   });
   const pool = createPool(
     settings.DATABASE_URL,
