@@ -18,6 +18,8 @@ import { test } from './fixtures';
 
 const COMPLIANCE_TYPES = ['Right to work', 'Enhanced DBS'];
 
+test.use({ viewport: { width: 1440, height: 900 } });
+
 /** Returns the Admin of an organisation that holds nothing else. */
 async function createEmptyOrganisation(
   server: ServerHandle,
