@@ -127,9 +127,7 @@ test.each([
   ['date', '2027-03-01'],
   ['time', '00:30'],
 ] as const)("the platform's %s picker yields %s", async (mode, expected) => {
-  const openAndroidPicker = jest
-    .spyOn(DateTimePickerAndroid, 'open')
-    .mockImplementation();
+  const openAndroidPicker = jest.mocked(DateTimePickerAndroid.open);
   const onChange = jest.fn();
   const event = { nativeEvent: { timestamp: 0, utcOffset: 0 } };
   const pickedDate = new Date(2027, 2, 1, 0, 30);
