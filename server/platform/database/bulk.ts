@@ -1,3 +1,4 @@
+import { getRequired } from '@rotaloom/core/collections';
 import {
   sql,
   type Insertable,
@@ -28,7 +29,9 @@ function toSnakeCase(name: string): string {
 }
 
 function listColumns(rows: readonly object[]): string[] {
-  return [...new Set(rows.flatMap((row) => Object.keys(row)))];
+  const columns = new Set<string>();
+  for (const row of rows) for (const column in row) columns.add(column);
+  return [...columns];
 }
 
 /** `rows` as a table expression with the column types of `table`. An omitted key is NULL. */
@@ -36,14 +39,16 @@ export function toRecordSet<Row extends object>(
   table: keyof DB,
   rows: readonly Row[],
 ): RawBuilder<Row> {
-  const sqlNames = Object.fromEntries(
+  const sqlNames = new Map(
     listColumns(rows).map((column) => [column, toSnakeCase(column)]),
   );
-  const records = rows.map((row) =>
-    Object.fromEntries(
-      Object.entries(row).map(([column, value]) => [sqlNames[column], value]),
-    ),
-  );
+  // A plain loop, because this runs on the request thread for up to 50,000 rows.
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const column in row)
+      record[getRequired(sqlNames, column)] = row[column];
+    return record;
+  });
   return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
 }
 
