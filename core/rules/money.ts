@@ -27,7 +27,9 @@ function toMinorUnits(amount: Money): bigint {
 }
 
 function toScaledFactor(factor: string): bigint {
-  return toScaledInteger(factor, FACTOR_DECIMALS);
+  return factor === '1'
+    ? FACTOR_SCALE
+    : toScaledInteger(factor, FACTOR_DECIMALS);
 }
 
 function toMoney(minorUnits: bigint): Money {
@@ -50,7 +52,9 @@ function scaleMoney(
   return toMoney(divideHalfUp(toMinorUnits(amount) * numerator, denominator));
 }
 
-export function sumMoney(amounts: Iterable<Money>): Money {
+export function sumMoney(amounts: readonly Money[]): Money {
+  // Most prices have one line, which needs no parsing.
+  if (amounts.length <= 1) return amounts[0] ?? ZERO_MONEY;
   let total = 0n;
   for (const amount of amounts) total += toMinorUnits(amount);
   return toMoney(total);
@@ -67,6 +71,7 @@ export function compareMoney(first: Money, second: Money): number {
 
 /** `amount` × `factor`, rounded half up. */
 export function multiplyMoney(amount: Money, factor: number | string): Money {
+  if (factor === 1) return amount;
   return scaleMoney(amount, toScaledFactor(String(factor)), FACTOR_SCALE);
 }
 

@@ -1,5 +1,4 @@
-import { IANAZone } from 'luxon';
-import { MINUTE_MS, type Interval } from './time';
+import { getOffsetMinutes, MINUTE_MS, type Interval } from './time';
 
 export const MINUTES_PER_DAY = 1440;
 
@@ -7,23 +6,6 @@ export const MINUTES_PER_DAY = 1440;
 export interface MinuteRange {
   start: number;
   end: number;
-}
-
-// A zone look-up goes through Intl and costs more than pricing a shift, so offsets are memoised.
-const MAX_CACHED_OFFSETS = 10_000;
-const offsetCache = new Map<string, number>();
-
-function getOffsetMinutes(timeZone: string, epochMinute: number): number {
-  const key = `${timeZone} ${epochMinute}`;
-  let offset = offsetCache.get(key);
-  if (offset === undefined) {
-    if (offsetCache.size >= MAX_CACHED_OFFSETS) offsetCache.clear();
-    offset = Math.round(
-      IANAZone.create(timeZone).offset(epochMinute * MINUTE_MS),
-    );
-    offsetCache.set(key, offset);
-  }
-  return offset;
 }
 
 /** Binary search for the first minute whose offset differs from the offset at `start`. */

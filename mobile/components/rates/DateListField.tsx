@@ -1,6 +1,6 @@
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   Button,
@@ -17,6 +17,7 @@ export function DateListField<Values extends FieldValues, Output>({
   label,
 }: FieldProps<Values, Output>): ReactNode {
   const { value, onChange, error } = useField(control, name);
+  const { isSubmitted } = useFormState({ control });
   const dates: PlainDate[] = value ?? [];
 
   function replaceDate(index: number, replacement: PlainDate[]): void {
@@ -36,6 +37,7 @@ export function DateListField<Values extends FieldValues, Output>({
               mode="date"
               label={`Date ${index + 1}`}
               value={date}
+              error={isSubmitted && !date ? 'Choose a date' : undefined}
               onChange={(newDate) => replaceDate(index, [newDate])}
             />
           </View>

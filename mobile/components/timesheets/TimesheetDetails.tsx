@@ -137,6 +137,12 @@ export function TimesheetDetails({
           message="Nothing was clocked or entered, so these are the planned times."
         />
       )}
+      {timesheet.source === 'clocked' && !timesheet.clockedOutAt && (
+        <Notice
+          tone="warning"
+          message="There is no clock-out, so the planned end is used."
+        />
+      )}
       <TimesCard timesheet={timesheet} />
       <PayCard timesheet={timesheet} />
     </View>

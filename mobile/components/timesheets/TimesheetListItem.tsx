@@ -1,4 +1,5 @@
 import type { Timesheet } from '@rotaloom/core/contract/timesheets';
+import { getLocalClockTime } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -46,7 +47,11 @@ function Cell({ caption, value, isHighlighted }: CellProps): ReactNode {
 }
 
 function TimeCells({ timesheet }: { timesheet: Timesheet }): ReactNode {
-  const { timeZone, source, status } = timesheet;
+  const { timeZone, source, status, start } = timesheet;
+  const workedTimes =
+    status === 'in_progress'
+      ? `From ${getLocalClockTime(start, timeZone)}`
+      : formatTimeRange(timesheet, timeZone);
   return (
     <>
       <Cell
@@ -58,7 +63,7 @@ function TimeCells({ timesheet }: { timesheet: Timesheet }): ReactNode {
       ) : (
         <Cell
           caption={describeSource(timesheet)}
-          value={formatTimeRange(timesheet, timeZone)}
+          value={workedTimes}
           isHighlighted={status === 'differing'}
         />
       )}

@@ -129,12 +129,17 @@ function notifyPayees(
   accounts: readonly AccountBalance[],
 ): void {
   const periodText = `${describeDate(run.from)} to ${describeDate(run.to)}`;
-  for (const { id, total } of accounts) {
+  const { currency } = context.organisation;
+  for (const { id, total, adjustments } of accounts) {
+    const adjustmentText =
+      adjustments === ZERO_MONEY
+        ? ''
+        : ` That includes ${describeMoney(adjustments, currency)} for changes to earlier shifts.`;
     context.notifyMember({
       memberId: id,
       kind: 'pay_run_created',
       refId: run.id,
-      text: `Your hours for ${periodText} have gone to payroll: ${describeMoney(total, context.organisation.currency)} before tax.`,
+      text: `Your hours for ${periodText} have gone to payroll: ${describeMoney(total, currency)} before tax.${adjustmentText}`,
     });
   }
 }

@@ -1,5 +1,6 @@
 import { earningsEndpoints } from '@rotaloom/core/contract/earnings';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
+import { notificationEndpoints } from '@rotaloom/core/contract/notifications';
 import {
   chargeRunEndpoints,
   payRunEndpoints,
@@ -207,6 +208,17 @@ describe('an adjustment', () => {
     await createPayRun();
     await addBreak(monday?.id);
     expect((await createPayRun(NEXT_WEEK)).total).toBe('-18.00');
+  });
+
+  test("is named in the worker's notification", async () => {
+    const { id } = await createApprovedTimesheet(agency, worker);
+    await createPayRun();
+    await addBreak(id);
+    await createPayRun(NEXT_WEEK);
+    const { items } = await worker.call(notificationEndpoints.list);
+    expect(items[0]?.text).toContain(
+      'That includes -£12.00 for changes to earlier shifts.',
+    );
   });
 
   test('reverses a paid no-show exactly once', async () => {
