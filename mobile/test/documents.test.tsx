@@ -5,7 +5,12 @@ import { documentEndpoints } from '@rotaloom/core/contract/documents';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { siteRuleEndpoints } from '@rotaloom/core/contract/siteRules';
 import { uploadEndpoints } from '@rotaloom/core/contract/uploads';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { UploadScreen } from '@/app/forms/upload';
 import { AuditTrailScreen } from '@/app/pages/audit-trail';
 import { ComplianceScreen } from '@/app/pages/compliance';
@@ -28,7 +33,7 @@ import { createPage, FakeApiClient } from './fakeApiClient';
 import { renderScreen } from './renderScreen';
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 describe('My documents', () => {

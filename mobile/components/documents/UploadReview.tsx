@@ -28,6 +28,8 @@ import { StoredFile } from './StoredFile';
 import { UploadCard } from './UploadCard';
 import { createExpirySchema } from './uploadSchemas';
 
+const DOUBLE_TAP_MS = 500;
+
 interface UploadReviewProps {
   uploadId: string;
   onReviewed: () => void;
@@ -143,7 +145,7 @@ export function UploadReview({
 }: UploadReviewProps): ReactNode {
   const query = useApiQuery(uploadEndpoints.get, { params: { id: uploadId } });
   // Without the delay, a double tap would also approve the next upload, unseen.
-  const canApprove = useDebouncedValue(uploadId) === uploadId;
+  const canApprove = useDebouncedValue(uploadId, DOUBLE_TAP_MS) === uploadId;
   if (query.data?.status === 'submitted')
     return (
       <ReviewForm
