@@ -12,16 +12,26 @@ export const weekScopeSchema = z.object({
   locationIds: createIdListSchema(MAX_LOCATIONS_PER_REQUEST),
 });
 
-/** The counts leave out cancelled shifts. */
-const locationWeekSchema = z.object({
-  locationId: z.string(),
-  locationName: z.string(),
-  /** Null if the location has no rota for the week. */
-  status: z.enum(ROTA_STATUSES).nullable(),
+/** Leaves out cancelled shifts. */
+const fillCountsSchema = z.object({
   headcount: z.number(),
   draftCount: z.number(),
   offeredCount: z.number(),
   acceptedCount: z.number(),
+  /** On shifts that have not started. */
+  upcomingVacancyCount: z.number(),
+});
+
+const upcomingWeekSchema = fillCountsSchema.extend({
+  weekStart: z.string(),
+  draftRotaCount: z.number(),
+});
+
+const locationWeekSchema = fillCountsSchema.extend({
+  locationId: z.string(),
+  locationName: z.string(),
+  /** Null if the location has no rota for the week. */
+  status: z.enum(ROTA_STATUSES).nullable(),
   hasPreviousShifts: z.boolean(),
 });
 
@@ -37,6 +47,8 @@ const publishResultSchema = z.object({
 });
 
 export type WeekScope = z.output<typeof weekScopeSchema>;
+export type FillCounts = z.output<typeof fillCountsSchema>;
+export type UpcomingWeek = z.output<typeof upcomingWeekSchema>;
 export type LocationWeek = z.output<typeof locationWeekSchema>;
 export type WeekCopyResult = z.output<typeof copyResultSchema>;
 export type WeekPublishResult = z.output<typeof publishResultSchema>;
@@ -50,6 +62,15 @@ export const weekOverviewEndpoints = {
     topics: ['shifts', 'locations'],
     query: pageQuerySchema.extend({ weekStart: weekStartSchema }),
     response: createPageSchema(locationWeekSchema),
+  }),
+  listUpcoming: defineEndpoint({
+    method: 'GET',
+    path: '/week-overview/upcoming',
+    summary:
+      "Total one's locations for this week and the next two, where they have shifts",
+    access: 'manager',
+    topics: ['shifts', 'locations'],
+    response: z.object({ weeks: z.array(upcomingWeekSchema) }),
   }),
   copyLastWeek: defineEndpoint({
     method: 'POST',

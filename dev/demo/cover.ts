@@ -1,7 +1,9 @@
+import { getRequired } from '@rotaloom/core/collections';
 import {
   assignmentEndpoints,
   type AssignmentWithShift,
 } from '@rotaloom/core/contract/assignments';
+import { memberEndpoints } from '@rotaloom/core/contract/members';
 import {
   timeOffEndpoints,
   type NewTimeOff,
@@ -10,9 +12,11 @@ import {
   addDays,
   addMilliseconds,
   DAY_MS,
+  getWeekday,
   getWeekStart,
   HOUR_MS,
   MINUTE_MS,
+  type PlainDate,
 } from '@rotaloom/core/rules/time';
 import type { DemoAgency, DemoMember } from './context';
 
@@ -74,6 +78,37 @@ async function seedWorkerHistory(agency: DemoAgency): Promise<void> {
   });
 }
 
+/** Leaves the manager's locations without a cook for a day, so that auto-fill has something to explain. */
+async function seedTrainingDay(
+  { manager, workers, jobIdsByName }: DemoAgency,
+  date: PlainDate,
+): Promise<void> {
+  const facilitiesId = getRequired(jobIdsByName, 'Facilities');
+  const [unavailableMember, ...trainees] = workers.filter(
+    ({ jobIds, locationIds }) =>
+      jobIds.includes(facilitiesId) &&
+      locationIds.some((locationId) =>
+        manager.locationIds.includes(locationId),
+      ),
+  );
+  await unavailableMember?.client.call(memberEndpoints.update, {
+    params: { id: unavailableMember.id },
+    body: {
+      unavailable: [
+        { weekday: getWeekday(date), start: '00:00', end: '00:00' },
+      ],
+    },
+  });
+  for (const { id: memberId } of trainees)
+    await requestTimeOff(manager, {
+      memberId,
+      kind: 'other',
+      from: date,
+      to: date,
+      note: 'Food hygiene course',
+    });
+}
+
 async function seedDropout(
   agency: DemoAgency,
   colleagues: readonly DemoMember[],
@@ -110,6 +145,7 @@ export async function seedTimeOff(agency: DemoAgency): Promise<void> {
   const nextMonday = addDays(getWeekStart(today), 7);
 
   await seedWorkerHistory(agency);
+  await seedTrainingDay(agency, addDays(nextMonday, 10));
   await requestTimeOff(manager, {
     memberId: awayMember.id,
     kind: 'holiday',
@@ -138,5 +174,5 @@ export async function seedTimeOff(agency: DemoAgency): Promise<void> {
     note: 'Signed off by their GP',
   });
 
-  await seedDropout(agency, colleagues.slice(1, 8));
+  await seedDropout(agency, colleagues.slice(4, 9));
 }

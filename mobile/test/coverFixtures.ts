@@ -84,6 +84,7 @@ export function buildLocationWeek(name: string): LocationWeek {
     draftCount: 4,
     offeredCount: 0,
     acceptedCount: 0,
+    upcomingVacancyCount: 6,
     hasPreviousShifts: true,
   };
 }

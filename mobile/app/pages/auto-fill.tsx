@@ -13,10 +13,7 @@ import {
   Text,
   WeekSwitcher,
 } from '@/components/common';
-import {
-  countFilled,
-  sumCounts,
-} from '@/components/weekOverview/locationWeeks';
+import { sumCounts } from '@/components/weekOverview/locationWeeks';
 import { useAllPages, useAppNavigation, useRouteParams } from '@/hooks';
 import { useLocationPicker } from '@/hooks/usePickers';
 import { useStartAutoFill } from '@/hooks/useStartAutoFill';
@@ -66,7 +63,7 @@ export function AutoFillScreen(): ReactNode {
       ({ locationId }) =>
         locationIds.length === 0 || locationIds.includes(locationId),
     ),
-    (week) => week.headcount - countFilled(week),
+    (week) => week.upcomingVacancyCount,
   );
 
   return (

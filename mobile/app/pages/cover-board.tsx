@@ -14,13 +14,14 @@ import {
   PillTabs,
   Screen,
 } from '@/components/common';
-import { CoverCard } from '@/components/cover/CoverCard';
+import { CoverCard, CoverRow } from '@/components/cover/CoverCard';
 import { ShiftSheet } from '@/components/rota/ShiftSheet';
 import { TimeOffSheet } from '@/components/timeOff/TimeOffSheet';
 import {
   useApiQuery,
   useAppNavigation,
   useDisclosure,
+  useIsWide,
   usePagedQuery,
   useRouteParams,
 } from '@/hooks';
@@ -51,6 +52,7 @@ export function CoverBoardScreen(): ReactNode {
     { query: scope },
     { keepPrevious: true },
   );
+  const ShiftItem = useIsWide() ? CoverRow : CoverCard;
   const isFiltered = [issue, ...Object.values(scope)].some(Boolean);
 
   function clearFilters(): void {
@@ -116,7 +118,7 @@ export function CoverBoardScreen(): ReactNode {
           formatDayHeading(date, timeZone)
         }
         renderItem={(shift) => (
-          <CoverCard
+          <ShiftItem
             shift={shift}
             onOpen={() => setSelectedShiftId(shift.id)}
           />

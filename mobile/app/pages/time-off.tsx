@@ -7,14 +7,43 @@ import { TimeOffSheet } from '@/components/timeOff/TimeOffSheet';
 import { useDisclosure, useMembership, usePagedQuery } from '@/hooks';
 import { getToday } from '@/utils/format';
 
-export function MyTimeOffScreen(): ReactNode {
+const VIEW_TEXTS = {
+  member: {
+    title: 'My time off',
+    createLabel: 'Ask for time off',
+    startedHeading: 'Now and earlier',
+    empty: {
+      title: 'No time off yet',
+      message:
+        'Once your manager approves it, nobody can book you on those days.',
+    },
+  },
+  team: {
+    title: 'Time off',
+    createLabel: 'Record time off',
+    startedHeading: 'Away today',
+    empty: {
+      title: 'Nobody is away',
+      message:
+        'When someone calls in sick, record it here to free their shifts.',
+    },
+  },
+};
+
+function TimeOffListScreen({
+  view,
+}: {
+  view: keyof typeof VIEW_TEXTS;
+}): ReactNode {
+  const { title, createLabel, startedHeading, empty } = VIEW_TEXTS[view];
   const { memberId, timeZone } = useMembership();
-  const records = usePagedQuery(timeOffEndpoints.list, {});
+  const records = usePagedQuery(timeOffEndpoints.list, { query: { view } });
   const sheet = useDisclosure();
-  const createAction = { label: 'Ask for time off', onPress: sheet.open };
+  const createAction = { label: createLabel, onPress: sheet.open };
+  const isTeam = view === 'team';
   return (
     <Screen
-      title="My time off"
+      title={title}
       width="narrow"
       scroll={false}
       floating={
@@ -27,66 +56,29 @@ export function MyTimeOffScreen(): ReactNode {
         query={records}
         getKey={({ id }) => id}
         getSectionTitle={({ from }) =>
-          from > getToday(timeZone) ? 'Coming up' : 'Now and earlier'
+          from > getToday(timeZone) ? 'Coming up' : startedHeading
         }
         renderItem={(timeOff) => (
-          <TimeOffCard timeOff={timeOff}>
+          <TimeOffCard timeOff={timeOff} showMember={isTeam}>
             <CancelTimeOffButton timeOff={timeOff} />
           </TimeOffCard>
         )}
-        empty={{
-          icon: 'sun',
-          title: 'No time off yet',
-          message:
-            'Once your manager approves it, nobody can book you on those days.',
-          action: createAction,
-        }}
+        empty={{ icon: 'sun', ...empty, action: createAction }}
       />
       {sheet.isOpen && (
-        <TimeOffSheet memberId={memberId} onClose={sheet.close} />
+        <TimeOffSheet
+          memberId={isTeam ? undefined : memberId}
+          onClose={sheet.close}
+        />
       )}
     </Screen>
   );
 }
 
+export function MyTimeOffScreen(): ReactNode {
+  return <TimeOffListScreen view="member" />;
+}
+
 export function TeamTimeOffScreen(): ReactNode {
-  const { timeZone } = useMembership();
-  const records = usePagedQuery(timeOffEndpoints.list, {
-    query: { view: 'team' },
-  });
-  const sheet = useDisclosure();
-  const createAction = { label: 'Record time off', onPress: sheet.open };
-  return (
-    <Screen
-      title="Time off"
-      width="narrow"
-      scroll={false}
-      floating={
-        records.items.length > 0 && (
-          <FloatingButton icon="plus" {...createAction} />
-        )
-      }
-    >
-      <PagedList
-        query={records}
-        getKey={({ id }) => id}
-        getSectionTitle={({ from }) =>
-          from > getToday(timeZone) ? 'Coming up' : 'Away today'
-        }
-        renderItem={(timeOff) => (
-          <TimeOffCard timeOff={timeOff} showMember>
-            <CancelTimeOffButton timeOff={timeOff} />
-          </TimeOffCard>
-        )}
-        empty={{
-          icon: 'sun',
-          title: 'Nobody is away',
-          message:
-            'When someone calls in sick, record it here to free their shifts.',
-          action: createAction,
-        }}
-      />
-      {sheet.isOpen && <TimeOffSheet onClose={sheet.close} />}
-    </Screen>
-  );
+  return <TimeOffListScreen view="team" />;
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Avatar, IconButton, Screen } from '@/components/common';
 import { ManagerOverview } from '@/components/home/ManagerOverview';
 import { Shortcuts } from '@/components/home/Shortcuts';
+import { UpcomingWeeks } from '@/components/home/UpcomingWeeks';
 import { WorkerOverview } from '@/components/home/WorkerOverview';
 import { LatestNotifications } from '@/components/notifications/LatestNotifications';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactNode {
         </View>
         <View className="gap-3 wide:-mt-3 wide:flex-[2]">
           <Shortcuts />
+          {isManager && <UpcomingWeeks />}
           <LatestNotifications />
         </View>
       </View>

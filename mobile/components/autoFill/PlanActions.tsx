@@ -6,7 +6,6 @@ import type { SkippedItem } from '@rotaloom/core/contract/rotas';
 import type { ReactNode } from 'react';
 import { Button, ButtonRow } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
-import { countFilled } from '@/components/weekOverview/locationWeeks';
 import { useApiMutation, useAppNavigation, useDisclosure } from '@/hooks';
 import { formatNumber } from '@/utils/format';
 import { useRunWeeks } from './useRunWeeks';
@@ -22,7 +21,7 @@ export function PlanActions({ run, onApplied }: PlanActionsProps): ReactNode {
   const cancel = useApiMutation(autoFillEndpoints.cancel);
   const apply = useApiMutation(autoFillEndpoints.apply);
   const sendsOffers = useRunWeeks(run).some(
-    (week) => week.status === 'published' && countFilled(week) < week.headcount,
+    (week) => week.status === 'published' && week.upcomingVacancyCount > 0,
   );
   const input = { params: { id: run.id } };
   const proposalCount = run.totals?.proposalCount ?? 0;

@@ -11,7 +11,12 @@ import {
   SearchBox,
   Text,
 } from '@/components/common';
-import { useApiMutation, useDebouncedValue, usePagedQuery } from '@/hooks';
+import {
+  useApiMutation,
+  useDebouncedValue,
+  useIsWide,
+  usePagedQuery,
+} from '@/hooks';
 import { joinClasses } from '@/utils/classNames';
 import { formatDate, formatInterval, formatTimeRange } from '@/utils/format';
 
@@ -24,6 +29,7 @@ function ProposalRow({
 }): ReactNode {
   const { shiftId, memberId, displayName, dropped, timeZone } = proposal;
   const update = useApiMutation(autoFillEndpoints.updateProposal);
+  const detailVariant = useIsWide() ? 'body' : 'caption';
   const actionLabel = dropped ? 'Put back' : 'Drop';
   return (
     <View
@@ -40,10 +46,11 @@ function ProposalRow({
           {displayName}
         </Text>
         <Text
+          variant={detailVariant}
           color="muted"
           className="wide:flex-1"
         >{`${formatTimeRange(proposal, timeZone)} · ${proposal.jobName}`}</Text>
-        <Text color="muted" className="wide:w-56">
+        <Text variant={detailVariant} color="muted" className="wide:w-56">
           {proposal.locationName}
         </Text>
       </View>

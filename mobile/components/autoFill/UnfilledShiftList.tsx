@@ -44,7 +44,8 @@ export function UnfilledShiftList({
       empty={{
         icon: 'check-circle',
         title: 'Nothing left empty',
-        message: 'The plan found someone for every open place.',
+        message:
+          'The plan found someone for every open place. Only those that you drop stay open.',
       }}
     />
   );

@@ -61,12 +61,14 @@ function PeriodFields({
             />
           </View>
           {fields.length > 1 && (
-            <IconButton
-              icon="trash-2"
-              label={`Remove time ${index + 1}`}
-              color="muted"
-              onPress={() => remove(index)}
-            />
+            <View className="-ml-2 -mr-3">
+              <IconButton
+                icon="trash-2"
+                label={`Remove time ${index + 1}`}
+                color="muted"
+                onPress={() => remove(index)}
+              />
+            </View>
           )}
         </View>
       ))}

@@ -3,12 +3,12 @@ import { shiftEndpoints } from '@rotaloom/core/contract/shifts';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, ButtonRow, Card, DetailRow } from '@/components/common';
-import { useOpenShift } from '@/components/openShifts/useOpenShift';
-import { useApiQuery, useAppNavigation, useNow } from '@/hooks';
+import { Badge, Card, DetailRow, Text, Touchable } from '@/components/common';
+import { useApiQuery, useNow } from '@/hooks';
 import { formatTimeRange } from '@/utils/format';
 import { describeHeadline, getIssueBadge, getUrgencyBadge } from './coverText';
 import { FlaggedAssignmentRow } from './FlaggedAssignmentRow';
+import { VacancyButtons } from './VacancyButtons';
 
 interface CoverCardProps {
   shift: CoverShift;
@@ -35,43 +35,40 @@ function EligibleCountRow({ shift }: { shift: CoverShift }): ReactNode {
   );
 }
 
-function VacancyButtons({ shift, onOpen }: CoverCardProps): ReactNode {
-  const { navigate } = useAppNavigation();
-  const { setOpenMode, isPending } = useOpenShift(shift.id);
-  const { locationId, weekStart, rotaStatus, open } = shift;
+function ShiftDetails({ shift }: { shift: CoverShift }): ReactNode {
+  const isDraft = shift.rotaStatus === 'draft';
   return (
-    <View className="wide:w-80">
-      <ButtonRow>
-        {rotaStatus === 'draft' && (
-          <Button
-            label="Open rota"
-            variant="secondary"
-            size="small"
-            onPress={() => navigate('Rota', { locationId, weekStart })}
-          />
-        )}
-        {rotaStatus === 'published' && open === 'no' && (
-          <Button
-            label="Post to board"
-            variant="secondary"
-            size="small"
-            loading={isPending}
-            onPress={() => setOpenMode('first_come')}
-          />
-        )}
-        {rotaStatus === 'published' && open !== 'no' && (
-          <Button
-            label="Take off board"
-            variant="secondary"
-            size="small"
-            loading={isPending}
-            onPress={() => setOpenMode('no')}
-          />
-        )}
-        <Button label="Assign" size="small" onPress={onOpen} />
-      </ButtonRow>
-    </View>
+    <>
+      <DetailRow
+        icon="map-pin"
+        text={`${shift.locationName} · ${shift.jobName}`}
+      />
+      {isDraft && (
+        <DetailRow
+          icon="eye-off"
+          tone="warning"
+          text="This rota is not published yet"
+        />
+      )}
+      {!isDraft && shift.vacancyCount > 0 && shift.open !== 'no' && (
+        <DetailRow
+          icon="radio"
+          tone="accent"
+          text={
+            shift.open === 'first_come'
+              ? 'On the board, first come'
+              : 'On the board, you pick'
+          }
+        />
+      )}
+    </>
   );
+}
+
+function FlaggedAssignments({ shift }: { shift: CoverShift }): ReactNode {
+  return shift.flaggedAssignments.map((assignment) => (
+    <FlaggedAssignmentRow key={assignment.id} assignment={assignment} />
+  ));
 }
 
 export function CoverCard({
@@ -80,10 +77,8 @@ export function CoverCard({
   onOpen,
 }: CoverCardProps): ReactNode {
   const now = useNow();
-  const issueBadge = getIssueBadge(shift);
-  const badge = prominent ? getUrgencyBadge(shift, now) : issueBadge;
+  const badge = prominent ? getUrgencyBadge(shift, now) : getIssueBadge(shift);
   const hasVacancy = shift.vacancyCount > 0;
-  const isDraft = shift.rotaStatus === 'draft';
   return (
     <Card
       testID="cover-shift"
@@ -97,36 +92,41 @@ export function CoverCard({
       onPress={onOpen}
       actions={
         <>
-          {shift.flaggedAssignments.map((assignment) => (
-            <FlaggedAssignmentRow key={assignment.id} assignment={assignment} />
-          ))}
-          {hasVacancy && <VacancyButtons shift={shift} onOpen={onOpen} />}
+          <FlaggedAssignments shift={shift} />
+          {hasVacancy && <VacancyButtons shift={shift} onAssign={onOpen} />}
         </>
       }
     >
-      <DetailRow
-        icon="map-pin"
-        text={`${shift.locationName} · ${shift.jobName}`}
-      />
+      <ShiftDetails shift={shift} />
       {hasVacancy && prominent && <EligibleCountRow shift={shift} />}
-      {isDraft && (
-        <DetailRow
-          icon="eye-off"
-          tone="warning"
-          text="This rota is not published yet"
-        />
-      )}
-      {hasVacancy && !isDraft && shift.open !== 'no' && (
-        <DetailRow
-          icon="radio"
-          tone="accent"
-          text={
-            shift.open === 'first_come'
-              ? 'On the board, first come'
-              : 'On the board, you pick'
-          }
-        />
-      )}
+    </Card>
+  );
+}
+
+/** The card as one line, for a wide window. */
+export function CoverRow({
+  shift,
+  onOpen,
+}: Omit<CoverCardProps, 'prominent'>): ReactNode {
+  const badge = getIssueBadge(shift);
+  return (
+    <Card testID="cover-shift" tone={badge.tone}>
+      <View className="-my-1 flex-row items-center gap-4">
+        <Touchable
+          onPress={() => onOpen()}
+          className="min-h-11 flex-1 flex-row items-center gap-4"
+        >
+          <Text variant="title">{formatTimeRange(shift, shift.timeZone)}</Text>
+          <View className="flex-1 gap-1">
+            <ShiftDetails shift={shift} />
+          </View>
+          <Badge {...badge} />
+        </Touchable>
+        {shift.vacancyCount > 0 && (
+          <VacancyButtons shift={shift} onAssign={onOpen} />
+        )}
+      </View>
+      <FlaggedAssignments shift={shift} />
     </Card>
   );
 }

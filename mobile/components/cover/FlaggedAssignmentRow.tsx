@@ -56,7 +56,7 @@ export function FlaggedAssignmentRow({
 }): ReactNode {
   const isDropout = assignment.issue === 'dropout';
   return (
-    <View className="flex-row items-center gap-2 border-t border-border pb-1 pt-3">
+    <View className="flex-row items-center gap-2 border-t border-border pb-1 pt-3 wide:mt-1">
       <Avatar name={assignment.displayName} size="small" />
       <View className="flex-1">
         <Text variant="label">{assignment.displayName}</Text>

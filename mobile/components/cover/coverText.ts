@@ -66,6 +66,6 @@ export function describeAssignmentIssue({
     case 'unanswered':
       return 'Has not answered';
     case 'at_risk':
-      return `Needs ${describeList(missingTypeNames)}`;
+      return `No valid ${describeList(missingTypeNames)}`;
   }
 }

@@ -19,19 +19,19 @@ export function ManagerOverview(): ReactNode {
         <Figure
           value={dashboard?.vacancyCount ?? '–'}
           label="Open places"
-          tone="accent"
+          tone={dashboard?.vacancyCount ? 'accent' : 'neutral'}
           onPress={() => navigate('CoverBoard', { issue: 'vacancy' })}
         />
         <Figure
           value={dashboard ? approvalCount : '–'}
           label="To approve"
-          tone="warning"
+          tone={approvalCount ? 'warning' : 'neutral'}
           onPress={() => navigate('Approvals', { tab: firstPendingTab })}
         />
         <Figure
           value={dashboard?.expiringDocumentCount ?? '–'}
           label="Expiring soon"
-          tone="danger"
+          tone={dashboard?.expiringDocumentCount ? 'danger' : 'neutral'}
           onPress={() => navigate('Compliance', { status: 'expiring' })}
         />
       </Grid>

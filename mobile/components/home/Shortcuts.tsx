@@ -36,10 +36,10 @@ const SHORTCUTS: Shortcut[] = [
     roles: ['admin'],
   },
   {
-    label: 'Auto-fill',
-    icon: 'zap',
+    label: 'Cover board',
+    icon: 'life-buoy',
     tone: 'accent',
-    destination: { name: 'AutoFill' },
+    destination: { name: 'CoverBoard' },
     roles: ['manager'],
   },
   {
@@ -57,10 +57,10 @@ const SHORTCUTS: Shortcut[] = [
     roles: MANAGER_ROLES,
   },
   {
-    label: 'Week overview',
-    icon: 'grid',
+    label: 'Auto-fill',
+    icon: 'zap',
     tone: 'info',
-    destination: { name: 'WeekOverview' },
+    destination: { name: 'AutoFill' },
     roles: MANAGER_ROLES,
   },
   {

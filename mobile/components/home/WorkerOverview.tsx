@@ -87,7 +87,7 @@ export function WorkerOverview(): ReactNode {
         <Figure
           value={dueDocumentCount}
           label="To upload"
-          tone={dueDocumentCount > 0 ? 'danger' : 'success'}
+          tone={dueDocumentCount > 0 ? 'danger' : 'neutral'}
           onPress={() => navigate('Documents')}
         />
       </Grid>

@@ -1,15 +1,8 @@
 import type { LocationWeek } from '@rotaloom/core/contract/weekOverview';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  Card,
-  Checkbox,
-  Text,
-  type BadgeProps,
-  type Tone,
-} from '@/components/common';
-import { countFilled } from './locationWeeks';
-import { Legend, StackedBar } from './StackedBar';
+import { Card, Checkbox, Text, type BadgeProps } from '@/components/common';
+import { FillSummary } from './FillSummary';
 
 const STATUS_BADGES = {
   empty: { label: 'Not started', tone: 'warning' },
@@ -22,35 +15,6 @@ interface LocationWeekRowProps {
   selected: boolean;
   onToggle: () => void;
   onPress: () => void;
-}
-
-function FillSummary({ week }: { week: LocationWeek }): ReactNode {
-  const { headcount, acceptedCount, offeredCount, draftCount } = week;
-  const filledCount = countFilled(week);
-  const segments: { label: string; value: number; tone: Tone }[] = [
-    {
-      label: `${acceptedCount} accepted`,
-      value: acceptedCount,
-      tone: 'success',
-    },
-    { label: `${offeredCount} offered`, value: offeredCount, tone: 'info' },
-    { label: `${draftCount} in draft`, value: draftCount, tone: 'neutral' },
-  ];
-  return (
-    <>
-      <Text color="muted">
-        {`${filledCount} of ${headcount} filled`}
-        {filledCount < headcount && (
-          <Text
-            weight="semibold"
-            color="accent"
-          >{` · ${headcount - filledCount} open`}</Text>
-        )}
-      </Text>
-      <StackedBar segments={segments} maxValue={headcount} />
-      <Legend entries={segments.filter(({ value }) => value > 0)} />
-    </>
-  );
 }
 
 export function LocationWeekRow({

@@ -11,7 +11,7 @@ import { CopyWeekDialog } from '@/components/rota/CopyWeekDialog';
 import { SkippedDialog, type Outcome } from '@/components/rota/SkippedDialog';
 import { useApiMutation, useDisclosure, useToast } from '@/hooks';
 import { useStartAutoFill } from '@/hooks/useStartAutoFill';
-import { countFilled, listLocationIds } from './locationWeeks';
+import { listLocationIds } from './locationWeeks';
 import { PublishWeekButton } from './PublishWeekButton';
 
 interface WeekActionsProps {
@@ -55,7 +55,7 @@ export function WeekActions({
             variant="secondary"
             loading={isStarting}
             disabled={selectedWeeks.every(
-              (week) => countFilled(week) === week.headcount,
+              (week) => week.upcomingVacancyCount === 0,
             )}
             onPress={() => startAutoFill(scope)}
           />

@@ -1,10 +1,13 @@
-import type { LocationWeek } from '@rotaloom/core/contract/weekOverview';
+import type {
+  FillCounts,
+  LocationWeek,
+} from '@rotaloom/core/contract/weekOverview';
 
 export function countFilled({
   draftCount,
   offeredCount,
   acceptedCount,
-}: LocationWeek): number {
+}: FillCounts): number {
   return draftCount + offeredCount + acceptedCount;
 }
 

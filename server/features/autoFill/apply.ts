@@ -17,7 +17,7 @@ import { toSkippedShift } from '../rotas/skippedItems';
 import { refreshBoard } from '../shifts/board';
 import { loadDeclinerIds } from './decliners';
 import {
-  selectAppliedDrafts,
+  buildAppliedDraftsQuery,
   selectPreviewShifts,
   type PreviewShift,
 } from './preview';
@@ -145,7 +145,7 @@ export async function undoRun(
   assertRunStatus(run, 'applied');
   const drafts = await lockAssignments(
     context,
-    selectAppliedDrafts(context, runId),
+    await buildAppliedDraftsQuery(context, runId),
   );
   if (drafts.length === 0)
     throw new ConflictError(

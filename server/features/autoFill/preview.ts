@@ -14,6 +14,7 @@ import {
   type SelectQueryBuilder,
 } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
+import { matchAnyId } from '../../platform/database/bulk';
 import { countRows, fetchPage } from '../../platform/database/pagination';
 import type {
   AutoFillShifts,
@@ -38,16 +39,23 @@ export function selectPreviewShifts(
     .where('autoFillId', '=', runId);
 }
 
-/** The assignments that applying the run created, and that have not been offered or cancelled since. */
-export function selectAppliedDrafts(
+/**
+ * Selects the assignments that applying the run created and that are still drafts. The ids are
+ * read first, because a join to them is quadratic until the new rows have statistics.
+ */
+export async function buildAppliedDraftsQuery(
   context: MemberContext,
   runId: string,
-): AssignmentSelect {
+): Promise<AssignmentSelect> {
+  const { assignmentIds } = await context.db
+    .selectFrom('autoFills')
+    .select('assignmentIds')
+    .where('orgId', '=', context.orgId)
+    .where('id', '=', runId)
+    .executeTakeFirstOrThrow();
   return selectAssignments(context)
     .where('status', '=', 'draft')
-    .where(
-      sql<boolean>`id in (select unnest(assignment_ids) from auto_fills where org_id = ${context.orgId} and id = ${runId})`,
-    );
+    .where(matchAnyId('id', assignmentIds));
 }
 
 /** A subquery, because a new run's rows have no statistics yet and a join can then be planned badly. */
@@ -101,7 +109,10 @@ export async function getRunDetail(
         ? await loadTotals(context, runId)
         : null,
     draftCount: isApplied
-      ? await countRows(context.db, selectAppliedDrafts(context, runId))
+      ? await countRows(
+          context.db,
+          await buildAppliedDraftsQuery(context, runId),
+        )
       : 0,
   };
 }

@@ -74,7 +74,10 @@ export async function listCoverShifts(
   context: MemberContext,
   { cursor, issue, ...scope }: CoverQuery,
 ): Promise<Page<CoverShift>> {
-  const issues = issue ? [issue] : COVER_ISSUES;
+  // A dropout implies a vacancy, so the unfiltered list need not test for one.
+  const issues = issue
+    ? [issue]
+    : COVER_ISSUES.filter((kind) => kind !== 'dropout');
   const query = selectUpcomingShifts(context)
     .select(selectVacancyCount().as('vacancyCount'))
     .where(await buildScopeCondition(context, scope))

@@ -282,6 +282,28 @@ describe('the week overview', () => {
     ]);
   });
 
+  it('totals each upcoming week that has shifts', async () => {
+    await draftAtBothLocations();
+    await createPublishedShift(agency, { start: '2027-01-04T08:00:00.000Z' });
+    await createShift(agency, { start: '2027-01-25T09:00:00.000Z' });
+    expect(
+      (await agency.admin.call(weekOverviewEndpoints.listUpcoming)).weeks,
+    ).toMatchObject([
+      {
+        weekStart: '2027-01-04',
+        headcount: 1,
+        upcomingVacancyCount: 0,
+        draftRotaCount: 0,
+      },
+      {
+        weekStart: '2027-01-11',
+        headcount: 2,
+        draftCount: 2,
+        draftRotaCount: 2,
+      },
+    ]);
+  });
+
   it('copies last week at several locations', async () => {
     const locationIds = await draftAtBothLocations();
     await agency.admin.call(weekOverviewEndpoints.copyLastWeek, {

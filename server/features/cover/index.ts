@@ -4,7 +4,8 @@ import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
 import { countCoverIssues, listCoverShifts } from './board';
 import { nudgeAssignee } from './nudges';
-import { copyWeek, listLocationWeeks, publishWeek } from './weekOverview';
+import { copyWeek, publishWeek } from './weekActions';
+import { listLocationWeeks, listUpcomingWeeks } from './weekOverview';
 
 export const coverFeature: Feature = {
   routes: [
@@ -21,6 +22,9 @@ export const coverFeature: Feature = {
     defineRoute(weekOverviewEndpoints.list, (context, { query }) =>
       listLocationWeeks(context, query),
     ),
+    defineRoute(weekOverviewEndpoints.listUpcoming, async (context) => ({
+      weeks: await listUpcomingWeeks(context),
+    })),
     defineRoute(weekOverviewEndpoints.copyLastWeek, (context, { body }) =>
       copyWeek(context, body),
     ),

@@ -1,11 +1,16 @@
 import type { Page } from '@rotaloom/core/contract/pagination';
 import type {
+  FillCounts,
   LocationWeek,
-  WeekCopyResult,
-  WeekPublishResult,
+  UpcomingWeek,
   WeekScope,
 } from '@rotaloom/core/contract/weekOverview';
-import { addDays, type PlainDate } from '@rotaloom/core/rules/time';
+import {
+  addDays,
+  getLocalDate,
+  getWeekStart,
+  type PlainDate,
+} from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import {
   assertManagesLocation,
@@ -13,25 +18,19 @@ import {
 } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { assertRecordsExist } from '../../platform/actions/records';
-import { lockStructureShared } from '../../platform/actions/structureLock';
 import { matchAnyId } from '../../platform/database/bulk';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
-import { ensureRotas } from '../rotas/createRotas';
-import { copyLastWeek } from '../rotas/fillSources';
-import { publishRotas } from '../rotas/publishRotas';
 
-type RotaTotals = Omit<
-  LocationWeek,
-  'locationId' | 'locationName' | 'hasPreviousShifts'
->;
+const UPCOMING_WEEK_COUNT = 3;
 
-const MISSING_ROTA_TOTALS: RotaTotals = {
+const EMPTY_WEEK = {
   status: null,
   headcount: 0,
   draftCount: 0,
   offeredCount: 0,
   acceptedCount: 0,
+  upcomingVacancyCount: 0,
 };
 
 export async function assertManagesLocations(
@@ -56,7 +55,7 @@ export function selectManagedLocations(
 }
 
 /** Leaves out rotas that have no uncancelled shift. */
-function selectRotasWithShifts(
+export function selectRotasWithShifts(
   { db, orgId }: MemberContext,
   { weekStart, locationIds }: WeekScope,
 ): SelectQueryBuilder<DB, 'rotas', { id: string; locationId: string }> {
@@ -71,22 +70,71 @@ function selectRotasWithShifts(
     );
 }
 
-/** A lateral table expression of one row. Needs `rotas` in the query. */
-function selectRotaCounts(): RawBuilder<Omit<RotaTotals, 'status'>> {
+/** A lateral table expression with a row for each uncancelled shift. Needs `rotas` in the query. */
+function selectShiftCounts(): RawBuilder<object> {
   return sql`(
-    select sum(headcount) as headcount, sum(drafts)::integer as draft_count,
-      sum(offered)::integer as offered_count, sum(accepted)::integer as accepted_count
+    select headcount, start, drafts, offered, accepted
     from shifts, lateral (
       select count(*) filter (where status = 'draft') as drafts,
         count(*) filter (where status = 'offered') as offered,
         count(*) filter (where status = 'accepted') as accepted
       from assignments where org_id = shifts.org_id and shift_id = shifts.id
-    ) as shift_counts
+    ) as assignment_counts
     where org_id = rotas.org_id and rota_id = rotas.id and not cancelled
   )`;
 }
 
-async function listCopyableLocationIds(
+/** An aggregate query, for the caller to filter and group by columns of `rotas`. */
+function selectFillCounts({
+  db,
+  orgId,
+  now,
+}: MemberContext): SelectQueryBuilder<
+  DB & { counts: object },
+  'rotas' | 'counts',
+  FillCounts
+> {
+  return db
+    .selectFrom('rotas')
+    .crossJoinLateral(selectShiftCounts().as('counts'))
+    .select([
+      sql<number>`sum(headcount)`.as('headcount'),
+      sql<number>`sum(drafts)::integer`.as('draftCount'),
+      sql<number>`sum(offered)::integer`.as('offeredCount'),
+      sql<number>`sum(accepted)::integer`.as('acceptedCount'),
+      sql<number>`sum(case when start > ${now} then headcount - drafts - offered - accepted else 0 end)::integer`.as(
+        'upcomingVacancyCount',
+      ),
+    ])
+    .where('orgId', '=', orgId);
+}
+
+export function listUpcomingWeeks(
+  context: MemberContext,
+): Promise<UpcomingWeek[]> {
+  const firstWeekStart = getWeekStart(
+    getLocalDate(context.now, context.organisation.timeZone),
+  );
+  return selectFillCounts(context)
+    .select([
+      'weekStart',
+      sql<number>`count(distinct id) filter (where status = 'draft')`.as(
+        'draftRotaCount',
+      ),
+    ])
+    .where('weekStart', '>=', firstWeekStart)
+    .where('weekStart', '<', addDays(firstWeekStart, 7 * UPCOMING_WEEK_COUNT))
+    .where(
+      'locationId',
+      'in',
+      selectManagedLocations(context).clearSelect().select('id'),
+    )
+    .groupBy('weekStart')
+    .orderBy('weekStart')
+    .execute();
+}
+
+export async function listCopyableLocationIds(
   context: MemberContext,
   { weekStart, locationIds }: WeekScope,
 ): Promise<string[]> {
@@ -113,55 +161,21 @@ export async function listLocationWeeks(
     locationIds: page.items.map((location) => location.id),
   };
   const [rotas, copyableIds] = await Promise.all([
-    selectRotasWithShifts(context, scope)
-      .crossJoinLateral(selectRotaCounts().as('counts'))
-      .select('rotas.status')
-      .selectAll('counts')
+    selectFillCounts(context)
+      .select(['locationId', 'status'])
+      .where('weekStart', '=', weekStart)
+      .where(matchAnyId('locationId', scope.locationIds))
+      .groupBy(['locationId', 'status'])
       .execute(),
     listCopyableLocationIds(context, scope),
   ]);
   return {
     ...page,
     items: page.items.map(({ id, name }) => ({
-      ...(rotas.find((rota) => rota.locationId === id) ?? MISSING_ROTA_TOTALS),
+      ...(rotas.find((rota) => rota.locationId === id) ?? EMPTY_WEEK),
       locationId: id,
       locationName: name,
       hasPreviousShifts: copyableIds.includes(id),
     })),
-  };
-}
-
-export async function copyWeek(
-  context: MemberContext,
-  { withPeople, ...scope }: WeekScope & { withPeople: boolean },
-): Promise<WeekCopyResult> {
-  await assertManagesLocations(context, scope.locationIds);
-  await lockStructureShared(context);
-  const locationIds = await listCopyableLocationIds(context, scope);
-  const rotas = await ensureRotas(
-    context,
-    locationIds.map((locationId) => ({
-      locationId,
-      weekStart: scope.weekStart,
-    })),
-  );
-  const { createdShiftIds, skipped } = await copyLastWeek(context, rotas, {
-    withPeople,
-  });
-  return { createdCount: createdShiftIds.length, skipped };
-}
-
-export async function publishWeek(
-  context: MemberContext,
-  scope: WeekScope,
-): Promise<WeekPublishResult> {
-  await assertManagesLocations(context, scope.locationIds);
-  const rotas = await selectRotasWithShifts(context, scope).execute();
-  return {
-    ...(await publishRotas(
-      context,
-      rotas.map((rota) => rota.id),
-    )),
-    rotaCount: rotas.length,
   };
 }

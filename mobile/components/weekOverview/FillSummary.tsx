@@ -1,0 +1,34 @@
+import type { FillCounts } from '@rotaloom/core/contract/weekOverview';
+import type { ReactNode } from 'react';
+import { Text, type Tone } from '@/components/common';
+import { countFilled } from './locationWeeks';
+import { Legend, StackedBar } from './StackedBar';
+
+export function FillSummary({ week }: { week: FillCounts }): ReactNode {
+  const { headcount, acceptedCount, offeredCount, draftCount } = week;
+  const filledCount = countFilled(week);
+  const segments: { label: string; value: number; tone: Tone }[] = [
+    {
+      label: `${acceptedCount} accepted`,
+      value: acceptedCount,
+      tone: 'success',
+    },
+    { label: `${offeredCount} offered`, value: offeredCount, tone: 'info' },
+    { label: `${draftCount} in draft`, value: draftCount, tone: 'neutral' },
+  ];
+  return (
+    <>
+      <Text color="muted">
+        {`${filledCount} of ${headcount} filled`}
+        {filledCount < headcount && (
+          <Text
+            weight="semibold"
+            color="accent"
+          >{` · ${headcount - filledCount} open`}</Text>
+        )}
+      </Text>
+      <StackedBar segments={segments} maxValue={headcount} />
+      <Legend entries={segments.filter(({ value }) => value > 0)} />
+    </>
+  );
+}
