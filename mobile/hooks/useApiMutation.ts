@@ -14,7 +14,7 @@ import { useApi } from './useApi';
 
 type MutationInput<E extends Endpoint> = ApiInput<E> & UploadOptions;
 
-export interface ApiMutation<E extends Endpoint> {
+interface ApiMutation<E extends Endpoint> {
   /** For a button: a failure shows as a toast. */
   mutate: (
     input: MutationInput<E>,

@@ -27,18 +27,11 @@ export function useQueuedActions(): readonly QueuedAction[] {
   return useSyncExternalStore(queue.subscribe, queue.getActions);
 }
 
-/** The unsent actions on one record, oldest first. */
-export function usePendingActions(
-  recordId: string | undefined,
-): QueuedAction[] {
-  return useQueuedActions().filter(
-    (action) => action.recordId === recordId && action.status !== 'rejected',
-  );
-}
-
 /** The newest unsent action on one record. */
 export function usePendingAction(
   recordId: string | undefined,
 ): QueuedAction | undefined {
-  return usePendingActions(recordId).at(-1);
+  return useQueuedActions().findLast(
+    (action) => action.recordId === recordId && action.status !== 'rejected',
+  );
 }

@@ -26,7 +26,7 @@ export interface QueuedAction extends ActionSummary {
   errorMessage?: string;
 }
 
-export interface QueueTransport {
+interface QueueTransport {
   sendAction(action: QueuedAction): Promise<unknown>;
   /** Reloads the data that `action` affects. */
   refreshData(action: QueuedAction): Promise<void>;

@@ -5,9 +5,9 @@ import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateTimeInput, SelectInput, TextField } from '@/components/common';
-import { FormSheet, ReasonDialog } from '@/components/modals';
+import { FormSheet, ReasonDialog, Sheet } from '@/components/modals';
 import { RouteFrame } from '@/components/shell/RouteFrame';
-import { useApiForm, useApiMutation } from '@/hooks';
+import { useApiForm, useApiMutation, useDisclosure } from '@/hooks';
 import { ConnectionError } from '@/services/apiErrors';
 import { FakeApiClient } from './fakeApiClient';
 import { pressButton, renderScreen } from './renderScreen';
@@ -86,6 +86,20 @@ describe('a form', () => {
     await pressButton('Discard');
     expect(onClose).toHaveBeenCalled();
   });
+});
+
+test('a sheet that replaces another is presented', async () => {
+  function SheetSequence() {
+    const second = useDisclosure();
+    return second.isOpen ? (
+      <Sheet key="second" title="Second" onClose={second.close} />
+    ) : (
+      <Sheet title="First" onClose={second.open} />
+    );
+  }
+  await renderScreen(<SheetSequence />);
+  await pressButton('Close');
+  expect(await screen.findByText('Second')).toBeOnTheScreen();
 });
 
 test('a reason dialog requires a reason', async () => {

@@ -42,14 +42,12 @@ async function chooseFile(
   overrides: Partial<ImportResult> = {},
   sizeBytes = 100,
 ) {
-  jest
-    .mocked(pickFile)
-    .mockResolvedValue({
-      uri: 'file:///staff.csv',
-      name: 'staff.csv',
-      mimeType: 'text/csv',
-      sizeBytes,
-    });
+  jest.mocked(pickFile).mockResolvedValue({
+    uri: 'file:///staff.csv',
+    name: 'staff.csv',
+    mimeType: 'text/csv',
+    sizeBytes,
+  });
   const api = new FakeApiClient()
     .stubResponse(importEndpoints.members, { ...PREVIEW, ...overrides })
     .stubResponse(memberEndpoints.countUnsentInvitations, { unsentCount: 2 });

@@ -4,7 +4,7 @@ import { TONE_CLASSES, type Tone } from '@/theme/tones';
 import { joinClasses } from '@/utils/classNames';
 import { Text } from './Text';
 
-export interface Bar {
+interface Bar {
   label: string;
   value: number;
   /** `value` as the user reads it, such as "£1,204.00". */

@@ -16,60 +16,66 @@ interface ToggleProps {
   disabled?: boolean;
 }
 
-function ToggleLabel({
-  label,
-  hint,
-}: Pick<ToggleProps, 'label' | 'hint'>): ReactNode {
-  return (
-    <View className="shrink grow">
-      <Text variant="lead">{label}</Text>
-      {hint ? <Text color="muted">{hint}</Text> : null}
-    </View>
-  );
-}
-
-export function Switch({
+function ToggleRow({
+  role,
+  leading,
+  trailing,
   label,
   hint,
   hideLabel,
   value,
   onChange,
   disabled,
-}: ToggleProps): ReactNode {
-  const { colors } = useTheme();
+}: ToggleProps & {
+  role: 'switch' | 'checkbox';
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}): ReactNode {
   return (
     <Touchable
-      role="switch"
+      role={role}
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
       disabled={disabled}
       onPress={() => onChange(!value)}
       className={joinClasses(
-        'min-h-11 flex-row items-center gap-3',
+        'min-h-11 min-w-11 flex-row items-center justify-center gap-3',
         disabled && 'opacity-50',
       )}
     >
-      {!hideLabel && <ToggleLabel label={label} hint={hint} />}
-      {Platform.OS === 'web' ? (
-        <View
-          className={joinClasses(
-            'w-11 rounded-full p-0.5',
-            value ? 'items-end bg-primary' : 'items-start bg-neutral',
-          )}
-        >
-          <View className="h-[22px] w-[22px] rounded-full bg-on-primary" />
-        </View>
-      ) : (
-        <View aria-hidden pointerEvents="none">
-          <NativeSwitch
-            value={value}
-            trackColor={{ true: colors.primary, false: colors.neutral }}
-            thumbColor={colors['on-primary']}
-          />
+      {leading}
+      {!hideLabel && (
+        <View className="shrink grow">
+          <Text variant="lead">{label}</Text>
+          {hint ? <Text color="muted">{hint}</Text> : null}
         </View>
       )}
+      {trailing}
     </Touchable>
+  );
+}
+
+/** react-native-web's switch is a focusable input, which cannot be nested in the row's control. */
+function SwitchMark({ checked }: { checked: boolean }): ReactNode {
+  const { colors } = useTheme();
+  return Platform.OS === 'web' ? (
+    <View
+      className={joinClasses(
+        'w-11 rounded-full p-0.5',
+        checked ? 'items-end bg-primary' : 'items-start bg-neutral',
+      )}
+    >
+      <View className="h-[22px] w-[22px] rounded-full bg-on-primary" />
+    </View>
+  ) : (
+    <View aria-hidden pointerEvents="none">
+      <NativeSwitch
+        value={checked}
+        trackColor={{ true: colors.primary, false: colors.neutral }}
+        thumbColor={colors['on-primary']}
+      />
+    </View>
   );
 }
 
@@ -86,30 +92,22 @@ export function CheckMark({ checked }: { checked: boolean }): ReactNode {
   );
 }
 
-export function Checkbox({
-  label,
-  hint,
-  hideLabel,
-  value,
-  onChange,
-  disabled,
-}: ToggleProps): ReactNode {
+export function Switch(props: ToggleProps): ReactNode {
   return (
-    <Touchable
+    <ToggleRow
+      {...props}
+      role="switch"
+      trailing={<SwitchMark checked={props.value} />}
+    />
+  );
+}
+
+export function Checkbox(props: ToggleProps): ReactNode {
+  return (
+    <ToggleRow
+      {...props}
       role="checkbox"
-      aria-label={label}
-      aria-checked={value}
-      accessibilityHint={hint}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      className={joinClasses(
-        'min-h-11 min-w-11 flex-row items-center gap-3',
-        hideLabel && 'justify-center',
-        disabled && 'opacity-50',
-      )}
-    >
-      <CheckMark checked={value} />
-      {!hideLabel && <ToggleLabel label={label} hint={hint} />}
-    </Touchable>
+      leading={<CheckMark checked={props.value} />}
+    />
   );
 }

@@ -1,15 +1,14 @@
 export { TONE_CLASSES, type Tone } from '@/theme/tones';
 export { Avatar } from './Avatar';
 export { Badge, CountBadge, type BadgeProps } from './Badge';
-export { BarChart, type Bar } from './BarChart';
-export { Button, ButtonRow, type Action } from './Button';
+export { BarChart } from './BarChart';
+export { Button, ButtonRow } from './Button';
 export { Card, FormCard } from './Card';
 export { DetailRow, Divider, ValueRow } from './DetailRow';
 export { ChoiceField, SwitchField, WeekdaysField } from './fields/ChoiceFields';
 export { DateField, TimeField } from './fields/DateTimeFields';
 export { DateTimeInput } from './fields/DateTimeInput';
-export { FieldFrame, PickerButton } from './fields/FieldFrame';
-export { Input } from './fields/Input';
+export { FieldFrame } from './fields/FieldFrame';
 export {
   MultiSelectField,
   SelectField,

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { ToastOutlet } from '@/components/common/ToastOutlet';
 import { joinClasses } from '@/utils/classNames';
+import { useIsPresentable } from './useIsPresentable';
 
 interface ModalFrameProps extends PropsWithChildren {
   label: string;
@@ -21,9 +22,10 @@ export function ModalFrame({
 }: ModalFrameProps): ReactNode {
   // A link or the browser's Back button can change the route while a modal is open.
   const isRouteFocused = useIsFocused();
+  const isPresentable = useIsPresentable();
   return (
     <Modal
-      visible={isRouteFocused}
+      visible={isRouteFocused && isPresentable}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -2,6 +2,6 @@ export { ActionSheet, type SheetAction } from './ActionSheet';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Dialog } from './Dialog';
 export { FormSheet } from './FormSheet';
-export { OptionPicker, type Option, type OptionSource } from './OptionPicker';
+export { OptionPicker, type Option } from './OptionPicker';
 export { ReasonDialog } from './ReasonDialog';
 export { Sheet } from './Sheet';
