@@ -86,7 +86,7 @@ export async function createAgency(
     ...details
   }: Partial<NewMember> = {}): Promise<TestMember> {
     const user = await createUser(server, email, orgId);
-    const { id } = await admin.call(memberEndpoints.invite, {
+    const member = await admin.call(memberEndpoints.invite, {
       body: {
         ...details,
         email: user.email,
@@ -98,7 +98,10 @@ export async function createAgency(
       },
     });
     await user.call(organisationEndpoints.join, { params: { id: orgId } });
-    return Object.assign(user, { id, displayName });
+    return Object.assign(user, {
+      id: member.id,
+      displayName: member.displayName,
+    });
   }
 
   return { id: orgId, admin, locationId, jobId, addMember };
