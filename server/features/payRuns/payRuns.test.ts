@@ -290,6 +290,29 @@ describe('payroll files', () => {
     },
   );
 
+  test('erasure removes the name from both files and keeps the amounts', async () => {
+    await admin.patch('/organisation', {
+      fileRetentionYears: 1,
+      nameRetentionYears: 1,
+    });
+    await createClient(agency);
+    await createApprovedTimesheet(agency, worker);
+    const payRun = await createPayRun();
+    const chargeRun = await createChargeRun();
+    await admin.delete(`/members/${worker.id}`);
+    await server.setTime('2028-02-01T09:00:00Z');
+    await server.runNightlyJob();
+    const records = [
+      ...(await downloadRecords(`/pay-runs/${payRun.id}/export`)),
+      ...(await downloadRecords(`/charge-runs/${chargeRun.id}/export`)),
+    ];
+    expect(records).toMatchObject([
+      { 'Payroll ID': '', Amount: '96.00' },
+      { Amount: '160.00' },
+    ]);
+    expect(JSON.stringify(records)).not.toContain('Ann Ash');
+  });
+
   test('Sage gets quantity 1 where rounded hours × rate would miss the amount', async () => {
     await admin.patch('/pay-codes', { basic: '101' });
     await createApprovedTimesheet(agency, worker);
