@@ -27,9 +27,7 @@ function EligibleCountRow({ shift }: { shift: CoverShift }): ReactNode {
     <DetailRow
       icon="users"
       text={
-        data
-          ? `${vacancies} · ${data.total || 'nobody'} eligible and free`
-          : vacancies
+        data ? `${vacancies} · ${data.total || 'nobody'} eligible` : vacancies
       }
     />
   );
