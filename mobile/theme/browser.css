@@ -28,6 +28,11 @@
   outline: none;
 }
 
+/* Vendor prefixing turns Tailwind's placeholder reset into a grey colour on the empty input itself. */
+:root :placeholder-shown {
+  color: var(--color-foreground);
+}
+
 @keyframes entrance {
   from {
     opacity: 0;

@@ -17,17 +17,17 @@ import { formatDateTime, getDeviceTimeZone, getToday } from '@/utils/format';
 import { Button, ButtonRow } from './Button';
 import { Notice } from './Notice';
 
+const STALLED_MESSAGE =
+  'The server keeps failing on this. Anything you did after it is waiting.';
+
 function FailedActionNotice({ action }: { action: QueuedAction }): ReactNode {
   const queue = useQueue();
   const isStalled = action.status === 'stalled';
   return (
     <Notice
       tone="danger"
-      title={`${action.label} didn’t go through · ${action.description}`}
-      message={
-        action.errorMessage ??
-        'The server keeps failing on this. Anything you did after it is waiting.'
-      }
+      title={`${action.label} didn’t go through`}
+      message={`${action.description}. ${action.errorMessage ?? STALLED_MESSAGE}`}
     >
       <ButtonRow>
         <Button
