@@ -42,7 +42,7 @@ export async function eraseContactDetails(
     .execute();
   for (const table of [
     'notifications',
-    'notificationPreferences',
+    'channelPreferences',
     'mailOutbox',
     'idempotencyKeys',
     'timeOff',

@@ -11,7 +11,7 @@ export async function getPreferences({
   actor,
 }: MemberContext): Promise<{ preferences: NotificationPreference[] }> {
   const rows = await db
-    .selectFrom('notificationPreferences')
+    .selectFrom('channelPreferences')
     .select(['category', 'push', 'mail'])
     .where('orgId', '=', orgId)
     .where('memberId', '=', actor.id)
@@ -28,7 +28,7 @@ export async function updatePreference(
   changes: { category: NotificationCategory; push?: boolean; mail?: boolean },
 ): Promise<{ preferences: NotificationPreference[] }> {
   await context.db
-    .insertInto('notificationPreferences')
+    .insertInto('channelPreferences')
     .values({ ...changes, orgId: context.orgId, memberId: context.actor.id })
     .onConflict((conflict) =>
       conflict.columns(['orgId', 'memberId', 'category']).doUpdateSet(changes),

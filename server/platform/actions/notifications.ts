@@ -34,7 +34,7 @@ export async function insertNotifications(
 ): Promise<void> {
   const memberIds = notifications.map((notification) => notification.memberId);
   const preferences = await db
-    .selectFrom('notificationPreferences')
+    .selectFrom('channelPreferences')
     .select(['memberId', 'category', 'push', 'mail'])
     .where('orgId', '=', orgId)
     .where(matchAnyId('memberId', memberIds))

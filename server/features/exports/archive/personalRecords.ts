@@ -145,9 +145,9 @@ const RECORD_LOADERS: Record<string, RecordLoader> = {
       .orderBy('sequence')
       .execute(),
 
-  notificationPreferences: ({ db, orgId }, memberId) =>
+  channelPreferences: ({ db, orgId }, memberId) =>
     db
-      .selectFrom('notificationPreferences')
+      .selectFrom('channelPreferences')
       .select(['category', 'push', 'mail'])
       .where((eb) => eb.and({ orgId, memberId }))
       .execute(),

@@ -62,7 +62,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index notifications_unread on notifications (org_id, member_id) where not read;
     create index notifications_to_mail on notifications (org_id) where mail_pending;
 
-    create table notification_preferences (
+    create table channel_preferences (
       org_id uuid not null,
       member_id uuid not null,
       category text not null,
