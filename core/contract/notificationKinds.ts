@@ -63,6 +63,7 @@ export const NOTIFICATION_KINDS = {
   pay_run_created: defineKind('Sent to payroll', 'pay', 'payRun'),
   shift_declined: defineKind('Cover needed', 'team', 'shift'),
   shift_claimed: defineKind('Open shift', 'team', 'shift'),
+  shift_swapped: defineKind('Shift swapped', 'team', 'shift'),
   booking_at_risk: defineKind('Booking at risk', 'team', 'member'),
   swap_pending_approval: defineKind('Swap to approve', 'team', 'swap'),
   document_submitted: defineKind('Document uploaded', 'team', 'upload'),

@@ -155,7 +155,7 @@ export const timesheetEndpoints = {
     path: '/assignments/:id/clock-in',
     summary: "Clock in on one's own shift",
     access: 'member',
-    topics: ['timesheets'],
+    topics: ['timesheets', 'swaps'],
     body: clockEventSchema,
     ...singleTimesheet,
   }),

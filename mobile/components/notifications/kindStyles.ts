@@ -83,6 +83,7 @@ const KIND_STYLE_OVERRIDES: Partial<
   shift_claimed: { icon: 'zap', tone: 'accent' },
   no_show_recorded: { icon: 'user-x', tone: 'danger' },
   booking_at_risk: { icon: 'alert-triangle', tone: 'danger' },
+  shift_swapped: { icon: 'repeat', tone: 'accent' },
   swap_pending_approval: { icon: 'repeat', tone: 'accent' },
   document_requested: { tone: 'warning' },
   document_expiring: { tone: 'warning' },

@@ -1,5 +1,6 @@
 import { ACTIVE_ASSIGNMENT_STATUSES } from '@rotaloom/core/rules/assignments';
 import type { PricingSnapshot } from '@rotaloom/core/rules/payTerms';
+import type { Instant } from '@rotaloom/core/rules/time';
 import {
   sql,
   type RawBuilder,
@@ -11,6 +12,8 @@ import type { Assignments, DB } from '../../platform/database/schema.generated';
 
 export interface AssignmentRow extends Selectable<Assignments> {
   pricingSnapshot: PricingSnapshot | null;
+  /** From the timesheet. A row that was just created has none. */
+  clockedInAt?: Instant | null;
 }
 
 export type AssignmentSelect = SelectQueryBuilder<
@@ -26,6 +29,11 @@ export function selectAssignments({
   return db
     .selectFrom('assignments')
     .selectAll('assignments')
+    .select(
+      sql<Instant | null>`(
+        select clocked_in_at from timesheets where org_id = assignments.org_id and id = assignments.id
+      )`.as('clockedInAt'),
+    )
     .where('assignments.orgId', '=', orgId)
     .$narrowType<{ pricingSnapshot: PricingSnapshot | null }>();
 }

@@ -27,12 +27,12 @@ export interface ReleasedAssignment extends AssignmentRow {
   shift: ShiftSummary;
 }
 
-/** Worked hours never vanish: only a no-show changes such an assignment. */
+/** Work starts with the shift or an earlier clock-in. From then only a no-show changes the assignment. */
 export function hasWorkStarted(
-  { status, start }: Pick<AssignmentRow, 'status' | 'start'>,
+  { status, start, clockedInAt }: AssignmentRow,
   now: Instant,
 ): boolean {
-  return status === 'accepted' && start <= now;
+  return status === 'accepted' && (start <= now || Boolean(clockedInAt));
 }
 
 /** A plain update, for a caller that holds the locks and has made the checks. */

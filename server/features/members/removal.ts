@@ -6,6 +6,7 @@ import { lockAssignments } from '../booking/locks';
 import { releaseAssignments } from '../booking/releaseAssignments';
 import { syncRequiredDocuments } from '../documents/sync';
 import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { announceOpenShifts } from '../openShifts/announcements';
 import { withdrawMemberClaims } from '../openShifts/closeClaims';
 import { cancelMemberSwaps } from '../swaps/closeSwaps';
 import { revokeAccess } from './access';
@@ -82,6 +83,10 @@ export async function removeMember(
   const released = await releaseAssignments(context, assignments, {
     notifyAssignees: false,
   });
+  await announceOpenShifts(
+    context,
+    released.map(({ shiftId }) => shiftId),
+  );
   if (member.status === 'active')
     await notifyManagers(
       context,

@@ -54,6 +54,19 @@ async function registerAnnouncements(
   return shifts.filter((shift) => newShiftIds.has(shift.id));
 }
 
+/** Makes the next `announceOpenShifts` treat these shifts as new. */
+export async function resetAnnouncements(
+  { db, orgId }: OrganisationContext,
+  shiftIds: readonly string[],
+): Promise<void> {
+  if (shiftIds.length === 0) return;
+  await db
+    .deleteFrom('openShiftAnnouncements')
+    .where('orgId', '=', orgId)
+    .where(matchAnyId('shiftId', shiftIds))
+    .execute();
+}
+
 function describeOpenShifts(
   firstShift: ShiftSummary,
   shifts: readonly ShiftSummary[],

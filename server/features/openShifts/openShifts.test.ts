@@ -68,6 +68,39 @@ describe('opening shifts', () => {
     );
   });
 
+  it('notifies again when a full shift gains a vacancy', async () => {
+    const { agency, admin, worker } = await createFixture();
+    const shift = await createPublishedShift(agency, FIRST_COME);
+    await claimShift(await agency.addMember(), shift);
+    await admin.patch(`/shifts/${shift.id}`, { headcount: 2 });
+    expect(await listNotificationTexts(worker, 'shifts_opened')).toHaveLength(
+      2,
+    );
+  });
+
+  it('notifies a worker whom a new time makes eligible', async () => {
+    const { agency, admin, worker } = await createFixture();
+    await createAcceptedAssignment(agency, worker);
+    const shift = await createShift(agency, FIRST_COME);
+    await admin.patch(`/shifts/${shift.id}`, {
+      start: WEDNESDAY_START,
+      end: '2027-01-13T17:00:00Z',
+    });
+    expect(await listNotificationTexts(worker, 'shifts_opened')).toEqual([
+      'A shift you can work is on the board: Carer at Elm House, Wed 13 Jan, 09:00–17:00.',
+    ]);
+  });
+
+  it("notifies again when an assignee's removal leaves a vacancy", async () => {
+    const { agency, admin, worker } = await createFixture();
+    const assignee = await agency.addMember();
+    await claimShift(assignee, await createPublishedShift(agency, FIRST_COME));
+    await admin.delete(`/members/${assignee.id}`);
+    expect(await listNotificationTexts(worker, 'shifts_opened')).toHaveLength(
+      2,
+    );
+  });
+
   it("opens a week's vacancies with one notification", async () => {
     const { agency, admin, worker } = await createFixture();
     const { shift } = await createAcceptedAssignment(

@@ -110,6 +110,9 @@ export async function getShiftDetail(
   const pricing = staffing?.pricing ?? (await loadPricing(context, [shift]));
   const offeredTerms =
     canTake || isManager ? getCurrentTerms(pricing, shift) : null;
+  // A former assignee no longer learns who is on the shift.
+  const colleagues =
+    heldAssignment || canTake || isManager ? activeAssignments : [];
   return {
     ...shift,
     ...(staffing && addStaffing(shift, staffing)),
@@ -120,7 +123,7 @@ export async function getShiftDetail(
       shift,
     ),
     assignment: ownAssignment ?? null,
-    colleagues: activeAssignments
+    colleagues: colleagues
       .filter((row) => row !== heldAssignment)
       .map(({ displayName }) => ({ displayName, jobName: shift.jobName })),
   };

@@ -229,6 +229,16 @@ describe("a worker's view of a shift", () => {
     expect(body.colleagues).toEqual([{ displayName: 'Bo', jobName: 'Carer' }]);
   });
 
+  test('a former assignee sees no colleagues', async () => {
+    const agency = await createAgency(server);
+    const worker = await agency.addMember();
+    const { id, shift } = await createAcceptedAssignment(agency, worker);
+    await agency.admin.post(`/assignments/${id}/cancel`);
+    await assignMember(agency, shift, await agency.addMember());
+    const { body } = await worker.get(`/shifts/${shift.id}`);
+    expect(body.colleagues).toEqual([]);
+  });
+
   test('a draft is not found', async () => {
     const shift = await createShift(agency, { open: 'first_come' });
     await assignMember(agency, shift, worker);

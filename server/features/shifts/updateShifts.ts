@@ -1,5 +1,6 @@
 import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
+import { addBooking } from '@rotaloom/core/rules/eligibilityFacts';
 import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { lockStructureShared } from '../../platform/actions/structureLock';
@@ -14,7 +15,12 @@ import { lockAssignments } from '../booking/locks';
 import { updateAssignments } from '../booking/releaseAssignments';
 import { loadShiftSummaries } from '../booking/shiftSummaries';
 import { createIneligibleError } from '../eligibility/errors';
-import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
+import {
+  evaluatePair,
+  loadEligibilityFacts,
+  type EligibilityFacts,
+} from '../eligibility/facts';
+import { resetAnnouncements } from '../openShifts/announcements';
 import { loadPricing } from '../pricing/loadPricing';
 import { announceRevision, describeAllChanges } from './announceRevision';
 import { refreshBoard } from './board';
@@ -82,6 +88,24 @@ async function prepareRevisions(
   });
 }
 
+/** Makes each edit count the others in its batch at their new times. */
+function moveBookings(
+  facts: EligibilityFacts,
+  revisions: readonly Revision[],
+): void {
+  const assignments = revisions.flatMap((revision) => revision.assignments);
+  for (const { id, memberId, shiftId, status } of assignments) {
+    const member = getRequired(facts.members, memberId);
+    member.bookings = member.bookings.filter(
+      (booking) => booking.assignmentId !== id,
+    );
+    addBooking(member, getRequired(facts.shifts, shiftId), {
+      assignmentId: id,
+      isAccepted: status === 'accepted',
+    });
+  }
+}
+
 async function assertAssigneesStillFit(
   context: OrganisationContext,
   revisions: readonly Revision[],
@@ -95,6 +119,7 @@ async function assertAssigneesStillFit(
     ),
     shifts: staffedRevisions.map((revision) => revision.after),
   });
+  moveBookings(facts, staffedRevisions);
 
   for (const revision of staffedRevisions) {
     const { assignments, after } = revision;
@@ -143,6 +168,15 @@ function listAcceptedAssignments(
   );
 }
 
+/** Other members may be eligible on new terms, and a full shift may have gained a vacancy. */
+function needsNewAnnouncement(revision: Revision): boolean {
+  const { before, after, assignments } = revision;
+  const wasFull = assignments.length === before.headcount;
+  return (
+    hasNewTerms(revision) || (wasFull && after.headcount > before.headcount)
+  );
+}
+
 /** Applies every edit or throws. The caller has checked that the actor manages the shifts. */
 export async function updateShifts(
   context: OrganisationContext,
@@ -177,6 +211,10 @@ export async function updateShifts(
   );
   await saveRevisions(context, revisions);
   for (const revision of revisions) announceRevision(context, revision);
+  await resetAnnouncements(
+    context,
+    revisions.filter(needsNewAnnouncement).map(({ after }) => after.id),
+  );
   await refreshBoard(
     context,
     revisions.map((revision) => revision.after.id),

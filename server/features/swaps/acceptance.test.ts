@@ -33,6 +33,17 @@ describe('responding to an offer', () => {
     ]);
   });
 
+  it('notifies the manager of a swap that needed no approval', async () => {
+    const { manager, giver, target, assignment } = await createSwapFixture(
+      server,
+      { swapNeedsApproval: false },
+    );
+    await createAgreedSwap(giver, assignment, target);
+    expect(await listNotificationTexts(manager, 'shift_swapped')).toEqual([
+      `Ben Costa has taken over from Ann Reid: ${SHIFT_TEXT}.`,
+    ]);
+  });
+
   it('leaves the shift with the giver while approval is pending', async () => {
     const { agency, giver, target, assignment } =
       await createSwapFixture(server);

@@ -4,7 +4,11 @@ import type { MemberContext } from '../../platform/actions/context';
 import { InvalidInputError } from '../../platform/errors';
 import { assertQuoteUnchanged } from '../board/quotes';
 import { enforceSelfApprovalRule } from '../managers/selfApproval';
-import { notifyApprovers, recordSwapEvent } from './events';
+import {
+  notifyApprovers,
+  notifyManagersOfTransfers,
+  recordSwapEvent,
+} from './events';
 import {
   assertActionAllowed,
   assertAwaitingApproval,
@@ -45,6 +49,7 @@ export async function acceptSwap(
   } else {
     await applyTransfers(context, swap);
     recordSwapEvent(context, swap, 'swap.completed');
+    await notifyManagersOfTransfers(context, swap);
   }
   return swap;
 }

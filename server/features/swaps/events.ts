@@ -132,3 +132,30 @@ export async function notifyApprovers(
     });
   }
 }
+
+/** A swap that needs no approval still changes who the managers expect on site. */
+export async function notifyManagersOfTransfers(
+  context: OrganisationContext,
+  swap: SwapWithShifts,
+): Promise<void> {
+  const partyIds = listSwapPartyIds(swap);
+  const managers = await loadManagers(context);
+  for (const shift of listSwapShifts(swap)) {
+    const [recipientName, giverName] =
+      shift === swap.shift
+        ? [swap.toDisplayName, swap.fromDisplayName]
+        : [swap.fromDisplayName, swap.toDisplayName];
+    for (const memberId of selectAlertRecipientIds(managers, [
+      shift.locationId,
+    ])) {
+      if (partyIds.includes(memberId)) continue;
+      context.notifyMember({
+        memberId,
+        kind: 'shift_swapped',
+        refId: shift.id,
+        text: `${recipientName} has taken over from ${giverName}: ${describeShift(shift)}.`,
+        mentionedMemberIds: partyIds,
+      });
+    }
+  }
+}

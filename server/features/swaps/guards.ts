@@ -9,6 +9,7 @@ import {
 import type { MemberContext } from '../../platform/actions/context';
 import { ConflictError, ForbiddenError } from '../../platform/errors';
 import type { AssignmentRow } from '../booking/assignmentRows';
+import { hasWorkStarted } from '../booking/releaseAssignments';
 import {
   canManageSwap,
   matchLiveStatus,
@@ -105,7 +106,8 @@ export async function assertAssignmentSwappable(
       'not_accepted',
       'You can only swap a shift that you have accepted.',
     );
-  if (!hasSwapNotice(assignment.start, now)) throw createTooLateError();
+  if (!hasSwapNotice(assignment.start, now) || hasWorkStarted(assignment, now))
+    throw createTooLateError();
 
   const liveSwap = await db
     .selectFrom('swaps')

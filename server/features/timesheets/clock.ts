@@ -20,6 +20,7 @@ import {
   matchVisibleToAssignee,
   selectAssignments,
 } from '../booking/assignmentRows';
+import { cancelLiveSwaps } from '../booking/liveSwaps';
 import { lockMembersAndShifts } from '../booking/locks';
 import { getTimesheet, getVisibleRow } from './queries';
 import type { TimesheetRow } from './rows';
@@ -88,6 +89,7 @@ export async function recordClockIn(
     // A clock event replaces the planned time, but never an entered or corrected one.
     start: row.start === row.plannedStart ? at : row.start,
   });
+  await cancelLiveSwaps(context, [id]);
   context.recordAudit({
     action: 'timesheet.clocked_in',
     ...toAuditSubject(row),

@@ -40,5 +40,6 @@ export const workerArea: Area<WorkerRoutes> = {
       params: { tab: 'swaps' },
     }),
     shift_claimed: (shiftId) => ({ name: 'Rota', params: { shiftId } }),
+    shift_swapped: (shiftId) => ({ name: 'Rota', params: { shiftId } }),
   },
 };
