@@ -2,7 +2,7 @@ export { TONE_CLASSES, type Tone } from '@/theme/tones';
 export { Avatar } from './Avatar';
 export { Badge, CountBadge, type BadgeProps } from './Badge';
 export { BarChart } from './BarChart';
-export { Button, ButtonRow } from './Button';
+export { Button, ButtonRow, type Action } from './Button';
 export { Card, FormCard } from './Card';
 export { DetailRow, Divider, ValueRow } from './DetailRow';
 export { ChoiceField, SwitchField, WeekdaysField } from './fields/ChoiceFields';
