@@ -10,7 +10,7 @@ import {
   openServices,
   type Services,
 } from './platform/services';
-import type { Settings } from './platform/settings';
+import { SettingsError, type Settings } from './platform/settings';
 
 export const routes = features.flatMap((feature) => feature.routes ?? []);
 
@@ -43,7 +43,7 @@ export async function startApplication({
   const jobRunner =
     settings.PROCESS_ROLE === 'api'
       ? null
-      : await startJobRunner(services, taskHandlers);
+      : startJobRunner(services, taskHandlers);
 
   // A jobs-only process still listens, to answer /health.
   const httpServer = await createHttpServer(
@@ -51,10 +51,14 @@ export async function startApplication({
     settings.PROCESS_ROLE === 'jobs' ? [] : routes,
   );
   if (webApp) await httpServer.register(webApp);
-  const url = await httpServer.listen({
-    host: settings.HOST,
-    port: settings.PORT,
-  });
+  const url = await httpServer
+    .listen({
+      host: settings.HOST,
+      port: settings.PORT,
+    })
+    .catch((error: Error) => {
+      throw new SettingsError(`HOST and PORT cannot be used: ${error.message}`);
+    });
 
   return {
     url,

@@ -6,6 +6,8 @@ export async function runCommand(
 ): Promise<void> {
   try {
     await command(parseSettings(process.env));
+    // During a database outage, the libraries' reconnection timers would keep the process alive.
+    process.exit(0);
   } catch (error) {
     console.error(error instanceof SettingsError ? error.message : error);
     process.exit(1);

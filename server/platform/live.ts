@@ -4,6 +4,7 @@ import type { Topic } from '@rotaloom/core/contract/topics';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { authenticateMember, type MemberIdentity } from './authentication';
+import { createListenerPool } from './database/listenerPool';
 import { ApiError } from './errors';
 import type { Services } from './services';
 
@@ -22,7 +23,7 @@ export interface LiveServer {
   /** Rooms are fixed at connection, so call this after removal and after a change of role, address or locations. */
   disconnectMembers(memberIds: string[]): void;
   disconnectOrganisation(orgId: string): void;
-  disconnectSession(sessionId: string): void;
+  disconnectSessions(sessionIds: string[]): void;
   /** Drops this process's sockets so that their apps reconnect to another. */
   dropConnections(): void;
   close(): Promise<void>;
@@ -61,7 +62,8 @@ export function createLiveServer({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
-    adapter: createAdapter(pool, {
+    // Events and sign-outs are missed while the listener is down, so apps must then reconnect and refetch.
+    adapter: createAdapter(createListenerPool(pool, resetLocalSockets), {
       errorHandler: (error) =>
         logger.warn(`Live event was not relayed: ${error.message}`),
     }),
@@ -85,6 +87,10 @@ export function createLiveServer({
       next(new Error(error instanceof ApiError ? error.code : 'unavailable'));
     }
   });
+
+  function resetLocalSockets(): void {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
 
   // socket.io reads an empty list of rooms as "everyone", hence the guards.
   function publishTopics(rooms: string[], topics: Topic[]): void {
@@ -112,8 +118,8 @@ export function createLiveServer({
       disconnectRooms(memberIds.map((id) => getRoom('member', id))),
     disconnectOrganisation: (orgId) =>
       disconnectRooms([getRoom('organisation', orgId)]),
-    disconnectSession: (sessionId) =>
-      disconnectRooms([getRoom('session', sessionId)]),
+    disconnectSessions: (sessionIds) =>
+      disconnectRooms(sessionIds.map((id) => getRoom('session', id))),
     dropConnections: () => {
       io.engine.close();
     },

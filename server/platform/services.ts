@@ -13,8 +13,6 @@ import { createLiveServer, type LiveServer } from './live';
 import { createMailer, type Mailer } from './mail/mailer';
 import { SettingsError, type Settings } from './settings';
 
-const MAX_DATABASE_CONNECTIONS = 16;
-
 export interface Services {
   settings: Settings;
   clock: Clock;
@@ -38,7 +36,7 @@ export async function openServices(
   });
   const pool = createPool(
     settings.DATABASE_URL,
-    MAX_DATABASE_CONNECTIONS,
+    settings.DATABASE_POOL_SIZE,
     logger,
   );
   await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
@@ -56,7 +54,7 @@ export async function openServices(
     pool,
     db,
     mailer: createMailer(settings),
-    files: await createFileStore(settings.FILES_URL),
+    files: await createFileStore(settings),
     live: createLiveServer({ db, pool, clock, logger }),
   };
 }

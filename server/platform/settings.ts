@@ -4,6 +4,12 @@ const settingsSchema = z.object({
   DATABASE_URL: z
     .string('must be a postgres:// address')
     .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+  DATABASE_POOL_SIZE: z.coerce
+    .number('must be a whole number, 8 or more')
+    .int()
+    // Two connections listen for notifications, and four can be streaming exports.
+    .min(8)
+    .default(16),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     hostname: /./,
@@ -27,6 +33,7 @@ const settingsSchema = z.object({
       /^(file:\/\/\/.+|s3:\/\/[a-z0-9.-]+\/?)$/,
       'must be file:///directory or s3://bucket',
     ),
+  AWS_REGION: z.string().default('us-east-1'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
     .number('must be a port number')

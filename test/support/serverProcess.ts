@@ -10,6 +10,8 @@ const SERVER_BUNDLE_PATH = fileURLToPath(
 export interface ServerProcess {
   url: string;
   pid: number | undefined;
+  /** Standard output and error so far, if `captureLog` was set. */
+  readLog(): string;
   /** Resolves with the exit code once the process has ended. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -17,6 +19,7 @@ export interface ServerProcess {
 /** Runs the built server, as `npm start` does, and waits until it answers. */
 export async function startServerProcess(
   variables: Record<string, string>,
+  { captureLog = false } = {},
 ): Promise<ServerProcess> {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
@@ -30,18 +33,22 @@ export async function startServerProcess(
         PORT: String(port),
         PUBLIC_URL: url,
       },
-      stdio: 'inherit',
+      stdio: captureLog ? 'pipe' : 'inherit',
     },
   );
+  let log = '';
+  for (const stream of [child.stdout, child.stderr])
+    stream?.setEncoding('utf8').on('data', (text: string) => (log += text));
   const exit = once(child, 'exit');
   if (!(await waitUntilServing(child, `${url}/health`))) {
     throw new Error(
-      `Server process exited with code ${child.exitCode} during start-up`,
+      `Server process exited with code ${child.exitCode} during start-up\n${log}`,
     );
   }
   return {
     url,
     pid: child.pid,
+    readLog: () => log,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exit;

@@ -9,7 +9,7 @@ import {
 } from '../../platform/actions/rateLimit';
 import { runTransaction } from '../../platform/actions/transaction';
 import { ApiError, InvalidInputError } from '../../platform/errors';
-import { getRejectionStatus } from '../../platform/mail/mailer';
+import { classifySmtpError } from '../../platform/mail/smtpFailure';
 import { renderMail } from '../../platform/mail/template';
 import { computeKeyedHash } from '../../platform/secrets';
 import type { Services } from '../../platform/services';
@@ -62,7 +62,7 @@ async function mailCode(
   try {
     await mailer.sendImmediately(message);
   } catch (error) {
-    if (getRejectionStatus(error) !== null) {
+    if (classifySmtpError(error) === 'invalidRecipient') {
       throw new InvalidInputError({
         email:
           'We could not send mail to this address. Check it and try again.',

@@ -1,5 +1,8 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { HOUR_MS, MINUTE_MS } from '@rotaloom/core/rules/time';
 import type { RateLimit } from '../../platform/actions/rateLimit';
+
+// normalizeIP reduces an IPv6 address to its /64 prefix, since one client controls all of that.
 
 const EMAIL_ONLY_FACTOR = 10;
 
@@ -15,7 +18,7 @@ function createLimitPair(
       key: `${limit.key} ${email}`,
       maxCount: limit.maxCount * EMAIL_ONLY_FACTOR,
     },
-    { ...limit, key: `${limit.key} ${email} ${clientAddress}` },
+    { ...limit, key: `${limit.key} ${email} ${normalizeIP(clientAddress)}` },
   ];
 }
 
@@ -48,7 +51,7 @@ export function getFailedAttemptLimits(
 /** High enough for an induction day on one Wi-Fi network. */
 export function getClientAddressLimit(clientAddress: string): RateLimit {
   return {
-    key: `sign-in-requests ${clientAddress}`,
+    key: `sign-in-requests ${normalizeIP(clientAddress)}`,
     maxCount: 600,
     windowMs: 15 * MINUTE_MS,
     message: 'There have been too many sign-ins from this network.',

@@ -59,6 +59,6 @@ export async function revokeSession(
     .returning('id')
     .executeTakeFirstOrThrow(() => new NotFoundError('device'));
   context.runAfterCommit(() =>
-    context.services.live.disconnectSession(sessionId),
+    context.services.live.disconnectSessions([sessionId]),
   );
 }

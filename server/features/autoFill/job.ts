@@ -153,7 +153,7 @@ export const recoveryHandler = defineTaskHandler(
       .execute();
     await Promise.all(runs.map((run) => enqueueRun(db, run)));
   },
-  { schedule: '* * * * *' },
+  { intervalMinutes: 1 },
 );
 
 export async function deleteExpiredRuns({

@@ -1,13 +1,14 @@
-import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { addMilliseconds, HOUR_MS } from '@rotaloom/core/rules/time';
 import type { OrganisationContext } from '../../platform/actions/context';
-import { runTransaction } from '../../platform/actions/transaction';
 import type { Services } from '../../platform/services';
 
 // The file store has no transactions. A file is listed in orphan_files before it is written, and
 // the transaction that inserts its upload takes it off that list, so no failure leaves it behind.
 
 const UPLOAD_TIMEOUT_MS = HOUR_MS;
+/** The `deleteAfter` of a file whose deletion has started, which can no longer be retained. */
+const DELETION_STARTED = '1970-01-01T00:00:00.000Z';
 
 interface FileReference {
   orgId: string;
@@ -37,9 +38,10 @@ export async function storeFile(
       deleteAfter: addMilliseconds(now, UPLOAD_TIMEOUT_MS),
     })
     .execute();
-  await services.files.putStream(
+  // The S3 client retries a buffer after a transient failure, but never a stream.
+  await services.files.put(
     getFileKey(orgId, file.fileId),
-    createReadStream(file.path),
+    await readFile(file.path),
     {
       contentType: file.mime,
       contentLength: file.sizeBytes,
@@ -54,6 +56,7 @@ export async function retainFile(
   await db
     .deleteFrom('orphanFiles')
     .where((eb) => eb.and({ orgId, fileId }))
+    .where('deleteAfter', '>', DELETION_STARTED)
     .returning('fileId')
     .executeTakeFirstOrThrow(
       () =>
@@ -63,23 +66,25 @@ export async function retainFile(
 
 /** Does nothing to a retained file. If the store fails, the file stays listed for the next sweep. */
 export async function deleteFileIfOrphaned(
-  services: Services,
+  { db, files, logger }: Services,
   { orgId, fileId }: FileReference,
 ): Promise<void> {
+  // No transaction, so that a stalled store holds no database connection.
   try {
-    await runTransaction(services, async ({ db }) => {
-      const orphan = await db
-        .deleteFrom('orphanFiles')
-        .where((eb) => eb.and({ orgId, fileId }))
-        .returning('fileId')
-        .executeTakeFirst();
-      if (orphan) await services.files.delete(getFileKey(orgId, fileId));
-    });
+    const orphan = await db
+      .updateTable('orphanFiles')
+      .set({ deleteAfter: DELETION_STARTED })
+      .where((eb) => eb.and({ orgId, fileId }))
+      .returning('fileId')
+      .executeTakeFirst();
+    if (!orphan) return;
+    await files.delete(getFileKey(orgId, fileId));
+    await db
+      .deleteFrom('orphanFiles')
+      .where((eb) => eb.and({ orgId, fileId }))
+      .execute();
   } catch (error) {
-    services.logger.warn(
-      { err: error, fileId },
-      'Could not delete an orphan file',
-    );
+    logger.warn({ err: error, fileId }, 'Could not delete an orphan file');
   }
 }
 

@@ -207,7 +207,7 @@ describe('failures', () => {
   });
 
   test('a failing file store leaves no record', async () => {
-    vi.spyOn(server.services.files, 'putStream').mockRejectedValue(
+    vi.spyOn(server.services.files, 'put').mockRejectedValue(
       new Error('Store unavailable'),
     );
     expect((await sendFile(createPdfFile())).status).toBe(500);

@@ -99,6 +99,9 @@ export async function downloadUploadFile(
     uploadId,
   );
   if (fileId === null || mime === null) throw new NotFoundError('file');
+  const { files } = context.services;
+  const fileKey = getFileKey(context.orgId, fileId);
+  if (!(await files.exists(fileKey))) throw new NotFoundError('file');
   const baseName = `${memberName} - ${typeName}`.replace(
     /[^\p{L}\p{N} '-]+/gu,
     ' ',
@@ -106,8 +109,6 @@ export async function downloadUploadFile(
   return {
     fileName: `${baseName}.${FILE_EXTENSIONS_BY_MIME[mime]}`,
     contentType: mime,
-    body: await context.services.files.getStream(
-      getFileKey(context.orgId, fileId),
-    ),
+    body: await files.getStream(fileKey),
   };
 }

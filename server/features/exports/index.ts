@@ -3,6 +3,7 @@ import type { MemberContext } from '../../platform/actions/context';
 import { assertRecordsExist } from '../../platform/actions/records';
 import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
+import { createSpreadsheetDownload } from '../../platform/spreadsheet/download';
 import { assertScopeAccess } from '../compliance/overview';
 import { getOrganisationDate } from '../compliance/status';
 import { getManagedLocation } from '../shifts/queries';
@@ -10,7 +11,6 @@ import { exportOrganisation } from './archive/organisationArchive';
 import { exportPersonalData } from './archive/personalArchive';
 import { createAuditTable } from './datasets/audit';
 import { createComplianceTable } from './datasets/compliance';
-import { streamTable } from './datasets/dataset';
 import { createMemberTable } from './datasets/members';
 import { createShiftTable } from './datasets/shifts';
 import { createJobTable, createLocationTable } from './datasets/structure';
@@ -23,21 +23,21 @@ function toDatedName(context: MemberContext, name: string): string {
 export const exportsFeature: Feature = {
   routes: [
     defineRoute(exportEndpoints.members, async (context, { query }) =>
-      streamTable(
+      createSpreadsheetDownload(
         toDatedName(context, 'people'),
         query.format,
         await createMemberTable(context),
       ),
     ),
     defineRoute(exportEndpoints.locations, async (context, { query }) =>
-      streamTable(
+      createSpreadsheetDownload(
         toDatedName(context, 'locations'),
         query.format,
         createLocationTable(context),
       ),
     ),
     defineRoute(exportEndpoints.jobs, async (context, { query }) =>
-      streamTable(
+      createSpreadsheetDownload(
         toDatedName(context, 'jobs'),
         query.format,
         await createJobTable(context),
@@ -45,7 +45,7 @@ export const exportsFeature: Feature = {
     ),
     defineRoute(exportEndpoints.shifts, async (context, { query }) => {
       if (query.locationId) await getManagedLocation(context, query.locationId);
-      return streamTable(
+      return createSpreadsheetDownload(
         `shifts-${query.from}-to-${query.to}`,
         query.format,
         await createShiftTable(context, query),
@@ -53,7 +53,7 @@ export const exportsFeature: Feature = {
     }),
     defineRoute(exportEndpoints.compliance, async (context, { query }) => {
       await assertScopeAccess(context, query);
-      return streamTable(
+      return createSpreadsheetDownload(
         toDatedName(context, 'compliance'),
         query.format,
         createComplianceTable(context, query),
@@ -66,7 +66,7 @@ export const exportsFeature: Feature = {
         [query.actorId, query.memberId].filter((id) => id !== undefined),
       );
       if (query.locationId) await getManagedLocation(context, query.locationId);
-      return streamTable(
+      return createSpreadsheetDownload(
         toDatedName(context, 'audit-trail'),
         query.format,
         createAuditTable(context, query),

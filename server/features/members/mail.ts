@@ -6,6 +6,7 @@ import {
 } from '../../platform/actions/rateLimit';
 import { matchAnyId } from '../../platform/database/bulk';
 import { enqueueMail } from '../../platform/mail/outbox';
+import { consumeMailQuota } from '../../platform/mail/quota';
 import type { MailContent } from '../../platform/mail/template';
 
 const MAX_MESSAGES_PER_DAY = 20_000;
@@ -25,18 +26,25 @@ async function enqueueLimitedMail(
   messages: (MailContent & { memberId: string })[],
 ): Promise<void> {
   if (messages.length === 0) return;
-  const { userId } = await context.db
+  const sender = await context.db
     .selectFrom('members')
-    .select('userId')
+    .select(['userId', 'role'])
     .where('orgId', '=', context.orgId)
     .where('id', '=', context.actor.id)
     .executeTakeFirstOrThrow();
   await consumeRateLimit(
     context,
-    getInvitationMailLimit(userId),
+    getInvitationMailLimit(sender.userId),
     messages.length,
   );
-  await enqueueMail(context, messages);
+  const attributedMessages = messages.map((message) => ({
+    ...message,
+    sender,
+  }));
+  await enqueueMail(
+    context,
+    await consumeMailQuota(context, attributedMessages),
+  );
 }
 
 export async function mailInvitations(

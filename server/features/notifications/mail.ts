@@ -1,4 +1,3 @@
-import { groupByKey } from '@rotaloom/core/collections';
 import {
   NOTIFICATION_KINDS,
   type NotificationKind,
@@ -11,10 +10,10 @@ import {
   composeNotificationMailTask,
 } from '../../platform/actions/notifications';
 import { runSystemAction } from '../../platform/actions/organisationAction';
-import { matchAnyId } from '../../platform/database/bulk';
 import { defineTask, defineTaskHandler } from '../../platform/jobs/task';
 import { enqueueMail } from '../../platform/mail/outbox';
 import type { MailContent, MailSection } from '../../platform/mail/template';
+import { groupMailableNotifications } from './mailQuota';
 
 const MAX_NOTIFICATIONS_PER_MAIL = 30;
 
@@ -61,7 +60,7 @@ function buildContent(
   return { subject: `${title} – ${context.organisation.name}`, sections };
 }
 
-/** Turns an organisation's pending notifications into one message for each member. */
+/** Turns an organisation's pending notifications into one message for each recipient and actor. */
 async function composePendingMail(
   context: OrganisationContext,
   includeBatched: boolean,
@@ -75,31 +74,18 @@ async function composePendingMail(
     .$if(!includeBatched, (builder) =>
       builder.where('kind', '<>', BATCHED_KIND),
     )
-    .returning(['memberId', 'kind', 'refId', 'text', 'sequence'])
+    .returning(['memberId', 'actorId', 'kind', 'refId', 'text', 'sequence'])
     .execute();
   if (notifications.length === 0) return;
 
   notifications.sort((first, second) => first.sequence - second.sequence);
-  const notificationsByMember = groupByKey(
-    notifications,
-    (notification) => notification.memberId,
-  );
-  const recipients = await db
-    .selectFrom('members')
-    .select(['id as memberId', 'email as recipient'])
-    .where('orgId', '=', orgId)
-    .where(matchAnyId('id', [...notificationsByMember.keys()]))
-    .where('email', 'is not', null)
-    .$narrowType<{ recipient: string }>()
-    .execute();
+  const groups = await groupMailableNotifications(context, notifications);
   await enqueueMail(
     context,
-    recipients.map((member) => ({
-      ...member,
-      ...buildContent(
-        context,
-        notificationsByMember.get(member.memberId) ?? [],
-      ),
+    groups.map((group) => ({
+      memberId: group.memberId,
+      recipient: group.recipient,
+      ...buildContent(context, group.notifications),
     })),
   );
 }
@@ -133,5 +119,5 @@ export const sweepPendingMailHandler = defineTaskHandler(
       );
     }
   },
-  { schedule: '* * * * *' },
+  { intervalMinutes: 1 },
 );

@@ -82,5 +82,5 @@ async function sendShiftReminders(context: OrganisationContext): Promise<void> {
 export const shiftReminderHandler = defineTaskHandler(
   shiftReminderTask,
   (services) => runInEveryOrganisation(services, [], sendShiftReminders),
-  { schedule: '*/5 * * * *' },
+  { intervalMinutes: 5 },
 );

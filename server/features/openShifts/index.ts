@@ -46,7 +46,7 @@ export const openShiftsFeature: Feature = {
     defineTaskHandler(
       defineTask('reject_stale_claims', z.object({})),
       rejectAllStaleClaims,
-      { schedule: '*/5 * * * *' },
+      { intervalMinutes: 5 },
     ),
   ],
   runNightlyStep: rejectAllStaleClaims,

@@ -52,7 +52,7 @@ export const swapsFeature: Feature = {
     defineTaskHandler(
       defineTask('expire_swaps', z.object({})),
       expireAllSwaps,
-      { schedule: '*/5 * * * *' },
+      { intervalMinutes: 5 },
     ),
   ],
   runNightlyStep: expireAllSwaps,

@@ -29,7 +29,7 @@ export const composeNotificationMailTask = defineTask(
 );
 
 export async function insertNotifications(
-  { db, orgId, now }: OrganisationContext,
+  { db, orgId, actor, now }: OrganisationContext,
   notifications: NewNotification[],
 ): Promise<void> {
   const memberIds = notifications.map((notification) => notification.memberId);
@@ -51,6 +51,7 @@ export async function insertNotifications(
     return {
       ...notification,
       orgId,
+      actorId: actor?.id,
       createdAt: now,
       push: preference?.push ?? true,
       mailPending: mail && (preference?.mail ?? true),

@@ -1,12 +1,21 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
+import { DisconnectSafeCursor } from './cursor';
 import type { DB } from './schema.generated';
 
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+// Both ends probe, so that a machine that vanishes does not hold locks or connections for hours.
+const KEEPALIVE_IDLE_SECONDS = 30;
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  // JIT compilation costs more than it saves on queries of this size.
+  'jit=off',
+  `tcp_keepalives_idle=${KEEPALIVE_IDLE_SECONDS}`,
+  'tcp_keepalives_interval=5',
+];
 
 // Rows hold dates and instants in the API's own string forms. pg's defaults would
 // turn a date into midnight in the machine's zone.
@@ -26,8 +35,9 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation costs more than it saves on queries of this size.
-    options: '-c jit=off -c timezone=UTC',
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_IDLE_SECONDS * 1000,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types,
   });
   // Without both listeners a dropped connection is an uncaught exception.
@@ -40,7 +50,7 @@ export function createPool(
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool, cursor: DisconnectSafeCursor }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -9,7 +9,7 @@ import {
   type FastifyBaseLogger,
   type FastifyInstance,
 } from 'fastify';
-import { ApiError, NotFoundError } from '../errors';
+import { NotFoundError } from '../errors';
 import type { Services } from '../services';
 import { dispatchRequest } from './dispatch';
 import { handleError, MAX_BODY_BYTES } from './errorHandler';
@@ -39,7 +39,7 @@ async function registerPlugins(app: FastifyInstance): Promise<void> {
   // Any origin is safe here: sessions are bearer tokens, which browsers never attach by themselves.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Content-Disposition', 'Retry-After'],
+    exposedHeaders: ['Content-Disposition', 'Retry-After', 'X-Request-Id'],
     maxAge: 7200,
   });
   await app.register(compress, {
@@ -75,11 +75,17 @@ export async function createHttpServer(
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
     frameworkErrors: handleError,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>
     handleError(new NotFoundError('address'), request, reply),
   );
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
   // The route's pattern is logged instead of the URL, which can hold a secret or a searched name.
   app.addHook(
     'onResponse',
@@ -99,7 +105,11 @@ export async function createHttpServer(
   await registerPlugins(app);
 
   services.live.attachToHttpServer(app.server);
-  app.addHook('preClose', async () => services.live.dropConnections());
+  app.addHook('preClose', async () => {
+    services.live.dropConnections();
+    // Otherwise a connection with a request in progress stays open for the keep-alive timeout.
+    app.server.keepAliveTimeout = 1;
+  });
 
   for (const route of routes) {
     app.route({
@@ -117,13 +127,7 @@ export async function createHttpServer(
   app.get('/openapi.json', async () => openApiDocument);
   app.get('/', (_request, reply) => reply.redirect('/app'));
   app.get('/health', async () => {
-    await services.pool.query('select 1').catch(() => {
-      throw new ApiError(
-        503,
-        'database_unavailable',
-        'The database does not answer.',
-      );
-    });
+    await services.pool.query('select 1');
     return { status: 'ok' };
   });
   return app;

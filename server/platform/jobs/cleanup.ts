@@ -8,12 +8,15 @@ const IDEMPOTENCY_KEY_RETENTION_MS = 90 * DAY_MS;
 export async function deleteExpiredRecords({
   db,
   clock,
+  live,
 }: Services): Promise<void> {
   const now = clock.getNow();
-  await db
+  const expiredSessions = await db
     .deleteFrom('sessions')
     .where((eb) => eb.not(matchUnexpiredSession(now)))
+    .returning('id')
     .execute();
+  live.disconnectSessions(expiredSessions.map((session) => session.id));
   await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
   await db
     .deleteFrom('rateLimitEvents')

@@ -27,8 +27,6 @@ export function createNightlyHandler(features: Feature[]): TaskHandler {
   return defineTaskHandler(
     defineTask('nightly', z.object({})),
     (services) => runNightlyJob(services, features),
-    {
-      schedule: '5 * * * *',
-    },
+    { intervalMinutes: 60 },
   );
 }

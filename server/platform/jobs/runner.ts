@@ -1,18 +1,21 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
 import {
   Logger as JobLogger,
-  parseCronItems,
   run,
   runMigrations,
-  type Runner,
   type RunnerOptions,
   type TaskList,
 } from 'graphile-worker';
 import type { Logger } from 'pino';
 import { acquireNamedLock } from '../database/locks';
 import type { Services } from '../services';
+import { scheduleRecurringJobs } from './schedule';
 import type { TaskHandler } from './task';
 
 const JOB_CONCURRENCY = 6;
+const RESTART_DELAY_MS = 1000;
+const SCHEDULE_INTERVAL_MS = 20_000;
 
 function createJobLogger(logger: Logger): JobLogger {
   return new JobLogger(() => (level, message) => {
@@ -50,24 +53,58 @@ export function createRunnerOptions(
   };
 }
 
+/** Resolves once `signal` aborts, or once the workers stop because a job's outcome could not be stored. */
+async function runWorkers(
+  options: RunnerOptions,
+  signal: AbortSignal,
+): Promise<void> {
+  const runner = await run({
+    ...options,
+    concurrency: JOB_CONCURRENCY,
+    parsedCronItems: [],
+    // Without batching, a failure to store a job's outcome is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
+  // `stop` rejects if the runner is already stopping.
+  const abortListener = addAbortListener(signal, () =>
+    runner.stop().catch(() => {}),
+  );
+  await runner.promise.finally(() => abortListener[Symbol.dispose]());
+}
+
 export function startJobRunner(
   services: Services,
   handlers: TaskHandler[],
-): Promise<Runner> {
-  const cronItems = handlers.flatMap(({ name, schedule }) =>
-    schedule
-      ? [
-          {
-            task: name,
-            match: schedule,
-            options: { backfillPeriod: 0, jobKey: `cron:${name}` },
-          },
-        ]
-      : [],
-  );
-  return run({
-    ...createRunnerOptions(services, handlers),
-    concurrency: JOB_CONCURRENCY,
-    parsedCronItems: parseCronItems(cronItems),
-  });
+): { stop(): Promise<void> } {
+  const controller = new AbortController();
+  const { signal } = controller;
+
+  async function repeatUntilStopped(
+    step: () => Promise<void>,
+    delayMs: number,
+  ): Promise<void> {
+    while (!signal.aborted) {
+      await step().catch((error: unknown) =>
+        services.logger.warn(`Job queue is unavailable: ${String(error)}`),
+      );
+      await delay(delayMs, undefined, { signal }).catch(() => {});
+    }
+  }
+
+  const loops = [
+    repeatUntilStopped(
+      () => runWorkers(createRunnerOptions(services, handlers), signal),
+      RESTART_DELAY_MS,
+    ),
+    repeatUntilStopped(
+      () => scheduleRecurringJobs(services.db, handlers),
+      SCHEDULE_INTERVAL_MS,
+    ),
+  ];
+  return {
+    async stop() {
+      controller.abort();
+      await Promise.all(loops);
+    },
+  };
 }

@@ -11,8 +11,8 @@ export interface Task<Payload> {
 
 export interface TaskHandler {
   name: string;
-  /** A crontab schedule, in UTC, on which the task also runs by itself. */
-  schedule?: string;
+  /** The task also runs by itself at this interval, once across all servers. */
+  intervalMinutes?: number;
   run(
     services: Services,
     payload: unknown,
@@ -35,11 +35,11 @@ export function defineTaskHandler<Payload>(
     payload: Payload,
     shutdownSignal: AbortSignal,
   ) => Promise<void>,
-  { schedule }: { schedule?: string } = {},
+  { intervalMinutes }: Pick<TaskHandler, 'intervalMinutes'> = {},
 ): TaskHandler {
   return {
     name: task.name,
-    schedule,
+    intervalMinutes,
     run: (services, payload, shutdownSignal) =>
       handler(services, task.payloadSchema.parse(payload), shutdownSignal),
   };

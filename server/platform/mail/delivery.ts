@@ -7,7 +7,7 @@ import { tryAcquireNamedLock } from '../database/locks';
 import type { MailOutbox } from '../database/schema.generated';
 import { defineTask, defineTaskHandler, enqueueJob } from '../jobs/task';
 import type { Services } from '../services';
-import { getRejectionStatus } from './mailer';
+import { classifySmtpError } from './smtpFailure';
 
 const BATCH_SIZE = 10;
 const RETRY_DELAY_SECONDS = 5;
@@ -25,12 +25,18 @@ async function deliverMessage(
   try {
     await services.mailer.sendPooled(message);
   } catch (error) {
-    const smtpStatus = getRejectionStatus(error);
-    if (smtpStatus === null) {
+    const failure = classifySmtpError(error);
+    if (failure === 'unavailable') {
       services.logger.warn(`Mail server is unavailable: ${String(error)}`);
       return false;
     }
-    if (smtpStatus < 500 && message.attemptCount < MAX_DEFERRAL_COUNT) {
+    const willRetry =
+      failure === 'deferred' && message.attemptCount < MAX_DEFERRAL_COUNT;
+    services.logger.warn(
+      { memberId: message.memberId, willRetry },
+      `Mail was rejected: ${String(error).replaceAll(message.recipient, 'recipient')}`,
+    );
+    if (willRetry) {
       const delayMs = Math.min(HOUR_MS, 1000 * 2 ** message.attemptCount);
       await db
         .updateTable('mailOutbox')
@@ -42,10 +48,6 @@ async function deliverMessage(
         .execute();
       return true;
     }
-    services.logger.warn(
-      { smtpStatus, memberId: message.memberId },
-      'Mail was rejected permanently',
-    );
   }
   await db
     .deleteFrom('mailOutbox')
@@ -99,5 +101,5 @@ async function deliverOutbox(
 export const deliverMailHandler = defineTaskHandler(
   deliverMailTask,
   deliverOutbox,
-  { schedule: '* * * * *' },
+  { intervalMinutes: 1 },
 );

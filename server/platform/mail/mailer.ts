@@ -1,5 +1,4 @@
 import { createTransport } from 'nodemailer';
-import { z } from 'zod';
 import type { Settings } from '../settings';
 
 const LOOPBACK_HOST = /^(localhost|127\.\d+\.\d+\.\d+|\[::1\])$/i;
@@ -13,27 +12,18 @@ export interface MailMessage {
 }
 
 export interface Mailer {
-  /** Sends over shared connections, behind any mail already waiting for one. */
-  sendPooled(message: MailMessage): Promise<void>;
+  /** Sends over shared connections. `id` becomes the Message-ID, so that a mailbox can drop a repeat. */
+  sendPooled(message: MailMessage & { id: string }): Promise<void>;
   /** Sends over a new connection, so that it waits behind nothing. */
   sendImmediately(message: MailMessage): Promise<void>;
   close(): void;
 }
 
-const smtpErrorSchema = z.object({
-  command: z.string(),
-  responseCode: z.number(),
-});
-
-/** The SMTP status with which the server rejected this one message, or null if the failure affects all mail. */
-export function getRejectionStatus(error: unknown): number | null {
-  const { data } = smtpErrorSchema.safeParse(error);
-  return data && ['RCPT TO', 'DATA'].includes(data.command)
-    ? data.responseCode
-    : null;
-}
-
-export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
+export function createMailer({
+  SMTP_URL,
+  MAIL_FROM,
+  PUBLIC_URL,
+}: Settings): Mailer {
   const isLoopback = LOOPBACK_HOST.test(new URL(SMTP_URL).hostname);
   const options = {
     url: SMTP_URL,
@@ -50,8 +40,15 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
   );
   const directTransport = createTransport(options, { from: MAIL_FROM });
   return {
-    async sendPooled({ recipient, subject, text, html }) {
-      await pooledTransport.sendMail({ to: recipient, subject, text, html });
+    async sendPooled({ id, recipient, subject, text, html }) {
+      const messageId = `<${id}@${new URL(PUBLIC_URL).hostname}>`;
+      await pooledTransport.sendMail({
+        messageId,
+        to: recipient,
+        subject,
+        text,
+        html,
+      });
     },
     async sendImmediately({ recipient, subject, text, html }) {
       await directTransport.sendMail({ to: recipient, subject, text, html });

@@ -3,11 +3,11 @@ import { runInOrganisation } from '../../../platform/actions/organisationAction'
 import { runTransaction } from '../../../platform/actions/transaction';
 import type { Download } from '../../../platform/http/route';
 import { createCsvStream } from '../../../platform/spreadsheet/csvWriter';
+import { limitExportCount } from '../../../platform/spreadsheet/download';
 import { createZipStream, type AddZipEntry } from '../../../platform/zip';
 import { getOrganisationDate } from '../../compliance/status';
 import { createAuditTable } from '../datasets/audit';
 import { createComplianceTable } from '../datasets/compliance';
-import { limitExportCount } from '../datasets/dataset';
 import { createMemberTable } from '../datasets/members';
 import { createShiftTable } from '../datasets/shifts';
 import { createJobTable, createLocationTable } from '../datasets/structure';

@@ -42,6 +42,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       execute function reject_audit_change();
 
     -- mentioned_member_ids lets erasure find the texts that name a person.
+    -- actor_id is the member whose mail quota the notification counts against.
     create table notifications (
       org_id uuid not null,
       id uuid not null default gen_random_uuid(),
@@ -54,6 +55,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       read boolean not null default false,
       push boolean not null,
       mail_pending boolean not null,
+      actor_id uuid,
       created_at timestamptz not null,
       primary key (org_id, id),
       foreign key (org_id, member_id) references members on delete cascade
