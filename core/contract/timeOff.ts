@@ -136,7 +136,7 @@ export const timeOffEndpoints = {
     access: 'manager',
     topics: ['timeOff'],
     params: idParamsSchema,
-    body: z.object({ reason: reasonSchema }),
+    body: z.object({ reason: allowBlank(reasonSchema) }),
     response: timeOffSchema,
   }),
   cancel: defineEndpoint({

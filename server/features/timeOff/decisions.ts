@@ -32,7 +32,7 @@ function createDecidedError({ status }: TimeOff): ConflictError {
 async function updateTimeOff(
   { db, orgId }: MemberContext,
   timeOff: TimeOff,
-  changes: { status: TimeOff['status']; reason?: string },
+  changes: { status: TimeOff['status']; reason?: string | null },
 ): Promise<TimeOff> {
   await db
     .updateTable('timeOff')
@@ -108,7 +108,7 @@ export async function approveTimeOff(
 export async function rejectTimeOff(
   context: MemberContext,
   timeOffId: string,
-  reason: string,
+  reason: string | null = null,
 ): Promise<TimeOff> {
   const { timeOff, member } = await lockTimeOff(context, timeOffId);
   if (!canManageMember(context.actor, member))
@@ -120,7 +120,12 @@ export async function rejectTimeOff(
     status: 'rejected',
     reason,
   });
-  announceDecision(context, rejected, 'rejected', `Reason: ${reason}`);
+  announceDecision(
+    context,
+    rejected,
+    'rejected',
+    reason ? `Reason: ${reason}` : '',
+  );
   return rejected;
 }
 

@@ -261,12 +261,12 @@ describe('recording time off for another member', () => {
 });
 
 describe('rejecting time off', () => {
-  it('requires a reason', async () => {
+  it('notifies the member when no reason is given', async () => {
     const { id } = await createTimeOff(worker);
-    expect(await manager.post(`/time-off/${id}/reject`, {})).toMatchObject({
-      status: 400,
-      body: { errors: { reason: 'Give a reason' } },
-    });
+    await manager.post(`/time-off/${id}/reject`);
+    expect(await listNotificationTexts(worker, 'time_off_decided')).toEqual([
+      'Mo Khan rejected your holiday on 12 January 2027.',
+    ]);
   });
 
   it('sends the reason to the member', async () => {
