@@ -5,7 +5,8 @@ import { createTextSchema, idParamsSchema, idSchema } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import { createPeriodSchema, priceLineSchema } from './payFields';
 
-const runPeriodSchema = createPeriodSchema(731);
+// A run is settled week by week, so its period can be wide enough to mean "everything".
+const runPeriodSchema = createPeriodSchema(100 * 366);
 
 const runTotalsSchema = z.object({
   /** Includes `overtime`, `holidayPay` and `adjustments`. */
@@ -29,6 +30,8 @@ const runSchema = runTotalsSchema.extend({
 const runPreviewSchema = runTotalsSchema.extend({
   /** Timesheets of the period that the run would leave out. */
   unapprovedCount: z.number(),
+  /** Approved timesheets before the period that no run has, and the date of the first. */
+  backlog: z.object({ count: z.number(), from: z.string().nullable() }),
   /** Approved timesheets at a client's location that have no charge rate. Zero for a pay run. */
   unratedCount: z.number(),
   /** Accounts without a payroll id or account code. */

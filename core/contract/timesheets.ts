@@ -65,6 +65,8 @@ const workerTimesheetSchema = z.object({
   clockedOutAt: z.string().nullable(),
   /** A clock time reached the server late, as happens offline. */
   clockDelayed: z.boolean(),
+  /** A clock time was in the server's future, so the phone's clock was wrong. */
+  clockAhead: z.boolean(),
   queryText: z.string().nullable(),
   managerNote: z.string().nullable(),
   approvedAt: z.string().nullable(),
@@ -190,11 +192,11 @@ export const timesheetEndpoints = {
   approve: defineEndpoint({
     method: 'POST',
     path: '/timesheets/:id/approve',
-    summary: 'Approve a timesheet, which also closes its query',
+    summary:
+      'Approve a timesheet and close its query. Other times correct it first.',
     access: 'manager',
-    topics: ['timesheets'],
-    body: z.object({
-      reason: allowBlank(reasonSchema),
+    topics: ['timesheets', 'swaps'],
+    body: timesheetChangesSchema.extend({
       /** The times on the manager's screen. Approval fails if they have changed. */
       seen: z
         .object({

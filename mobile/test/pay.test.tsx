@@ -60,6 +60,7 @@ const TIMESHEET: Timesheet = {
   clockedInAt: null,
   clockedOutAt: null,
   clockDelayed: false,
+  clockAhead: false,
   queryText: null,
   managerNote: null,
   approvedAt: null,
@@ -197,6 +198,7 @@ test('a new pay run warns of unapproved timesheets', async () => {
     .stubResponse(payRunEndpoints.list, createPage([RUN]))
     .stubResponse(payRunEndpoints.preview, {
       ...RUN,
+      backlog: { count: 0, from: null },
       unapprovedCount: 3,
       unratedCount: 0,
       missingReferenceCount: 0,
@@ -206,6 +208,28 @@ test('a new pay run warns of unapproved timesheets', async () => {
   expect(
     await screen.findByText(/^3 timesheets are not approved/),
   ).toBeOnTheScreen();
+});
+
+test('a new pay run reaches back to approved hours that no run has', async () => {
+  const api = new FakeApiClient()
+    .stubResponse(payRunEndpoints.list, createPage([RUN]))
+    .stubResponse(payRunEndpoints.create, RUN)
+    .stubResponse(payRunEndpoints.preview, {
+      ...RUN,
+      backlog: { count: 2, from: '2020-03-04' },
+      unapprovedCount: 0,
+      unratedCount: 0,
+      missingReferenceCount: 0,
+    });
+  await renderScreen(<PayRunsScreen />, { api });
+  await pressButton('New pay run');
+  await screen.findByText('Include 2 earlier timesheets');
+  await pressButton('Lock hours');
+  await waitFor(() =>
+    expect(api.listRequests(payRunEndpoints.create)).toMatchObject([
+      { body: { from: '2020-03-04' } },
+    ]),
+  );
 });
 
 test('a pay run downloads its Sage file', async () => {

@@ -1,10 +1,11 @@
+import type { Period } from '@rotaloom/core/contract/payFields';
 import {
   RUN_ENDPOINTS_BY_KIND,
   type RunPreview,
 } from '@rotaloom/core/contract/payRuns';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
-import { describeCount } from '@rotaloom/core/text/messageFormat';
-import type { ReactNode } from 'react';
+import { describeCount, describeDate } from '@rotaloom/core/text/messageFormat';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   DateField,
@@ -13,6 +14,7 @@ import {
   Pill,
   PillRow,
   QueryView,
+  Switch,
   Text,
 } from '@/components/common';
 import { FormSheet } from '@/components/modals';
@@ -56,19 +58,31 @@ export function NewRunSheet({
   const endpoints = RUN_ENDPOINTS_BY_KIND[kind];
   const today = getToday(useMembership().timeZone);
   const createRun = useApiMutation(endpoints.create);
+  const [includesBacklog, setIncludesBacklog] = useState(true);
   const form = useApiForm({
     schema: endpoints.create.body,
     defaultValues: resolvePreset('lastWeek', today),
-    onSubmit: (body) =>
-      createRun.mutateAsync({ body }).then(({ id }) => onCreated(id)),
+    onSubmit: (chosenPeriod): Promise<void> =>
+      createRun
+        .mutateAsync({ body: extendPeriod(chosenPeriod) })
+        .then(({ id }) => onCreated(id)),
   });
   const period = endpoints.create.body.safeParse(
     useWatch({ control: form.control }),
   ).data;
-  const previewQuery = useApiQuery(
+  const backlog = useApiQuery(
     endpoints.preview,
     period ? { query: period } : null,
+  ).data?.backlog;
+  const previewQuery = useApiQuery(
+    endpoints.preview,
+    period ? { query: extendPeriod(period) } : null,
   );
+
+  /** Hours approved after their own period's run would otherwise never be taken. */
+  function extendPeriod({ from, to }: Period): Period {
+    return { from: includesBacklog ? (backlog?.from ?? from) : from, to };
+  }
 
   function renderPreview(preview: RunPreview): ReactNode {
     return (
@@ -112,6 +126,14 @@ export function NewRunSheet({
         <DateField control={form.control} name="from" label="First day" />
         <DateField control={form.control} name="to" label="Last day" />
       </Grid>
+      {backlog?.from && (
+        <Switch
+          label={`Include ${describeCount(backlog.count, 'earlier timesheet')}`}
+          hint={`Approved hours from ${describeDate(backlog.from)} onward that are in no run yet.`}
+          value={includesBacklog}
+          onChange={setIncludesBacklog}
+        />
+      )}
       {period && <QueryView query={previewQuery}>{renderPreview}</QueryView>}
       <Text variant="caption" color="muted">
         A run cannot be undone. A later correction becomes an adjustment in the

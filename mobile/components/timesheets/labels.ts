@@ -66,7 +66,9 @@ export function describeSource({
   status,
   clockedOutAt,
   clockDelayed,
+  clockAhead,
 }: Timesheet): string {
+  if (clockAhead && source !== 'corrected') return 'Phone’s clock was ahead';
   if (source !== 'clocked') return SOURCE_LABELS[source];
   if (!clockedOutAt)
     return status === 'in_progress' ? 'Clocked in' : 'No clock-out';

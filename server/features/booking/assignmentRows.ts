@@ -12,7 +12,7 @@ import type { Assignments, DB } from '../../platform/database/schema.generated';
 
 export interface AssignmentRow extends Selectable<Assignments> {
   pricingSnapshot: PricingSnapshot | null;
-  /** From the timesheet. A row that was just created has none. */
+  /** From the timesheet, where a time in the future counts only once approved. A row that was just created has none. */
   clockedInAt?: Instant | null;
 }
 
@@ -32,6 +32,7 @@ export function selectAssignments({
     .select(
       sql<Instant | null>`(
         select clocked_in_at from timesheets where org_id = assignments.org_id and id = assignments.id
+          and (not clock_ahead or approved_at is not null)
       )`.as('clockedInAt'),
     )
     .where('assignments.orgId', '=', orgId)

@@ -139,6 +139,7 @@ export async function exportPayRun(
       {
         columns: listSageColumns(run.payCodes),
         rows,
+        hasByteOrderMark: false,
       },
     );
   }

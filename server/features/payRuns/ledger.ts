@@ -12,7 +12,7 @@ import {
   type RunKind,
 } from '@rotaloom/core/rules/settlement';
 import type { PlainDate } from '@rotaloom/core/rules/time';
-import { sql, type NotNull } from 'kysely';
+import { sql, type NotNull, type RawBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import {
@@ -69,6 +69,13 @@ export function loadSettledLines(
     .execute();
 }
 
+/** Approved hours that a run of `kind` would take and none has. */
+export function matchUnsettled(kind: RunKind): RawBuilder<boolean> {
+  return sql<boolean>`(assignments.status = 'accepted' and timesheets.approved_at is not null
+    and ${sql.ref(SETTLEMENT_COLUMNS[kind].runId)} is null
+    and ${kind === 'charge' ? HAS_CHARGE_RATE : sql.lit(true)})`;
+}
+
 /** New approved hours in `period`, and from any date, settled ones since corrected or marked as no-shows. */
 function findDueTimesheets(
   context: OrganisationContext,
@@ -84,10 +91,7 @@ function findDueTimesheets(
   const settled = timesheets.where(runId, 'is not', null);
   return timesheets
     .where(matchPeriod(period))
-    .where('assignments.status', '=', 'accepted')
-    .where('approvedAt', 'is not', null)
-    .where(runId, 'is', null)
-    .where(kind === 'charge' ? HAS_CHARGE_RATE : sql.lit(true))
+    .where(matchUnsettled(kind))
     .union(settled.where(sql.ref<boolean>(due)))
     .union(settled.where(sql.ref<boolean>('noShow')))
     .orderBy('weekStart')

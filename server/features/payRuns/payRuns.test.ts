@@ -187,6 +187,18 @@ describe('a pay run', () => {
       unapprovedCount: 1,
     });
   });
+
+  test('has a preview that finds hours approved after their own run', async () => {
+    await createApprovedTimesheet(agency, worker);
+    await createPayRun();
+    await createApprovedTimesheet(agency, worker, {
+      start: '2026-12-30T09:00:00.000Z',
+    });
+    const { backlog } = await admin.call(payRunEndpoints.preview, {
+      query: NEXT_WEEK,
+    });
+    expect(backlog).toEqual({ count: 1, from: '2026-12-30' });
+  });
 });
 
 describe('an adjustment', () => {
@@ -323,7 +335,7 @@ describe('payroll files', () => {
     const { body } = await admin.get(
       `/pay-runs/${(await createPayRun()).id}/export?format=sage`,
     );
-    expect(String(body).trim().split('\r\n')).toEqual([
+    expect(String(body).trimEnd().split('\r\n')).toEqual([
       'Employee Reference,Payment Reference,Hours,Rate',
       'P1,101,8.00,12.00',
       'P1,101,1,88.00',

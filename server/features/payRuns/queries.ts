@@ -8,12 +8,14 @@ import type {
   RunPreview,
 } from '@rotaloom/core/contract/payRuns';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
+import type { PlainDate } from '@rotaloom/core/rules/time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
 import { countRows, fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
 import { NotFoundError } from '../../platform/errors';
 import {
+  joinTimesheets,
   matchPeriod,
   matchStarted,
   selectAcceptedRows,
@@ -24,7 +26,7 @@ import {
   sumBalances,
   type Balance,
 } from './balances';
-import { generateSettlements, HAS_CHARGE_RATE } from './ledger';
+import { generateSettlements, HAS_CHARGE_RATE, matchUnsettled } from './ledger';
 
 type RunRow = Run & { payCodes: PayCodes };
 
@@ -115,6 +117,21 @@ export async function listRunLines(
   return fetchPage(db, query, { cursor, sortKeys: [['sequence', 'bigint']] });
 }
 
+function getBacklog(
+  context: MemberContext,
+  kind: RunKind,
+  period: Period,
+): Promise<RunPreview['backlog']> {
+  return joinTimesheets(context)
+    .select([
+      sql<number>`count(*)`.as('count'),
+      sql<PlainDate | null>`min(shifts.date)`.as('from'),
+    ])
+    .where(matchUnsettled(kind))
+    .where('shifts.date', '<', period.from)
+    .executeTakeFirstOrThrow();
+}
+
 export async function previewRun(
   context: MemberContext,
   kind: RunKind,
@@ -140,6 +157,7 @@ export async function previewRun(
     .where(sql<boolean>`not ${HAS_CHARGE_RATE}`);
   return {
     ...sumBalances(accounts),
+    backlog: await getBacklog(context, kind, period),
     unapprovedCount: await countRows(
       db,
       timesheets.where('approvedAt', 'is', null),

@@ -1,43 +1,37 @@
 import type {
   BulkApproval,
   Timesheet,
+  TimesheetChanges,
   WeekScope,
 } from '@rotaloom/core/contract/timesheets';
-import { canManageLocation } from '@rotaloom/core/rules/permissions';
 import type { WorkPeriod } from '@rotaloom/core/rules/pricing';
 import type { TimesheetStatus } from '@rotaloom/core/rules/timesheets';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
 import { ConflictError, NotFoundError } from '../../platform/errors';
+import { cancelLiveSwaps } from '../booking/liveSwaps';
 import { lockMembersAndShifts } from '../booking/locks';
 import { describeShift } from '../booking/shiftSummaries';
-import { enforceSelfApprovalRule } from '../managers/selfApproval';
+import { updateTimesheet } from './changes';
 import {
   assertNoOverlap,
   findOverlappingIds,
   OVERLAP_MESSAGE,
 } from './overlaps';
-import { buildWeekFilter, getTimesheet } from './queries';
+import { buildWeekFilter, getTimesheet, getVisibleRow } from './queries';
 import {
   buildStatusExpression,
   joinTimesheets,
   selectAcceptedRows,
   type TimesheetRow,
 } from './rows';
-import { lockLedger, lockTimesheet, toAuditSubject } from './writes';
-
-export async function assertCanApprove(
-  context: MemberContext,
-  { memberId, locationId }: TimesheetRow,
-): Promise<void> {
-  assertManagesLocation(context, locationId);
-  await enforceSelfApprovalRule(context, {
-    memberIds: [memberId],
-    subjectName: 'hours',
-    canApprove: (manager) => canManageLocation(manager, locationId),
-  });
-}
+import {
+  assertCanApprove,
+  lockLedger,
+  lockTimesheet,
+  toAuditSubject,
+} from './writes';
 
 /** Stores the times too, so that approved hours no longer follow the plan. */
 async function saveApprovals(
@@ -87,15 +81,20 @@ function hasSameTimes(first: WorkPeriod, second: WorkPeriod): boolean {
 export async function approveTimesheet(
   context: MemberContext,
   id: string,
-  { reason, seen }: { reason?: string | null; seen?: WorkPeriod },
+  { seen, ...changes }: TimesheetChanges & { seen?: WorkPeriod },
 ): Promise<Timesheet> {
-  const row = await lockTimesheet(context, id);
+  const { reason } = changes;
+  let row = await lockTimesheet(context, id);
   await assertCanApprove(context, row);
   if (seen && !hasSameTimes(seen, row))
     throw new ConflictError(
       'hours_changed',
       'These hours have just changed. Check them again.',
     );
+  if (!hasSameTimes({ ...row, ...changes }, row)) {
+    await updateTimesheet(context, id, changes);
+    row = await getVisibleRow(context, id);
+  }
   if (row.status === 'approved') return getTimesheet(context, id);
   if (row.status === 'in_progress' && row.source === 'clocked')
     throw new ConflictError(
@@ -104,6 +103,7 @@ export async function approveTimesheet(
     );
   await assertNoOverlap(context, id);
   await saveApprovals(context, [row], reason);
+  if (row.plannedStart > context.now) await cancelLiveSwaps(context, [id]);
   if (row.status === 'queried') {
     context.notifyMember({
       memberId: row.memberId,

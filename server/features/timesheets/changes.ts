@@ -15,12 +15,12 @@ import {
 } from '../../platform/errors';
 import { describeShift } from '../booking/shiftSummaries';
 import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
-import { assertCanApprove } from './approval';
-import { MAX_CLOCK_SKEW_MINUTES } from './clock';
+import { isInFuture } from './clock';
 import { assertNoOverlap } from './overlaps';
 import { getTimesheet } from './queries';
 import type { TimesheetRow } from './rows';
 import {
+  assertCanApprove,
   assertNotApproved,
   lockTimesheet,
   saveTimesheet,
@@ -68,11 +68,7 @@ async function enterOwnTimes(
     );
   }
   // During a shift the planned end may stand, so that a forgotten clock-in can be entered.
-  const minutesAhead = getElapsedMinutes({
-    start: context.now,
-    end: period.end,
-  });
-  if (period.end > row.plannedEnd && minutesAhead > MAX_CLOCK_SKEW_MINUTES)
+  if (period.end > row.plannedEnd && isInFuture(period.end, context.now))
     throw new InvalidInputError({ end: 'This time is in the future' });
 
   await saveTimesheet(context, row.id, { ...period, source: 'entered' });

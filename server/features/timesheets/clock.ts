@@ -27,16 +27,15 @@ import type { TimesheetRow } from './rows';
 import { assertNotApproved, saveTimesheet, toAuditSubject } from './writes';
 
 /** How far a phone's clock may run ahead of the server's. */
-export const MAX_CLOCK_SKEW_MINUTES = 15;
+const MAX_CLOCK_SKEW_MINUTES = 15;
 /** An event that takes longer than this to arrive is marked as delayed. */
 const MAX_DELIVERY_MINUTES = 5;
 
 async function lockOwnTimesheet(
   context: MemberContext,
   id: string,
-  at: Instant,
 ): Promise<TimesheetRow> {
-  const { actor, now } = context;
+  const { actor } = context;
   await lockMembersAndShifts(context, { memberIds: [actor.id] });
   const assignment = await selectAssignments(context)
     .where('id', '=', id)
@@ -51,14 +50,13 @@ async function lockOwnTimesheet(
       'not_accepted',
       'You are not booked on this shift.',
     );
-  if (getElapsedMinutes({ start: now, end: at }) > MAX_CLOCK_SKEW_MINUTES) {
-    throw new InvalidInputError({
-      at: 'This time is in the future. Check the clock on your phone.',
-    });
-  }
   const row = await getVisibleRow(context, id);
   assertNotApproved(row);
   return row;
+}
+
+export function isInFuture(at: Instant, now: Instant): boolean {
+  return getElapsedMinutes({ start: now, end: at }) > MAX_CLOCK_SKEW_MINUTES;
 }
 
 function isDelayed(at: Instant, now: Instant): boolean {
@@ -70,7 +68,7 @@ export async function recordClockIn(
   id: string,
   at: Instant = context.now,
 ): Promise<Timesheet> {
-  const row = await lockOwnTimesheet(context, id, at);
+  const row = await lockOwnTimesheet(context, id);
   if (row.clockedInAt !== null)
     throw new ConflictError(
       'already_clocked_in',
@@ -85,6 +83,7 @@ export async function recordClockIn(
   await saveTimesheet(context, id, {
     clockedInAt: at,
     clockDelayed: isDelayed(at, context.now),
+    clockAhead: isInFuture(at, context.now),
     source: row.source === 'planned' ? 'clocked' : row.source,
     // A clock event replaces the planned time, but never an entered or corrected one.
     start: row.start === row.plannedStart ? at : row.start,
@@ -103,7 +102,7 @@ export async function recordClockOut(
   id: string,
   at: Instant = context.now,
 ): Promise<Timesheet> {
-  const row = await lockOwnTimesheet(context, id, at);
+  const row = await lockOwnTimesheet(context, id);
   if (row.clockedInAt === null)
     throw new ConflictError(
       'not_clocked_in',
@@ -126,6 +125,7 @@ export async function recordClockOut(
   await saveTimesheet(context, id, {
     clockedOutAt: at,
     clockDelayed: row.clockDelayed || isDelayed(at, context.now),
+    clockAhead: row.clockAhead || isInFuture(at, context.now),
     end: row.end === row.plannedEnd ? at : row.end,
   });
   context.recordAudit({

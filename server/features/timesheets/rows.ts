@@ -60,6 +60,7 @@ export function buildStatusExpression(
     when timesheets.approved_at is not null then 'approved'
     when timesheets.clocked_out_at is null and ${WORKED_END} > ${now} then 'in_progress'
     when ${SOURCE} = 'planned' then 'planned'
+    when timesheets.clock_ahead then 'differing'
     when ${SOURCE} = 'clocked' and timesheets.clocked_out_at is null then 'differing'
     when ${matchWithinTolerance(WORKED_START, 'assignments.start')}
       and ${matchWithinTolerance(WORKED_END, 'assignments.end')}
@@ -135,6 +136,7 @@ export function selectTimesheetRows(
       SOURCE.as('source'),
       buildStatusExpression(now).as('status'),
       sql<boolean>`timesheets.clock_delayed is true`.as('clockDelayed'),
+      sql<boolean>`timesheets.clock_ahead is true`.as('clockAhead'),
       sql<string>`(select display_name from members where org_id = ${orgId} and id = assignments.member_id)`.as(
         'displayName',
       ),

@@ -125,11 +125,31 @@ describe('the clock', () => {
     },
   );
 
-  test('a time in the future is rejected', async () => {
+  test('a time in the future is kept, marked and never matches the plan', async () => {
     const { id } = await createTimesheet(agency, worker);
     await server.setTime(toShiftInstant('09:00'));
     await sendClockEvent(id, 'in', '09:00');
-    expect((await sendClockEvent(id, 'out', '17:00')).status).toBe(400);
+    expect((await sendClockEvent(id, 'out', '17:00')).body).toMatchObject({
+      clockedOutAt: toShiftInstant('17:00'),
+      clockAhead: true,
+      status: 'differing',
+    });
+  });
+
+  test('a clock-in dated in the future does not prevent a cancellation', async () => {
+    const { id, shiftId } = await createTimesheet(agency, worker);
+    await server.setTime(toShiftInstant('01:00'));
+    await sendClockEvent(id, 'in', '09:00');
+    expect((await admin.post(`/shifts/${shiftId}/cancel`)).status).toBe(200);
+  });
+
+  test('approved hours dated in the future prevent a cancellation', async () => {
+    const { id, shiftId } = await createTimesheet(agency, worker);
+    await server.setTime(toShiftInstant('01:00'));
+    await sendClockEvent(id, 'in', '09:00');
+    await sendClockEvent(id, 'out', '17:00');
+    await admin.post(`/timesheets/${id}/approve`);
+    expect((await admin.post(`/shifts/${shiftId}/cancel`)).status).toBe(409);
   });
 
   test('a clock-out before the clock-in is rejected', async () => {
@@ -283,6 +303,29 @@ describe('approval', () => {
       body: { weekStart: PAST_WEEK.from },
     });
   }
+
+  test('an approval with other times corrects them first', async () => {
+    const { id } = await createTimesheet(agency, worker);
+    const { body } = await admin.post(`/timesheets/${id}/approve`, {
+      start: toShiftInstant('09:00'),
+      end: toShiftInstant('16:00'),
+      breakMinutes: 30,
+      reason: 'Left early',
+    });
+    expect(body).toMatchObject({
+      status: 'approved',
+      source: 'corrected',
+      pay: '78.00',
+    });
+  });
+
+  test('an approval with other times needs a reason', async () => {
+    const { id } = await createTimesheet(agency, worker);
+    const { body } = await admin.post(`/timesheets/${id}/approve`, {
+      breakMinutes: 30,
+    });
+    expect(body).toMatchObject({ errors: { reason: 'Give a reason' } });
+  });
 
   test('hours that changed after the manager saw them are not approved', async () => {
     const { id, start, end, breakMinutes } = await createTimesheet(

@@ -1,5 +1,7 @@
+import { canManageLocation } from '@rotaloom/core/rules/permissions';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
 import type { Updateable } from 'kysely';
+import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type {
   MemberContext,
   OrganisationContext,
@@ -13,6 +15,7 @@ import {
 import type { Timesheets } from '../../platform/database/schema.generated';
 import { ConflictError } from '../../platform/errors';
 import { lockMembersAndShifts } from '../booking/locks';
+import { enforceSelfApprovalRule } from '../managers/selfApproval';
 import { getVisibleRow } from './queries';
 import type { TimesheetRow } from './rows';
 
@@ -97,4 +100,16 @@ export function assertNotApproved({ approvedAt }: TimesheetRow): void {
     'timesheet_approved',
     'These hours are already approved. If they are wrong, send a query.',
   );
+}
+
+export async function assertCanApprove(
+  context: MemberContext,
+  { memberId, locationId }: TimesheetRow,
+): Promise<void> {
+  assertManagesLocation(context, locationId);
+  await enforceSelfApprovalRule(context, {
+    memberIds: [memberId],
+    subjectName: 'hours',
+    canApprove: (manager) => canManageLocation(manager, locationId),
+  });
 }

@@ -18,10 +18,10 @@ function formatLines(lines: string[][]): string {
 async function* generateCsv<Row>({
   columns,
   rows,
+  hasByteOrderMark = true,
 }: Table<Row>): AsyncGenerator<string> {
   const headers = columns.map((column) => escapeFormula(column.header));
-  // Without a byte-order mark, Excel does not decode the file as UTF-8.
-  yield Papa.BYTE_ORDER_MARK + formatLines([headers]);
+  yield (hasByteOrderMark ? Papa.BYTE_ORDER_MARK : '') + formatLines([headers]);
   for await (const batch of splitIntoBatches(rows)) {
     yield formatLines(
       batch.map((row) => columns.map((column) => formatCell(column, row))),

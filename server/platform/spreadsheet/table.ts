@@ -17,6 +17,8 @@ type RowSource<Row> = Iterable<Row> | AsyncIterable<Row>;
 export interface Table<Row> {
   columns: readonly Column<Row>[];
   rows: RowSource<Row>;
+  /** For CSV, default true. Excel needs it to decode UTF-8, but other programs can read it as text. */
+  hasByteOrderMark?: boolean;
 }
 
 const BATCH_SIZE = 500;

@@ -130,6 +130,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       clocked_in_at timestamptz,
       clocked_out_at timestamptz,
       clock_delayed boolean not null default false,
+      clock_ahead boolean not null default false,
       query_text text,
       manager_note text,
       approved_at timestamptz,
@@ -140,6 +141,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (org_id, id),
       foreign key (org_id, id) references assignments on delete cascade
     );
+    create index timesheets_unpaid on timesheets (org_id, id) where approved_at is not null and pay_run_id is null;
     create index timesheets_pay_adjustments on timesheets (org_id) where pay_due and pay_run_id is not null;
     create index timesheets_charge_adjustments on timesheets (org_id) where charge_due and charge_run_id is not null;
     create index assignments_by_week on assignments (org_id, week_start, start, id);
