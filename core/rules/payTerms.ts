@@ -163,7 +163,9 @@ export function getChargeTariff({
 }: PayTerms): (Tariff & ChargeRate) | null {
   if (!charge) return null;
   return {
-    ...charge,
+    clientId: charge.clientId,
+    rate: charge.rate,
+    unit: charge.unit,
     uplifts: uplifts.filter((uplift) => uplift.chargeable),
     timeZone,
   };

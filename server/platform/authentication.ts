@@ -8,6 +8,7 @@ import {
 import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import type { Actor, Organisation } from './actions/context';
 import type { Database } from './database/connection';
+import { PREPARED } from './database/preparedStatements';
 import { ApiError, InvalidInputError } from './errors';
 import { computeHash } from './secrets';
 
@@ -97,6 +98,7 @@ async function findMemberIdentity(
     .where('members.orgId', '=', orgId)
     .where('members.status', '=', 'active')
     .where('organisations.closedAt', 'is', null)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (!row) return undefined;
 

@@ -7,6 +7,10 @@ import {
   type Database,
 } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import {
+  createStatisticsMonitor,
+  type StatisticsMonitor,
+} from './database/statistics';
 import { createFileStore, type FileStore } from './files';
 import { migrateJobQueue } from './jobs/runner';
 import { createLiveServer, type LiveServer } from './live';
@@ -22,6 +26,7 @@ export interface Services {
   mailer: Mailer;
   files: FileStore;
   live: LiveServer;
+  statistics: StatisticsMonitor;
 }
 
 /** Connects to everything that `settings` names, and migrates the database. */
@@ -53,6 +58,7 @@ export async function openServices(
     logger,
     pool,
     db,
+    statistics: createStatisticsMonitor(db, logger),
     mailer: createMailer(settings),
     files: await createFileStore(settings),
     live: createLiveServer({ db, pool, clock, logger }),
@@ -63,8 +69,10 @@ export async function closeServices({
   live,
   mailer,
   pool,
+  statistics,
 }: Services): Promise<void> {
   await live.close();
   mailer.close();
+  await statistics.waitUntilIdle();
   await pool.end();
 }

@@ -11,6 +11,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { matchManagedLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
+import { PREPARED } from '../../platform/database/preparedStatements';
 import {
   ASSIGNMENT_RECORD_COLUMNS,
   matchVisibleToAssignee,
@@ -74,6 +75,7 @@ export function fetchListRows(
     .where('memberId', '=', memberId)
     .where(matchVisibleToAssignee())
     .where(matchPeriod(when, now))
+    .modifyEnd(PREPARED)
     .$if(activeOnly, (builder) =>
       builder.where('status', 'in', ACTIVE_ASSIGNMENT_STATUSES),
     )

@@ -51,9 +51,9 @@ export async function listAssignments(
 
   // The response schema keeps only the fields that belong at each level.
   const items = page.items.map((row) => ({
+    shift: { ...row, id: row.shiftId },
     ...row,
     ...toVisiblePay(getHeldTerms(row, pricing), row),
-    shift: { ...row, id: row.shiftId },
   }));
   return { ...page, items };
 }

@@ -5,6 +5,7 @@ import type {
   OrganisationContext,
 } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
+import { PREPARED } from '../../platform/database/preparedStatements';
 import type { DB, Rotas } from '../../platform/database/schema.generated';
 import { NotFoundError } from '../../platform/errors';
 
@@ -45,6 +46,7 @@ export async function getManagedRota(
 ): Promise<RotaSummary> {
   const rota = await selectRotaSummaries(context)
     .where('rotas.id', '=', rotaId)
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow(() => new NotFoundError('rota'));
   assertManagesLocation(context, rota.locationId);
   return rota;

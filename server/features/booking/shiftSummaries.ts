@@ -6,6 +6,7 @@ import { describeInterval } from '@rotaloom/core/text/messageFormat';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
+import { PREPARED } from '../../platform/database/preparedStatements';
 import type {
   DB,
   RotaStatus,
@@ -77,6 +78,7 @@ export function getShiftSummary(
 ): Promise<ShiftSummary> {
   return selectShiftSummaries(context)
     .where('shifts.id', '=', shiftId)
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow(() => new NotFoundError('shift'));
 }
 

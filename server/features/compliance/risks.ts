@@ -36,8 +36,7 @@ export function selectBookingRisks({
     with bookings as not materialized (
       select assignments.id as assignment_id, member_id, override_type_ids, shift_id, job_id, location_id, date, shifts.start, shifts."end"
       from assignments join shifts on shifts.org_id = assignments.org_id and shifts.id = shift_id
-      where assignments.org_id = ${orgId} and status in ('offered', 'accepted')
-        and assignments.start > ${now} and shifts.start > ${now}
+      where assignments.org_id = ${orgId} and status in ('offered', 'accepted') and shifts.start > ${now}
     ), uncovered as (
       select bookings.*, type_id from bookings
       join ${selectShiftJobRequirements(orgId)} requirements using (job_id)

@@ -11,6 +11,7 @@ import type {
 import { sql, type RawBuilder } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
+import { PREPARED } from '../../platform/database/preparedStatements';
 
 interface JobAtLocation {
   jobId: string;
@@ -57,6 +58,7 @@ export async function loadRequirements(
     union all
     select source_id, source_id, ${selectTypes(orgId, 'locationComplianceTypes', sql`location_id = source_id`)}
     from unnest(${locationIds}::uuid[]) as source_id
+    ${PREPARED}
   `.execute(db);
   const rowsBySubjectId = groupByKey(rows, (row) => row.subjectId);
 

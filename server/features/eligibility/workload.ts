@@ -17,7 +17,7 @@ import {
   AVERAGING_WEEK_COUNT,
   createBookedPeriod,
 } from '@rotaloom/core/rules/workingTime';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 
@@ -100,6 +100,16 @@ export async function loadBookings(
   return groupByKey(bookings, (booking) => booking.memberId);
 }
 
+/** The assignments of these weeks, in a query that also filters by member. */
+export function matchMemberWeeks(
+  firstWeekStart: PlainDate,
+  lastWeekStart: PlainDate,
+): RawBuilder<boolean> {
+  // The bounds on start serve the index by member. `+ 0` rules out the index by week, which reads everyone.
+  return sql`(assignments.start >= ${addDays(firstWeekStart, -1)} and assignments.start < ${addDays(lastWeekStart, 8)}
+    and assignments.week_start + 0 between ${firstWeekStart} and ${lastWeekStart})`;
+}
+
 /** By member id, the work in the weeks that are averaged with the week of `weekStart`. */
 export async function loadWorkHistory(
   { db, orgId }: QueryContext,
@@ -118,11 +128,7 @@ export async function loadWorkHistory(
     ])
     .where('orgId', '=', orgId)
     .where(matchAnyId('memberId', memberIds))
-    // Redundant beside weekStart, but start is the indexed column.
-    .where('start', '>=', addDays(firstWeekStart, -1))
-    .where('start', '<', addDays(weekStart, 1))
-    .where('weekStart', '>=', firstWeekStart)
-    .where('weekStart', '<', weekStart)
+    .where(matchMemberWeeks(firstWeekStart, addDays(weekStart, -7)))
     .where('status', 'in', ACTIVE_ASSIGNMENT_STATUSES)
     .groupBy('memberId')
     .execute();

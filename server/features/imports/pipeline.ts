@@ -6,7 +6,6 @@ import {
 } from '@rotaloom/core/contract/imports';
 import type { MemberContext } from '../../platform/actions/context';
 import { acquireNamedLock } from '../../platform/database/locks';
-import type { DB } from '../../platform/database/schema.generated';
 import { resolveThreadUrl, runThread } from '../../platform/threads';
 import type { FieldSets } from './fieldSets';
 import { planJobImport } from './jobs/plan';
@@ -19,7 +18,7 @@ import type { ParsedFile } from './parsing/parseFile';
 import type { Planner } from './planner';
 import { ImportReport } from './report';
 import { planShiftImport } from './shifts/plan';
-import { runBulkWrite } from './statistics';
+import { prepareForBulkWrite } from './statistics';
 
 const PARSE_TIMEOUT_MS = 90_000;
 
@@ -28,23 +27,6 @@ const PLANNERS: { [Kind in ImportKind]: Planner<FieldSets[Kind]> } = {
   locations: planLocationImport,
   jobs: planJobImport,
   shifts: planShiftImport,
-};
-
-/** The tables that an import writes, and those that queries join to them. */
-const RELATED_TABLES: Record<ImportKind, (keyof DB)[]> = {
-  members: [
-    'members',
-    'memberJobs',
-    'memberLocations',
-    'documents',
-    'uploads',
-    'complianceTypes',
-    'jobs',
-    'locations',
-  ],
-  locations: ['locations'],
-  jobs: ['jobs'],
-  shifts: ['rotas', 'shifts', 'jobs', 'locations'],
 };
 
 /** Parses on a worker thread, before the transaction starts. */
@@ -102,11 +84,8 @@ export async function runImport<Kind extends ImportKind>(
   const { created, updated, problemCount } = result;
   if (dryRun || problemCount > 0 || created + updated === 0) return result;
 
-  await runBulkWrite(
-    context.db,
-    { rowCount: created + updated, tables: RELATED_TABLES[kind] },
-    plan.applyChanges,
-  );
+  await prepareForBulkWrite(context.db, created + updated);
+  await plan.applyChanges();
   context.recordAudit({
     action: 'organisation.imported',
     details: { subject: IMPORT_KIND_NAMES[kind], created, updated },

@@ -12,6 +12,7 @@ import type {
 import { sql, type RawBuilder } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
+import { PREPARED } from '../../platform/database/preparedStatements';
 
 interface PricingRow {
   jobs: RatedJob[];
@@ -82,6 +83,7 @@ export async function loadPricing(
       (select coalesce(json_agg(location_rows), '[]') from location_rows) as locations,
       (select coalesce(json_agg(uplift_rows), '[]') from uplift_rows) as uplifts,
       (select coalesce(json_agg(charge_rate_rows), '[]') from charge_rate_rows) as charge_rates
+    ${PREPARED}
   `.execute(db);
   const [row] = rows;
   if (!row) throw new Error(`Pricing query returned no row for ${orgId}`);

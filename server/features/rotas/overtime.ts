@@ -5,19 +5,20 @@ import {
 } from '@rotaloom/core/rules/overtime';
 import type { ShiftScope } from '@rotaloom/core/rules/payTerms';
 import { type PricedAssignment } from '@rotaloom/core/rules/shiftCost';
-import { addDays } from '@rotaloom/core/rules/time';
+import type { PlainDate } from '@rotaloom/core/rules/time';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
-import type { RotaSummary } from '../booking/rotaSummaries';
+import { matchAnyId } from '../../platform/database/bulk';
+import { matchMemberWeeks } from '../eligibility/workload';
 
 type WeekBooking = ShiftScope & MemberWork & PricedAssignment;
 
-/** The whole week, at every location, of those of the rota's people who pass the overtime threshold. */
+/** The whole week, at every location, of those of `memberIds` who pass the overtime threshold. */
 export async function loadOvertimeBookings(
   { db, orgId }: QueryContext,
-  { id: rotaId, weekStart }: RotaSummary,
+  memberIds: readonly string[],
+  weekStart: PlainDate,
 ): Promise<WeekBooking[]> {
-  // The bounds on start let the index narrow the scan.
   const { rows } = await sql<WeekBooking>`
     select bookings.*, shifts.job_id, shifts.location_id, shifts.date
     from (
@@ -25,14 +26,8 @@ export async function loadOvertimeBookings(
         rate_snapshot, unit_snapshot, pricing_snapshot,
         sum(date_part('epoch', "end" - start) / 60 - break_minutes) over (partition by member_id) as week_minutes
       from assignments
-      where org_id = ${orgId}
-        and member_id = any(array(
-          select distinct member_id from assignments
-          where org_id = ${orgId}
-            and shift_id = any(array(select id from shifts where org_id = ${orgId} and rota_id = ${rotaId}))
-        ))
-        and start >= ${addDays(weekStart, -1)} and start < ${addDays(weekStart, 8)}
-        and week_start = ${weekStart} and status = any(${ACTIVE_ASSIGNMENT_STATUSES})
+      where org_id = ${orgId} and ${matchAnyId('memberId', memberIds)}
+        and ${matchMemberWeeks(weekStart, weekStart)} and status = any(${ACTIVE_ASSIGNMENT_STATUSES})
     ) as bookings
     join shifts on shifts.org_id = ${orgId} and shifts.id = bookings.shift_id
     where week_minutes > ${OVERTIME_THRESHOLD_MINUTES}

@@ -1,7 +1,5 @@
 import type { Page } from '@rotaloom/core/contract/pagination';
 import type { Rota, RotaDetail } from '@rotaloom/core/contract/rotas';
-import type { ManagedShift } from '@rotaloom/core/contract/shiftRecords';
-import type { Pricing } from '@rotaloom/core/rules/payTerms';
 import { estimateOvertime, sumCostings } from '@rotaloom/core/rules/shiftCost';
 import { matchManagedLocation } from '../../platform/actions/authorisation';
 import type {
@@ -9,6 +7,7 @@ import type {
   OrganisationContext,
 } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
+import { PREPARED } from '../../platform/database/preparedStatements';
 import type { RotaSummary } from '../booking/rotaSummaries';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
 import { loadStaffing, addStaffing } from '../shifts/managedShifts';
@@ -43,30 +42,24 @@ export async function listRotas(
   });
 }
 
-async function loadRotaShifts(
-  context: OrganisationContext,
-  rotaId: string,
-): Promise<{ shifts: ManagedShift[]; pricing: Pricing }> {
-  const shifts = await selectShiftSummaries(context)
-    .where('shifts.rotaId', '=', rotaId)
-    .orderBy('shifts.start')
-    .orderBy('shifts.id')
-    .execute();
-  const staffing = await loadStaffing(context, shifts);
-  return {
-    shifts: shifts.map((shift) => addStaffing(shift, staffing)),
-    pricing: staffing.pricing,
-  };
-}
-
 export async function loadRotaDetail(
   context: OrganisationContext,
   rota: RotaSummary,
 ): Promise<RotaDetail> {
-  const [{ shifts, pricing }, overtimeBookings] = await Promise.all([
-    loadRotaShifts(context, rota.id),
-    loadOvertimeBookings(context, rota),
-  ]);
+  const summaries = await selectShiftSummaries(context)
+    .where('shifts.rotaId', '=', rota.id)
+    .orderBy('shifts.start')
+    .orderBy('shifts.id')
+    .modifyEnd(PREPARED)
+    .execute();
+  const staffing = await loadStaffing(context, summaries);
+  const { pricing, memberIds } = staffing;
+  const overtimeBookings = await loadOvertimeBookings(
+    context,
+    memberIds,
+    rota.weekStart,
+  );
+  const shifts = summaries.map((shift) => addStaffing(shift, staffing));
   return {
     ...rota,
     ...sumCostings(shifts),

@@ -37,6 +37,7 @@ type StaffedAssignment = AssignmentRecord &
 /** What a manager sees of some shifts beyond their own rows. */
 interface Staffing {
   pricing: Pricing;
+  memberIds: string[];
   assignmentsByShiftId: ReadonlyMap<string, StaffedAssignment[]>;
 }
 
@@ -108,7 +109,7 @@ export async function loadStaffing(
       assignment.atRiskTypeNames = missingTypes.map((type) => type.name);
     }
   }
-  return { pricing, assignmentsByShiftId };
+  return { pricing, memberIds, assignmentsByShiftId };
 }
 
 /** Adds the cost and the assignments to `shift`. */

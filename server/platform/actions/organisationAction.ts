@@ -1,4 +1,5 @@
 import type { Topic } from '@rotaloom/core/contract/topics';
+import { createWriteCounter } from '../database/writeCounter';
 import type { Services } from '../services';
 import type {
   Actor,
@@ -47,14 +48,22 @@ export async function runInOrganisation<ActorType extends Actor | null, Result>(
   action: (context: ScopedContext<ActorType>) => Promise<Result>,
 ): Promise<Result> {
   const { effects, buffer } = createEffects();
+  const rowCountsByTable = new Map<string, number>();
   const scopedContext = {
     ...context,
     ...scope,
     ...effects,
+    db: context.db.withPlugin(createWriteCounter(rowCountsByTable)),
     orgId: scope.organisation.id,
   };
   const result = await action(scopedContext);
   await flushEffects(scopedContext, buffer, changedTopics);
+  context.runAfterCommit(() =>
+    context.services.statistics.recordChanges(
+      scopedContext.orgId,
+      rowCountsByTable,
+    ),
+  );
   return result;
 }
 

@@ -1,7 +1,9 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { DisconnectSafeCursor } from './cursor';
+import { createPreparingPool } from './preparedStatements';
+import { FastCamelCasePlugin, types } from './rowMapping';
 import type { DB } from './schema.generated';
 
 export type Database = Kysely<DB>;
@@ -13,18 +15,11 @@ const SESSION_SETTINGS = [
   'timezone=UTC',
   // JIT compilation costs more than it saves on queries of this size.
   'jit=off',
+  // The default of 4 assumes spinning disks, and scans a whole table for a hundred members' rows.
+  'random_page_cost=1.1',
   `tcp_keepalives_idle=${KEEPALIVE_IDLE_SECONDS}`,
   'tcp_keepalives_interval=5',
 ];
-
-// Rows hold dates and instants in the API's own string forms. pg's defaults would
-// turn a date into midnight in the machine's zone.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.DATE, String);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) =>
-  new Date(text).toISOString(),
-);
-types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export function createPool(
   databaseUrl: string,
@@ -50,7 +45,10 @@ export function createPool(
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool, cursor: DisconnectSafeCursor }),
-    plugins: [new CamelCasePlugin()],
+    dialect: new PostgresDialect({
+      pool: createPreparingPool(pool),
+      cursor: DisconnectSafeCursor,
+    }),
+    plugins: [new FastCamelCasePlugin()],
   });
 }

@@ -3,6 +3,7 @@ import type { Endpoint } from '@rotaloom/core/contract/endpoint';
 import type { Role } from '@rotaloom/core/rules/permissions';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
 import type { ApiError } from '../errors';
 import type { Download } from './route';
 
@@ -44,6 +45,14 @@ function createDownloadResponse({
   return { status: 200, headers, body };
 }
 
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+function getCompiledSchema(schema: z.ZodType): z.ZodType {
+  const compiledSchema = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, compiledSchema);
+  return compiledSchema;
+}
+
 /** The endpoint's schema drops every field that it does not name, so raw rows never leave the server. */
 export function createResponse(
   endpoint: Endpoint,
@@ -56,7 +65,7 @@ export function createResponse(
   if (!schema) return { status: 204 };
   return createJsonResponse(
     endpoint.status ?? 200,
-    JSON.stringify(schema.parse(result)),
+    JSON.stringify(getCompiledSchema(schema).parse(result)),
   );
 }
 
