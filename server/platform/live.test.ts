@@ -1,3 +1,4 @@
+import { DAY_MS } from '@rotaloom/core/rules/time';
 import { createAgency, createUser } from '@rotaloom/test/agency';
 import { connectLiveClient } from '@rotaloom/test/live';
 import {
@@ -77,5 +78,13 @@ test('removal closes the socket', async () => {
   const worker = await agency.addMember();
   const { socket } = await connectLiveClient(worker);
   await agency.admin.delete(`/members/${worker.id}`);
+  await expect.poll(() => socket.connected).toBe(false);
+});
+
+test('the nightly job closes the socket of an expired session', async () => {
+  const { admin } = await createAgency(server);
+  const { socket } = await connectLiveClient(admin);
+  server.clock.advanceTime(31 * DAY_MS);
+  await server.runNightlyJob();
   await expect.poll(() => socket.connected).toBe(false);
 });

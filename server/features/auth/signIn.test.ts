@@ -154,6 +154,12 @@ describe('codes', () => {
     });
   });
 
+  test('an address that the mail server defers gives 503', async () => {
+    const email = generateEmail();
+    server.mail.rejections.set(email, 451);
+    expect((await requestCode(email)).status).toBe(503);
+  });
+
   test('an address that the mail server rejects gives an error on the email field', async () => {
     const email = generateEmail();
     server.mail.rejections.set(email, 550);
@@ -201,6 +207,13 @@ describe('rate limits', () => {
       verifyCode(email, 'wrong', `198.51.100.${index}`),
     );
     expect(statuses).toEqual([...Array(100).fill(400), 429]);
+  });
+
+  test('the addresses of one IPv6 /64 count as one client', async () => {
+    const email = generateEmail();
+    for (const suffix of [1, 2, 3, 4, 5])
+      await requestCode(email, `2001:db8::${suffix}`);
+    expect((await requestCode(email, '2001:db8::6')).status).toBe(429);
   });
 
   test('one network gets 600 sign-in requests', async () => {

@@ -245,3 +245,9 @@ describe('failures', () => {
     expect(await countStoredFiles()).toBe(1);
   });
 });
+
+test('a file that the store has lost gives 404', async () => {
+  const { id, fileId } = await submitUpload(worker, documentId);
+  await server.services.files.delete(`${agency.id}/${fileId}`);
+  expect((await worker.get(`/uploads/${id}/file`)).status).toBe(404);
+});

@@ -6,7 +6,7 @@ import type { Context } from '../actions/context';
 import { computeKeyedHash } from '../secrets';
 
 /** How much mail one account can cause in a day, across all its organisations. */
-export const DAILY_MAIL_QUOTAS = {
+const DAILY_MAIL_QUOTAS = {
   manager: 100_000,
   worker: 10_000,
   recipient: 200,

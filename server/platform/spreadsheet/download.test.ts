@@ -3,6 +3,7 @@ import { buffer, text } from 'node:stream/consumers';
 import { readSheet } from 'read-excel-file/node';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createCsvStream } from './csvWriter';
+import { createSpreadsheetDownload } from './download';
 import { escapeFormula, unescapeFormula } from './formulaEscape';
 import type { CellValue, Column } from './table';
 import { createXlsxStream } from './xlsxWriter';
@@ -70,4 +71,24 @@ describe.each([
     source.on('open', () => stream.destroy());
     await expect(once(source, 'close')).resolves.toEqual([]);
   });
+});
+
+test('a fifth download reads no row until one of four stalled downloads closes', async () => {
+  let startedCount = 0;
+  async function* generateEndlessRows() {
+    startedCount++;
+    while (true) yield rows[0];
+  }
+  const bodies = Array.from(
+    { length: 5 },
+    () =>
+      createSpreadsheetDownload('rows', 'csv', {
+        columns,
+        rows: generateEndlessRows(),
+      }).body,
+  );
+  await expect.poll(() => startedCount).toBe(4);
+  bodies[0].destroy();
+  await expect.poll(() => startedCount).toBe(5);
+  for (const body of bodies) body.destroy();
 });
