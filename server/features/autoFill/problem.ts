@@ -3,7 +3,7 @@ import type {
   AutoFillWorker,
   MinuteInterval,
 } from '@rotaloom/core/autoFill/problem';
-import { getRequired } from '@rotaloom/core/collections';
+import { getRequired, removeDuplicates } from '@rotaloom/core/collections';
 import type { MemberFacts } from '@rotaloom/core/rules/eligibilityFacts';
 import { OVERTIME_THRESHOLD_MINUTES } from '@rotaloom/core/rules/overtime';
 import { MINUTE_MS } from '@rotaloom/core/rules/time';
@@ -54,7 +54,10 @@ export function buildProblem(snapshot: WeekSnapshot): AutoFillProblem {
     snapshot;
   const weekIndex = getWeekIndex(snapshot.weekStart);
   const memberIndexes = toIndexMap(members.map((member) => member.id));
-  const locationIndexes = toIndexMap(snapshot.locationIds);
+  // The search sorts by location index, so it follows the shifts' stable order.
+  const locationIndexes = toIndexMap(
+    removeDuplicates(shifts.map((shift) => shift.facts.locationId)),
+  );
   return {
     seed: SEARCH_SEED,
     minRestMinutes,

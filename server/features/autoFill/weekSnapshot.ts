@@ -6,7 +6,7 @@ import type {
   ShiftFacts,
 } from '@rotaloom/core/rules/eligibilityFacts';
 import type { Pricing } from '@rotaloom/core/rules/payTerms';
-import { addDays } from '@rotaloom/core/rules/time';
+import { addDays, type PlainDate } from '@rotaloom/core/rules/time';
 import { sql } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
@@ -33,7 +33,8 @@ export interface SnapshotShift {
 }
 
 /** Everything that planning reads. Shifts and members are in a stable order, on which the plan depends. */
-export interface WeekSnapshot extends WeekScope {
+export interface WeekSnapshot {
+  weekStart: PlainDate;
   minRestMinutes: number;
   shifts: SnapshotShift[];
   members: MemberFacts[];
@@ -140,7 +141,7 @@ export async function loadWeekSnapshot(
   context: QueryContext,
   scope: WeekScope,
 ): Promise<WeekSnapshot> {
-  const { weekStart, locationIds } = scope;
+  const { weekStart } = scope;
   const shifts = await loadUnstartedShifts(context, scope);
   const memberRows =
     shifts.length > 0 ? await loadLocationMembers(context, scope) : [];
@@ -161,7 +162,6 @@ export async function loadWeekSnapshot(
 
   return {
     weekStart,
-    locationIds,
     minRestMinutes: context.organisation.minRestHours * 60,
     members,
     shifts: shifts.map((summary) => {
