@@ -13,6 +13,7 @@ export const PEOPLE_AUDIT_TEMPLATES = {
   'job.rate_changed': '{actor} changed the pay for {job} from {from} to {to}',
   'job.archived': '{actor} archived the job {job}',
   'job.restored': '{actor} restored the job {job}',
+  'job.deleted': '{actor} deleted the job {name}',
   'member.invited': '{actor} invited {member} as {role}',
   'member.invitation_sent': '{actor} sent {member} an invitation',
   'member.joined': '{member} joined',

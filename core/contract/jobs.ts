@@ -103,4 +103,13 @@ export const jobEndpoints = {
     body: newJobSchema.partial(),
     response: jobSchema,
   }),
+  delete: defineEndpoint({
+    method: 'DELETE',
+    path: '/jobs/:id',
+    summary: 'Delete a job that nothing uses',
+    access: 'admin',
+    topics: ['jobs', 'documents'],
+    params: idParamsSchema,
+    response: jobSchema,
+  }),
 };

@@ -81,7 +81,7 @@ export const locationEndpoints = {
     path: '/locations/:id',
     summary: 'Change, archive or restore a location',
     access: 'admin',
-    topics: ['locations', 'rates', 'shifts'],
+    topics: ['locations', 'rates', 'shifts', 'swaps', 'documents'],
     params: idParamsSchema,
     body: newLocationSchema.partial(),
     response: locationSchema,

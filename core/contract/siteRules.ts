@@ -22,8 +22,6 @@ const locationBarSchema = z.object({
   memberName: z.string(),
   reason: z.string(),
   createdAt: z.string(),
-  /** A bar cancels nothing, so the member may still hold shifts at the location. */
-  upcomingShiftCount: z.number(),
 });
 
 export const newLocationBarSchema = z.object({
@@ -62,7 +60,7 @@ export const siteRuleEndpoints = {
     path: '/locations/:id/bars',
     summary: 'List the people who are barred from a location',
     access: 'manager',
-    topics: ['members', 'shifts'],
+    topics: ['members'],
     params: idParamsSchema,
     query: pageQuerySchema,
     response: createPageSchema(locationBarSchema),
@@ -70,9 +68,10 @@ export const siteRuleEndpoints = {
   createBar: defineEndpoint({
     method: 'POST',
     path: '/locations/:id/bars',
-    summary: 'Bar a member from a location',
+    summary:
+      'Bar a member from a location, and take them off its coming shifts',
     access: 'manager',
-    topics: ['members', 'shifts'],
+    topics: ['members', 'shifts', 'swaps'],
     params: idParamsSchema,
     body: newLocationBarSchema,
     response: locationBarSchema,

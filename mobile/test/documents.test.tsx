@@ -266,7 +266,7 @@ test('Compliance types rejects a repeated name', async () => {
   ).toBeOnTheScreen();
 });
 
-test('Site rules warns of the shifts that a barred worker still holds', async () => {
+test('Site rules lists a barred worker', async () => {
   const locationId = 'location-1';
   const bar = {
     id: 'bar-1',
@@ -275,7 +275,6 @@ test('Site rules warns of the shifts that a barred worker still holds', async ()
     memberName: 'Wen Worker',
     reason: 'Late',
     createdAt: '2027-01-04T09:00:00.000Z',
-    upcomingShiftCount: 2,
   };
   const api = new FakeApiClient()
     .stubResponse(locationEndpoints.list, createPage([]))
@@ -286,9 +285,7 @@ test('Site rules warns of the shifts that a barred worker still holds', async ()
     })
     .stubResponse(siteRuleEndpoints.listBars, createPage([bar]));
   await renderScreen(<SiteRulesScreen />, { api, params: { locationId } });
-  expect(
-    await screen.findByText(/Still on 2 upcoming shifts/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Wen Worker')).toBeOnTheScreen();
 });
 
 test.each([

@@ -78,6 +78,21 @@ describe('Job structure', () => {
     );
   });
 
+  test('a job is deleted after a confirmation', async () => {
+    const api = createApi().stubResponse(jobEndpoints.delete, SUPPORT_WORKER);
+    await renderScreen(<JobsScreen />, { api });
+    fireEvent.press(await screen.findByText(/Support Worker/));
+    await pressButton('Delete this job');
+    api.stubResponse(jobEndpoints.getTree, { jobs: [CARE] });
+
+    await pressButton('Delete');
+
+    await screen.findByText('Job deleted');
+    expect(api.listRequests(jobEndpoints.delete)).toMatchObject([
+      { params: { id: SUPPORT_WORKER.id } },
+    ]);
+  });
+
   test('a rate below the minimum wage shows a warning', async () => {
     await renderScreen(<JobsScreen />, {
       api: createApi({ minimumWage: '12.21' }),

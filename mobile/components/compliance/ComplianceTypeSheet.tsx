@@ -5,14 +5,9 @@ import {
   type ComplianceType,
 } from '@rotaloom/core/contract/complianceTypes';
 import type { ReactNode } from 'react';
-import {
-  Button,
-  NumberField,
-  SwitchField,
-  TextField,
-} from '@/components/common';
-import { ConfirmDialog, FormSheet } from '@/components/modals';
-import { useApiForm, useApiMutation, useDisclosure } from '@/hooks';
+import { NumberField, SwitchField, TextField } from '@/components/common';
+import { DeleteButton, FormSheet } from '@/components/modals';
+import { useApiForm, useApiMutation } from '@/hooks';
 import { useComplianceTypeOptions } from '@/hooks/useDocuments';
 
 interface ComplianceTypeSheetProps {
@@ -28,41 +23,6 @@ const NEW_TYPE = {
   cannotBeOverridden: false,
 };
 
-function DeleteButton({
-  type,
-  onDeleted,
-}: {
-  type: ComplianceType;
-  onDeleted: () => void;
-}): ReactNode {
-  const dialog = useDisclosure();
-  const deleteType = useApiMutation(complianceTypeEndpoints.delete, {
-    successMessage: 'Type deleted',
-  });
-  return (
-    <>
-      <Button
-        label="Delete this type"
-        variant="dangerTinted"
-        size="small"
-        onPress={dialog.open}
-      />
-      {dialog.isOpen && (
-        <ConfirmDialog
-          title={`Delete ${type.name}?`}
-          message="No job or location will require it, and nobody will be asked for it."
-          confirmLabel="Delete"
-          destructive
-          onConfirm={() =>
-            deleteType.mutateAsync({ params: { id: type.id } }).then(onDeleted)
-          }
-          onClose={dialog.close}
-        />
-      )}
-    </>
-  );
-}
-
 export function ComplianceTypeSheet({
   type,
   onClose,
@@ -72,6 +32,9 @@ export function ComplianceTypeSheet({
   });
   const updateType = useApiMutation(complianceTypeEndpoints.update, {
     successMessage: 'Type saved',
+  });
+  const deleteType = useApiMutation(complianceTypeEndpoints.delete, {
+    successMessage: 'Type deleted',
   });
   const otherNames = useComplianceTypeOptions()
     .filter((option) => option.value !== type?.id)
@@ -123,7 +86,16 @@ export function ComplianceTypeSheet({
         label="Cannot be overridden"
         hint="For checks such as right to work. No manager can book someone without it."
       />
-      {type && <DeleteButton type={type} onDeleted={onClose} />}
+      {type && (
+        <DeleteButton
+          label="Delete this type"
+          recordName={type.name}
+          message="No job or location will require it, and nobody will be asked for it."
+          onDelete={() =>
+            deleteType.mutateAsync({ params: { id: type.id } }).then(onClose)
+          }
+        />
+      )}
     </FormSheet>
   );
 }

@@ -21,7 +21,7 @@ import {
   SwitchField,
   TextField,
 } from '@/components/common';
-import { FormSheet, type Option } from '@/components/modals';
+import { DeleteButton, FormSheet, type Option } from '@/components/modals';
 import {
   useApiForm,
   useApiMutation,
@@ -103,6 +103,9 @@ export function JobSheet({
     successMessage: 'Job added',
   });
   const update = useApiMutation(jobEndpoints.update);
+  const deleteJob = useApiMutation(jobEndpoints.delete, {
+    successMessage: 'Job deleted',
+  });
 
   async function updateJob(
     jobId: string,
@@ -178,6 +181,16 @@ export function JobSheet({
           name="archived"
           label="Archived"
           hint="Hides it, and the jobs under it, from new shifts."
+        />
+      )}
+      {job && (
+        <DeleteButton
+          label="Delete this job"
+          recordName={job.name}
+          message="This cannot be undone. A job that is in use can only be archived."
+          onDelete={() =>
+            deleteJob.mutateAsync({ params: { id: job.id } }).then(onClose)
+          }
         />
       )}
     </FormSheet>

@@ -72,7 +72,7 @@ export function LocationSheet({
         name="timeZone"
         label="Time zone (optional)"
         placeholder={`The organisation’s (${toTimeZoneOption(timeZone).label})`}
-        hint="It can change until the location has shifts."
+        hint="It can change until someone has worked here. Shifts keep their clock times, and people confirm them again."
         icon="globe"
         options={timeZones}
         clearable

@@ -1,5 +1,6 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { ConfirmDialog } from './ConfirmDialog';
+export { DeleteButton } from './DeleteButton';
 export { Dialog } from './Dialog';
 export { FormSheet } from './FormSheet';
 export { OptionPicker, type Option } from './OptionPicker';

@@ -5,7 +5,6 @@ import {
   type SiteRules,
 } from '@rotaloom/core/contract/siteRules';
 import { getLocalDate } from '@rotaloom/core/rules/time';
-import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import {
   Button,
@@ -64,6 +63,7 @@ function NewBarSheet({
         control={form.control}
         name="memberId"
         label="Worker"
+        hint="Their coming shifts here are cancelled. They are not told why."
         {...memberPicker}
       />
       <TextField
@@ -102,13 +102,6 @@ function BarCard({ bar }: { bar: LocationBar }): ReactNode {
         icon="calendar"
         text={`Since ${formatDate(getLocalDate(bar.createdAt, timeZone))}`}
       />
-      {bar.upcomingShiftCount > 0 && (
-        <DetailRow
-          icon="alert-triangle"
-          tone="warning"
-          text={`Still on ${describeCount(bar.upcomingShiftCount, 'upcoming shift')} here. Take them off in the rota.`}
-        />
-      )}
       {dialog.isOpen && (
         <ConfirmDialog
           title="Lift this bar?"

@@ -120,6 +120,9 @@ describe('Remind all', () => {
       await listNotificationTexts(expiredWorker, 'document_requested'),
     ).toEqual([
       'Please upload your DBS and First aid (expired 3 January 2027).',
+      // These were sent when each type became required.
+      'Please upload your DBS.',
+      'Please upload your First aid.',
     ]);
   });
 
@@ -137,6 +140,10 @@ describe('Remind all', () => {
     await manager.post('/compliance/reminders');
     expect(
       await listNotificationTexts(expiredWorker, 'document_requested'),
-    ).toHaveLength(2);
+    ).toEqual([
+      'Please upload your First aid (expired 3 January 2027).',
+      'Please upload your First aid (expired 3 January 2027).',
+      'Please upload your First aid.',
+    ]);
   });
 });

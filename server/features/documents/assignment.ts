@@ -13,13 +13,9 @@ import {
 import type { MemberContext } from '../../platform/actions/context';
 import { consumeRateLimit } from '../../platform/actions/rateLimit';
 import { assertRecordsExist } from '../../platform/actions/records';
-import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
+import { buildBulkInsert } from '../../platform/database/bulk';
 import { ConflictError, NotFoundError } from '../../platform/errors';
-import {
-  matchContactableMember,
-  matchMemberAtLocations,
-  selectFromDocuments,
-} from '../compliance/documentQuery';
+import { matchMemberAtLocations } from '../compliance/documentQuery';
 import { getComplianceType } from '../complianceTypes/queries';
 import {
   assertManagesOwner,
@@ -28,6 +24,7 @@ import {
   listOwners,
 } from './access';
 import { getDocument } from './documentQueries';
+import { requestUploads } from './requests';
 import { deleteUnusedDocuments } from './sync';
 
 const MAX_DAILY_REQUESTS = 50_000;
@@ -96,25 +93,14 @@ export async function assignDocuments(
   const newlyRequiredIds = documents
     .filter((document) => !document.requiredByRule)
     .map((document) => document.id);
-  const requests = await selectFromDocuments(context)
-    .select(['documents.id as refId', 'documents.memberId'])
-    .where(matchAnyId('documents.id', newlyRequiredIds))
-    .where('documents.status', 'not in', ['submitted', 'approved'])
-    .where(matchContactableMember())
-    .execute();
+  const requestCount = await requestUploads(context, newlyRequiredIds);
   const rateLimit = {
     key: `document_requests:${actor.id}`,
     maxCount: MAX_DAILY_REQUESTS,
     windowMs: DAY_MS,
     message: 'You have asked for too many documents today.',
   };
-  await consumeRateLimit(context, rateLimit, requests.length);
-  for (const request of requests)
-    context.notifyMember({
-      ...request,
-      kind: 'document_requested',
-      text: `Please upload your ${type.name}.`,
-    });
+  await consumeRateLimit(context, rateLimit, requestCount);
   return { assignedCount: newlyRequiredIds.length };
 }
 

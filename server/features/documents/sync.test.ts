@@ -6,6 +6,7 @@ import {
   type TestMember,
 } from '@rotaloom/test/agency';
 import { createComplianceType, submitUpload } from '@rotaloom/test/documents';
+import { listNotificationTexts } from '@rotaloom/test/notifications';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { beforeEach, expect, test } from 'vitest';
 
@@ -111,4 +112,27 @@ test('a manager cannot stop asking for a type that a job requires', async () => 
       },
     },
   );
+});
+
+test("a job's new types are requested from its workers in one notification", async () => {
+  await setJobs([agency.jobId]);
+  const firstAid = await createComplianceType(agency);
+  const dbs = await createComplianceType(agency, { name: 'DBS' });
+  await agency.admin.patch(`/jobs/${agency.jobId}`, {
+    requiredComplianceTypeIds: [firstAid.id, dbs.id],
+  });
+  expect(await listNotificationTexts(worker, 'document_requested')).toEqual([
+    'Please upload your DBS and First aid.',
+  ]);
+});
+
+test('a type that the worker has already uploaded is not requested again', async () => {
+  const job = await createJobWithType('Nurse');
+  await setJobs([job.id]);
+  for (const { id } of await listDocuments()) await submitUpload(worker, id);
+  await setJobs([]);
+  await setJobs([job.id]);
+  expect(await listNotificationTexts(worker, 'document_requested')).toEqual([
+    'Please upload your Nurse check.',
+  ]);
 });

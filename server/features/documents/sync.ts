@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@rotaloom/core/collections';
 import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
@@ -6,9 +7,10 @@ import {
   acquireSharedNamedLock,
 } from '../../platform/database/locks';
 import { selectMemberJobRequirements } from '../compliance/requirements';
+import { requestUploads } from './requests';
 
 /**
- * Assigns `memberIds`, or every member, the types that their jobs and locations require.
+ * Assigns `memberIds`, or every member, the types that their jobs and locations require, and asks for the new ones.
  * A document that is no longer required goes, unless it has an upload or a manager assigned it.
  */
 export async function syncRequiredDocuments(
@@ -28,7 +30,7 @@ export async function syncRequiredDocuments(
     exists (select from members where org_id = ${orgId} and id = member_id and role = 'worker')
     or exists (select from member_jobs where org_id = ${orgId} and member_id = member_locations.member_id)
   )`;
-  const { rows } = await sql<{ memberId: string }>`
+  const { rows } = await sql<{ memberId: string; addedId: string | null }>`
     with by_job as (
       select member_id, type_id from member_jobs
       join ${selectMemberJobRequirements(orgId)} job_types using (job_id)
@@ -48,18 +50,22 @@ export async function syncRequiredDocuments(
       insert into documents (org_id, member_id, type_id, required_by_rule)
       select ${orgId}, member_id, type_id, true from (table expected except table actual) additions
       on conflict (org_id, member_id, type_id) do update set required_by_rule = true
-      returning member_id
+      returning member_id, id as added_id
     ), removed as (
       update documents set required_by_rule = false
       where org_id = ${orgId} and (member_id, type_id) in (table actual except table expected)
       returning member_id
     )
-    table added union table removed
+    table added union all select member_id, null from removed
   `.execute(db);
 
-  const changedMemberIds = rows.map((row) => row.memberId);
+  const changedMemberIds = removeDuplicates(rows.map((row) => row.memberId));
   await deleteUnusedDocuments(context, changedMemberIds);
   context.announceChange({ memberIds: changedMemberIds });
+  await requestUploads(
+    context,
+    rows.flatMap((row) => row.addedId ?? []),
+  );
 }
 
 export async function deleteUnusedDocuments(

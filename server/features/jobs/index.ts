@@ -3,6 +3,7 @@ import { jobEndpoints } from '@rotaloom/core/contract/jobs';
 import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
 import { saveJobs } from './actions';
+import { deleteJob } from './deleteJob';
 import { getJob, getJobTree, listJobs } from './queries';
 
 export const jobsFeature: Feature = {
@@ -20,5 +21,8 @@ export const jobsFeature: Feature = {
       await saveJobs(context, { updated: [{ ...body, id: params.id }] });
       return getJob(context, params.id);
     }),
+    defineRoute(jobEndpoints.delete, (context, { params }) =>
+      deleteJob(context, params.id),
+    ),
   ],
 };

@@ -16,7 +16,7 @@ import { lockStructure } from '../../platform/actions/structureLock';
 import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
 import type { Locations } from '../../platform/database/schema.generated';
 import { syncRequiredDocuments } from '../documents/sync';
-import { assertTimeZonesCanChange } from './timeZones';
+import { moveShiftsToNewTimeZones } from './timeZones';
 
 type LocationRow = Selectable<Locations>;
 type LocationChanges = Partial<NewLocation> & { id: string };
@@ -110,11 +110,13 @@ export async function updateLocations(
 
   const getTimeZone = (location: LocationRow): string =>
     location.timeZone ?? organisation.timeZone;
-  await assertTimeZonesCanChange(
-    context,
+  const timeZonesByLocationId = new Map(
     revisions
       .filter(({ before, after }) => getTimeZone(before) !== getTimeZone(after))
-      .map(({ after }) => after.id),
+      .map(({ before, after }) => [
+        after.id,
+        { before: getTimeZone(before), after: getTimeZone(after) },
+      ]),
   );
 
   await updateRecords(
@@ -123,6 +125,7 @@ export async function updateLocations(
     [...DETAIL_FIELDS, 'archived'],
     revisions.map(({ after }) => after),
   );
+  await moveShiftsToNewTimeZones(context, timeZonesByLocationId);
   if (revisions.some(({ before, after }) => before.archived !== after.archived))
     await syncRequiredDocuments(context);
   for (const revision of revisions) recordRevision(context, revision);

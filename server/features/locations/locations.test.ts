@@ -1,7 +1,12 @@
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { createAgency } from '@rotaloom/test/agency';
 import { createLocation, inviteMember } from '@rotaloom/test/people';
-import { createShift } from '@rotaloom/test/scheduling';
+import {
+  createAcceptedAssignment,
+  createShift,
+  getAssignment,
+  getRota,
+} from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { expect, test } from 'vitest';
 
@@ -38,9 +43,50 @@ test("a blank time zone falls back to the organisation's", async () => {
   });
 });
 
-test('the time zone of a location with shifts cannot change', async () => {
+test("a new time zone keeps a shift's date and clock times", async () => {
   const agency = await createAgency(server);
-  await createShift(agency);
+  const { rotaId } = await createShift(agency, {
+    start: '2027-01-17T22:00:00.000Z',
+  });
+
+  await agency.admin.patch(`/locations/${agency.locationId}`, {
+    timeZone: 'Asia/Tokyo',
+  });
+
+  expect((await getRota(agency, rotaId)).shifts).toMatchObject([
+    {
+      date: '2027-01-17',
+      start: '2027-01-17T13:00:00.000Z',
+      end: '2027-01-17T21:00:00.000Z',
+    },
+  ]);
+});
+
+test("a new time zone offers a worker's consecutive shifts again, without an overlap error", async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const first = await createAcceptedAssignment(agency, worker);
+  const second = await createAcceptedAssignment(agency, worker, {
+    start: first.shift.end,
+  });
+
+  await agency.admin.patch(`/locations/${agency.locationId}`, {
+    timeZone: 'Europe/Paris',
+  });
+
+  expect([
+    await getAssignment(agency, first),
+    await getAssignment(agency, second),
+  ]).toMatchObject([{ status: 'offered' }, { status: 'offered' }]);
+});
+
+test('the time zone of a location with worked shifts cannot change', async () => {
+  const agency = await createAgency(server);
+  const { shift } = await createAcceptedAssignment(
+    agency,
+    await agency.addMember(),
+  );
+  await server.setTime(shift.start);
 
   const response = await agency.admin.patch(`/locations/${agency.locationId}`, {
     timeZone: 'Asia/Tokyo',

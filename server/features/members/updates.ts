@@ -125,7 +125,11 @@ export async function saveRevisions(
     await assertActiveAdminRemains(context, departingAdminIds);
 
   await updateRecords(context, 'members', COLUMNS, listChangedMembers(COLUMNS));
-  await replaceLinks(context, listChangedMembers(['jobIds', 'locationIds']));
+  // The role also decides whether a member needs their locations' documents.
+  await replaceLinks(
+    context,
+    listChangedMembers(['jobIds', 'locationIds', 'role']),
+  );
   await changeAddresses(
     context,
     revisions.filter((revision) => hasChanged(revision, ['email'])),

@@ -3,9 +3,8 @@ import type {
   LocationBar,
   NewLocationBar,
 } from '@rotaloom/core/contract/siteRules';
-import { ACTIVE_ASSIGNMENT_STATUSES } from '@rotaloom/core/rules/assignments';
 import { canManageMember } from '@rotaloom/core/rules/permissions';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
@@ -15,15 +14,17 @@ import {
   ForbiddenError,
   NotFoundError,
 } from '../../platform/errors';
-import { lockMembersAndShifts } from '../booking/locks';
+import { selectActiveAssignments } from '../booking/assignmentRows';
+import { lockAssignments, lockMembersAndShifts } from '../booking/locks';
+import { releaseAssignments } from '../booking/releaseAssignments';
 import { getLocation } from '../locations/queries';
 import { assertNotRemoved } from '../members/errors';
 import { getMember } from '../members/queries';
+import { refreshBoard } from '../shifts/board';
 
 function selectBars({
   db,
   orgId,
-  now,
 }: MemberContext): SelectQueryBuilder<
   DB,
   'locationBars' | 'members',
@@ -37,14 +38,7 @@ function selectBars({
         .onRef('members.id', '=', 'locationBars.memberId'),
     )
     .selectAll('locationBars')
-    .select([
-      'members.displayName as memberName',
-      sql<number>`(
-        select count(*) from assignments join shifts on shifts.org_id = assignments.org_id and shifts.id = shift_id
-        where assignments.org_id = ${orgId} and member_id = members.id and location_id = location_bars.location_id
-          and assignments.start > ${now} and status = any (${ACTIVE_ASSIGNMENT_STATUSES})
-      )`.as('upcomingShiftCount'),
-    ])
+    .select('members.displayName as memberName')
     .where('locationBars.orgId', '=', orgId);
 }
 
@@ -70,6 +64,32 @@ export async function listBars(
         ['locationBars.id', 'uuid'],
       ],
     },
+  );
+}
+
+/** The member is told of each cancellation, but not its cause. */
+async function releaseBarredAssignments(
+  context: MemberContext,
+  locationId: string,
+  memberId: string,
+): Promise<void> {
+  const { db, orgId, now } = context;
+  const upcomingShiftIds = db
+    .selectFrom('shifts')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('locationId', '=', locationId)
+    .where('end', '>', now);
+  const assignments = await lockAssignments(
+    context,
+    selectActiveAssignments(context)
+      .where('memberId', '=', memberId)
+      .where('shiftId', 'in', upcomingShiftIds),
+  );
+  const released = await releaseAssignments(context, assignments);
+  await refreshBoard(
+    context,
+    released.map(({ shiftId }) => shiftId),
   );
 }
 
@@ -105,6 +125,7 @@ export async function createBar(
     reason,
   });
   context.announceChange({ memberIds: [memberId] });
+  await releaseBarredAssignments(context, locationId, memberId);
   return getBar(context, id);
 }
 

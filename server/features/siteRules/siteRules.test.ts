@@ -5,10 +5,13 @@ import {
   type TestMember,
 } from '@rotaloom/test/agency';
 import { createComplianceType } from '@rotaloom/test/documents';
+import { listNotificationTexts } from '@rotaloom/test/notifications';
+import { createLocation } from '@rotaloom/test/people';
 import {
   createAcceptedAssignment,
   createOfferedAssignment,
   createShift,
+  getAssignment,
 } from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -66,6 +69,12 @@ describe("a location's extra type", () => {
     });
   });
 
+  test('stops being asked of a member with no job who becomes a Manager', async () => {
+    const member = await agency.addMember({ jobIds: [] });
+    await agency.admin.patch(`/members/${member.id}`, { role: 'manager' });
+    expect((await member.get('/documents')).body).toMatchObject({ items: [] });
+  });
+
   test('is needed for its shifts', async () => {
     expect(await assignShift()).toMatchObject({
       status: 409,
@@ -112,13 +121,45 @@ describe('a bar', () => {
     ).not.toContain(REASON);
   });
 
-  test('shows managers the reason and the shifts that the worker still holds', async () => {
+  test('cancels an upcoming assignment at the location', async () => {
+    const assignment = await createAcceptedAssignment(agency, worker);
+    await createBar();
+    expect((await getAssignment(agency, assignment))?.status).toBe('cancelled');
+  });
+
+  test('notifies the worker of a cancellation without its cause', async () => {
     await createAcceptedAssignment(agency, worker);
+    await createBar();
+    expect(await listNotificationTexts(worker, 'shift_cancelled')).toEqual([
+      'Your shift has been cancelled: Carer at Elm House, Tue 12 Jan, 09:00–17:00.',
+    ]);
+  });
+
+  test('keeps work that has started', async () => {
+    const assignment = await createAcceptedAssignment(agency, worker);
+    await server.setTime(assignment.shift.start);
+    await createBar();
+    expect((await getAssignment(agency, assignment))?.status).toBe('accepted');
+  });
+
+  test('keeps an assignment at another location', async () => {
+    const { id: locationId } = await createLocation(agency);
+    await agency.admin.patch(`/members/${worker.id}`, {
+      locationIds: [agency.locationId, locationId],
+    });
+    const assignment = await createAcceptedAssignment(agency, worker, {
+      locationId,
+    });
+    await createBar();
+    expect((await getAssignment(agency, assignment))?.status).toBe('accepted');
+  });
+
+  test('shows managers the reason', async () => {
     await createBar();
     expect(
       (await manager.get(`/locations/${agency.locationId}/bars`)).body,
     ).toMatchObject({
-      items: [{ memberId: worker.id, reason: REASON, upcomingShiftCount: 1 }],
+      items: [{ memberId: worker.id, reason: REASON }],
     });
   });
 
