@@ -71,9 +71,17 @@ const workerShiftDetailSchema = locatedShiftSchema.extend({
   assignment: assignmentSchema.nullable(),
 });
 
+const assigneeSchema = managedShiftShape.assignments.element.extend({
+  /** Null if the viewer no longer manages any of the member's locations. */
+  phone: z.string().nullable(),
+  clockedInAt: z.string().nullable(),
+  clockedOutAt: z.string().nullable(),
+});
+
 /** The optional fields are present for those who manage the location. */
 const shiftDetailSchema = workerShiftDetailSchema.extend({
   ...z.object(managedShiftShape).partial().shape,
+  assignments: z.array(assigneeSchema).optional(),
   rotaStatus: z.enum(ROTA_STATUSES),
 });
 
@@ -107,6 +115,7 @@ export type ShiftFields = z.output<typeof shiftFieldsSchema>;
 export type ShiftChanges = z.output<typeof shiftChangesSchema>;
 export type ShiftDetail = z.output<typeof shiftDetailSchema>;
 export type ManagedShiftDetail = Required<ShiftDetail>;
+export type Assignee = z.output<typeof assigneeSchema>;
 export type Candidate = z.output<typeof candidateSchema>;
 export type RecentTime = z.output<typeof recentTimeSchema>;
 
@@ -131,7 +140,7 @@ export const shiftEndpoints = {
     path: '/shifts/:id',
     summary: 'Get a shift that one manages, holds or may take',
     access: 'member',
-    topics: ['shifts', 'swaps', 'jobs', 'rates', 'documents'],
+    topics: ['shifts', 'swaps', 'jobs', 'rates', 'documents', 'timesheets'],
     params: idParamsSchema,
     response: shiftDetailSchema,
     workerResponse: workerShiftDetailSchema,

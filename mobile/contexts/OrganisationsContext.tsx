@@ -20,6 +20,8 @@ import { useRequiredContext } from './useRequiredContext';
 interface Organisations {
   memberships: UseQueryResult<Membership[]>;
   currentMembership: Membership | null;
+  /** The last selected organisation is no longer in `memberships`. */
+  hasLostAccess: boolean;
   selectOrganisation: (organisationId: string) => void;
 }
 
@@ -63,12 +65,17 @@ export function OrganisationsProvider({
   if (!selection.isLoaded) return null;
   const currentMembership =
     data?.filter(isAccessible).find(({ id }) => id === selection.value) ?? null;
+  const hasLostAccess =
+    selection.value !== null &&
+    data !== undefined &&
+    !data.some(({ id }) => id === selection.value);
 
   return (
     <OrganisationsContext
       value={{
         memberships,
         currentMembership,
+        hasLostAccess,
         selectOrganisation: selection.setValue,
       }}
     >

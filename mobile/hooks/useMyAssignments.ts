@@ -4,8 +4,14 @@ import {
   type AssignmentWithShift,
 } from '@rotaloom/core/contract/assignments';
 import type { Instant } from '@rotaloom/core/rules/time';
+import { formatShiftTime, toSeenTerms } from '@/utils/shiftText';
 import { useNow } from './useNow';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import {
+  findPendingAction,
+  useQueuedAction,
+  useQueuedActions,
+} from './useQueuedAction';
 
 /** The user's assignments of every status. Screens that use this share one offline copy. */
 export function useMyAssignments(
@@ -21,9 +27,26 @@ export function isLiveOffer(
   return status === 'offered' && shift.end > now;
 }
 
-export function useLiveOfferCount(): number {
+/** Live offers with no response in the offline queue. */
+export function useUnansweredOffers(): AssignmentWithShift[] {
   const now = useNow();
-  return useMyAssignments('upcoming').items.filter((assignment) =>
-    isLiveOffer(assignment, now),
-  ).length;
+  const actions = useQueuedActions();
+  return useMyAssignments('upcoming').items.filter(
+    (assignment) =>
+      isLiveOffer(assignment, now) &&
+      !findPendingAction(actions, assignment.id),
+  );
+}
+
+export function useUnansweredOfferCount(): number {
+  return useUnansweredOffers().length;
+}
+
+export function useAcceptOffer(): (offer: AssignmentWithShift) => void {
+  const accept = useQueuedAction(assignmentEndpoints.accept);
+  return ({ id, shift, rate }) =>
+    accept(
+      { params: { id }, body: { seen: toSeenTerms(shift, rate) } },
+      { recordId: id, label: 'Accept', description: formatShiftTime(shift) },
+    );
 }

@@ -28,10 +28,17 @@ export function useQueuedActions(): readonly QueuedAction[] {
 }
 
 /** The newest unsent action on one record. */
+export function findPendingAction(
+  actions: readonly QueuedAction[],
+  recordId: string | undefined,
+): QueuedAction | undefined {
+  return actions.findLast(
+    (action) => action.recordId === recordId && action.status !== 'rejected',
+  );
+}
+
 export function usePendingAction(
   recordId: string | undefined,
 ): QueuedAction | undefined {
-  return useQueuedActions().findLast(
-    (action) => action.recordId === recordId && action.status !== 'rejected',
-  );
+  return findPendingAction(useQueuedActions(), recordId);
 }

@@ -1,3 +1,4 @@
+import { dashboardEndpoints } from '@rotaloom/core/contract/dashboard';
 import {
   openShiftEndpoints,
   type OpenShift,
@@ -111,6 +112,24 @@ describe('Approvals', () => {
     await renderApprovals([]);
     expect(await screen.findByText('36 h → 44 h that week')).toBeOnTheScreen();
     expect(screen.getAllByText('+£24.00')).toHaveLength(2);
+  });
+
+  it('opens on the first queue that has something waiting', async () => {
+    await renderScreen(<ApprovalsScreen />, {
+      api: createApi({})
+        .stubResponse(openShiftEndpoints.listClaims, createPage([]))
+        .stubResponse(dashboardEndpoints.get, {
+          vacancyCount: 0,
+          expiringDocumentCount: 0,
+          approvalCounts: { swaps: 0, documents: 0, timeOff: 0, requests: 2 },
+        }),
+    });
+    expect(
+      await screen.findByRole('tab', {
+        name: /^Shift requests/,
+        selected: true,
+      }),
+    ).toBeOnTheScreen();
   });
 
   it('disables Approve while the target is ineligible', async () => {

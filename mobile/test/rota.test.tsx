@@ -105,6 +105,14 @@ describe('the shift sheet', () => {
     );
   });
 
+  it('has a button to call each assignee', async () => {
+    await renderRota();
+    await pressButton(/^22:00–06:00/);
+    expect(
+      await screen.findByLabelText('Call Ann Reid on 07700 900123'),
+    ).toBeOnTheScreen();
+  });
+
   it('sends an edit with the version that it loaded', async () => {
     const { api } = await renderRota(
       createRotaApi().stubResponse(shiftEndpoints.update, TEST_SHIFT),

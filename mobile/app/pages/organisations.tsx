@@ -1,8 +1,10 @@
+import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
 import type { ReactNode } from 'react';
 import {
   EmptyState,
   MenuGroup,
   MenuRow,
+  Notice,
   QueryView,
   Screen,
 } from '@/components/common';
@@ -10,10 +12,18 @@ import { DeleteAccountRow } from '@/components/shell/DeleteAccountRow';
 import { MembershipCard } from '@/components/shell/MembershipCard';
 import { SignOutRow } from '@/components/shell/SignOutRow';
 import { useOrganisations } from '@/contexts/OrganisationsContext';
-import { useAppNavigation, useSession } from '@/hooks';
+import { useAllPages, useAppNavigation, useSession } from '@/hooks';
+
+// No live event announces an invitation or a reopening.
+const REFETCH_INTERVAL_MS = 15_000;
 
 export function OrganisationsScreen(): ReactNode {
-  const { memberships, currentMembership } = useOrganisations();
+  const { currentMembership, hasLostAccess } = useOrganisations();
+  const memberships = useAllPages(
+    organisationEndpoints.listMemberships,
+    {},
+    { refetchInterval: REFETCH_INTERVAL_MS },
+  );
   const { email } = useSession();
   const { navigate } = useAppNavigation();
   const createAction = {
@@ -27,6 +37,13 @@ export function OrganisationsScreen(): ReactNode {
       width="narrow"
       onRefresh={memberships.refetch}
     >
+      {hasLostAccess && (
+        <Notice
+          tone="warning"
+          title="Your access has ended"
+          message="The organisation that you were using has closed, or has removed you. Contact them if you did not expect this."
+        />
+      )}
       <QueryView query={memberships}>
         {(items) =>
           items.length === 0 ? (

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pill, Screen } from '@/components/common';
 import { DocumentApprovals } from '@/components/documents/DocumentApprovals';
@@ -19,7 +20,19 @@ export function ApprovalsScreen(): ReactNode {
   const { setParams } = useAppNavigation();
   const requestedTab = useRouteParams<'Approvals'>()?.tab;
   const counts = useDashboard().data?.approvalCounts;
-  const activeTab = TABS.find((tab) => tab.value === requestedTab) ?? TABS[0];
+  const isFocused = useIsFocused();
+  const firstPendingTab = TABS.find((tab) => counts?.[tab.value]);
+  const activeTab =
+    TABS.find((tab) => tab.value === requestedTab) ??
+    firstPendingTab ??
+    TABS[0];
+
+  // Stored in the route, so that emptying one queue does not switch to the next during a double tap.
+  useEffect(() => {
+    if (isFocused && !requestedTab && firstPendingTab)
+      setParams<'Approvals'>({ tab: firstPendingTab.value });
+  }, [isFocused, requestedTab, firstPendingTab, setParams]);
+
   return (
     <Screen
       title="Approvals"

@@ -8,6 +8,7 @@ import {
   SplitView,
   type EmptyStateProps,
 } from '@/components/common';
+import { AcceptAllButton } from '@/components/myShifts/AcceptAllButton';
 import { AssignmentCard } from '@/components/myShifts/AssignmentCard';
 import { ShiftDetailView } from '@/components/myShifts/ShiftDetailView';
 import { useAppNavigation, useIsWide } from '@/hooks';
@@ -72,6 +73,7 @@ export function MyShiftsScreen(): ReactNode {
           <PagedList
             key={period}
             query={assignments}
+            header={period === 'upcoming' && <AcceptAllButton />}
             getKey={({ id }) => id}
             getSectionTitle={({ shift }) =>
               formatDayHeading(shift.date, shift.timeZone)

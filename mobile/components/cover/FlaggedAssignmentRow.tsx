@@ -6,9 +6,9 @@ import {
 import { getElapsedMinutes } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, IconButton, Text } from '@/components/common';
+import { Avatar, Button, Text } from '@/components/common';
+import { CallButton } from '@/components/people/CallButton';
 import { useApiMutation, useNow } from '@/hooks';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
 import { describeAssignmentIssue } from './coverText';
 
 function ContactButtons({
@@ -17,7 +17,6 @@ function ContactButtons({
   assignment: FlaggedAssignment;
 }): ReactNode {
   const now = useNow();
-  const callPhone = usePhoneCall();
   const nudge = useApiMutation(coverEndpoints.nudge, {
     successMessage: `Reminder sent to ${displayName}`,
   });
@@ -28,14 +27,7 @@ function ContactButtons({
   const label = wasRecentlyNudged ? 'Nudged' : 'Nudge';
   return (
     <View className="flex-row">
-      {phone && (
-        <IconButton
-          icon="phone"
-          label={`Call ${displayName}`}
-          color="info-text"
-          onPress={() => callPhone(phone)}
-        />
-      )}
+      <CallButton displayName={displayName} phone={phone} />
       <Button
         label={label}
         accessibilityLabel={`${label} ${displayName}`}

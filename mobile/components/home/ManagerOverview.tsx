@@ -2,17 +2,13 @@ import type { ReactNode } from 'react';
 import { Figure, Grid } from '@/components/common';
 import { useAppNavigation } from '@/hooks';
 import { useApprovalCount, useDashboard } from '@/hooks/useDashboard';
+import { PendingHours } from './PendingHours';
 import { UrgentCover } from './UrgentCover';
-
-const APPROVAL_TABS = ['swaps', 'documents', 'timeOff', 'requests'] as const;
 
 export function ManagerOverview(): ReactNode {
   const { navigate } = useAppNavigation();
   const { data: dashboard } = useDashboard();
   const approvalCount = useApprovalCount();
-  const firstPendingTab = APPROVAL_TABS.find(
-    (tab) => dashboard?.approvalCounts[tab],
-  );
   return (
     <>
       <Grid columns={3}>
@@ -26,7 +22,7 @@ export function ManagerOverview(): ReactNode {
           value={dashboard ? approvalCount : '–'}
           label="To approve"
           tone={approvalCount ? 'warning' : 'neutral'}
-          onPress={() => navigate('Approvals', { tab: firstPendingTab })}
+          onPress={() => navigate('Approvals')}
         />
         <Figure
           value={dashboard?.expiringDocumentCount ?? '–'}
@@ -36,6 +32,7 @@ export function ManagerOverview(): ReactNode {
         />
       </Grid>
       <UrgentCover />
+      <PendingHours />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { coverEndpoints } from '@rotaloom/core/contract/cover';
+import { weekOverviewEndpoints } from '@rotaloom/core/contract/weekOverview';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@rotaloom/core/rules/time';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +12,41 @@ const MAX_VISIBLE_COUNT = 3;
 const URGENT_WINDOW_MS = 12 * HOUR_MS;
 // Time alone makes an offer overdue, and no live event announces that.
 const REFETCH_INTERVAL_MS = 5 * MINUTE_MS;
+
+function EmptyCoverCard(): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { data } = useApiQuery(weekOverviewEndpoints.listUpcoming, {});
+  if (data?.weeks.length === 0) {
+    return (
+      <Card
+        tone="info"
+        title="No shifts planned"
+        actions={
+          <Button
+            label="Add shifts"
+            variant="tinted"
+            onPress={() => navigate('Rota')}
+          />
+        }
+      >
+        <Text color="muted">
+          The rota is empty for this week and the next two.
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Card
+      tone="success"
+      title="No cover needed"
+      leading={<Icon name="check-circle" size={22} color="success" />}
+    >
+      <Text color="muted">
+        Open places and drop-outs show here as they happen.
+      </Text>
+    </Card>
+  );
+}
 
 /** The top of the cover board. A phone shows the first shift, and more only if they are urgent. */
 export function UrgentCover(): ReactNode {
@@ -42,17 +78,7 @@ export function UrgentCover(): ReactNode {
               onOpen={() => setSelectedShiftId(shift.id)}
             />
           ))}
-          {visibleShifts.length === 0 && (
-            <Card
-              tone="success"
-              title="No cover needed"
-              leading={<Icon name="check-circle" size={22} color="success" />}
-            >
-              <Text color="muted">
-                Open places and drop-outs show here as they happen.
-              </Text>
-            </Card>
-          )}
+          {visibleShifts.length === 0 && <EmptyCoverCard />}
           {hiddenCount > 0 && (
             <Button
               label={`${describeCount(hiddenCount, 'more shift')} on the cover board`}

@@ -10,6 +10,7 @@ import {
   Section,
   Text,
 } from '@/components/common';
+import { AcceptAllButton } from '@/components/myShifts/AcceptAllButton';
 import { AssignmentCard } from '@/components/myShifts/AssignmentCard';
 import { SwapCard } from '@/components/swaps/SwapCard';
 import { useAppNavigation, useNow } from '@/hooks';
@@ -31,6 +32,7 @@ export function WorkerOverview(): ReactNode {
   const upcoming = assignments.items.filter(({ shift }) => shift.end > now);
   const offers = upcoming.filter(({ status }) => status === 'offered');
   const nextAssignment = upcoming.find(({ status }) => status === 'accepted');
+  const needsResponse = offers.length + incomingSwaps.length > 0;
 
   function renderAssignment(assignment: AssignmentWithShift): ReactNode {
     return (
@@ -91,18 +93,21 @@ export function WorkerOverview(): ReactNode {
           onPress={() => navigate('Documents')}
         />
       </Grid>
-      <Section
-        title={
-          nextAssignment && nextAssignment.shift.start <= now
-            ? 'On now'
-            : 'Next shift'
-        }
-        action={{ label: 'My shifts', onPress: () => navigate('Shifts') }}
-      >
-        {renderNextShift()}
-      </Section>
-      {offers.length + incomingSwaps.length > 0 && (
+      {(nextAssignment || !needsResponse) && (
+        <Section
+          title={
+            nextAssignment && nextAssignment.shift.start <= now
+              ? 'On now'
+              : 'Next shift'
+          }
+          action={{ label: 'My shifts', onPress: () => navigate('Shifts') }}
+        >
+          {renderNextShift()}
+        </Section>
+      )}
+      {needsResponse && (
         <Section title="Needs your answer">
+          <AcceptAllButton />
           {incomingSwaps.slice(0, MAX_VISIBLE_COUNT).map((swap) => (
             <SwapCard key={swap.id} swap={swap} showDate />
           ))}

@@ -11,8 +11,8 @@ import {
   usePendingAction,
   useQueuedAction,
 } from '@/hooks';
-import { isLiveOffer } from '@/hooks/useMyAssignments';
-import { formatShiftTime, toSeenTerms } from '@/utils/shiftText';
+import { isLiveOffer, useAcceptOffer } from '@/hooks/useMyAssignments';
+import { formatShiftTime } from '@/utils/shiftText';
 
 export function useNeedsResponse(
   assignment: AssignmentWithShift | null | undefined,
@@ -23,11 +23,12 @@ export function useNeedsResponse(
 }
 
 export function OfferButtons({
-  assignment: { id, shift, rate },
+  assignment,
 }: {
   assignment: AssignmentWithShift;
 }): ReactNode {
-  const acceptOffer = useQueuedAction(assignmentEndpoints.accept);
+  const { id, shift } = assignment;
+  const acceptOffer = useAcceptOffer();
   const declineOffer = useQueuedAction(assignmentEndpoints.decline);
   const declineDialog = useDisclosure();
   const description = formatShiftTime(shift);
@@ -40,15 +41,7 @@ export function OfferButtons({
           variant="secondary"
           onPress={declineDialog.open}
         />
-        <Button
-          label="Accept"
-          onPress={() =>
-            acceptOffer(
-              { params: { id }, body: { seen: toSeenTerms(shift, rate) } },
-              { recordId: id, label: 'Accept', description },
-            )
-          }
-        />
+        <Button label="Accept" onPress={() => acceptOffer(assignment)} />
       </ButtonRow>
       {declineDialog.isOpen && (
         <ConfirmDialog

@@ -6,19 +6,13 @@ import {
 import { useState, type ReactNode } from 'react';
 import { AuditHistory } from '@/components/audit/AuditHistory';
 import { AvailabilityEditor } from '@/components/availability/AvailabilityEditor';
-import {
-  Button,
-  IconButton,
-  PillTabs,
-  Screen,
-  Section,
-} from '@/components/common';
+import { Button, PillTabs, Screen, Section } from '@/components/common';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { MemberDocuments } from '@/components/documents/MemberDocuments';
 import { ComplianceSheetButton } from '@/components/exports/ComplianceSheetButton';
 import { MemberTimeOff } from '@/components/timeOff/MemberTimeOff';
 import { useApiQuery, useDisclosure, useMembership } from '@/hooks';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
+import { CallButton } from './CallButton';
 import { EditMemberSheet } from './EditMemberSheet';
 import { MemberShifts } from './MemberShifts';
 import { PersonOverview } from './PersonOverview';
@@ -69,7 +63,6 @@ function PersonScreen({
 }): ReactNode {
   const { memberId: viewerId, role, locationIds } = useMembership();
   const [tab, setTab] = useState<Tab>('details');
-  const startCall = usePhoneCall();
   const editSheet = useDisclosure();
   const viewer = { id: viewerId, role, locationIds };
   const { displayName, phone } = member;
@@ -93,13 +86,7 @@ function PersonScreen({
       onRefresh={onRefresh}
       action={
         <>
-          {phone !== null && (
-            <IconButton
-              icon="phone"
-              label={`Call ${displayName}`}
-              onPress={() => startCall(phone)}
-            />
-          )}
+          <CallButton displayName={displayName} phone={phone} />
           {editableFields.length > 0 && (
             <Button
               label="Edit"

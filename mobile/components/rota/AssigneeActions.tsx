@@ -1,6 +1,8 @@
 import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
-import type { ManagedAssignment } from '@rotaloom/core/contract/shiftRecords';
-import type { ManagedShiftDetail } from '@rotaloom/core/contract/shifts';
+import type {
+  Assignee,
+  ManagedShiftDetail,
+} from '@rotaloom/core/contract/shifts';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/common';
 import { ConfirmDialog, ReasonDialog } from '@/components/modals';
@@ -9,7 +11,7 @@ import { useShiftEditing } from '@/hooks/useShiftEditing';
 
 export interface AssigneeProps {
   shift: ManagedShiftDetail;
-  assignment: ManagedAssignment;
+  assignment: Assignee;
 }
 
 export function AcceptForButton({

@@ -1,10 +1,16 @@
-import type { ManagedAssignment } from '@rotaloom/core/contract/shiftRecords';
-import type { ManagedShiftDetail } from '@rotaloom/core/contract/shifts';
+import type {
+  Assignee,
+  ManagedShiftDetail,
+} from '@rotaloom/core/contract/shifts';
 import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
+import { getLocalClockTime } from '@rotaloom/core/rules/time';
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Badge, Text } from '@/components/common';
+import { CallButton } from '@/components/people/CallButton';
+import { useNow } from '@/hooks';
+import { formatTimeRange } from '@/utils/format';
 import {
   AcceptForButton,
   TakeOffButton,
@@ -12,9 +18,39 @@ import {
 } from './AssigneeActions';
 import { getAssignmentBadge, isAtRisk } from './shiftStatus';
 
+function ClockStatus({
+  shift: { start, end, timeZone },
+  assignment: { clockedInAt, clockedOutAt },
+}: AssigneeProps): ReactNode {
+  const now = useNow();
+  if (clockedInAt) {
+    return (
+      <Text variant="caption" color="success">
+        {clockedOutAt
+          ? `Clocked ${formatTimeRange({ start: clockedInAt, end: clockedOutAt }, timeZone)}`
+          : `Clocked in at ${getLocalClockTime(clockedInAt, timeZone)}`}
+      </Text>
+    );
+  }
+  const isInProgress = start <= now && now < end;
+  return (
+    isInProgress && (
+      <Text variant="caption" color="warning">
+        Has not clocked in
+      </Text>
+    )
+  );
+}
+
 function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
-  const { displayName, status, reason, overrideReason, atRiskTypeNames } =
-    assignment;
+  const {
+    displayName,
+    phone,
+    status,
+    reason,
+    overrideReason,
+    atRiskTypeNames,
+  } = assignment;
   const isActive = isActiveAssignment(assignment);
   return (
     <View className="min-h-14 flex-row items-center gap-3 py-1.5">
@@ -26,6 +62,14 @@ function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
           </Text>
           <Badge {...getAssignmentBadge(assignment)} />
         </View>
+        {isActive && phone ? (
+          <Text variant="caption" color="muted">
+            {phone}
+          </Text>
+        ) : null}
+        {status === 'accepted' && (
+          <ClockStatus shift={shift} assignment={assignment} />
+        )}
         {isAtRisk(assignment) && (
           <Text variant="caption" color="danger">
             No valid {describeList(atRiskTypeNames)} on this day
@@ -44,6 +88,7 @@ function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
       </View>
       {isActive && (
         <View className="-mr-2.5 flex-row">
+          <CallButton displayName={displayName} phone={phone} />
           {status !== 'accepted' && shift.rotaStatus === 'published' && (
             <AcceptForButton shift={shift} assignment={assignment} />
           )}
@@ -62,7 +107,7 @@ export function AssigneeList({
 }: {
   title: string;
   shift: ManagedShiftDetail;
-  assignments: readonly ManagedAssignment[];
+  assignments: readonly Assignee[];
 }): ReactNode {
   if (assignments.length === 0) return null;
   return (

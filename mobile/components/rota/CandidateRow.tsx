@@ -6,11 +6,10 @@ import {
   Avatar,
   Badge,
   Button,
-  IconButton,
   Text,
   type BadgeProps,
 } from '@/components/common';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
+import { CallButton } from '@/components/people/CallButton';
 import { formatHours } from '@/utils/format';
 
 const REASON_BADGES: Record<IneligibilityReason, BadgeProps> = {
@@ -49,7 +48,6 @@ export function CandidateRow({
   disabled,
   onSelect,
 }: CandidateRowProps): ReactNode {
-  const startCall = usePhoneCall();
   const {
     displayName,
     eligible,
@@ -75,7 +73,7 @@ export function CandidateRow({
         <Text variant="label">{displayName}</Text>
         {eligible && (
           <Text variant="caption" color="muted">
-            {formatHours(weekHours)} that week
+            {formatHours(weekHours)} that week{phone ? ` · ${phone}` : ''}
           </Text>
         )}
         {eligible && causesOvertime && (
@@ -99,14 +97,7 @@ export function CandidateRow({
       {!actionLabel && <View className="items-end gap-1">{reasonBadges}</View>}
       {actionLabel && (
         <View className="flex-row items-center gap-1">
-          {phone ? (
-            <IconButton
-              icon="phone"
-              color="muted"
-              label={`Call ${displayName} on ${phone}`}
-              onPress={() => startCall(phone)}
-            />
-          ) : null}
+          <CallButton displayName={displayName} phone={phone} />
           <Button
             size="small"
             variant={eligible ? 'tinted' : 'secondary'}

@@ -101,8 +101,8 @@ export function ShiftDetailsTab({
     shift.rotaStatus === 'published' &&
     countVacancies(shift) > 0;
   const formerAssignments = assignments.filter(
-    ({ status, noShow }) =>
-      status === 'declined' || status === 'swapped_out' || noShow,
+    ({ status, reason }) =>
+      status === 'declined' || status === 'swapped_out' || reason !== null,
   );
 
   return (

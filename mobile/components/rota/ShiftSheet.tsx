@@ -76,9 +76,12 @@ export function ShiftSheet({
       ? query.data
       : undefined;
   const [selectedTab, setSelectedTab] = useState(initialTab);
-  // Chosen once, so that filling the last vacancy does not switch the tab.
-  if (shift && !selectedTab) setSelectedTab(getDefaultTab(shift));
-  const tab = selectedTab && !shift?.cancelled ? selectedTab : 'details';
+  const tab =
+    shift && !shift.cancelled
+      ? (selectedTab ?? getDefaultTab(shift))
+      : 'details';
+  // Fixed once the data is fresh, so that filling the last vacancy does not switch the tab.
+  if (shift && !selectedTab && !query.isFetching) setSelectedTab(tab);
 
   function renderFooter(): ReactNode {
     if (!shift || shift.cancelled) return null;

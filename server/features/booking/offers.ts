@@ -3,14 +3,20 @@ import {
   groupByKey,
   removeDuplicates,
 } from '@rotaloom/core/collections';
+import type { Instant } from '@rotaloom/core/rules/time';
 import { describeDate, describeList } from '@rotaloom/core/text/messageFormat';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { describeShift, type ShiftSummary } from './shiftSummaries';
 
+/** `offeredShifts` is sorted by start. Those that have ended cannot be accepted, so are not counted. */
 function describeOffers(
-  firstShift: ShiftSummary,
-  shifts: readonly ShiftSummary[],
+  offeredShifts: readonly ShiftSummary[],
+  now: Instant,
 ): string {
+  const shifts = offeredShifts.filter((shift) => shift.end > now);
+  const [firstShift] = shifts;
+  if (!firstShift)
+    return 'You are on the rota for work that has already ended. If you did it, ask your manager to record it.';
   if (shifts.length === 1)
     return `You have a new shift to accept or decline: ${describeShift(firstShift)}.`;
   const locationNames = removeDuplicates(
@@ -30,17 +36,18 @@ export function announceOffers(
     offers,
     (offer) => offer.memberId,
   )) {
-    const shifts = memberOffers.map((offer) =>
-      getRequired(shiftsById, offer.shiftId),
-    );
-    const firstShift = shifts.reduce((earliest, shift) =>
-      shift.start < earliest.start ? shift : earliest,
-    );
+    const shifts = memberOffers
+      .map((offer) => getRequired(shiftsById, offer.shiftId))
+      .sort(
+        (first, second) => Date.parse(first.start) - Date.parse(second.start),
+      );
+    const [firstShift] = shifts;
+    if (!firstShift) continue;
     context.notifyMember({
       memberId,
       kind,
       refId: kind === 'rota_published' ? firstShift.rotaId : firstShift.id,
-      text: describeOffers(firstShift, shifts),
+      text: describeOffers(shifts, context.now),
     });
     for (const { id: shiftId, locationId } of shifts) {
       context.recordAudit({

@@ -18,6 +18,7 @@ import {
   DEFAULT_WEEK_START,
 } from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
+import { createTimeOff } from '@rotaloom/test/timeOff';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 const server = await startTestServer();
@@ -98,6 +99,21 @@ describe('the cover board', () => {
         ],
       },
     ]);
+  });
+
+  it('shows a member released by sick leave as a dropout', async () => {
+    await createAcceptedAssignment(agency, worker);
+    await createTimeOff(agency.admin, { memberId: worker.id, kind: 'sick' });
+    expect(await listCoverShifts({ issue: 'dropout' })).toMatchObject([
+      { flaggedAssignments: [{ displayName: 'Ann Reid', reason: 'Time off' }] },
+    ]);
+  });
+
+  it('does not show a draft released by time off as a dropout', async () => {
+    await assignMember(agency, await createShift(agency), worker);
+    await createTimeOff(agency.admin, { memberId: worker.id });
+    await server.setTime('2027-01-11T09:00:00Z');
+    expect(await listCoverShifts()).toMatchObject([{ flaggedAssignments: [] }]);
   });
 
   it('leaves out a dropout who has been replaced', async () => {

@@ -14,12 +14,15 @@ import type { MemberContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { selectManagedBookingRisks } from '../compliance/risks';
 import { selectVacancyCount } from '../openShifts/vacancies';
+import { TIME_OFF_REASON } from '../timeOff/conflicts';
 
 const RESPONSE_DEADLINE_MS = DAY_MS;
 
 /** A dropout stops being an issue once the shift is full again. */
 function matchDropout(): RawBuilder<boolean> {
-  return sql`((assignments.status = 'declined' or assignments.no_show) and ${selectVacancyCount()} > 0)`;
+  const isReleasedByTimeOff = sql`(assignments.reason = ${TIME_OFF_REASON} and assignments.offered_at is not null)`;
+  return sql`((assignments.status = 'declined' or assignments.no_show or ${isReleasedByTimeOff})
+    and ${selectVacancyCount()} > 0)`;
 }
 
 function matchUnansweredOffer(now: Instant): RawBuilder<boolean> {

@@ -142,6 +142,27 @@ describe('publishing', () => {
     ]);
   });
 
+  test.each([
+    [
+      '2027-01-13T09:00:00Z',
+      'You have a new shift to accept or decline: Carer at Elm House, Thu 14 Jan, 09:00–17:00.',
+    ],
+    [
+      '2027-01-15T09:00:00Z',
+      'You are on the rota for work that has already ended. If you did it, ask your manager to record it.',
+    ],
+  ])(
+    'at %s a worker is not asked to accept a shift that has ended',
+    async (time, expectedText) => {
+      const { id } = await createTwoDrafts();
+      await server.setTime(time);
+      await publishRota(agency, id);
+      expect(await listNotificationTexts(worker, 'rota_published')).toEqual([
+        expectedText,
+      ]);
+    },
+  );
+
   test('the draft of a worker who became ineligible stays a draft and is reported', async () => {
     const shift = await createShift(agency);
     await assignMember(agency, shift, worker);

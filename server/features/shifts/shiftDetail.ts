@@ -18,6 +18,7 @@ import {
 } from '../booking/shiftSummaries';
 import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
 import { loadPricing } from '../pricing/loadPricing';
+import { addAttendance } from './attendance';
 import { loadStaffing, addStaffing } from './managedShifts';
 
 /** Whether an undecided swap of the shift is on the board or offered to the actor, as a gift or in return. */
@@ -115,7 +116,8 @@ export async function getShiftDetail(
     heldAssignment || canTake || isManager ? activeAssignments : [];
   return {
     ...shift,
-    ...(staffing && addStaffing(shift, staffing)),
+    ...(staffing &&
+      (await addAttendance(context, addStaffing(shift, staffing)))),
     ...toVisiblePay(
       heldAssignment
         ? getAssignmentTerms(pricing, shift, heldAssignment)

@@ -210,6 +210,37 @@ describe('cancelling a shift', () => {
   });
 });
 
+describe("a manager's view of a shift", () => {
+  test('has the clock-in time of each assignee', async () => {
+    const { id, shift } = await createAcceptedAssignment(agency, worker);
+    await server.setTime('2027-01-12T09:07:00Z');
+    await worker.post(`/assignments/${id}/clock-in`);
+    expect((await agency.admin.get(`/shifts/${shift.id}`)).body).toMatchObject({
+      assignments: [
+        { clockedInAt: '2027-01-12T09:07:00.000Z', clockedOutAt: null },
+      ],
+    });
+  });
+
+  test.each([
+    { isAtLocation: true, expectedPhone: '07700 900123' },
+    { isAtLocation: false, expectedPhone: null },
+  ])(
+    'has phone $expectedPhone for an assignee with isAtLocation $isAtLocation',
+    async ({ isAtLocation, expectedPhone }) => {
+      const manager = await agency.addMember({ role: 'manager' });
+      const { shift } = await createAcceptedAssignment(agency, worker);
+      await agency.admin.patch(`/members/${worker.id}`, {
+        phone: '07700 900123',
+        locationIds: isAtLocation ? [agency.locationId] : [],
+      });
+      expect((await manager.get(`/shifts/${shift.id}`)).body).toMatchObject({
+        assignments: [{ phone: expectedPhone }],
+      });
+    },
+  );
+});
+
 describe("a worker's view of a shift", () => {
   test('it has their pay and only the names and jobs of colleagues', async () => {
     const { shift } = await createAcceptedAssignment(agency, worker, {

@@ -24,6 +24,9 @@ import {
 import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
 import { announceOpenShifts } from '../openShifts/announcements';
 
+/** The `reason` of an assignment that time off released. It omits the kind, which is private. */
+export const TIME_OFF_REASON = 'Time off';
+
 export interface Absence extends DateRange {
   memberId: string;
 }
@@ -127,7 +130,7 @@ export async function releaseConflicts(
       .orderBy('start'),
   );
   const released = await releaseAssignments(context, assignments, {
-    reason: 'Time off',
+    reason: TIME_OFF_REASON,
     notifyAssignees: false,
   });
   await alertOtherManagers(context, absence, released);

@@ -99,6 +99,14 @@ export const peopleArea: Area<PeopleRoutes> = {
       tone: 'accent',
       destination: { name: 'Jobs' },
     },
+    {
+      group: 'Organisation',
+      title: 'Organisation settings',
+      subtitle: 'Swap approval, rest and holiday pay',
+      icon: 'sliders',
+      tone: 'neutral',
+      destination: { name: 'OrganisationSettings' },
+    },
   ],
   notifications: {
     member_removed: (memberId) => ({

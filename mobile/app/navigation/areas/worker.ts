@@ -3,7 +3,7 @@ import { ApprovalsScreen } from '@/app/tabs/approvals';
 import { BoardScreen } from '@/app/tabs/board';
 import { MyShiftsScreen } from '@/app/tabs/shifts';
 import { useApprovalCount } from '@/hooks/useDashboard';
-import { useLiveOfferCount } from '@/hooks/useMyAssignments';
+import { useUnansweredOfferCount } from '@/hooks/useMyAssignments';
 import { useIncomingSwapCount } from '@/hooks/useSwaps';
 import type { Area } from '../area';
 
@@ -18,7 +18,10 @@ export type WorkerRoutes = {
 
 export const workerArea: Area<WorkerRoutes> = {
   tabs: {
-    Shifts: { component: MyShiftsScreen, useBadgeCount: useLiveOfferCount },
+    Shifts: {
+      component: MyShiftsScreen,
+      useBadgeCount: useUnansweredOfferCount,
+    },
     Board: { component: BoardScreen, useBadgeCount: useIncomingSwapCount },
     Approvals: { component: ApprovalsScreen, useBadgeCount: useApprovalCount },
   },

@@ -1,0 +1,33 @@
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/components/common';
+import { useToast } from '@/hooks';
+
+interface CallButtonProps {
+  displayName: string;
+  phone: string | null;
+}
+
+/** Renders nothing without `phone`. */
+export function CallButton({ displayName, phone }: CallButtonProps): ReactNode {
+  const { showToast } = useToast();
+  if (!phone) return null;
+  const url = `tel:${phone.replace(/[^\d+]/g, '')}`;
+
+  function startCall(): void {
+    openURL(url).catch(() =>
+      showToast(`This device cannot make calls. Dial ${phone}.`, {
+        tone: 'info',
+      }),
+    );
+  }
+
+  return (
+    <IconButton
+      icon="phone"
+      color="info-text"
+      label={`Call ${displayName} on ${phone}`}
+      onPress={startCall}
+    />
+  );
+}
