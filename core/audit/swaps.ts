@@ -1,4 +1,4 @@
-/** In a swap's entries {member} is the giver and {otherMember} the target. */
+/** In a swap's entries {member} is the initiator and {otherMember} the target. */
 export const SWAPS_AUDIT_TEMPLATES = {
   'swap.posted': '{member} posted {shift} to the board',
   'swap.offered': '{member} offered {shift} to {otherMember}',

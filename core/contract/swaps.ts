@@ -41,7 +41,7 @@ const partyImpactSchema = z.object({
 const swapImpactSchema = z.object({
   costChange: z.string(),
   overtimeChange: z.string(),
-  /** The giver, then the target. */
+  /** The initiator, then the target. */
   parties: z.array(partyImpactSchema),
 });
 
@@ -98,7 +98,8 @@ export const swapEndpoints = {
   accept: defineEndpoint({
     method: 'POST',
     path: '/swaps/:id/accept',
-    summary: 'Take an offered shift, or as the giver accept a proposed trade',
+    summary:
+      'Take an offered shift, or as the initiator accept a proposed trade',
     access: 'member',
     topics: ['swaps', 'shifts'],
     params: idParamsSchema,

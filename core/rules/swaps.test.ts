@@ -13,7 +13,7 @@ const DAY_BEFORE = '2027-01-10T12:00:00.000Z';
 function buildSwap(fields: Partial<SwapState> = {}): SwapState {
   return {
     status: 'pending_target',
-    fromMemberId: 'giver',
+    fromMemberId: 'initiator',
     toMemberId: 'target',
     returnAssignmentId: null,
     expiresAt: START,
@@ -55,16 +55,16 @@ describe('listSwapActions', () => {
   };
 
   it.each([
-    ['board offer', 'giver', ['cancel']],
+    ['board offer', 'initiator', ['cancel']],
     ['board offer', 'colleague', ['accept']],
-    ['directed offer', 'giver', ['cancel']],
+    ['directed offer', 'initiator', ['cancel']],
     ['directed offer', 'target', ['accept', 'trade', 'reject']],
     ['directed offer', 'colleague', []],
-    ['proposed trade', 'giver', ['accept', 'reject', 'cancel']],
+    ['proposed trade', 'initiator', ['accept', 'reject', 'cancel']],
     ['proposed trade', 'target', ['reject']],
-    ['swap awaiting approval', 'giver', ['cancel']],
+    ['swap awaiting approval', 'initiator', ['cancel']],
     ['swap awaiting approval', 'target', ['reject']],
-    ['completed swap', 'giver', []],
+    ['completed swap', 'initiator', []],
   ] as const)('on a %s allows the %s %j', (name, memberId, expected) => {
     expect(listSwapActions(swaps[name], memberId, DAY_BEFORE)).toEqual(
       expected,

@@ -28,7 +28,7 @@ export interface SwapState {
   expiresAt: Instant;
 }
 
-/** What the giver, the target or a member browsing the board can do. Managers approve and reject. */
+/** What the initiator, the target or a member browsing the board can do. Managers approve and reject. */
 export type SwapAction = 'accept' | 'trade' | 'reject' | 'cancel';
 
 export function isLiveSwapStatus(status: SwapStatus): boolean {
@@ -68,7 +68,7 @@ function listActionsByParty(swap: SwapState, memberId: string): SwapAction[] {
 
 /**
  * The actions that the swap's state allows `memberId`. A proposed trade stays
- * `pending_target`, and the response passes to the giver.
+ * `pending_target`, and the response passes to the initiator.
  */
 export function listSwapActions(
   swap: SwapState,

@@ -137,8 +137,8 @@ export async function seedTimeOff(agency: DemoAgency): Promise<void> {
         jobIds.some((jobId) => worker.jobIds.includes(jobId)),
     )
     .reverse();
-  const [sickMember, holidayMember, courseMember, awayMember] = colleagues;
-  if (!sickMember || !holidayMember || !courseMember || !awayMember)
+  const [sickMember, holidayMember, courseMember, absentMember] = colleagues;
+  if (!sickMember || !holidayMember || !courseMember || !absentMember)
     throw new Error(
       `Time off needs 4 colleagues of the demo worker, but there are ${colleagues.length}`,
     );
@@ -147,7 +147,7 @@ export async function seedTimeOff(agency: DemoAgency): Promise<void> {
   await seedWorkerHistory(agency);
   await seedTrainingDay(agency, addDays(nextMonday, 10));
   await requestTimeOff(manager, {
-    memberId: awayMember.id,
+    memberId: absentMember.id,
     kind: 'holiday',
     from: addDays(nextMonday, 8),
     to: addDays(nextMonday, 13),

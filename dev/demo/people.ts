@@ -128,12 +128,12 @@ async function seedStructure(
 }
 
 export async function seedPeople(context: DemoContext): Promise<DemoAgency> {
-  const founder = await context.signIn(DEMO_LOGINS.admin);
+  const creator = await context.signIn(DEMO_LOGINS.admin);
   const {
     id: orgId,
     memberId,
     displayName,
-  } = await founder.call(organisationEndpoints.create, {
+  } = await creator.call(organisationEndpoints.create, {
     body: {
       name: 'Harbour Care',
       timeZone: DEMO_TIME_ZONE,

@@ -42,12 +42,12 @@ async function draftRota(
   return id;
 }
 
-/** Each worker accepts their offers, except for the last `countUnanswered(workerId, workerIndex)`. */
+/** Each worker accepts their offers, except for the last `countPendingOffers(workerId, workerIndex)`. */
 async function publishWeek(
   agency: DemoAgency,
   planner: RotaPlanner,
   weekStart: PlainDate,
-  countUnanswered: (workerId: string, workerIndex: number) => number,
+  countPendingOffers: (workerId: string, workerIndex: number) => number,
 ): Promise<void> {
   const rotas = await Promise.all(
     [...agency.locationIdsByName.values()].map(async (locationId) => {
@@ -68,7 +68,7 @@ async function publishWeek(
       const ownOffers = offersByMemberId.get(worker.id) ?? [];
       const acceptedCount = Math.max(
         1,
-        ownOffers.length - countUnanswered(worker.id, workerIndex),
+        ownOffers.length - countPendingOffers(worker.id, workerIndex),
       );
       for (const { id } of ownOffers.slice(0, acceptedCount))
         await worker.client.call(assignmentEndpoints.accept, {

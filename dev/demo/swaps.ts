@@ -8,19 +8,22 @@ import type { DemoAgency, DemoMember } from './context';
 type SwapStage =
   'posted' | 'offered' | 'agreed' | 'traded' | 'approved' | 'rejected';
 
-/** The giver's first accepted shift, at least two days away, that `target` could work. */
+/** The initiator's first accepted shift, at least two days away, that `target` could work. */
 async function findSwappableAssignmentId(
   { now }: DemoAgency,
-  giver: DemoMember,
+  initiator: DemoMember,
   target: DemoMember,
 ): Promise<string | undefined> {
-  const assignments = await giver.client.call(assignmentEndpoints.list);
+  const assignments = await initiator.client.call(assignmentEndpoints.list);
   for (const { id, status, shift } of assignments.items) {
     if (status !== 'accepted' || shift.start < addMilliseconds(now, 2 * DAY_MS))
       continue;
-    const candidates = await giver.client.call(shiftEndpoints.listCandidates, {
-      params: { id: shift.id },
-    });
+    const candidates = await initiator.client.call(
+      shiftEndpoints.listCandidates,
+      {
+        params: { id: shift.id },
+      },
+    );
     if (candidates.items.some(({ memberId }) => memberId === target.id))
       return id;
   }
@@ -30,12 +33,16 @@ async function findSwappableAssignmentId(
 async function seedSwap(
   agency: DemoAgency,
   stage: SwapStage,
-  giver: DemoMember,
+  initiator: DemoMember,
   target: DemoMember,
 ): Promise<void> {
-  const assignmentId = await findSwappableAssignmentId(agency, giver, target);
+  const assignmentId = await findSwappableAssignmentId(
+    agency,
+    initiator,
+    target,
+  );
   if (!assignmentId) return;
-  const { id } = await giver.client.call(swapEndpoints.create, {
+  const { id } = await initiator.client.call(swapEndpoints.create, {
     body: { assignmentId, toMemberId: stage === 'posted' ? null : target.id },
   });
   if (stage === 'posted' || stage === 'offered') return;
@@ -43,13 +50,13 @@ async function seedSwap(
   const params = { id };
   const returnAssignmentId =
     stage === 'traded' &&
-    (await findSwappableAssignmentId(agency, target, giver));
+    (await findSwappableAssignmentId(agency, target, initiator));
   if (returnAssignmentId) {
     await target.client.call(swapEndpoints.proposeTrade, {
       params,
       body: { assignmentId: returnAssignmentId },
     });
-    await giver.client.call(swapEndpoints.accept, { params });
+    await initiator.client.call(swapEndpoints.accept, { params });
   } else {
     await target.client.call(swapEndpoints.accept, { params });
   }
@@ -95,24 +102,24 @@ export async function seedSwaps(agency: DemoAgency): Promise<void> {
   );
 
   // Each colleague is in one swap only, so that no two swaps conflict.
-  function takeColleague(): DemoMember {
+  function dequeueColleague(): DemoMember {
     const colleague = colleagues.shift();
     if (!colleague) throw new Error('The demo worker has too few colleagues');
     return colleague;
   }
 
   await agency.setTime(addMilliseconds(now, -16 * HOUR_MS));
-  await seedSwap(agency, 'posted', worker, takeColleague());
-  await seedSwap(agency, 'rejected', takeColleague(), worker);
-  await seedSwap(agency, 'approved', takeColleague(), worker);
+  await seedSwap(agency, 'posted', worker, dequeueColleague());
+  await seedSwap(agency, 'rejected', dequeueColleague(), worker);
+  await seedSwap(agency, 'approved', dequeueColleague(), worker);
 
   await agency.setTime(addMilliseconds(now, -3 * HOUR_MS));
-  await seedSwap(agency, 'posted', takeColleague(), worker);
-  await seedSwap(agency, 'posted', takeColleague(), worker);
-  await seedSwap(agency, 'traded', takeColleague(), takeColleague());
-  await seedSwap(agency, 'agreed', takeColleague(), takeColleague());
+  await seedSwap(agency, 'posted', dequeueColleague(), worker);
+  await seedSwap(agency, 'posted', dequeueColleague(), worker);
+  await seedSwap(agency, 'traded', dequeueColleague(), dequeueColleague());
+  await seedSwap(agency, 'agreed', dequeueColleague(), dequeueColleague());
   await seedClaims(agency, colleagues.slice(0, 3));
 
   await agency.setTime(addMilliseconds(now, -HOUR_MS));
-  await seedSwap(agency, 'offered', takeColleague(), worker);
+  await seedSwap(agency, 'offered', dequeueColleague(), worker);
 }

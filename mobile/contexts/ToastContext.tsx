@@ -46,10 +46,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (!toast) return undefined;
-    const isBrief = toast.tone === 'success' && !toast.action;
+    const hasShortTimeout = toast.tone === 'success' && !toast.action;
     const timer = setTimeout(
       () => setToast(null),
-      isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+      hasShortTimeout ? SHORT_DURATION_MS : LONG_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [toast]);

@@ -58,7 +58,7 @@ export function buildSwap(fields: Partial<Swap> = {}): Swap {
     orgId,
     assignmentId: 'assignment',
     returnAssignmentId: null,
-    fromMemberId: 'giver',
+    fromMemberId: 'initiator',
     fromDisplayName: 'Ann Reid',
     toMemberId: null,
     toDisplayName: null,

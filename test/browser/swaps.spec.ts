@@ -30,17 +30,17 @@ async function expectText(page: Page, text: string | RegExp): Promise<void> {
 
 async function offerAndAcceptSwap(
   page: Page,
-  giver: TestMember,
+  initiator: TestMember,
   target: TestMember,
 ): Promise<void> {
-  await openApp(page, giver, '/app/shifts');
+  await openApp(page, initiator, '/app/shifts');
   await pressButton(page, SHIFT_CARD_NAME);
   await pressButton(page, 'Swap');
   await pressButton(page, `Offer to ${target.displayName}`);
   await expectText(page, 'Swap offered');
 
   await openApp(page, target, '/app/board');
-  await expectText(page, `${giver.displayName} is offering you this shift`);
+  await expectText(page, `${initiator.displayName} is offering you this shift`);
   await pressButton(page, 'Accept');
   await page.getByRole('tab', { name: /My swaps/ }).click();
 }
@@ -49,19 +49,19 @@ test('acceptance check 6: without approval, an accepted swap moves the shift at 
   page,
   server,
 }) => {
-  const { agency, giver, target, assignment } = await createSwapFixture(
+  const { agency, initiator, target, assignment } = await createSwapFixture(
     server,
     { start, swapNeedsApproval: false },
   );
 
-  await offerAndAcceptSwap(page, giver, target);
+  await offerAndAcceptSwap(page, initiator, target);
 
   await expectText(page, 'You took this from Ann Reid');
   expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
     target.id,
   ]);
   expect((await getAssignment(agency, assignment))?.status).toBe('swapped_out');
-  await openApp(page, giver, '/app/shifts');
+  await openApp(page, initiator, '/app/shifts');
   await expectText(page, 'Swapped out');
 });
 
@@ -69,17 +69,17 @@ test('acceptance check 7: with approval, a swap is pending until a manager appro
   page,
   server,
 }) => {
-  const { agency, manager, giver, target, assignment } =
+  const { agency, manager, initiator, target, assignment } =
     await createSwapFixture(server, { start });
 
-  await offerAndAcceptSwap(page, giver, target);
+  await offerAndAcceptSwap(page, initiator, target);
 
   await expectText(page, 'Awaiting approval');
-  expect(await listSwaps(giver, 'mine')).toMatchObject([
+  expect(await listSwaps(initiator, 'mine')).toMatchObject([
     { status: 'pending_manager' },
   ]);
   expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
-    giver.id,
+    initiator.id,
   ]);
 
   await openApp(page, manager, '/app/approvals');
@@ -91,15 +91,15 @@ test('acceptance check 7: with approval, a swap is pending until a manager appro
   ]);
 });
 
-test("a manager's reason for rejecting a swap reaches the giver", async ({
+test("a manager's reason for rejecting a swap reaches the initiator", async ({
   page,
   server,
 }) => {
-  const { manager, giver, target, assignment } = await createSwapFixture(
+  const { manager, initiator, target, assignment } = await createSwapFixture(
     server,
     { start },
   );
-  await createAgreedSwap(giver, assignment, target);
+  await createAgreedSwap(initiator, assignment, target);
 
   await openApp(page, manager, '/app/approvals');
   await pressButton(page, 'Reject');
@@ -107,25 +107,25 @@ test("a manager's reason for rejecting a swap reaches the giver", async ({
   await pressButton(page, 'Reject swap');
   await expectText(page, 'No swaps to approve');
 
-  await openApp(page, giver, '/app/board?tab=mine');
+  await openApp(page, initiator, '/app/board?tab=mine');
   await expectText(page, 'Ben needs an induction');
 });
 
 test('two colleagues trade shifts', async ({ page, server }) => {
-  const { agency, giver, target, assignment } = await createSwapFixture(
+  const { agency, initiator, target, assignment } = await createSwapFixture(
     server,
     { start, swapNeedsApproval: false },
   );
   const returnAssignment = await createAcceptedAssignment(agency, target, {
     start: addMilliseconds(start, DAY_MS),
   });
-  await offerSwap(giver, assignment, target);
+  await offerSwap(initiator, assignment, target);
 
   await openApp(page, target, '/app/board?tab=mine');
   await pressButton(page, 'Propose a trade');
   await pressButton(page, /^Offer /);
   await expectText(page, 'You proposed a trade to Ann Reid');
-  await openApp(page, giver, '/app/board?tab=mine');
+  await openApp(page, initiator, '/app/board?tab=mine');
   await pressButton(page, 'Accept');
 
   await expectText(page, 'Swapped');
@@ -133,7 +133,7 @@ test('two colleagues trade shifts', async ({ page, server }) => {
     target.id,
   ]);
   expect(await listAcceptedMemberIds(agency, returnAssignment.shift)).toEqual([
-    giver.id,
+    initiator.id,
   ]);
 });
 
@@ -142,11 +142,11 @@ test('a swap taken offline shows the error when a colleague was first', async ({
   context,
   server,
 }) => {
-  const { agency, giver, target, assignment } = await createSwapFixture(
+  const { agency, initiator, target, assignment } = await createSwapFixture(
     server,
     { start },
   );
-  const swap = await offerSwap(giver, assignment);
+  const swap = await offerSwap(initiator, assignment);
   await openApp(page, target, '/app/board');
   await expectText(page, 'From Ann Reid');
 
@@ -165,11 +165,11 @@ test('a shift opened for the first time offline can be posted to the board', asy
   context,
   server,
 }) => {
-  const { giver } = await createSwapFixture(server, {
+  const { initiator } = await createSwapFixture(server, {
     start,
     notes: 'Use the side door',
   });
-  await openApp(page, giver, '/app/shifts');
+  await openApp(page, initiator, '/app/shifts');
   await expectText(page, 'Accepted');
 
   await context.setOffline(true);

@@ -66,13 +66,13 @@ describe('no session', () => {
 });
 
 describe("another organisation's Admin", () => {
-  const outsider = new ScriptClient(server.url, {
+  const nonMember = new ScriptClient(server.url, {
     ...foreign.agency.admin.credentials,
     organisationId: agency.id,
   });
 
   test.each(memberEndpoints)('$label gives 404', async (endpoint) => {
-    expect((await sendSample(outsider, { endpoint }, ids)).status).toBe(404);
+    expect((await sendSample(nonMember, { endpoint }, ids)).status).toBe(404);
   });
 });
 

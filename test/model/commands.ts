@@ -158,17 +158,20 @@ export const COMMANDS = {
       ),
     );
     if (!given || !returned) return false;
-    const giver = getWorker(context, given.memberId);
+    const initiator = getWorker(context, given.memberId);
     const target = getWorker(context, returned.memberId);
     const swap = await readBody(
-      giver.post('/swaps', { assignmentId: given.id, toMemberId: target.id }),
+      initiator.post('/swaps', {
+        assignmentId: given.id,
+        toMemberId: target.id,
+      }),
     );
     return (
       swap !== null &&
       (await isApplied(
         target.post(`/swaps/${swap.id}/trade`, { assignmentId: returned.id }),
       )) &&
-      isApplied(giver.post(`/swaps/${swap.id}/accept`))
+      isApplied(initiator.post(`/swaps/${swap.id}/accept`))
     );
   },
 

@@ -53,12 +53,12 @@ export async function createAgency(
   server: ServerHandle,
   fields: { name?: string; timeZone?: string; currency?: string } = {},
 ): Promise<Agency> {
-  const founder = await createUser(server);
+  const creator = await createUser(server);
   const {
     id: orgId,
     memberId,
     displayName,
-  } = await founder.call(organisationEndpoints.create, {
+  } = await creator.call(organisationEndpoints.create, {
     body: {
       name: 'Harbour Care',
       timeZone: 'Europe/London',
@@ -67,8 +67,8 @@ export async function createAgency(
       ...fields,
     },
   });
-  founder.credentials.organisationId = orgId;
-  const admin = Object.assign(founder, { id: memberId, displayName });
+  creator.credentials.organisationId = orgId;
+  const admin = Object.assign(creator, { id: memberId, displayName });
   const { id: locationId } = await admin.call(locationEndpoints.create, {
     body: { name: 'Elm House' },
   });

@@ -14,7 +14,7 @@ import {
 } from './agency';
 import { createAcceptedAssignment, type ShiftOptions } from './scheduling';
 
-/** An agency in which the giver has accepted one shift that the target could work. */
+/** An agency in which the initiator has accepted one shift that the target could work. */
 export async function createSwapFixture(
   server: ServerHandle,
   {
@@ -31,23 +31,23 @@ export async function createSwapFixture(
     role: 'manager',
     displayName: 'Maya Patel',
   });
-  const giver = await agency.addMember({ displayName: 'Ann Reid' });
+  const initiator = await agency.addMember({ displayName: 'Ann Reid' });
   const target = await agency.addMember({ displayName: 'Ben Costa' });
   const assignment = await createAcceptedAssignment(
     agency,
-    giver,
+    initiator,
     shiftOptions,
   );
-  return { agency, manager, giver, target, assignment };
+  return { agency, manager, initiator, target, assignment };
 }
 
 /** Without `target` the shift is posted to the board. */
 export function offerSwap(
-  giver: TestMember,
+  initiator: TestMember,
   assignment: { id: string },
   target?: { id: string },
 ): Promise<Swap> {
-  return giver.call(swapEndpoints.create, {
+  return initiator.call(swapEndpoints.create, {
     body: { assignmentId: assignment.id, toMemberId: target?.id },
   });
 }
@@ -61,11 +61,11 @@ export function acceptSwap(
 
 /** A directed swap that its target has accepted. */
 export async function createAgreedSwap(
-  giver: TestMember,
+  initiator: TestMember,
   assignment: { id: string },
   target: TestMember,
 ): Promise<Swap> {
-  return acceptSwap(target, await offerSwap(giver, assignment, target));
+  return acceptSwap(target, await offerSwap(initiator, assignment, target));
 }
 
 export function proposeTrade(

@@ -46,12 +46,17 @@ export function getDocumentBadge(
   if (status === 'rejected') return UPLOAD_BADGES.rejected;
   if (complianceStatus === 'compliant') return UPLOAD_BADGES.approved;
   if (complianceStatus === 'expiring' && coveredUntil) {
-    const daysLeft = countDaysBetween(getToday(timeZone), coveredUntil);
+    const remainingDayCount = countDaysBetween(
+      getToday(timeZone),
+      coveredUntil,
+    );
     // A cached document can have expired since it was read.
-    if (daysLeft < 0) return COMPLIANCE_BADGES.expired;
+    if (remainingDayCount < 0) return COMPLIANCE_BADGES.expired;
     return {
       label:
-        daysLeft === 0 ? 'Last day' : `${describeCount(daysLeft, 'day')} left`,
+        remainingDayCount === 0
+          ? 'Last day'
+          : `${describeCount(remainingDayCount, 'day')} left`,
       tone: 'warning',
     };
   }

@@ -23,7 +23,7 @@ import {
   formatMoney,
 } from '@/utils/format';
 import { AccountLinesSheet } from './AccountLinesSheet';
-import { DownloadButton } from './DownloadButton';
+import { RunDownloadButton } from './RunDownloadButton';
 import { RUN_TEXT } from './runText';
 import { RunTotalsCard } from './RunTotalsCard';
 
@@ -63,7 +63,7 @@ export function RunDetails({ kind, runId }: RunDetailsProps): ReactNode {
           <Icon name="chevron-right" size={16} color="muted" />
         </Touchable>
         {kind === 'charge' && (
-          <DownloadButton kind={kind} runId={runId} client={account} />
+          <RunDownloadButton kind={kind} runId={runId} client={account} />
         )}
       </View>
     );
@@ -88,7 +88,7 @@ export function RunDetails({ kind, runId }: RunDetailsProps): ReactNode {
               <RunTotalsCard
                 kind={kind}
                 totals={totals}
-                actions={<DownloadButton kind={kind} runId={runId} />}
+                actions={<RunDownloadButton kind={kind} runId={runId} />}
               />
             }
             getKey={({ id }) => id}

@@ -18,7 +18,7 @@ interface SwapPresentation {
   badge: BadgeProps;
   description: string;
   buttons: ReactNode;
-  isGiver: boolean;
+  isInitiator: boolean;
 }
 
 function useSwapPresentation(storedSwap: Swap): SwapPresentation {
@@ -27,9 +27,9 @@ function useSwapPresentation(storedSwap: Swap): SwapPresentation {
   const pendingBadge = usePendingBadge(storedSwap.id);
   const swap = { ...storedSwap, status: resolveSwapStatus(storedSwap, now) };
   const actions = pendingBadge ? [] : listSwapActions(swap, memberId, now);
-  const isGiver = memberId === swap.fromMemberId;
+  const isInitiator = memberId === swap.fromMemberId;
   const statusBadge: BadgeProps =
-    isGiver && swap.status === 'open'
+    isInitiator && swap.status === 'open'
       ? { label: 'On the board', tone: 'accent' }
       : SWAP_BADGES[swap.status];
   return {
@@ -38,7 +38,7 @@ function useSwapPresentation(storedSwap: Swap): SwapPresentation {
     buttons: actions.length > 0 && (
       <SwapButtons swap={swap} actions={actions} />
     ),
-    isGiver,
+    isInitiator,
   };
 }
 
@@ -49,9 +49,11 @@ export function SwapCard({
   swap: Swap;
   showDate?: boolean;
 }): ReactNode {
-  const { badge, description, buttons, isGiver } = useSwapPresentation(swap);
+  const { badge, description, buttons, isInitiator } =
+    useSwapPresentation(swap);
   const { shift, returnShift, reason } = swap;
-  const notes = !isGiver && isLiveSwapStatus(swap.status) ? shift.notes : null;
+  const notes =
+    !isInitiator && isLiveSwapStatus(swap.status) ? shift.notes : null;
   return (
     <ShiftSummaryCard
       shift={shift}
@@ -65,7 +67,7 @@ export function SwapCard({
       <ReasonQuote reason={reason} />
       {returnShift && (
         <TradedShift
-          label={isGiver ? 'You work in return' : 'You give in return'}
+          label={isInitiator ? 'You work in return' : 'You give in return'}
           shift={returnShift}
         />
       )}
@@ -75,7 +77,8 @@ export function SwapCard({
 
 /** For Shift detail, which already shows the shift that the user gives up. */
 export function LiveSwapCard({ swap }: { swap: Swap }): ReactNode {
-  const { badge, description, buttons, isGiver } = useSwapPresentation(swap);
+  const { badge, description, buttons, isInitiator } =
+    useSwapPresentation(swap);
   return (
     <Card
       tone={badge.tone}
@@ -87,7 +90,7 @@ export function LiveSwapCard({ swap }: { swap: Swap }): ReactNode {
       {swap.returnShift && (
         <TradedShift
           label="You work in return"
-          shift={isGiver ? swap.returnShift : swap.shift}
+          shift={isInitiator ? swap.returnShift : swap.shift}
         />
       )}
     </Card>

@@ -18,7 +18,7 @@ export const SWAP_BADGES: Record<SwapStatus, BadgeProps> = {
   expired: { label: 'Expired', tone: 'danger' },
 };
 
-function describeForGiver({
+function describeForInitiator({
   status,
   toDisplayName,
   returnShift,
@@ -49,7 +49,7 @@ function describeForTarget({
 
 export function describeSwap(swap: Swap, viewerId: string): string {
   return viewerId === swap.fromMemberId
-    ? describeForGiver(swap)
+    ? describeForInitiator(swap)
     : describeForTarget(swap);
 }
 

@@ -51,8 +51,8 @@ test('a user can sign out another of their devices', async () => {
 test("a user cannot sign out someone else's device", async () => {
   const owner = await createUser(server);
   const [session] = (await owner.get('/me/sessions')).body.items;
-  const stranger = await createUser(server);
-  expect((await stranger.delete(`/me/sessions/${session.id}`)).status).toBe(
+  const otherUser = await createUser(server);
+  expect((await otherUser.delete(`/me/sessions/${session.id}`)).status).toBe(
     404,
   );
 });

@@ -32,7 +32,7 @@ const EXCLUSION_PHRASES: Record<Exclude<Exclusion, 'compliance'>, string> = {
 };
 
 /** What a manager can do about an exclusion, easiest first. */
-const REMEDIES: [Exclusion, (name: string) => string][] = [
+const RESOLUTIONS: [Exclusion, (name: string) => string][] = [
   ['inactive', (name) => `Activate ${name}, who has been invited.`],
   ['compliance', (name) => `Get ${name}’s documents up to date.`],
   ['unavailable', (name) => `Ask ${name}, who is usually unavailable then.`],
@@ -75,16 +75,16 @@ function describeExclusion(
 }
 
 /** Names a member only if one change would make them a candidate. */
-function suggestRemedy(
+function suggestResolution(
   members: readonly EvaluatedMember[],
   { summary }: SnapshotShift,
 ): string {
-  for (const [exclusion, describeRemedy] of REMEDIES) {
+  for (const [exclusion, describeResolution] of RESOLUTIONS) {
     const match = members.find(
       ({ exclusions }) =>
         exclusions.length === 1 && exclusions[0] === exclusion,
     );
-    if (match) return describeRemedy(match.member.displayName);
+    if (match) return describeResolution(match.member.displayName);
   }
   return `Add someone who can work as ${summary.jobName} to ${summary.locationName}.`;
 }
@@ -107,6 +107,6 @@ export function explainUnfilledShift(shift: SnapshotShift): {
       members.length > 0
         ? `${members.length} qualified: ${counts.join(', ')}`
         : 'Not enough people here have this job',
-    suggestion: suggestRemedy(members, shift),
+    suggestion: suggestResolution(members, shift),
   };
 }

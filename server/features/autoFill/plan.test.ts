@@ -104,12 +104,14 @@ describe('an unfilled shift', () => {
       await agency.addMember({ maxWeeklyHours: 7 }),
       await agency.addMember({ maxWeeklyHours: 7 }),
     ];
-    const lapsedMember = await agency.addMember({ displayName: 'Bo Costa' });
+    const nonCompliantMember = await agency.addMember({
+      displayName: 'Bo Costa',
+    });
     const { id: typeId } = await requireComplianceType(server, agency);
     for (const { id: memberId } of cappedMembers)
       await grantDocument(server, agency, { memberId, typeId });
     await grantDocument(server, agency, {
-      memberId: lapsedMember.id,
+      memberId: nonCompliantMember.id,
       typeId,
       expiresOn: '2027-01-11',
     });

@@ -8,13 +8,13 @@ import { describe, expect, test } from 'vitest';
 const server = await startTestServer();
 const CLOCK_IN_TIME = '2027-01-12T07:30:00.000Z';
 
-/** The giver has agreed a swap of a 09:00 shift, and then clocked in early. */
+/** The initiator has agreed a swap of a 09:00 shift, and then clocked in early. */
 async function createFixture() {
   const fixture = await createSwapFixture(server);
-  const { giver, assignment, target } = fixture;
-  const swap = await createAgreedSwap(giver, assignment, target);
+  const { initiator, assignment, target } = fixture;
+  const swap = await createAgreedSwap(initiator, assignment, target);
   await server.setTime(CLOCK_IN_TIME);
-  await giver.call(timesheetEndpoints.clockIn, {
+  await initiator.call(timesheetEndpoints.clockIn, {
     params: { id: assignment.id },
     body: { at: CLOCK_IN_TIME },
   });
@@ -37,22 +37,25 @@ describe('after a clock-in before the planned start', () => {
   });
 
   test('the assignment cannot be declined', async () => {
-    const { giver, assignment } = await createFixture();
-    const { body } = await giver.post(`/assignments/${assignment.id}/decline`, {
-      reason: 'Unwell',
-    });
+    const { initiator, assignment } = await createFixture();
+    const { body } = await initiator.post(
+      `/assignments/${assignment.id}/decline`,
+      {
+        reason: 'Unwell',
+      },
+    );
     expect(body.code).toBe('shift_started');
   });
 
   test('time off leaves the assignment accepted', async () => {
-    const { agency, manager, giver, assignment } = await createFixture();
-    await createTimeOff(manager, { memberId: giver.id });
+    const { agency, manager, initiator, assignment } = await createFixture();
+    await createTimeOff(manager, { memberId: initiator.id });
     expect((await getAssignment(agency, assignment))?.status).toBe('accepted');
   });
 
   test('removal leaves the assignment accepted', async () => {
-    const { agency, giver, assignment } = await createFixture();
-    await agency.admin.delete(`/members/${giver.id}`);
+    const { agency, initiator, assignment } = await createFixture();
+    await agency.admin.delete(`/members/${initiator.id}`);
     expect((await getAssignment(agency, assignment))?.status).toBe('accepted');
   });
 

@@ -16,13 +16,13 @@ let agency: Agency;
 
 beforeEach(async () => {
   agency = await createAgency(server);
-  const giver = await agency.addMember();
+  const initiator = await agency.addMember();
   const target = await agency.addMember();
   await acceptSwap(
     target,
     await offerSwap(
-      giver,
-      await createAcceptedAssignment(agency, giver),
+      initiator,
+      await createAcceptedAssignment(agency, initiator),
       target,
     ),
   );
@@ -31,12 +31,12 @@ beforeEach(async () => {
     headcount: 3,
     open: 'manager_picks',
   });
-  await giver.post(`/shifts/${openShift.id}/claim`);
-  await createTimeOff(giver, { from: '2027-02-01' });
+  await initiator.post(`/shifts/${openShift.id}/claim`);
+  await createTimeOff(initiator, { from: '2027-02-01' });
   await createTimeOff(target, { from: '2027-02-01' });
   const type = await requireComplianceType(server, agency);
   await grantDocument(server, agency, {
-    memberId: giver.id,
+    memberId: initiator.id,
     typeId: type.id,
     expiresOn: '2027-01-20',
   });

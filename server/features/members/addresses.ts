@@ -26,10 +26,10 @@ export async function changeAddresses(
   try {
     await updateRecords(context, 'members', ['email', 'userId'], rows);
   } catch (error) {
-    const isTaken =
+    const isInUse =
       isConstraintViolation(error, 'members_unique_email') ||
       isConstraintViolation(error, 'members_unique_user');
-    throw isTaken ? createEmailTakenError() : error;
+    throw isInUse ? createEmailTakenError() : error;
   }
 
   const memberIds = rows.map((row) => row.id);

@@ -80,16 +80,19 @@ describe('removal', () => {
     expect((await getAssignment(agency, assignment))?.status).toBe('accepted');
   });
 
-  test.each(['giver', 'target'] as const)(
+  test.each(['initiator', 'target'] as const)(
     'a live swap is cancelled when its %s is removed',
     async (party) => {
       const agency = await createAgency(server);
       const parties = {
-        giver: await agency.addMember(),
+        initiator: await agency.addMember(),
         target: await agency.addMember(),
       };
-      const assignment = await createAcceptedAssignment(agency, parties.giver);
-      const { id } = await parties.giver.call(swapEndpoints.create, {
+      const assignment = await createAcceptedAssignment(
+        agency,
+        parties.initiator,
+      );
+      const { id } = await parties.initiator.call(swapEndpoints.create, {
         body: { assignmentId: assignment.id, toMemberId: parties.target.id },
       });
 

@@ -3,7 +3,7 @@ import { describeDate, describeList } from '@rotaloom/core/text/messageFormat';
 import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
-import { canTakeShift } from '../board/takeableShifts';
+import { isAssignable } from '../board/assignableShifts';
 import {
   describeShift,
   selectShiftSummaries,
@@ -105,23 +105,23 @@ export async function announceOpenShifts(
 
   let notifiedCount = 0;
   for (const { id: memberId, locationIds } of facts.members.values()) {
-    const takeableShifts = [...locationIds]
+    const assignableShifts = [...locationIds]
       .flatMap((locationId) => shiftsByLocationId.get(locationId) ?? [])
       .filter(
         ({ id: shiftId, dropoutMemberIds }) =>
           !dropoutMemberIds.includes(memberId) &&
-          canTakeShift(evaluatePair(facts, { memberId, shiftId })),
+          isAssignable(evaluatePair(facts, { memberId, shiftId })),
       )
       .sort(
         (first, second) => Date.parse(first.start) - Date.parse(second.start),
       );
-    const [firstShift] = takeableShifts;
+    const [firstShift] = assignableShifts;
     if (!firstShift) continue;
     context.notifyMember({
       memberId,
       kind: 'shifts_opened',
       refId: firstShift.rotaId,
-      text: describeOpenShifts(firstShift, takeableShifts),
+      text: describeOpenShifts(firstShift, assignableShifts),
     });
     notifiedCount++;
   }

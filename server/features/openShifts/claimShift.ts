@@ -105,11 +105,11 @@ export async function claimShift(
     });
   }
   // A queued claim can be sent long after the tap, so its outcome is confirmed.
-  if (isFirstCome) notifyBooked(context, actor.id, shift);
+  if (isFirstCome) notifyClaimantOfBooking(context, actor.id, shift);
   return result;
 }
 
-export function notifyBooked(
+export function notifyClaimantOfBooking(
   context: MemberContext,
   memberId: string,
   shift: ShiftSummary,

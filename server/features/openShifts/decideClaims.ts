@@ -15,7 +15,7 @@ import {
   type ShiftSummary,
 } from '../booking/shiftSummaries';
 import { enforceSelfApprovalRule } from '../managers/selfApproval';
-import { notifyBooked } from './claimShift';
+import { notifyClaimantOfBooking } from './claimShift';
 import { recordClaimAudit, rejectStaleClaims } from './closeClaims';
 
 interface LockedClaim {
@@ -85,7 +85,7 @@ export async function approveClaim(
     memberId,
     accept: true,
   });
-  notifyBooked(context, memberId, shift);
+  notifyClaimantOfBooking(context, memberId, shift);
   // Filling the last vacancy makes the other claims stale.
   await rejectStaleClaims(context, [shift.id]);
   return claim;

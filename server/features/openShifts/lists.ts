@@ -19,7 +19,10 @@ import type { MemberContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { countRows, fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
-import { listTakeableShiftIds, MAX_BOARD_SIZE } from '../board/takeableShifts';
+import {
+  listAssignableShiftIds,
+  MAX_BOARD_SIZE,
+} from '../board/assignableShifts';
 import {
   getShiftSummary,
   loadShiftSummaries,
@@ -55,7 +58,10 @@ export async function listOpenShifts(
       )`.as('claimId'),
     ])
     .where(
-      matchAnyId('shifts.id', await listTakeableShiftIds(context, openShifts)),
+      matchAnyId(
+        'shifts.id',
+        await listAssignableShiftIds(context, openShifts),
+      ),
     );
   const page = await fetchPage(db, query, {
     cursor,

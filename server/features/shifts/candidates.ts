@@ -41,7 +41,7 @@ interface CandidateQuery {
   eligibleOnly?: boolean;
 }
 
-function assertMayListCandidates(
+function assertCanListCandidates(
   context: MemberContext,
   shift: ShiftSummary,
   assignments: readonly AssignmentRow[],
@@ -122,7 +122,7 @@ export async function listCandidates(
   const assignments = await selectActiveAssignments(context)
     .where('shiftId', '=', shiftId)
     .execute();
-  assertMayListCandidates(context, shift, assignments);
+  assertCanListCandidates(context, shift, assignments);
   const lastSeen =
     cursor === undefined ? undefined : decodeCursor(cursor, sortKeySchema);
   const isWorker = context.actor.role === 'worker';

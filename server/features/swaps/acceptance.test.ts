@@ -18,11 +18,11 @@ const SHIFT_TEXT = 'Carer at Elm House, Tue 12 Jan, 09:00–17:00';
 
 describe('responding to an offer', () => {
   it('completes at once when approval is off', async () => {
-    const { agency, giver, target, assignment } = await createSwapFixture(
+    const { agency, initiator, target, assignment } = await createSwapFixture(
       server,
       { swapNeedsApproval: false },
     );
-    expect((await createAgreedSwap(giver, assignment, target)).status).toBe(
+    expect((await createAgreedSwap(initiator, assignment, target)).status).toBe(
       'approved',
     );
     expect((await getAssignment(agency, assignment))?.status).toBe(
@@ -34,32 +34,32 @@ describe('responding to an offer', () => {
   });
 
   it('notifies the manager of a swap that needed no approval', async () => {
-    const { manager, giver, target, assignment } = await createSwapFixture(
+    const { manager, initiator, target, assignment } = await createSwapFixture(
       server,
       { swapNeedsApproval: false },
     );
-    await createAgreedSwap(giver, assignment, target);
+    await createAgreedSwap(initiator, assignment, target);
     expect(await listNotificationTexts(manager, 'shift_swapped')).toEqual([
       `Ben Costa has taken over from Ann Reid: ${SHIFT_TEXT}.`,
     ]);
   });
 
-  it('leaves the shift with the giver while approval is pending', async () => {
-    const { agency, giver, target, assignment } =
+  it('leaves the shift with the initiator while approval is pending', async () => {
+    const { agency, initiator, target, assignment } =
       await createSwapFixture(server);
-    expect((await createAgreedSwap(giver, assignment, target)).status).toBe(
+    expect((await createAgreedSwap(initiator, assignment, target)).status).toBe(
       'pending_manager',
     );
     expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
-      giver.id,
+      initiator.id,
     ]);
   });
 
-  it('notifies the giver and the manager of an agreed swap', async () => {
-    const { manager, giver, target, assignment } =
+  it('notifies the initiator and the manager of an agreed swap', async () => {
+    const { manager, initiator, target, assignment } =
       await createSwapFixture(server);
-    await createAgreedSwap(giver, assignment, target);
-    expect(await listNotificationTexts(giver, 'swap_updated')).toEqual([
+    await createAgreedSwap(initiator, assignment, target);
+    expect(await listNotificationTexts(initiator, 'swap_updated')).toEqual([
       `Ben Costa has agreed to take ${SHIFT_TEXT}. It is yours until a manager approves.`,
     ]);
     expect(
@@ -67,13 +67,13 @@ describe('responding to an offer', () => {
     ).toEqual([`Ann Reid would like Ben Costa to take ${SHIFT_TEXT}.`]);
   });
 
-  it('lets the target reject without a reason, and notifies the giver', async () => {
-    const { giver, target, assignment } = await createSwapFixture(server);
-    const swap = await offerSwap(giver, assignment, target);
+  it('lets the target reject without a reason, and notifies the initiator', async () => {
+    const { initiator, target, assignment } = await createSwapFixture(server);
+    const swap = await offerSwap(initiator, assignment, target);
     expect((await target.post(`/swaps/${swap.id}/reject`)).body).toMatchObject({
       status: 'rejected',
     });
-    expect(await listNotificationTexts(giver, 'swap_updated')).toEqual([
+    expect(await listNotificationTexts(initiator, 'swap_updated')).toEqual([
       `Ben Costa turned down the swap of ${SHIFT_TEXT}.`,
     ]);
   });
@@ -81,9 +81,9 @@ describe('responding to an offer', () => {
   it.each(['accept', 'reject', 'cancel'])(
     'forbids a third worker to %s a directed offer',
     async (action) => {
-      const { agency, giver, target, assignment } =
+      const { agency, initiator, target, assignment } =
         await createSwapFixture(server);
-      const swap = await offerSwap(giver, assignment, target);
+      const swap = await offerSwap(initiator, assignment, target);
       const colleague = await agency.addMember();
       expect((await colleague.post(`/swaps/${swap.id}/${action}`)).status).toBe(
         403,
@@ -91,19 +91,19 @@ describe('responding to an offer', () => {
     },
   );
 
-  it('rejects a taker who is booked at the same time', async () => {
-    const { agency, giver, target, assignment } =
+  it('rejects a target who is booked at the same time', async () => {
+    const { agency, initiator, target, assignment } =
       await createSwapFixture(server);
-    const swap = await offerSwap(giver, assignment);
+    const swap = await offerSwap(initiator, assignment);
     await createAcceptedAssignment(agency, target);
     const { body } = await target.post(`/swaps/${swap.id}/accept`);
     expect(body).toMatchObject({ code: 'not_eligible', reasons: ['overlap'] });
   });
 
   it('rejects an accept whose seen rate is out of date', async () => {
-    const { agency, giver, target, assignment } =
+    const { agency, initiator, target, assignment } =
       await createSwapFixture(server);
-    const swap = await offerSwap(giver, assignment);
+    const swap = await offerSwap(initiator, assignment);
     await agency.admin.patch(`/jobs/${agency.jobId}`, {
       payRate: '11.00',
       payUnit: 'hour',
@@ -119,13 +119,16 @@ describe('responding to an offer', () => {
   });
 
   it.each([false, true])(
-    'lets one of 50 simultaneous takers win when swapNeedsApproval is %s',
+    'lets one of 50 simultaneous targets win when swapNeedsApproval is %s',
     async (swapNeedsApproval) => {
-      const { agency, giver, assignment } = await createSwapFixture(server, {
-        swapNeedsApproval,
-      });
+      const { agency, initiator, assignment } = await createSwapFixture(
+        server,
+        {
+          swapNeedsApproval,
+        },
+      );
       const workers = await addWorkers(agency, 50);
-      const { id } = await offerSwap(giver, assignment);
+      const { id } = await offerSwap(initiator, assignment);
 
       const responses = await Promise.all(
         workers.map((worker) => worker.post(`/swaps/${id}/accept`)),
@@ -144,7 +147,7 @@ describe('responding to an offer', () => {
         }),
       );
       expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual(
-        swapNeedsApproval ? [giver.id] : winnerIds,
+        swapNeedsApproval ? [initiator.id] : winnerIds,
       );
     },
   );

@@ -23,10 +23,10 @@ const SHIFT_TEXT = 'Carer at Elm House, Tue 12 Jan, 09:00–17:00';
 
 async function createPendingFixture() {
   const fixture = await createSwapFixture(server);
-  const { giver, assignment, target } = fixture;
+  const { initiator, assignment, target } = fixture;
   return {
     ...fixture,
-    swap: await createAgreedSwap(giver, assignment, target),
+    swap: await createAgreedSwap(initiator, assignment, target),
   };
 }
 
@@ -47,9 +47,9 @@ describe('approving a swap', () => {
   });
 
   it('notifies both parties', async () => {
-    const { manager, giver, target, swap } = await createPendingFixture();
+    const { manager, initiator, target, swap } = await createPendingFixture();
     await approveSwap(manager, swap);
-    expect(await listNotificationTexts(giver, 'swap_updated')).toContain(
+    expect(await listNotificationTexts(initiator, 'swap_updated')).toContain(
       `Swap confirmed. Ben Costa now works ${SHIFT_TEXT}.`,
     );
     expect(await listNotificationTexts(target, 'swap_updated')).toEqual([
@@ -85,31 +85,37 @@ describe('approving a swap', () => {
   });
 
   it('is rejected before the target has accepted', async () => {
-    const { manager, giver, target, assignment } =
+    const { manager, initiator, target, assignment } =
       await createSwapFixture(server);
-    const swap = await offerSwap(giver, assignment, target);
+    const swap = await offerSwap(initiator, assignment, target);
     expect(
       (await manager.post(`/swaps/${swap.id}/approve`)).body,
     ).toMatchObject({ status: 409, code: 'swap_not_agreed' });
   });
 
-  it('gives the reason and leaves the shift with the giver when the target has become ineligible', async () => {
-    const { agency, manager, giver, swap } = await createPendingFixture();
+  it('gives the reason and leaves the shift with the initiator when the target has become ineligible', async () => {
+    const { agency, manager, initiator, swap } = await createPendingFixture();
     await requireComplianceType(server, agency);
     expect(
       (await manager.post(`/swaps/${swap.id}/approve`)).body,
     ).toMatchObject({ code: 'not_eligible', reasons: ['compliance'] });
-    expect(await listAcceptedMemberIds(agency, swap.shift)).toEqual([giver.id]);
+    expect(await listAcceptedMemberIds(agency, swap.shift)).toEqual([
+      initiator.id,
+    ]);
   });
 
   it('completes only one of two overlapping swaps to the same target', async () => {
     const { agency, manager, target, swap } = await createPendingFixture();
-    const otherGiver = await agency.addMember();
-    const otherAssignment = await createAcceptedAssignment(agency, otherGiver, {
-      start: '2027-01-12T14:00:00.000Z',
-    });
+    const otherInitiator = await agency.addMember();
+    const otherAssignment = await createAcceptedAssignment(
+      agency,
+      otherInitiator,
+      {
+        start: '2027-01-12T14:00:00.000Z',
+      },
+    );
     const otherSwap = await createAgreedSwap(
-      otherGiver,
+      otherInitiator,
       otherAssignment,
       target,
     );
@@ -126,8 +132,8 @@ describe('approving a swap', () => {
   });
 
   it('forbids a manager to approve their own swap', async () => {
-    const { manager, giver, assignment } = await createSwapFixture(server);
-    const swap = await createAgreedSwap(giver, assignment, manager);
+    const { manager, initiator, assignment } = await createSwapFixture(server);
+    const swap = await createAgreedSwap(initiator, assignment, manager);
     expect(
       (await manager.post(`/swaps/${swap.id}/approve`)).body,
     ).toMatchObject({ status: 403, code: 'own_approval' });
@@ -154,9 +160,9 @@ describe('approving a swap', () => {
   });
 
   it("asks the Admin to approve the location manager's own swap", async () => {
-    const { agency, manager, giver, assignment } =
+    const { agency, manager, initiator, assignment } =
       await createSwapFixture(server);
-    await createAgreedSwap(giver, assignment, manager);
+    await createAgreedSwap(initiator, assignment, manager);
     expect(
       await listNotificationTexts(agency.admin, 'swap_pending_approval'),
     ).toHaveLength(1);
@@ -166,8 +172,8 @@ describe('approving a swap', () => {
   });
 });
 
-it("does not pass the giver's compliance override to the target", async () => {
-  const { agency, giver, target } = await createSwapFixture(server);
+it("does not pass the initiator's compliance override to the target", async () => {
+  const { agency, initiator, target } = await createSwapFixture(server);
   await requireComplianceType(server, agency);
   const shift = await createPublishedShift(agency, {
     start: '2027-01-13T09:00:00.000Z',
@@ -175,12 +181,12 @@ it("does not pass the giver's compliance override to the target", async () => {
   const assignment = await agency.admin.call(assignmentEndpoints.create, {
     body: {
       shiftId: shift.id,
-      memberId: giver.id,
+      memberId: initiator.id,
       overrideReason: 'Seen on paper',
     },
   });
-  await acceptAssignment(giver, assignment);
-  const swap = await offerSwap(giver, assignment);
+  await acceptAssignment(initiator, assignment);
+  const swap = await offerSwap(initiator, assignment);
   expect((await target.post(`/swaps/${swap.id}/accept`)).body).toMatchObject({
     code: 'not_eligible',
     reasons: ['compliance'],
@@ -196,12 +202,12 @@ describe("a manager's rejection", () => {
   });
 
   it('sends the reason to both parties', async () => {
-    const { manager, giver, target, swap } = await createPendingFixture();
+    const { manager, initiator, target, swap } = await createPendingFixture();
     await manager.post(`/swaps/${swap.id}/reject`, {
       reason: 'Ben needs an induction.',
     });
     const expected = `Maya Patel turned down the swap of ${SHIFT_TEXT}. Reason: Ben needs an induction.`;
-    expect(await listNotificationTexts(giver, 'swap_updated')).toContain(
+    expect(await listNotificationTexts(initiator, 'swap_updated')).toContain(
       expected,
     );
     expect(await listNotificationTexts(target, 'swap_updated')).toEqual([
@@ -212,9 +218,9 @@ describe("a manager's rejection", () => {
 
 describe('expiry', () => {
   it('shows at the start although no job has run', async () => {
-    const { manager, giver, swap } = await createPendingFixture();
+    const { manager, initiator, swap } = await createPendingFixture();
     await server.setTime(swap.shift.start);
-    expect(await listSwaps(giver, 'mine')).toMatchObject([
+    expect(await listSwaps(initiator, 'mine')).toMatchObject([
       { status: 'expired' },
     ]);
     expect(await listSwaps(manager, 'approvals')).toEqual([]);
@@ -240,12 +246,12 @@ describe('a live swap', () => {
         }),
       'the shift is cancelled': ({ manager, swap }) =>
         manager.post(`/shifts/${swap.shift.id}/cancel`),
-      'the giver declines': ({ giver, assignment }) =>
-        giver.post(`/assignments/${assignment.id}/decline`, {
+      'the initiator declines': ({ initiator, assignment }) =>
+        initiator.post(`/assignments/${assignment.id}/decline`, {
           reason: 'Unwell',
         }),
-      'the giver is removed': ({ agency, giver }) =>
-        agency.admin.delete(`/members/${giver.id}`),
+      'the initiator is removed': ({ agency, initiator }) =>
+        agency.admin.delete(`/members/${initiator.id}`),
     };
 
   it.each(Object.entries(changes))(
@@ -263,9 +269,9 @@ describe('a live swap', () => {
   );
 
   it('is cancelled when the target is removed', async () => {
-    const { agency, giver, target } = await createPendingFixture();
+    const { agency, initiator, target } = await createPendingFixture();
     await agency.admin.delete(`/members/${target.id}`);
-    expect(await listSwaps(giver, 'mine')).toMatchObject([
+    expect(await listSwaps(initiator, 'mine')).toMatchObject([
       { status: 'cancelled' },
     ]);
   });

@@ -22,7 +22,7 @@ import {
 } from './swapRows';
 import { applyTransfers, assertRecipientsEligible } from './transfers';
 
-/** The target takes the offered shift, or the giver takes the shift proposed in return. */
+/** The target takes the offered shift, or the initiator takes the shift proposed in return. */
 export async function acceptSwap(
   context: MemberContext,
   swapId: string,

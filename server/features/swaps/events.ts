@@ -8,7 +8,7 @@ import { canManageSwap, listSwapShifts, type SwapWithShifts } from './swapRows';
 type SwapEvent = Extract<AuditAction, `swap.${string}`>;
 
 interface PartyMessages {
-  giver?: string;
+  initiator?: string;
   target?: string;
 }
 
@@ -17,49 +17,49 @@ function composeMessages(
   swap: SwapWithShifts,
   event: SwapEvent,
 ): PartyMessages {
-  const { fromDisplayName: giverName, toDisplayName: targetName } = swap;
+  const { fromDisplayName: initiatorName, toDisplayName: targetName } = swap;
   const shift = describeShift(swap.shift);
   const returnShift = swap.returnShift && describeShift(swap.returnShift);
   switch (event) {
     case 'swap.posted':
       return {};
     case 'swap.offered':
-      return { target: `${giverName} has offered you a shift: ${shift}.` };
+      return { target: `${initiatorName} has offered you a shift: ${shift}.` };
     case 'swap.accepted':
       return {
-        giver: `${targetName} has agreed to take ${shift}. It is yours until a manager approves.`,
+        initiator: `${targetName} has agreed to take ${shift}. It is yours until a manager approves.`,
       };
     case 'swap.trade_proposed':
       return {
-        giver: `${targetName} will take ${shift} if you take ${returnShift}.`,
+        initiator: `${targetName} will take ${shift} if you take ${returnShift}.`,
       };
     case 'swap.trade_accepted':
       return {
-        target: `${giverName} has agreed to your trade for ${shift}. A manager must now approve it.`,
+        target: `${initiatorName} has agreed to your trade for ${shift}. A manager must now approve it.`,
       };
     case 'swap.approved':
     case 'swap.completed':
       return {
-        giver: `Swap confirmed. ${targetName} now works ${shift}.${returnShift ? ` You work ${returnShift}.` : ''}`,
-        target: `Swap confirmed. You now work ${shift}.${returnShift ? ` ${giverName} works ${returnShift}.` : ''}`,
+        initiator: `Swap confirmed. ${targetName} now works ${shift}.${returnShift ? ` You work ${returnShift}.` : ''}`,
+        target: `Swap confirmed. You now work ${shift}.${returnShift ? ` ${initiatorName} works ${returnShift}.` : ''}`,
       };
     case 'swap.rejected': {
       const message = `${actor?.displayName} turned down the swap of ${shift}.${swap.reason ? ` Reason: ${swap.reason}` : ''}`;
       return {
-        giver: actor?.id === swap.fromMemberId ? undefined : message,
+        initiator: actor?.id === swap.fromMemberId ? undefined : message,
         target: actor?.id === swap.toMemberId ? undefined : message,
       };
     }
     case 'swap.withdrawn':
-      return { target: `${giverName} has cancelled the swap of ${shift}.` };
+      return { target: `${initiatorName} has cancelled the swap of ${shift}.` };
     case 'swap.party_removed': {
       const message = `The swap of ${shift} was cancelled, as your colleague has left.`;
-      return { giver: message, target: message };
+      return { initiator: message, target: message };
     }
     case 'swap.expired':
       return {
-        giver: `Your swap was not settled in time, so this shift is still yours: ${shift}.`,
-        target: `The swap of ${shift} was not settled in time, so ${giverName} keeps the shift.`,
+        initiator: `Your swap was not settled in time, so this shift is still yours: ${shift}.`,
+        target: `The swap of ${shift} was not settled in time, so ${initiatorName} keeps the shift.`,
       };
   }
 }
@@ -92,7 +92,8 @@ export function recordSwapEvent(
   const needsResponse =
     event === 'swap.offered' || event === 'swap.trade_proposed';
   for (const memberId of partyIds) {
-    const text = memberId === fromMemberId ? messages.giver : messages.target;
+    const text =
+      memberId === fromMemberId ? messages.initiator : messages.target;
     if (!text || memberId === excludedMemberId) continue;
     context.notifyMember({
       memberId,
@@ -141,7 +142,7 @@ export async function notifyManagersOfTransfers(
   const partyIds = listSwapPartyIds(swap);
   const managers = await loadManagers(context);
   for (const shift of listSwapShifts(swap)) {
-    const [recipientName, giverName] =
+    const [recipientName, initiatorName] =
       shift === swap.shift
         ? [swap.toDisplayName, swap.fromDisplayName]
         : [swap.fromDisplayName, swap.toDisplayName];
@@ -153,7 +154,7 @@ export async function notifyManagersOfTransfers(
         memberId,
         kind: 'shift_swapped',
         refId: shift.id,
-        text: `${recipientName} has taken over from ${giverName}: ${describeShift(shift)}.`,
+        text: `${recipientName} has taken over from ${initiatorName}: ${describeShift(shift)}.`,
         mentionedMemberIds: partyIds,
       });
     }

@@ -44,10 +44,11 @@ function isAuthorised(
   memberId: string,
   action: SwapAction,
 ): boolean {
-  const isGiver = memberId === swap.fromMemberId;
-  if (action === 'cancel') return isGiver;
+  const isInitiator = memberId === swap.fromMemberId;
+  if (action === 'cancel') return isInitiator;
   if (memberId === swap.toMemberId) return true;
-  if (isGiver) return action !== 'trade' && swap.returnAssignmentId !== null;
+  if (isInitiator)
+    return action !== 'trade' && swap.returnAssignmentId !== null;
   return action === 'accept' && swap.postedToBoard;
 }
 

@@ -14,10 +14,10 @@ import { describe, expect, it } from 'vitest';
 const server = await startTestServer();
 
 describe('the board', () => {
-  it("shows the current pay and not the giver's snapshot", async () => {
-    const { agency, giver, target, assignment } =
+  it("shows the current pay and not the initiator's snapshot", async () => {
+    const { agency, initiator, target, assignment } =
       await createSwapFixture(server);
-    await offerSwap(giver, assignment);
+    await offerSwap(initiator, assignment);
     await agency.admin.patch(`/jobs/${agency.jobId}`, {
       payRate: '13.00',
       payUnit: 'hour',
@@ -30,22 +30,22 @@ describe('the board', () => {
   });
 
   it("omits the viewer's own offer", async () => {
-    const { giver, assignment } = await createSwapFixture(server);
-    await offerSwap(giver, assignment);
-    expect(await listSwaps(giver, 'board')).toEqual([]);
+    const { initiator, assignment } = await createSwapFixture(server);
+    await offerSwap(initiator, assignment);
+    expect(await listSwaps(initiator, 'board')).toEqual([]);
   });
 
   it('omits an offer for which the viewer is ineligible', async () => {
-    const { agency, giver, assignment } = await createSwapFixture(server);
-    await offerSwap(giver, assignment);
+    const { agency, initiator, assignment } = await createSwapFixture(server);
+    await offerSwap(initiator, assignment);
     expect(
       await listSwaps(await agency.addMember({ jobIds: [] }), 'board'),
     ).toEqual([]);
   });
 
   it('omits an offer within the notice period', async () => {
-    const { giver, target, assignment } = await createSwapFixture(server);
-    await offerSwap(giver, assignment);
+    const { initiator, target, assignment } = await createSwapFixture(server);
+    await offerSwap(initiator, assignment);
     await server.setTime('2027-01-12T07:00:00Z');
     expect(await listSwaps(target, 'board')).toEqual([]);
   });
@@ -53,22 +53,22 @@ describe('the board', () => {
 
 describe("one's own swaps", () => {
   it('are listed for the two parties only', async () => {
-    const { agency, giver, target, assignment } =
+    const { agency, initiator, target, assignment } =
       await createSwapFixture(server);
-    const { id } = await offerSwap(giver, assignment, target);
-    expect(await listSwaps(giver, 'mine')).toMatchObject([{ id }]);
+    const { id } = await offerSwap(initiator, assignment, target);
+    expect(await listSwaps(initiator, 'mine')).toMatchObject([{ id }]);
     expect(await listSwaps(target, 'mine')).toMatchObject([{ id }]);
     expect(await listSwaps(await agency.addMember(), 'mine')).toEqual([]);
   });
 
-  it("hide the target's rate from the giver", async () => {
-    const { manager, giver, target, assignment } =
+  it("hide the target's rate from the initiator", async () => {
+    const { manager, initiator, target, assignment } =
       await createSwapFixture(server);
     await approveSwap(
       manager,
-      await createAgreedSwap(giver, assignment, target),
+      await createAgreedSwap(initiator, assignment, target),
     );
-    expect(await listSwaps(giver, 'mine')).toMatchObject([
+    expect(await listSwaps(initiator, 'mine')).toMatchObject([
       { shift: { rate: null, pay: null } },
     ]);
   });
@@ -76,14 +76,14 @@ describe("one's own swaps", () => {
 
 describe('approvals', () => {
   it('are forbidden to workers', async () => {
-    const { giver } = await createSwapFixture(server);
-    expect((await giver.get('/swaps?view=approvals')).status).toBe(403);
+    const { initiator } = await createSwapFixture(server);
+    expect((await initiator.get('/swaps?view=approvals')).status).toBe(403);
   });
 
   it("omit other locations' swaps", async () => {
-    const { agency, giver, target, assignment } =
+    const { agency, initiator, target, assignment } =
       await createSwapFixture(server);
-    await createAgreedSwap(giver, assignment, target);
+    await createAgreedSwap(initiator, assignment, target);
     const otherManager = await agency.addMember({
       role: 'manager',
       locationIds: [],
@@ -91,10 +91,10 @@ describe('approvals', () => {
     expect(await listSwaps(otherManager, 'approvals')).toEqual([]);
   });
 
-  it('show the cost of a rate that has risen since the giver accepted', async () => {
-    const { agency, manager, giver, target, assignment } =
+  it('show the cost of a rate that has risen since the initiator accepted', async () => {
+    const { agency, manager, initiator, target, assignment } =
       await createSwapFixture(server);
-    await createAgreedSwap(giver, assignment, target);
+    await createAgreedSwap(initiator, assignment, target);
     await agency.admin.patch(`/jobs/${agency.jobId}`, {
       payRate: '13.00',
       payUnit: 'hour',
@@ -105,7 +105,7 @@ describe('approvals', () => {
   });
 
   it("show the overtime and both people's hours when the target would pass 40 hours", async () => {
-    const { agency, manager, giver, target, assignment } =
+    const { agency, manager, initiator, target, assignment } =
       await createSwapFixture(server);
     await agency.admin.patch(`/jobs/${agency.jobId}`, {
       overtimeMultiplier: '1.5',
@@ -115,7 +115,7 @@ describe('approvals', () => {
         start: `2027-01-${day}T09:00:00.000Z`,
         end: `2027-01-${day}T18:00:00.000Z`,
       });
-    await createAgreedSwap(giver, assignment, target);
+    await createAgreedSwap(initiator, assignment, target);
 
     const [swap] = await listSwaps(manager, 'approvals');
 
@@ -130,8 +130,9 @@ describe('approvals', () => {
   });
 });
 
-it('pages 51 swaps without a gap or a repeat, on the board and for their giver', async () => {
-  const { agency, giver, target, assignment } = await createSwapFixture(server);
+it('pages 51 swaps without a gap or a repeat, on the board and for their initiator', async () => {
+  const { agency, initiator, target, assignment } =
+    await createSwapFixture(server);
   await Promise.all(
     Array.from({ length: 51 }, async (_, index) => {
       const start = addMilliseconds(
@@ -139,15 +140,15 @@ it('pages 51 swaps without a gap or a repeat, on the board and for their giver',
         (index + 1) * 7 * DAY_MS,
       );
       return offerSwap(
-        giver,
-        await createAcceptedAssignment(agency, giver, { start }),
+        initiator,
+        await createAcceptedAssignment(agency, initiator, { start }),
       );
     }),
   );
 
   for (const [member, view] of [
     [target, 'board'],
-    [giver, 'mine'],
+    [initiator, 'mine'],
   ] as const) {
     const firstPage = await member.call(swapEndpoints.list, {
       query: { view },

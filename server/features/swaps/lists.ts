@@ -12,7 +12,10 @@ import {
   type SortKey,
 } from '../../platform/database/pagination';
 import { ForbiddenError } from '../../platform/errors';
-import { listTakeableShiftIds, MAX_BOARD_SIZE } from '../board/takeableShifts';
+import {
+  listAssignableShiftIds,
+  MAX_BOARD_SIZE,
+} from '../board/assignableShifts';
 import { loadShiftSummaries } from '../booking/shiftSummaries';
 import { loadPricing } from '../pricing/loadPricing';
 import { loadSwapImpacts } from './impact';
@@ -27,7 +30,7 @@ import {
   type SwapSelect,
 } from './swapRows';
 
-const SOONEST_FIRST: SortKey[] = [
+const EARLIEST_FIRST: SortKey[] = [
   ['swaps.expiresAt', 'timestamptz'],
   ['swaps.id', 'uuid'],
 ];
@@ -48,16 +51,16 @@ async function fetchBoardPage(
     context,
     offers.map((offer) => offer.shiftId),
   );
-  const takeableShiftIds = new Set(
-    await listTakeableShiftIds(context, [...shiftsById.values()]),
+  const assignableShiftIds = new Set(
+    await listAssignableShiftIds(context, [...shiftsById.values()]),
   );
   const swapIds = offers
-    .filter((offer) => takeableShiftIds.has(offer.shiftId))
+    .filter((offer) => assignableShiftIds.has(offer.shiftId))
     .map((offer) => offer.id);
   return fetchPage(
     db,
     selectSwaps(context).where(matchAnyId('swaps.id', swapIds)),
-    { cursor, sortKeys: SOONEST_FIRST },
+    { cursor, sortKeys: EARLIEST_FIRST },
   );
 }
 
@@ -102,7 +105,7 @@ function fetchApprovalsPage(
   if (!hasAccess(context.actor.role, 'manager')) throw new ForbiddenError();
   return fetchPage(context.db, selectSwapApprovals(context), {
     cursor,
-    sortKeys: SOONEST_FIRST,
+    sortKeys: EARLIEST_FIRST,
   });
 }
 

@@ -18,15 +18,15 @@ const SHIFT_TEXT = 'Carer at Elm House, Tue 12 Jan, 09:00–17:00';
 
 describe('offering a shift', () => {
   it('starts a board offer as open', async () => {
-    const { agency, giver, assignment } = await createSwapFixture(server);
+    const { agency, initiator, assignment } = await createSwapFixture(server);
     expect(
-      await giver.post('/swaps', { assignmentId: assignment.id }),
+      await initiator.post('/swaps', { assignmentId: assignment.id }),
     ).toMatchObject({
       status: 201,
       body: {
         orgId: agency.id,
         assignmentId: assignment.id,
-        fromMemberId: giver.id,
+        fromMemberId: initiator.id,
         toMemberId: null,
         status: 'open',
         reason: null,
@@ -35,8 +35,8 @@ describe('offering a shift', () => {
   });
 
   it('starts a directed offer as pending_target and notifies the target', async () => {
-    const { giver, target, assignment } = await createSwapFixture(server);
-    expect(await offerSwap(giver, assignment, target)).toMatchObject({
+    const { initiator, target, assignment } = await createSwapFixture(server);
+    expect(await offerSwap(initiator, assignment, target)).toMatchObject({
       status: 'pending_target',
       toMemberId: target.id,
     });
@@ -46,12 +46,12 @@ describe('offering a shift', () => {
   });
 
   it('rejects an ineligible target without revealing the reasons', async () => {
-    const { agency, giver, assignment } = await createSwapFixture(server);
+    const { agency, initiator, assignment } = await createSwapFixture(server);
     const colleague = await agency.addMember({
       displayName: 'Cy Lam',
       jobIds: [],
     });
-    const { body } = await giver.post('/swaps', {
+    const { body } = await initiator.post('/swaps', {
       assignmentId: assignment.id,
       toMemberId: colleague.id,
     });
@@ -64,23 +64,23 @@ describe('offering a shift', () => {
   });
 
   it('rejects a target who is already on the shift', async () => {
-    const { agency, giver, target, assignment } = await createSwapFixture(
+    const { agency, initiator, target, assignment } = await createSwapFixture(
       server,
       { headcount: 2 },
     );
     await assignMember(agency, assignment.shift, target);
-    const { body } = await giver.post('/swaps', {
+    const { body } = await initiator.post('/swaps', {
       assignmentId: assignment.id,
       toMemberId: target.id,
     });
     expect(body).toMatchObject({ status: 409, code: 'not_eligible' });
   });
 
-  it('rejects the giver as the target', async () => {
-    const { giver, assignment } = await createSwapFixture(server);
-    const { body } = await giver.post('/swaps', {
+  it('rejects the initiator as the target', async () => {
+    const { initiator, assignment } = await createSwapFixture(server);
+    const { body } = await initiator.post('/swaps', {
       assignmentId: assignment.id,
-      toMemberId: giver.id,
+      toMemberId: initiator.id,
     });
     expect(body).toMatchObject({ status: 409, code: 'not_eligible' });
   });
@@ -100,10 +100,10 @@ describe('offering a shift', () => {
   });
 
   it('creates one live swap from two simultaneous requests', async () => {
-    const { giver, target, assignment } = await createSwapFixture(server);
+    const { initiator, target, assignment } = await createSwapFixture(server);
     const responses = await Promise.all([
-      giver.post('/swaps', { assignmentId: assignment.id }),
-      giver.post('/swaps', {
+      initiator.post('/swaps', { assignmentId: assignment.id }),
+      initiator.post('/swaps', {
         assignmentId: assignment.id,
         toMemberId: target.id,
       }),
@@ -122,10 +122,12 @@ describe('the notice period for a 12:00 start', () => {
     ['09:59', { status: 201 }],
     ['10:00', tooLate],
   ])('responds to an offer at %s with %j', async (time, expected) => {
-    const { giver, assignment } = await createSwapFixture(server, { start });
+    const { initiator, assignment } = await createSwapFixture(server, {
+      start,
+    });
     await server.setTime(`2027-01-12T${time}:00Z`);
     expect(
-      await giver.post('/swaps', { assignmentId: assignment.id }),
+      await initiator.post('/swaps', { assignmentId: assignment.id }),
     ).toMatchObject(expected);
   });
 
@@ -133,10 +135,10 @@ describe('the notice period for a 12:00 start', () => {
     ['09:59', { status: 200 }],
     ['10:00', tooLate],
   ])('responds to an accept at %s with %j', async (time, expected) => {
-    const { giver, target, assignment } = await createSwapFixture(server, {
+    const { initiator, target, assignment } = await createSwapFixture(server, {
       start,
     });
-    const swap = await offerSwap(giver, assignment);
+    const swap = await offerSwap(initiator, assignment);
     await server.setTime(`2027-01-12T${time}:00Z`);
     expect(await target.post(`/swaps/${swap.id}/accept`)).toMatchObject(
       expected,
@@ -146,9 +148,11 @@ describe('the notice period for a 12:00 start', () => {
 
 describe('cancelling a swap', () => {
   it('is possible until approval, and notifies the target', async () => {
-    const { giver, target, assignment } = await createSwapFixture(server);
-    const swap = await createAgreedSwap(giver, assignment, target);
-    expect((await giver.post(`/swaps/${swap.id}/cancel`)).body).toMatchObject({
+    const { initiator, target, assignment } = await createSwapFixture(server);
+    const swap = await createAgreedSwap(initiator, assignment, target);
+    expect(
+      (await initiator.post(`/swaps/${swap.id}/cancel`)).body,
+    ).toMatchObject({
       status: 'cancelled',
     });
     expect(await listNotificationTexts(target, 'swap_updated')).toEqual([
@@ -157,23 +161,28 @@ describe('cancelling a swap', () => {
   });
 
   it('is rejected after completion', async () => {
-    const { giver, target, assignment } = await createSwapFixture(server, {
+    const { initiator, target, assignment } = await createSwapFixture(server, {
       swapNeedsApproval: false,
     });
-    const swap = await acceptSwap(target, await offerSwap(giver, assignment));
-    expect((await giver.post(`/swaps/${swap.id}/cancel`)).body).toMatchObject({
+    const swap = await acceptSwap(
+      target,
+      await offerSwap(initiator, assignment),
+    );
+    expect(
+      (await initiator.post(`/swaps/${swap.id}/cancel`)).body,
+    ).toMatchObject({
       status: 409,
       code: 'swap_closed',
     });
   });
 
   it('allows the shift to be offered again', async () => {
-    const { giver, assignment } = await createSwapFixture(server);
-    const swap = await offerSwap(giver, assignment);
-    await giver.post(`/swaps/${swap.id}/cancel`);
-    await offerSwap(giver, assignment);
+    const { initiator, assignment } = await createSwapFixture(server);
+    const swap = await offerSwap(initiator, assignment);
+    await initiator.post(`/swaps/${swap.id}/cancel`);
+    await offerSwap(initiator, assignment);
     expect(
-      (await listSwaps(giver, 'mine')).map(({ status }) => status),
+      (await listSwaps(initiator, 'mine')).map(({ status }) => status),
     ).toEqual(['open', 'cancelled']);
   });
 });

@@ -13,8 +13,8 @@ export function toSwap(
   viewerId: string,
 ): Swap {
   const { fromMemberId, toMemberId, shift, returnShift } = swap;
-  const isGiver = viewerId === fromMemberId;
-  const isTarget = toMemberId === null ? !isGiver : viewerId === toMemberId;
+  const isInitiator = viewerId === fromMemberId;
+  const isTarget = toMemberId === null ? !isInitiator : viewerId === toMemberId;
 
   function toSwapShift(summary: ShiftSummary, isRecipient: boolean): SwapShift {
     const isPayVisible = isRecipient && isLiveSwapStatus(swap.status);
@@ -25,7 +25,7 @@ export function toSwap(
   return {
     ...swap,
     shift: toSwapShift(shift, isTarget),
-    returnShift: returnShift && toSwapShift(returnShift, isGiver),
+    returnShift: returnShift && toSwapShift(returnShift, isInitiator),
   };
 }
 

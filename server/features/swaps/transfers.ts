@@ -1,7 +1,7 @@
 import type { Evaluation } from '@rotaloom/core/text/eligibilityText';
 import type { MemberContext } from '../../platform/actions/context';
 import { ConflictError } from '../../platform/errors';
-import { isAlreadyAssigned } from '../board/takeableShifts';
+import { isAlreadyAssigned } from '../board/assignableShifts';
 import { createAssignments } from '../booking/createAssignments';
 import { updateAssignments } from '../booking/releaseAssignments';
 import type { ShiftSummary } from '../booking/shiftSummaries';

@@ -116,7 +116,7 @@ export async function approveTimesheet(
 }
 
 /** Approves those of `targets` that still have `status` under the locks, and reports the others. */
-async function approveInBulk(
+async function approveTimesheetBatch(
   context: MemberContext,
   targets: readonly { id: string; memberId: string }[],
   status: TimesheetStatus,
@@ -158,7 +158,7 @@ export async function approveMatchingTimesheets(
     .where(await buildWeekFilter(context, scope))
     .where(buildStatusExpression(context.now), '=', 'matching')
     .execute();
-  return approveInBulk(context, targets, 'matching');
+  return approveTimesheetBatch(context, targets, 'matching');
 }
 
 /** Takes explicit ids, so that a no-show is never paid without a manager having seen it listed. */
@@ -173,5 +173,5 @@ export async function approvePlannedTimesheets(
   if (targets.length < ids.length) throw new NotFoundError('timesheet');
   for (const { locationId } of targets)
     assertManagesLocation(context, locationId);
-  return approveInBulk(context, targets, 'planned');
+  return approveTimesheetBatch(context, targets, 'planned');
 }

@@ -75,7 +75,7 @@ describe.each([
 
 test('a fifth download reads no row until one of four stalled downloads closes', async () => {
   let startedCount = 0;
-  async function* generateEndlessRows() {
+  async function* generateInfiniteRows() {
     startedCount++;
     while (true) yield rows[0];
   }
@@ -84,7 +84,7 @@ test('a fifth download reads no row until one of four stalled downloads closes',
     () =>
       createSpreadsheetDownload('rows', 'csv', {
         columns,
-        rows: generateEndlessRows(),
+        rows: generateInfiniteRows(),
       }).body,
   );
   await expect.poll(() => startedCount).toBe(4);

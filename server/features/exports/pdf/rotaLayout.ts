@@ -147,7 +147,7 @@ function drawPageTop(
 }
 
 /** Removes from `shifts` those that fit in `maxHeight`, and returns their text. Only a first shift is split. */
-function takeFittingBlocks(
+function extractFittingBlocks(
   pdf: Pdf,
   shifts: TextBlock[][],
   maxHeight: number,
@@ -210,7 +210,9 @@ export function renderWallRota(rota: WallRota): Promise<Buffer> {
         pdf,
         [
           jobCell,
-          ...pendingDays.map((day) => takeFittingBlocks(pdf, day, maxHeight)),
+          ...pendingDays.map((day) =>
+            extractFittingBlocks(pdf, day, maxHeight),
+          ),
         ],
         y,
       );

@@ -10,18 +10,18 @@ import { Button, IconButton } from '@/components/common';
 import { ActionSheet, type SheetAction } from '@/components/modals';
 import { useDisclosure, useDownload } from '@/hooks';
 
-interface DownloadButtonProps {
+interface RunDownloadButtonProps {
   kind: RunKind;
   runId: string;
   /** Limits a charge run's file to this client. */
   client?: RunAccount;
 }
 
-export function DownloadButton({
+export function RunDownloadButton({
   kind,
   runId,
   client,
-}: DownloadButtonProps): ReactNode {
+}: RunDownloadButtonProps): ReactNode {
   const menu = useDisclosure();
   const payrollFile = useDownload(payRunEndpoints.export);
   const chargeFile = useDownload(chargeRunEndpoints.export);

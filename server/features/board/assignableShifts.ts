@@ -11,11 +11,11 @@ export function isAlreadyAssigned({ member, shift }: Evaluation): boolean {
   return member.bookings.some((booking) => booking.shiftId === shift.id);
 }
 
-export function canTakeShift(evaluation: Evaluation): boolean {
+export function isAssignable(evaluation: Evaluation): boolean {
   return evaluation.eligibility.eligible && !isAlreadyAssigned(evaluation);
 }
 
-export async function listTakeableShiftIds(
+export async function listAssignableShiftIds(
   context: MemberContext,
   shifts: readonly ShiftSummary[],
 ): Promise<string[]> {
@@ -27,6 +27,6 @@ export async function listTakeableShiftIds(
   return shifts
     .map((shift) => shift.id)
     .filter((shiftId) =>
-      canTakeShift(evaluatePair(facts, { memberId, shiftId })),
+      isAssignable(evaluatePair(facts, { memberId, shiftId })),
     );
 }
