@@ -1,13 +1,7 @@
 import { z } from 'zod';
 import { LINE_KINDS } from '../rules/pricing';
-import { countDaysBetween, type PlainDate } from '../rules/time';
+import { countDaysBetween } from '../rules/time';
 import { dateSchema } from './fields';
-
-/** Both dates are included. */
-export interface Period {
-  from: PlainDate;
-  to: PlainDate;
-}
 
 const periodSchema = z.object({ from: dateSchema, to: dateSchema });
 

@@ -13,6 +13,15 @@ export interface Interval {
   end: Instant;
 }
 
+/** Both dates are included. */
+export interface DateRange {
+  from: PlainDate;
+  to: PlainDate;
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -59,6 +68,14 @@ export function listWeekDates(weekStart: PlainDate): PlainDate[] {
   return Array.from({ length: 7 }, (_, dayIndex) =>
     addDays(weekStart, dayIndex),
   );
+}
+
+export function getMonthStart(date: PlainDate): PlainDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function toMinuteOfDay(clockTime: ClockTime): number {
+  return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
 }
 
 // A zone look-up goes through Intl and costs more than pricing a shift, so offsets are memoised.

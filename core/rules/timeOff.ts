@@ -1,4 +1,4 @@
-import type { PlainDate } from './time';
+import type { DateRange, PlainDate } from './time';
 
 export const TIME_OFF_KINDS = ['holiday', 'sick', 'other'] as const;
 export type TimeOffKind = (typeof TIME_OFF_KINDS)[number];
@@ -12,12 +12,6 @@ export const TIME_OFF_STATUSES = [
 export type TimeOffStatus = (typeof TIME_OFF_STATUSES)[number];
 
 export const MAX_TIME_OFF_DAYS = 366;
-
-/** Both dates are included. */
-export interface DateRange {
-  from: PlainDate;
-  to: PlainDate;
-}
 
 /** Once approved time off has begun, only a manager of its member can cancel it. */
 export function canCancelTimeOff(

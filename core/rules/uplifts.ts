@@ -1,5 +1,11 @@
 import type { Multiplier } from './money';
-import { DAY_MS, toInstant, type ClockTime, type PlainDate } from './time';
+import {
+  DAY_MS,
+  toInstant,
+  toMinuteOfDay,
+  type ClockTime,
+  type PlainDate,
+} from './time';
 import {
   MINUTES_PER_DAY,
   toWallClockRanges,
@@ -33,11 +39,6 @@ interface UpliftWindow extends MinuteRange {
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY = 4;
 
-function toMinuteOfDay(clockTime: ClockTime | null): number {
-  if (clockTime === null) return 0;
-  return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
-}
-
 function isActiveOnDay(uplift: UpliftRule, epochDay: number): boolean {
   const weekday = (epochDay + EPOCH_WEEKDAY) % 7 || 7;
   if (uplift.weekdays.includes(weekday)) return true;
@@ -58,8 +59,8 @@ function listWindows(
   for (let day = firstDay; day * MINUTES_PER_DAY < range.end; day++) {
     for (const uplift of uplifts) {
       if (!isActiveOnDay(uplift, day)) continue;
-      const startMinute = toMinuteOfDay(uplift.start);
-      const endMinute = toMinuteOfDay(uplift.end);
+      const startMinute = toMinuteOfDay(uplift.start ?? '00:00');
+      const endMinute = toMinuteOfDay(uplift.end ?? '00:00');
       const endDay = endMinute <= startMinute ? day + 1 : day;
       const start = Math.max(range.start, day * MINUTES_PER_DAY + startMinute);
       const end = Math.min(range.end, endDay * MINUTES_PER_DAY + endMinute);

@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   resolveLocalTime,
+  toMinuteOfDay,
   type ClockTime,
   type PlainDate,
 } from './time';
@@ -120,10 +121,6 @@ export function getAverageLimitMinutes({
     AVERAGING_WEEK_COUNT,
   );
   return weekCount * MAX_AVERAGE_WEEKLY_MINUTES - earlierMinutes;
-}
-
-function toMinuteOfDay(clockTime: ClockTime): number {
-  return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
 }
 
 /** An `end` at or before `start` means the next day. */

@@ -46,3 +46,12 @@ export function describeList(items: readonly string[]): string {
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
+
+/** "on", "none", "40" or "Ann and Bo" */
+export function describeValue(
+  value: string | number | boolean | string[] | null | undefined,
+): string {
+  if (Array.isArray(value)) return describeList(value);
+  if (typeof value === 'boolean') return value ? 'on' : 'off';
+  return String(value ?? 'none');
+}

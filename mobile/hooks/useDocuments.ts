@@ -35,10 +35,6 @@ export function useReviewQueue(): ReviewQueue {
   return { ...queue, getNextId };
 }
 
-export function useDocumentApprovalCount(): number {
-  return useReviewQueue().total ?? 0;
-}
-
 export function useComplianceTypeOptions(): Option[] {
   const { data: types = [] } = useAllPages(complianceTypeEndpoints.list, {});
   return types.map(({ id, name }) => ({ value: id, label: name }));

@@ -5,12 +5,7 @@ import { documentEndpoints } from '@rotaloom/core/contract/documents';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { siteRuleEndpoints } from '@rotaloom/core/contract/siteRules';
 import { uploadEndpoints } from '@rotaloom/core/contract/uploads';
-import {
-  fireEvent,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { UploadScreen } from '@/app/forms/upload';
 import { AuditTrailScreen } from '@/app/pages/audit-trail';
 import { ComplianceScreen } from '@/app/pages/compliance';
@@ -30,11 +25,7 @@ import {
   PHOTO,
 } from './documentFixtures';
 import { createPage, FakeApiClient } from './fakeApiClient';
-import { renderScreen } from './renderScreen';
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
+import { pressButton, renderScreen } from './renderScreen';
 
 describe('My documents', () => {
   function renderDocuments(...documents: ReturnType<typeof createDocument>[]) {

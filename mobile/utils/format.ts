@@ -1,3 +1,4 @@
+import { memoize } from '@rotaloom/core/memoize';
 import {
   addDays,
   countDaysBetween,
@@ -44,22 +45,11 @@ const MAX_BADGE_COUNT = 99;
 const REFERENCE_MONDAY = '2024-01-01';
 
 // Constructing an Intl formatter is far slower than using one.
-function memoizeByKey<Key, Value>(
-  create: (key: Key) => Value,
-): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return (key) => {
-    const value = cache.get(key) ?? create(key);
-    cache.set(key, value);
-    return value;
-  };
-}
-
-const getDateFormatter = memoizeByKey(
+const getDateFormatter = memoize(
   (style: DateStyle) =>
     new Intl.DateTimeFormat(LOCALE, { ...DATE_STYLES[style], timeZone: 'UTC' }),
 );
-const getMoneyFormatter = memoizeByKey(
+const getMoneyFormatter = memoize(
   (currency: string) =>
     new Intl.NumberFormat(LOCALE, {
       style: 'currency',

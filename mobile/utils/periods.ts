@@ -1,7 +1,8 @@
-import type { Period } from '@rotaloom/core/contract/payFields';
 import {
   addDays,
+  getMonthStart,
   getWeekStart,
+  type DateRange,
   type PlainDate,
 } from '@rotaloom/core/rules/time';
 
@@ -10,7 +11,7 @@ function getWeeks(
   today: PlainDate,
   firstOffset: number,
   lastOffset: number,
-): Period {
+): DateRange {
   const weekStart = getWeekStart(today);
   return {
     from: addDays(weekStart, 7 * firstOffset),
@@ -18,11 +19,7 @@ function getWeeks(
   };
 }
 
-function getMonthStart(date: PlainDate): PlainDate {
-  return `${date.slice(0, 7)}-01`;
-}
-
-function getPreviousMonth(today: PlainDate): Period {
+function getPreviousMonth(today: PlainDate): DateRange {
   const to = addDays(getMonthStart(today), -1);
   return { from: getMonthStart(to), to };
 }
@@ -46,12 +43,15 @@ const PRESETS = {
   },
 } satisfies Record<
   string,
-  { label: string; resolve: (today: PlainDate) => Period }
+  { label: string; resolve: (today: PlainDate) => DateRange }
 >;
 
 export type PeriodPreset = keyof typeof PRESETS;
 
-export function resolvePreset(preset: PeriodPreset, today: PlainDate): Period {
+export function resolvePreset(
+  preset: PeriodPreset,
+  today: PlainDate,
+): DateRange {
   return PRESETS[preset].resolve(today);
 }
 

@@ -20,7 +20,7 @@ import {
   submitUpload,
 } from '../support/documents';
 import { createShift } from '../support/scheduling';
-import { openApp } from './appSession';
+import { getVisibleText, openApp } from './appSession';
 import { test } from './fixtures';
 
 const TIME_ZONE = 'Europe/London';
@@ -37,10 +37,6 @@ test.beforeEach(async ({ server }) => {
   await requireComplianceType(server, agency);
   documentId = (await worker.call(documentEndpoints.list)).items[0]!.id;
 });
-
-function getVisibleText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
 
 async function chooseFile(
   page: Page,

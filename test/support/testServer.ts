@@ -76,3 +76,11 @@ export async function startTestServer(
     runNightlyJob: () => runNightlyJob(services, features),
   };
 }
+
+export async function runNightlyJobAt(
+  server: TestServer,
+  instant: string,
+): Promise<void> {
+  await server.setTime(instant);
+  await server.runNightlyJob();
+}

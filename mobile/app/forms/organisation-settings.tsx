@@ -8,11 +8,11 @@ import {
   FormScreen,
   MoneyField,
   NumberField,
+  QueryScreen,
   SelectField,
   SwitchField,
   TextField,
 } from '@/components/common';
-import { QueryScreen } from '@/components/common/QueryScreen';
 import {
   useApiForm,
   useApiMutation,

@@ -10,9 +10,9 @@ import {
   FormScreen,
   MenuGroup,
   MenuRow,
+  QueryScreen,
   Text,
 } from '@/components/common';
-import { QueryScreen } from '@/components/common/QueryScreen';
 import { ContactFields, WorkFields } from '@/components/people/MemberFields';
 import { useMemberForm } from '@/components/people/useMemberForm';
 import { WorkSummary } from '@/components/people/WorkSummary';

@@ -1,16 +1,11 @@
-import type { PlainDate } from '@rotaloom/core/rules/time';
+import type { DateRange } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
 import { Button, DateTimeInput, Pill } from '@/components/common';
 import { Sheet } from '@/components/modals';
 import { useDisclosure } from '@/hooks';
 import { formatDate, formatDateRange } from '@/utils/format';
 
-interface DateRange {
-  from?: PlainDate;
-  to?: PlainDate;
-}
-
-function describeRange({ from, to }: DateRange): string {
+function describeRange({ from, to }: Partial<DateRange>): string {
   if (from && to) return formatDateRange(from, to);
   if (from) return `From ${formatDate(from, 'dayMonthShort')}`;
   return to ? `Until ${formatDate(to, 'dayMonthShort')}` : 'Dates';
@@ -20,7 +15,9 @@ export function DateRangePill({
   from,
   to,
   onChange,
-}: DateRange & { onChange: (change: DateRange) => void }): ReactNode {
+}: Partial<DateRange> & {
+  onChange: (change: Partial<DateRange>) => void;
+}): ReactNode {
   const sheet = useDisclosure();
   return (
     <>

@@ -1,4 +1,5 @@
 import type { Member } from '@rotaloom/core/contract/members';
+import { WEEKDAYS } from '@rotaloom/core/rules/time';
 import { useState, type ReactNode } from 'react';
 import {
   Badge,
@@ -9,8 +10,6 @@ import {
 import { formatWeekday } from '@/utils/format';
 import { toDayForm, type DayForm } from './dayAvailability';
 import { DayAvailabilitySheet } from './DayAvailabilitySheet';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 const MODE_BADGES: Record<DayForm['mode'], BadgeProps> = {
   available: { label: 'Any time', tone: 'success' },

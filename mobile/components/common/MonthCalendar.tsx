@@ -1,5 +1,6 @@
 import {
   addDays,
+  getMonthStart,
   getWeekStart,
   listWeekDates,
   type PlainDate,
@@ -19,10 +20,6 @@ interface MonthCalendarProps {
   weekStart: PlainDate;
   today: PlainDate;
   onSelect: (weekStart: PlainDate) => void;
-}
-
-function getMonthStart(date: PlainDate): PlainDate {
-  return `${date.slice(0, 7)}-01`;
 }
 
 /** A month in which each row selects its week. */

@@ -21,7 +21,7 @@ import { formatMoney, formatRate } from '@/utils/format';
 
 export type JobFormValues = z.input<typeof jobEndpoints.create.body>;
 
-const UNIT_OPTIONS = [
+export const RATE_UNIT_OPTIONS = [
   { value: 'hour', label: 'Per hour' },
   { value: 'shift', label: 'Per shift' },
 ];
@@ -84,7 +84,7 @@ export function JobPayFields({ control, tree }: JobPayFieldsProps): ReactNode {
           control={control}
           name="payUnit"
           label="Paid"
-          options={UNIT_OPTIONS}
+          options={RATE_UNIT_OPTIONS}
         />
       ) : null}
       <TextField

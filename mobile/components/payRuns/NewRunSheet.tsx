@@ -1,9 +1,9 @@
-import type { Period } from '@rotaloom/core/contract/payFields';
 import {
   RUN_ENDPOINTS_BY_KIND,
   type RunPreview,
 } from '@rotaloom/core/contract/payRuns';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
+import type { DateRange } from '@rotaloom/core/rules/time';
 import { describeCount, describeDate } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -80,7 +80,7 @@ export function NewRunSheet({
   );
 
   /** Hours approved after their own period's run would otherwise never be taken. */
-  function extendPeriod({ from, to }: Period): Period {
+  function extendPeriod({ from, to }: DateRange): DateRange {
     return { from: includesBacklog ? (backlog?.from ?? from) : from, to };
   }
 

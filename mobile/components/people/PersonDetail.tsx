@@ -6,8 +6,13 @@ import {
 import { useState, type ReactNode } from 'react';
 import { AuditHistory } from '@/components/audit/AuditHistory';
 import { AvailabilityEditor } from '@/components/availability/AvailabilityEditor';
-import { Button, PillTabs, Screen, Section } from '@/components/common';
-import { QueryScreen } from '@/components/common/QueryScreen';
+import {
+  Button,
+  PillTabs,
+  QueryScreen,
+  Screen,
+  Section,
+} from '@/components/common';
 import { MemberDocuments } from '@/components/documents/MemberDocuments';
 import { ComplianceSheetButton } from '@/components/exports/ComplianceSheetButton';
 import { MemberTimeOff } from '@/components/timeOff/MemberTimeOff';

@@ -15,6 +15,7 @@ import {
   QueryView,
   Text,
 } from '@/components/common';
+import { RATE_UNIT_OPTIONS } from '@/components/jobs/JobPayFields';
 import { FormSheet } from '@/components/modals';
 import {
   useApiForm,
@@ -25,10 +26,6 @@ import {
 import { formatRate } from '@/utils/format';
 
 const INDENT_POINTS = 12;
-const UNIT_OPTIONS = [
-  { value: 'hour', label: 'Per hour' },
-  { value: 'shift', label: 'Per shift' },
-];
 
 function describePayRate(
   { effectiveRate, effectiveUnit }: Job,
@@ -87,7 +84,7 @@ function ChargeRateSheet({
         control={form.control}
         name="unit"
         label="Charged"
-        options={UNIT_OPTIONS}
+        options={RATE_UNIT_OPTIONS}
       />
     </FormSheet>
   );

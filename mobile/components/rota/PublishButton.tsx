@@ -3,6 +3,7 @@ import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { Badge, Button, Notice } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
+import { describePeople } from '@/components/people/peopleText';
 import { useApiMutation } from '@/hooks';
 import { formatWeek } from '@/utils/format';
 import { countVacancies } from './shiftStatus';
@@ -13,10 +14,6 @@ function countRecipients({ shifts }: RotaDetail): number {
     .flatMap((shift) => shift.assignments)
     .filter((assignment) => assignment.status === 'draft');
   return new Set(drafts.map((draft) => draft.memberId)).size;
-}
-
-function describePeople(count: number): string {
-  return describeCount(count, 'person', 'people');
 }
 
 export function PublishButton({

@@ -7,7 +7,7 @@ import type { AuditEntry } from '@rotaloom/core/contract/audit';
 import type { Interval } from '@rotaloom/core/rules/time';
 import {
   describeInterval,
-  describeList,
+  describeValue,
 } from '@rotaloom/core/text/messageFormat';
 import type { Selectable } from 'kysely';
 import type { AuditEntries } from '../../platform/database/schema.generated';
@@ -22,12 +22,6 @@ export interface AuditRow extends Selectable<AuditEntries> {
   shift:
     | (Interval & { jobName: string; locationName: string; timeZone: string })
     | null;
-}
-
-function describeValue(value: AuditDetails[string] | undefined): string {
-  if (Array.isArray(value)) return describeList(value);
-  if (typeof value === 'boolean') return value ? 'on' : 'off';
-  return String(value ?? 'none');
 }
 
 function getPlaceholderValues({ shift, ...row }: AuditRow): AuditDetails {

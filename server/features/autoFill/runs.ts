@@ -3,7 +3,10 @@ import type { Page } from '@rotaloom/core/contract/pagination';
 import { HOUR_MS, type PlainDate } from '@rotaloom/core/rules/time';
 import { describeCount, describeDate } from '@rotaloom/core/text/messageFormat';
 import { sql, type SelectQueryBuilder, type Updateable } from 'kysely';
-import { assertManagesLocation } from '../../platform/actions/authorisation';
+import {
+  assertManagesLocation,
+  assertManagesLocations,
+} from '../../platform/actions/authorisation';
 import type {
   MemberContext,
   QueryContext,
@@ -12,10 +15,7 @@ import { consumeRateLimit } from '../../platform/actions/rateLimit';
 import { countRows, fetchPage } from '../../platform/database/pagination';
 import type { AutoFills, DB } from '../../platform/database/schema.generated';
 import { ConflictError, NotFoundError } from '../../platform/errors';
-import {
-  assertManagesLocations,
-  selectManagedLocations,
-} from '../cover/weekOverview';
+import { selectManagedLocations } from '../cover/weekOverview';
 import { enqueueRun } from './job';
 
 const MAX_RUNS_PER_HOUR = 120;

@@ -9,11 +9,10 @@ import type { Page } from '@rotaloom/core/contract/pagination';
 import { ACTIONABLE_COMPLIANCE_STATUSES } from '@rotaloom/core/rules/documents';
 import { sql } from 'kysely';
 import {
-  assertManagesLocation,
+  assertManagesLocations,
   matchManagedMember,
 } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
-import { assertRecordsExist } from '../../platform/actions/records';
 import { countRows, fetchPage } from '../../platform/database/pagination';
 import { assertComplianceTypesExist } from '../complianceTypes/queries';
 import {
@@ -29,10 +28,7 @@ export async function assertScopeAccess(
   { typeId, locationId }: ComplianceScope,
 ): Promise<void> {
   if (typeId) await assertComplianceTypesExist(context, [typeId]);
-  if (locationId) {
-    await assertRecordsExist(context, 'locations', [locationId]);
-    assertManagesLocation(context, locationId);
-  }
+  if (locationId) await assertManagesLocations(context, [locationId]);
 }
 
 /** The required documents of the current members whom the actor manages. */
@@ -94,7 +90,7 @@ export async function listBookingRisks(
   });
 }
 
-export async function countDocumentsByStatus(
+async function countDocumentsByStatus(
   context: MemberContext,
   scope: ComplianceScope = {},
 ): Promise<ComplianceSummary['documentCounts']> {

@@ -3,16 +3,13 @@ import type {
   WeekPublishResult,
   WeekScope,
 } from '@rotaloom/core/contract/weekOverview';
+import { assertManagesLocations } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { lockStructureShared } from '../../platform/actions/structureLock';
 import { ensureRotas } from '../rotas/createRotas';
 import { copyLastWeek } from '../rotas/fillSources';
 import { publishRotas } from '../rotas/publishRotas';
-import {
-  assertManagesLocations,
-  listCopyableLocationIds,
-  selectRotasWithShifts,
-} from './weekOverview';
+import { listCopyableLocationIds, selectRotasWithShifts } from './weekOverview';
 
 export async function copyWeek(
   context: MemberContext,

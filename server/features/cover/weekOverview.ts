@@ -12,12 +12,8 @@ import {
   type PlainDate,
 } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import {
-  assertManagesLocation,
-  matchManagedLocation,
-} from '../../platform/actions/authorisation';
+import { matchManagedLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
-import { assertRecordsExist } from '../../platform/actions/records';
 import { matchAnyId } from '../../platform/database/bulk';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
@@ -32,15 +28,6 @@ const EMPTY_WEEK = {
   acceptedCount: 0,
   upcomingVacancyCount: 0,
 };
-
-export async function assertManagesLocations(
-  context: MemberContext,
-  locationIds: readonly string[],
-): Promise<void> {
-  await assertRecordsExist(context, 'locations', locationIds);
-  for (const locationId of locationIds)
-    assertManagesLocation(context, locationId);
-}
 
 /** Leaves out archived locations. */
 export function selectManagedLocations(

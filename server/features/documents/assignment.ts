@@ -7,12 +7,11 @@ import type {
 import { DAY_MS } from '@rotaloom/core/rules/time';
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import {
-  assertManagesLocation,
+  assertManagesLocations,
   matchManagedMember,
 } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { consumeRateLimit } from '../../platform/actions/rateLimit';
-import { assertRecordsExist } from '../../platform/actions/records';
 import { buildBulkInsert } from '../../platform/database/bulk';
 import { ConflictError, NotFoundError } from '../../platform/errors';
 import { matchMemberAtLocations } from '../compliance/documentQuery';
@@ -36,10 +35,7 @@ async function resolveAssigneeIds(
   const { db, orgId } = context;
   const owners = await listOwners(context, memberIds);
   if (owners.length < memberIds.length) throw new NotFoundError('person');
-  await assertRecordsExist(context, 'locations', locationIds);
-
-  for (const locationId of locationIds)
-    assertManagesLocation(context, locationId);
+  await assertManagesLocations(context, locationIds);
   for (const owner of owners) assertManagesOwner(context, owner);
   owners.forEach(assertNotRemoved);
 

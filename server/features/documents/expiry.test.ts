@@ -10,7 +10,7 @@ import {
   submitUpload,
 } from '@rotaloom/test/documents';
 import { listNotificationTexts } from '@rotaloom/test/notifications';
-import { startTestServer } from '@rotaloom/test/testServer';
+import { runNightlyJobAt, startTestServer } from '@rotaloom/test/testServer';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 const server = await startTestServer();
@@ -23,11 +23,6 @@ async function createApprovedDocument(timeZone = 'Europe/London') {
   worker = await agency.addMember();
   documentId = (await assignDocument(agency, worker)).id;
   await submitApprovedUpload(agency, documentId, '2028-03-15');
-}
-
-async function runNightlyJobAt(instant: string) {
-  await server.setTime(instant);
-  await server.runNightlyJob();
 }
 
 async function getStatus() {
@@ -54,9 +49,9 @@ test.each([
   'a document expires at midnight in $timeZone',
   async ({ timeZone, lastMinute, midnight }) => {
     await createApprovedDocument(timeZone);
-    await runNightlyJobAt(lastMinute);
+    await runNightlyJobAt(server, lastMinute);
     expect(await getStatus()).toBe('approved');
-    await runNightlyJobAt(midnight);
+    await runNightlyJobAt(server, midnight);
     expect(await getStatus()).toBe('expired');
   },
 );
@@ -65,22 +60,22 @@ describe('with expiry 2028-03-15 and 30 days of warning', () => {
   beforeEach(() => createApprovedDocument());
 
   test('there is no warning on 2028-02-13', async () => {
-    await runNightlyJobAt('2028-02-13T23:00Z');
+    await runNightlyJobAt(server, '2028-02-13T23:00Z');
     expect(await listNotificationTexts(worker, 'document_expiring')).toEqual(
       [],
     );
   });
 
   test('the warning comes on 2028-02-14', async () => {
-    await runNightlyJobAt('2028-02-14T00:05Z');
+    await runNightlyJobAt(server, '2028-02-14T00:05Z');
     expect(await listNotificationTexts(worker, 'document_expiring')).toEqual([
       'Your First aid expires on 15 March 2028. Upload a new one before then to keep getting shifts.',
     ]);
   });
 
   test('a missed warning is sent late, and only once', async () => {
-    await runNightlyJobAt('2028-02-20T00:05Z');
-    await runNightlyJobAt('2028-02-21T00:05Z');
+    await runNightlyJobAt(server, '2028-02-20T00:05Z');
+    await runNightlyJobAt(server, '2028-02-21T00:05Z');
     expect(
       await listNotificationTexts(worker, 'document_expiring'),
     ).toHaveLength(1);
@@ -99,9 +94,9 @@ describe('with expiry 2028-03-15 and 30 days of warning', () => {
   );
 
   test('a renewal gets its own warning', async () => {
-    await runNightlyJobAt('2028-02-14T00:05Z');
+    await runNightlyJobAt(server, '2028-02-14T00:05Z');
     await submitApprovedUpload(agency, documentId, '2029-03-15');
-    await runNightlyJobAt('2029-02-14T00:05Z');
+    await runNightlyJobAt(server, '2029-02-14T00:05Z');
     expect(
       await listNotificationTexts(worker, 'document_expiring'),
     ).toHaveLength(2);
@@ -109,20 +104,20 @@ describe('with expiry 2028-03-15 and 30 days of warning', () => {
 
   test('an approved renewal keeps the document approved past the earlier expiry', async () => {
     await submitApprovedUpload(agency, documentId, '2029-03-15');
-    await runNightlyJobAt('2028-03-16T00:05Z');
+    await runNightlyJobAt(server, '2028-03-16T00:05Z');
     expect(await getStatus()).toBe('approved');
     expect(await listNotificationTexts(worker, 'document_expired')).toEqual([]);
   });
 
   test('a renewal that awaits review stays submitted past the earlier expiry', async () => {
     await submitUpload(worker, documentId, '2029-03-15');
-    await runNightlyJobAt('2028-03-16T00:05Z');
+    await runNightlyJobAt(server, '2028-03-16T00:05Z');
     expect(await getStatus()).toBe('submitted');
   });
 
   test('a document that is no longer asked for gets no warning', async () => {
     await agency.admin.delete(`/documents/${documentId}`);
-    await runNightlyJobAt('2028-02-14T00:05Z');
+    await runNightlyJobAt(server, '2028-02-14T00:05Z');
     expect(await listNotificationTexts(worker, 'document_expiring')).toEqual(
       [],
     );

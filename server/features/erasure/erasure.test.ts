@@ -15,7 +15,7 @@ import {
   createAcceptedAssignment,
   getAssignment,
 } from '@rotaloom/test/scheduling';
-import { startTestServer } from '@rotaloom/test/testServer';
+import { runNightlyJobAt, startTestServer } from '@rotaloom/test/testServer';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { getFileKey } from '../documents/storage';
@@ -61,11 +61,6 @@ async function createWorkerWithHistory() {
   const pendingUpload = await submitUpload(worker, document.id);
   await server.setTime('2027-02-01T09:00Z');
   return { agency, worker, details, assignment, approvedUpload, pendingUpload };
-}
-
-async function runNightlyJobAt(isoText: string): Promise<void> {
-  await server.setTime(isoText);
-  await server.runNightlyJob();
 }
 
 describe('deleting an account', () => {
@@ -134,9 +129,9 @@ describe('the nightly job', () => {
     const { agency, worker, approvedUpload } = await createWorkerWithHistory();
     await agency.admin.delete(`/members/${worker.id}`);
 
-    await runNightlyJobAt('2029-02-01T08:59Z');
+    await runNightlyJobAt(server, '2029-02-01T08:59Z');
     expect(await hasFile(agency, approvedUpload)).toBe(true);
-    await runNightlyJobAt('2029-02-01T09:00Z');
+    await runNightlyJobAt(server, '2029-02-01T09:00Z');
     expect(await hasFile(agency, approvedUpload)).toBe(false);
   });
 
@@ -144,7 +139,7 @@ describe('the nightly job', () => {
     const { agency, worker, details } = await createWorkerWithHistory();
     await worker.delete('/me');
 
-    await runNightlyJobAt('2033-02-01T08:59Z');
+    await runNightlyJobAt(server, '2033-02-01T08:59Z');
 
     expect(await getMember(agency, worker)).toMatchObject({
       ...details,
@@ -156,7 +151,7 @@ describe('the nightly job', () => {
     const { agency, worker, details } = await createWorkerWithHistory();
     await agency.admin.delete(`/members/${worker.id}`);
 
-    await runNightlyJobAt('2033-02-01T09:00Z');
+    await runNightlyJobAt(server, '2033-02-01T09:00Z');
 
     for (const text of Object.values(details))
       expect(await listTablesContaining(text)).toEqual([]);
@@ -186,7 +181,7 @@ describe('the nightly job', () => {
     await agency.admin.delete(`/members/${worker.id}`);
     expect(await listTablesContaining(reason)).toContain('assignments');
 
-    await runNightlyJobAt('2033-02-01T09:00Z');
+    await runNightlyJobAt(server, '2033-02-01T09:00Z');
 
     expect(await listTablesContaining(reason)).toEqual([]);
   });
@@ -195,7 +190,7 @@ describe('the nightly job', () => {
     const { agency, worker, assignment } = await createWorkerWithHistory();
     await worker.delete('/me');
 
-    await runNightlyJobAt('2033-02-01T09:00Z');
+    await runNightlyJobAt(server, '2033-02-01T09:00Z');
 
     expect(await getAssignment(agency, assignment)).toMatchObject({
       status: 'accepted',
@@ -209,7 +204,7 @@ describe('the nightly job', () => {
     await agency.admin.delete(`/members/${worker.id}`);
     await inviteMember(agency, { email: worker.email });
 
-    await runNightlyJobAt('2034-01-01T09:00Z');
+    await runNightlyJobAt(server, '2034-01-01T09:00Z');
 
     expect(await hasFile(agency, approvedUpload)).toBe(true);
   });
@@ -218,7 +213,7 @@ describe('the nightly job', () => {
     const { agency, approvedUpload } = await createWorkerWithHistory();
     await agency.admin.post('/organisation/close', { name: 'Harbour Care' });
 
-    await runNightlyJobAt('2027-03-03T09:00Z');
+    await runNightlyJobAt(server, '2027-03-03T09:00Z');
 
     expect(await listTablesContaining(agency.id)).toEqual([]);
     expect(await hasFile(agency, approvedUpload)).toBe(false);
@@ -230,7 +225,7 @@ describe('the nightly job', () => {
     await inviteMember(agency, { email });
     await agency.admin.post('/organisation/close', { name: 'Harbour Care' });
 
-    await runNightlyJobAt('2027-03-01T09:00Z');
+    await runNightlyJobAt(server, '2027-03-01T09:00Z');
 
     expect(await listTablesContaining(email)).toEqual([]);
   });

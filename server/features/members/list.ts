@@ -6,26 +6,16 @@ import {
 import type { Page } from '@rotaloom/core/contract/pagination';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import {
-  assertManagesLocation,
+  assertManagesLocations,
   matchManagedMember,
   matchVisibleMember,
 } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
-import { assertRecordsExist } from '../../platform/actions/records';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
 import { matchSearchText } from '../../platform/database/search';
 import { selectMemberComplianceStatus } from '../compliance/status';
 import { selectMembers } from './queries';
-
-async function assertFiltersAllowed(
-  context: MemberContext,
-  { locationId }: MemberQuery,
-): Promise<void> {
-  if (!locationId) return;
-  await assertRecordsExist(context, 'locations', [locationId]);
-  assertManagesLocation(context, locationId);
-}
 
 function matchFilters(
   context: MemberContext,
@@ -56,7 +46,8 @@ export async function listMembers(
   context: MemberContext,
   query: MemberQuery,
 ): Promise<Page<Member>> {
-  await assertFiltersAllowed(context, query);
+  if (query.locationId)
+    await assertManagesLocations(context, [query.locationId]);
   return fetchPage(
     context.db,
     selectMembers(context).where(matchFilters(context, query)),
@@ -75,7 +66,8 @@ export async function listEditableMemberIds(
   context: MemberContext,
   query: MemberQuery,
 ): Promise<{ memberIds: string[] }> {
-  await assertFiltersAllowed(context, query);
+  if (query.locationId)
+    await assertManagesLocations(context, [query.locationId]);
   const members = await context.db
     .selectFrom('members')
     .select('id')

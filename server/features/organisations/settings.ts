@@ -3,6 +3,7 @@ import type {
   OrganisationDetail,
   SettingsChanges,
 } from '@rotaloom/core/contract/organisations';
+import { describeValue } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../platform/actions/context';
 import { lockStructure } from '../../platform/actions/structureLock';
 import { ConflictError } from '../../platform/errors';
@@ -79,11 +80,6 @@ async function assertCurrencyCanChange({
       'currency_in_use',
       'The currency cannot change once there are shifts, as their pay is set in it.',
     );
-}
-
-function describeValue(value: string | number | boolean | null): string {
-  if (typeof value === 'boolean') return value ? 'on' : 'off';
-  return String(value ?? 'none');
 }
 
 export async function updateSettings(

@@ -1,8 +1,8 @@
 import { getRequired } from '@rotaloom/core/collections';
-import type { Period } from '@rotaloom/core/contract/payFields';
 import type { Run } from '@rotaloom/core/contract/payRuns';
 import { ZERO_MONEY } from '@rotaloom/core/rules/money';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
+import type { DateRange } from '@rotaloom/core/rules/time';
 import { describeDate } from '@rotaloom/core/text/messageFormat';
 import { describeMoney } from '@rotaloom/core/text/moneyText';
 import { sql } from 'kysely';
@@ -27,7 +27,7 @@ import { getPayCodes } from './payCodes';
 async function insertRun(
   context: MemberContext,
   kind: RunKind,
-  period: Period,
+  period: DateRange,
 ): Promise<string> {
   const { db, orgId, now } = context;
   const { id } = await db
@@ -148,7 +148,7 @@ function notifyPayees(
 export async function createRun(
   context: MemberContext,
   kind: RunKind,
-  period: Period,
+  period: DateRange,
 ): Promise<Run> {
   await lockLedger(context, 'exclusive');
   const runId = await insertRun(context, kind, period);

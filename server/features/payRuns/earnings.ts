@@ -3,11 +3,14 @@ import type {
   EarningsEntry,
   EarningsWeek,
 } from '@rotaloom/core/contract/earnings';
-import type { Period } from '@rotaloom/core/contract/payFields';
 import { sumMoney, ZERO_MONEY, type Money } from '@rotaloom/core/rules/money';
 import { sumLines } from '@rotaloom/core/rules/pricing';
 import { listDueLines, listPayLines } from '@rotaloom/core/rules/settlement';
-import { getWeekStart, type PlainDate } from '@rotaloom/core/rules/time';
+import {
+  getWeekStart,
+  type DateRange,
+  type PlainDate,
+} from '@rotaloom/core/rules/time';
 import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
 import {
@@ -44,7 +47,7 @@ function getEntryStatus(row: TimesheetRow): EarningsEntry['status'] {
 /** The actor's lines in past runs, plus the lines that their remaining hours would add. */
 export async function getEarnings(
   context: MemberContext,
-  { from, to }: Period,
+  { from, to }: DateRange,
 ): Promise<{ weeks: EarningsWeek[] }> {
   const { actor, now } = context;
 

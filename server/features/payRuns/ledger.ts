@@ -3,7 +3,6 @@ import {
   indexById,
   removeDuplicates,
 } from '@rotaloom/core/collections';
-import type { Period } from '@rotaloom/core/contract/payFields';
 import {
   listChargeLines,
   listDueLines,
@@ -11,7 +10,7 @@ import {
   type DueLine,
   type RunKind,
 } from '@rotaloom/core/rules/settlement';
-import type { PlainDate } from '@rotaloom/core/rules/time';
+import type { DateRange, PlainDate } from '@rotaloom/core/rules/time';
 import { sql, type NotNull, type RawBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
@@ -80,7 +79,7 @@ export function matchUnsettled(kind: RunKind): RawBuilder<boolean> {
 function findDueTimesheets(
   context: OrganisationContext,
   kind: RunKind,
-  period: Period,
+  period: DateRange,
 ): Promise<DueTimesheet[]> {
   const { runId, due } = SETTLEMENT_COLUMNS[kind];
   const timesheets = joinTimesheets(context).select([
@@ -102,7 +101,7 @@ function findDueTimesheets(
 export async function* generateSettlements(
   context: OrganisationContext,
   kind: RunKind,
-  period: Period,
+  period: DateRange,
 ): AsyncGenerator<WeekSettlement> {
   const dueTimesheets = await findDueTimesheets(context, kind, period);
   const listLines = kind === 'pay' ? listPayLines : listChargeLines;

@@ -1,5 +1,4 @@
 import type { Page } from '@rotaloom/core/contract/pagination';
-import type { Period } from '@rotaloom/core/contract/payFields';
 import type {
   PayCodes,
   Run,
@@ -8,7 +7,7 @@ import type {
   RunPreview,
 } from '@rotaloom/core/contract/payRuns';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
-import type { PlainDate } from '@rotaloom/core/rules/time';
+import type { DateRange, PlainDate } from '@rotaloom/core/rules/time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
 import { countRows, fetchPage } from '../../platform/database/pagination';
@@ -120,7 +119,7 @@ export async function listRunLines(
 function getBacklog(
   context: MemberContext,
   kind: RunKind,
-  period: Period,
+  period: DateRange,
 ): Promise<RunPreview['backlog']> {
   return joinTimesheets(context)
     .select([
@@ -135,7 +134,7 @@ function getBacklog(
 export async function previewRun(
   context: MemberContext,
   kind: RunKind,
-  period: Period,
+  period: DateRange,
 ): Promise<RunPreview> {
   const { db, orgId, now } = context;
   const balances = new Map<string, Balance>();

@@ -4,8 +4,9 @@ import {
   addDays,
   addMilliseconds,
   getLocalDate,
+  type DateRange,
 } from '@rotaloom/core/rules/time';
-import { overlapsDates, type DateRange } from '@rotaloom/core/rules/timeOff';
+import { overlapsDates } from '@rotaloom/core/rules/timeOff';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';

@@ -1,4 +1,5 @@
-import type { DateRange, TimeOffKind } from '@rotaloom/core/rules/timeOff';
+import type { DateRange } from '@rotaloom/core/rules/time';
+import type { TimeOffKind } from '@rotaloom/core/rules/timeOff';
 import { describeDate } from '@rotaloom/core/text/messageFormat';
 
 const KIND_NAMES: Record<TimeOffKind, string> = {

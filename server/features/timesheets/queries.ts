@@ -12,10 +12,10 @@ import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import {
   assertManagesLocation,
+  assertManagesLocations,
   matchManagedLocation,
 } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
-import { assertRecordsExist } from '../../platform/actions/records';
 import { fetchPage } from '../../platform/database/pagination';
 import { matchSearchText } from '../../platform/database/search';
 import { NotFoundError } from '../../platform/errors';
@@ -56,8 +56,7 @@ export async function buildLocationFilter(
   column = 'shifts.locationId',
 ): Promise<RawBuilder<boolean>> {
   if (!locationId) return matchManagedLocation(context, column);
-  await assertRecordsExist(context, 'locations', [locationId]);
-  assertManagesLocation(context, locationId);
+  await assertManagesLocations(context, [locationId]);
   return sql<boolean>`${sql.ref(column)} = ${locationId}`;
 }
 

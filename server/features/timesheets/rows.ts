@@ -1,4 +1,3 @@
-import type { Period } from '@rotaloom/core/contract/payFields';
 import type { Timesheet } from '@rotaloom/core/contract/timesheets';
 import {
   getSnapshotTerms,
@@ -7,7 +6,11 @@ import {
   type PricingSnapshot,
 } from '@rotaloom/core/rules/payTerms';
 import type { PricedWork } from '@rotaloom/core/rules/settlement';
-import { addDays, type Instant } from '@rotaloom/core/rules/time';
+import {
+  addDays,
+  type DateRange,
+  type Instant,
+} from '@rotaloom/core/rules/time';
 import {
   MATCH_TOLERANCE_MINUTES,
   type TimesheetSource,
@@ -70,7 +73,7 @@ export function buildStatusExpression(
 }
 
 /** Shifts dated in `period`. The bounds on `start` are wider than any UTC offset, and let its indexes serve. */
-export function matchPeriod({ from, to }: Period): RawBuilder<boolean> {
+export function matchPeriod({ from, to }: DateRange): RawBuilder<boolean> {
   const startRange = sql`between ${addDays(from, -1)} and ${addDays(to, 2)}`;
   return sql<boolean>`(shifts.date between ${from} and ${to}
     and shifts.start ${startRange} and assignments.start ${startRange})`;

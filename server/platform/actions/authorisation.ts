@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { matchAnyId } from '../database/bulk';
 import { ForbiddenError } from '../errors';
 import type { MemberContext } from './context';
+import { assertRecordsExist } from './records';
 
 export function assertManagesLocation(
   { actor }: MemberContext,
@@ -10,6 +11,16 @@ export function assertManagesLocation(
 ): void {
   if (!canManageLocation(actor, locationId))
     throw new ForbiddenError('You do not manage this location.');
+}
+
+/** For ids from a request: an unknown location is a 404, and then an unmanaged one a 403. */
+export async function assertManagesLocations(
+  context: MemberContext,
+  locationIds: readonly string[],
+): Promise<void> {
+  await assertRecordsExist(context, 'locations', locationIds);
+  for (const locationId of locationIds)
+    assertManagesLocation(context, locationId);
 }
 
 /** The SQL form of `canManageLocation`, for filtering lists. */

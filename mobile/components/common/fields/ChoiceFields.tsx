@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
@@ -10,8 +11,6 @@ import { Text } from '../Text';
 import { Switch } from '../Toggles';
 import { Touchable } from '../Touchable';
 import { FieldFrame } from './FieldFrame';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function SwitchField<Values extends FieldValues, Output>({
   control,
