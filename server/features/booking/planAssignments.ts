@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getRequired } from '@rotaloom/core/collections';
 import {
   addBooking,
+  type MemberFacts,
   type RequiredType,
 } from '@rotaloom/core/rules/eligibilityFacts';
 import {
@@ -84,6 +85,26 @@ async function loadAssigneeIds(
   return assigneeIds;
 }
 
+/** An assignment that is not accepted can be a draft, so a worker is not told of it. */
+function createAlreadyAssignedError(
+  { actor }: OrganisationContext,
+  member: MemberFacts,
+  shiftId: string,
+): ConflictError {
+  const isAccepted = member.bookings.some(
+    (booking) => booking.shiftId === shiftId && booking.isAccepted,
+  );
+  if (actor?.role === 'worker' && !isAccepted)
+    return new ConflictError(
+      'not_eligible',
+      'You cannot take this shift from the board.',
+    );
+  return new ConflictError(
+    'already_assigned',
+    `${member.displayName} is already on this shift.`,
+  );
+}
+
 /** A request that passes is added to `batch`, so that later requests count it. */
 function planAssignment(
   context: OrganisationContext,
@@ -99,10 +120,7 @@ function planAssignment(
 
   const assigneeIds = getRequired(batch.assigneeIdsByShiftId, shift.id);
   if (assigneeIds.has(member.id))
-    return new ConflictError(
-      'already_assigned',
-      `${member.displayName} is already on this shift.`,
-    );
+    return createAlreadyAssignedError(context, member, shift.id);
   if (assigneeIds.size >= shift.headcount) return createShiftFullError();
 
   const overriddenTypes = request.overrideReason

@@ -2,6 +2,7 @@ import { openShiftEndpoints } from '@rotaloom/core/contract/openShifts';
 import { createAgency } from '@rotaloom/test/agency';
 import { listNotificationTexts } from '@rotaloom/test/notifications';
 import {
+  assignMember,
   createAcceptedAssignment,
   createPublishedShift,
   createShift,
@@ -191,6 +192,21 @@ describe('a first-come claim', () => {
     expect(await listNotificationTexts(admin, 'shift_claimed')).toEqual([
       'Ann Reid has taken Carer at Elm House, Tue 12 Jan, 09:00–17:00.',
     ]);
+  });
+
+  it("does not reveal the worker's own draft", async () => {
+    const { agency, admin, worker } = await createFixture();
+    const shift = await createShift(agency, { ...FIRST_COME, headcount: 2 });
+    await assignMember(agency, shift, worker);
+    // Publishing leaves the assignment of an ineligible worker as a draft.
+    await admin.patch(`/members/${worker.id}`, { jobIds: [] });
+    await publishRota(agency, shift.rotaId);
+    expect((await worker.post(`/shifts/${shift.id}/claim`)).body).toMatchObject(
+      {
+        code: 'not_eligible',
+        detail: 'You cannot take this shift from the board.',
+      },
+    );
   });
 
   it('is rejected once the shift is off the board', async () => {
