@@ -33,3 +33,13 @@ export function getRequired<Key, Value>(
 export function removeDuplicates<Item>(items: Iterable<Item>): Item[] {
   return [...new Set(items)];
 }
+
+export function splitIntoChunks<Item>(
+  items: readonly Item[],
+  chunkSize: number,
+): Item[][] {
+  return Array.from(
+    { length: Math.ceil(items.length / chunkSize) },
+    (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

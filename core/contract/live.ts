@@ -9,7 +9,14 @@ export interface LiveCredentials {
   organisationId: string;
 }
 
-/** Events carry no data, so the app refetches and permissions are checked in one place. */
+export interface SaveProgress {
+  savedCount: number;
+  totalCount: number;
+}
+
+/** Events carry no records, so the app refetches and permissions are checked in one place. */
 export interface LiveEvents {
   changed: (topics: Topic[]) => void;
+  /** Sent only to the member whose import is being saved. */
+  importProgress: (progress: SaveProgress) => void;
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useSession } from '@/contexts/AuthContext';
 import { useMembership } from '@/contexts/MembershipContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { emitImportProgress } from '@/services/importProgress';
 import {
   invalidateMemberships,
   invalidateTopics,
@@ -25,6 +26,7 @@ export function useLiveUpdates(): void {
       { token, organisationId },
       {
         onChange: (topics) => void refreshTopics(topics),
+        onImportProgress: emitImportProgress,
         onConnect: () => void refreshTopics(TOPICS),
         onReject: () => void invalidateMemberships(queryClient),
       },

@@ -7,6 +7,7 @@ import { io, type Socket } from 'socket.io-client';
 
 export interface LiveHandlers {
   onChange: LiveEvents['changed'];
+  onImportProgress: LiveEvents['importProgress'];
   /** Events sent while disconnected are lost, so the subscriber refetches here. */
   onConnect: () => void;
   /** The server closed or rejected the connection: the session or membership may have ended. */
@@ -22,7 +23,10 @@ const REJECTED_RETRY_DELAY_MS = 2000;
 
 export function createLiveClient(serverUrl: string): LiveClient {
   return {
-    subscribe(credentials, { onChange, onConnect, onReject }) {
+    subscribe(
+      credentials,
+      { onChange, onImportProgress, onConnect, onReject },
+    ) {
       const socket: Socket<LiveEvents> = io(serverUrl, {
         path: LIVE_PATH,
         transports: ['websocket'],
@@ -42,6 +46,7 @@ export function createLiveClient(serverUrl: string): LiveClient {
       }
 
       socket.on('changed', onChange);
+      socket.on('importProgress', onImportProgress);
       socket.on('connect', onConnect);
       socket.on('disconnect', handleDisconnect);
       socket.on('connect_error', handleDisconnect);

@@ -6,13 +6,14 @@ import {
   type ImportResult,
 } from '@rotaloom/core/contract/imports';
 import { memberEndpoints } from '@rotaloom/core/contract/members';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { ImportScreen } from '@/app/forms/import';
 import { CalendarFeedScreen } from '@/app/pages/calendar-feed';
 import { ExportScreen } from '@/app/pages/export';
 import { PersonalDataScreen } from '@/app/pages/personal-data';
 import { pickFile } from '@/services/filePicker';
+import { emitImportProgress } from '@/services/importProgress';
 import { FakeApiClient } from './fakeApiClient';
 import { pressButton, renderScreen } from './renderScreen';
 
@@ -65,6 +66,14 @@ describe('Import', () => {
       { query: { dryRun: true } },
       { query: { dryRun: false }, body: { activate: true } },
     ]);
+  });
+
+  test('counts the saved rows while it waits for the server', async () => {
+    const api = await chooseFile({ created: 3000 });
+    api.stubHandler(importEndpoints.members, () => new Promise(() => {}));
+    fireEvent.press(await screen.findByRole('button', { name: /^Import 3/ }));
+    act(() => emitImportProgress({ savedCount: 1000, totalCount: 3000 }));
+    expect(screen.getByText('1,000 of 3,000')).toBeOnTheScreen();
   });
 
   test('shows a problem with its row and blocks the import', async () => {

@@ -1,5 +1,9 @@
 import type { Server as HttpServer } from 'node:http';
-import { LIVE_PATH, type LiveEvents } from '@rotaloom/core/contract/live';
+import {
+  LIVE_PATH,
+  type LiveEvents,
+  type SaveProgress,
+} from '@rotaloom/core/contract/live';
 import type { Topic } from '@rotaloom/core/contract/topics';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
@@ -20,6 +24,7 @@ export interface LiveServer {
   attachToHttpServer(httpServer: HttpServer): void;
   publishToManagers(orgId: string, topics: Topic[]): void;
   publishToAudience(audience: LiveAudience, topics: Topic[]): void;
+  publishImportProgress(memberId: string, progress: SaveProgress): void;
   /** Rooms are fixed at connection, so call this after removal and after a change of role, address or locations. */
   disconnectMembers(memberIds: string[]): void;
   disconnectOrganisation(orgId: string): void;
@@ -114,6 +119,8 @@ export function createLiveServer({
         ],
         topics,
       ),
+    publishImportProgress: (memberId, progress) =>
+      io.to(getRoom('member', memberId)).emit('importProgress', progress),
     disconnectMembers: (memberIds) =>
       disconnectRooms(memberIds.map((id) => getRoom('member', id))),
     disconnectOrganisation: (orgId) =>

@@ -1,30 +1,37 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { ProgressBar, Text } from '@/components/common';
+import { formatNumber } from '@/utils/format';
 import type { PendingImport } from './useImportSession';
 
-const STEP_COUNT = 2;
+const UPLOAD_SHARE = 0.2;
+// The rest of the bar stands for the commit.
+const SAVE_SHARE = 0.7;
 
-/** The upload fills the first step. The server's work is the second, and `serverStep` names it. */
+/** `serverStep` names the server's work, which follows the upload. */
 export function ImportProgress({
-  pending,
+  pending: { uploadedFraction, saveProgress },
   serverStep,
 }: {
   pending: PendingImport;
   serverStep: string;
 }): ReactNode {
-  const isUploading = pending.uploadedFraction < 1;
-  const label = isUploading ? 'Sending the file' : serverStep;
+  const savedFraction = saveProgress
+    ? saveProgress.savedCount / saveProgress.totalCount
+    : 0;
+  const label = uploadedFraction < 1 ? 'Sending the file' : serverStep;
   return (
     <View className="min-h-12 justify-center gap-2">
       <View className="flex-row items-center gap-2" aria-live="polite">
         <ActivityIndicator aria-label="Working" />
         <Text variant="label" className="flex-1">{`${label}…`}</Text>
-        <Text color="muted">{`Step ${isUploading ? 1 : STEP_COUNT} of ${STEP_COUNT}`}</Text>
+        {saveProgress && (
+          <Text color="muted">{`${formatNumber(saveProgress.savedCount)} of ${formatNumber(saveProgress.totalCount)}`}</Text>
+        )}
       </View>
       <ProgressBar
         label={label}
-        fraction={pending.uploadedFraction / STEP_COUNT}
+        fraction={uploadedFraction * UPLOAD_SHARE + savedFraction * SAVE_SHARE}
       />
     </View>
   );

@@ -5,11 +5,13 @@ import {
   type ImportOptions,
   type ImportResult,
 } from '@rotaloom/core/contract/imports';
+import type { SaveProgress } from '@rotaloom/core/contract/live';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useApi } from '@/hooks';
 import { describeError } from '@/services/apiErrors';
 import { pickFile, type PickedFile } from '@/services/filePicker';
+import { subscribeToImportProgress } from '@/services/importProgress';
 import { invalidateTopics } from '@/services/queryClient';
 
 // Android and Windows report CSV files under several types.
@@ -26,6 +28,7 @@ const SPREADSHEET_MIME_TYPES = [
 export interface PendingImport {
   dryRun: boolean;
   uploadedFraction: number;
+  saveProgress?: SaveProgress;
 }
 
 interface SessionState {
@@ -71,6 +74,10 @@ export function useImportSession(kind: ImportKind): ImportSession {
       errorMessage: undefined,
       pending: { dryRun, uploadedFraction: 0 },
     });
+    const unsubscribe = subscribeToImportProgress((saveProgress) => {
+      if (!dryRun)
+        updateState({ pending: { dryRun, uploadedFraction: 1, saveProgress } });
+    });
     try {
       const body = {
         ...options,
@@ -91,6 +98,8 @@ export function useImportSession(kind: ImportKind): ImportSession {
       updateState({ result, isImported, pending: undefined });
     } catch (error) {
       updateState({ errorMessage: describeError(error), pending: undefined });
+    } finally {
+      unsubscribe();
     }
   }
 

@@ -61,6 +61,21 @@ describe.each(['csv', 'xlsx'])('as %s', (format) => {
     ]);
   });
 
+  test.each([
+    ['shifts', `${SHIFTS_PATH}&format=${format}`],
+    ['locations', `/exports/locations?format=${format}`],
+  ] as const)(
+    'an export of %s imports again unchanged when two locations share a name',
+    async (kind, path) => {
+      const namesake = await createLocation('Elm House');
+      await createShift(agency);
+      await createShift(agency, { locationId: namesake.id });
+      expect(
+        await importFile(agency, kind, await downloadFile(agency.admin, path)),
+      ).toMatchObject({ created: 0, updated: 0, unchanged: 2, problems: [] });
+    },
+  );
+
   test('an export of shifts imports again unchanged', async () => {
     await createShift(agency, {
       notes: '-bring ID\n=and gloves',

@@ -6,15 +6,17 @@ import {
   grantDocument,
   requireComplianceType,
 } from '@rotaloom/test/documents';
+import { connectLiveClient } from '@rotaloom/test/live';
 import { assignMember, createShift } from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
 import {
   downloadFile,
+  generatePeopleCsv,
   importFile,
   parseCsv,
   sendImport,
 } from '@rotaloom/test/transfer';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { composeName } from './members/names';
 
 const EMAIL = 'ann@example.test';
@@ -317,4 +319,25 @@ describe('document dates', () => {
     expect(await listDocuments(agency.admin.id)).toEqual([]);
     expect(warnings[0]?.message).toContain('cannot approve your own DBS');
   });
+});
+
+test('the importer is told how many people are saved after each batch', async () => {
+  const { socket } = await connectLiveClient(agency.admin);
+  const handleProgress = vi.fn();
+  socket.on('importProgress', handleProgress);
+  await importFile(
+    agency,
+    'members',
+    generatePeopleCsv(1001, {
+      jobs: ['Carer'],
+      locations: ['Elm House'],
+      complianceTypes: [],
+    }),
+  );
+  await expect
+    .poll(() => handleProgress.mock.calls.flat())
+    .toEqual([
+      { savedCount: 1000, totalCount: 1001 },
+      { savedCount: 1001, totalCount: 1001 },
+    ]);
 });

@@ -1,7 +1,7 @@
 import { groupByKey, indexById } from '@rotaloom/core/collections';
 import type { ReferenceType } from '@rotaloom/core/contract/imports';
 import type { OrganisationContext } from '../../platform/actions/context';
-import { toNameKey } from './parsing/text';
+import { quoteText, toNameKey, truncateText } from './parsing/text';
 
 export interface NamedRecord {
   id: string;
@@ -78,6 +78,15 @@ export class NameIndex<Item extends NamedRecord = NamedRecord> {
   }
 }
 
+export function describeAmbiguity(
+  type: ReferenceType,
+  name: string,
+  matches: readonly NamedRecord[],
+): string {
+  const codes = matches.map(({ code }) => `“${code}”`).join(' or ');
+  return `More than one ${type} is called ${quoteText(name)}. Write ${codes} instead. An export of ${type}s shows which is which.`;
+}
+
 export interface LocationRecord extends NamedRecord {
   addressText: string;
   /** The location's, or else the organisation's. */
@@ -86,6 +95,11 @@ export interface LocationRecord extends NamedRecord {
 
 interface NameIndexes extends Record<ReferenceType, NameIndex> {
   location: NameIndex<LocationRecord>;
+}
+
+/** A location has no code of its own, so exports tell two of one name apart by part of the id. */
+function toLocationCode({ id, name }: NamedRecord): string {
+  return `${truncateText(name)} #${id.slice(-6)}`;
 }
 
 export async function loadNameIndexes({
@@ -109,6 +123,7 @@ export async function loadNameIndexes({
     location: new NameIndex(
       locations.map((location) => ({
         ...location,
+        code: toLocationCode(location),
         timeZone: location.timeZone ?? organisation.timeZone,
       })),
     ),

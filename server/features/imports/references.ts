@@ -6,6 +6,7 @@ import type {
 import type { OrganisationContext } from '../../platform/actions/context';
 import { NotFoundError } from '../../platform/errors';
 import {
+  describeAmbiguity,
   loadNameIndexes,
   type LocationRecord,
   type NamedRecord,
@@ -47,13 +48,9 @@ class ReferenceResolver<Item extends NamedRecord> {
       return null;
     }
     if (otherRecords.length > 0) {
-      const advice =
-        this.type === 'job'
-          ? 'Use its code instead'
-          : 'Rename one of them first';
       this.report.addProblem(
         rowNumber,
-        `More than one ${this.type} is called ${quoteText(name)}. ${advice}.`,
+        describeAmbiguity(this.type, name, [record, ...otherRecords]),
       );
       return null;
     }

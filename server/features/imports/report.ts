@@ -46,6 +46,10 @@ export class ImportReport {
     this.rowsWithProblems = new Set(problems.map((problem) => problem.row));
   }
 
+  hasColumn(fieldKey: string): boolean {
+    return this.layout.columns.some((column) => column.field === fieldKey);
+  }
+
   addProblem(row: number, message: string): void {
     this.problemCount += 1;
     if (this.problemCount <= MAX_STORED_PROBLEMS)

@@ -111,3 +111,32 @@ test('a headcount below the number of assignees is a problem', async () => {
     { row: 2, message: expect.stringContaining('2 people are on this shift') },
   ]);
 });
+
+test('without a Places column, one row for each person gives the headcount', async () => {
+  await importFile(agency, 'shifts', [
+    'Location,Area,Team Member,Start Date,Start Time,End Time',
+    'Elm House,Carer,Ann Lee,2027-01-12,09:00,17:00',
+    'Elm House,Carer,Bo Reid,2027-01-12,09:00,17:00',
+  ]);
+  expect(await listShifts('2027-01-11')).toMatchObject([{ headcount: 2 }]);
+});
+
+test('the preview reports a break that would take an assignee past their cap', async () => {
+  const worker = await agency.addMember({
+    displayName: 'Ann Lee',
+    maxWeeklyHours: 7,
+  });
+  await createAcceptedAssignment(agency, worker, { breakMinutes: 60 });
+  const { problems } = await importFile(
+    agency,
+    'shifts',
+    [
+      'Location,Job,Date,Start,End,Break',
+      'Elm House,Carer,2027-01-12,09:00,17:00,0',
+    ],
+    { dryRun: true },
+  );
+  expect(problems).toEqual([
+    { row: 2, message: expect.stringContaining('Ann Lee') },
+  ]);
+});

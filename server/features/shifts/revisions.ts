@@ -1,7 +1,7 @@
 import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
 import type { Instant } from '@rotaloom/core/rules/time';
 import { describeList } from '@rotaloom/core/text/messageFormat';
-import { ConflictError } from '../../platform/errors';
+import { ConflictError, type ApiError } from '../../platform/errors';
 import type { AssignmentRow } from '../booking/assignmentRows';
 import {
   createShiftCancelledError,
@@ -80,13 +80,20 @@ export function createRevision(
   };
 }
 
+/** Lets the caller of a batch of edits tell which one failed. */
+export function attachShiftId(error: ApiError, shiftId: string): ApiError {
+  error.extensions.shiftId = shiftId;
+  return error;
+}
+
 export function assertWorkedHoursKept(revision: Revision, now: Instant): void {
   if (
     hasNewTerms(revision) &&
     revision.assignments.some((assignment) => hasWorkStarted(assignment, now))
   ) {
-    throw createShiftStartedError(
-      'Correct the hours on its timesheets instead.',
+    throw attachShiftId(
+      createShiftStartedError('Correct the hours on its timesheets instead.'),
+      revision.after.id,
     );
   }
 }

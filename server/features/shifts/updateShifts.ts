@@ -26,6 +26,7 @@ import { announceRevision, describeAllChanges } from './announceRevision';
 import { refreshBoard } from './board';
 import {
   assertWorkedHoursKept,
+  attachShiftId,
   createHeadcountError,
   createRevision,
   hasNewTerms,
@@ -83,7 +84,7 @@ async function prepareRevisions(
         { ...job, archived: job.archived && revision.hasNewJob },
         revision.after.date,
       );
-    if (jobError) throw jobError;
+    if (jobError) throw attachShiftId(jobError, shift.id);
     return revision;
   });
 }
@@ -138,7 +139,10 @@ async function assertAssigneesStillFit(
         overrideTypeIds: assignment.overrideTypeIds,
       });
       if (!evaluation.eligibility.eligible)
-        throw createIneligibleError(context, evaluation);
+        throw attachShiftId(
+          createIneligibleError(context, evaluation),
+          after.id,
+        );
     }
   }
 }
@@ -177,17 +181,26 @@ function needsNewAnnouncement(revision: Revision): boolean {
   );
 }
 
+/** Locks and checks the edits without writing, and returns those that change anything. */
+export async function planShiftEdits(
+  context: OrganisationContext,
+  edits: readonly ShiftEdit[],
+): Promise<Revision[]> {
+  await lockStructureShared(context);
+  const revisions = (await prepareRevisions(context, edits)).filter(
+    (revision) => describeAllChanges(revision).length > 0,
+  );
+  if (revisions.length > 0) await assertAssigneesStillFit(context, revisions);
+  return revisions;
+}
+
 /** Applies every edit or throws. The caller has checked that the actor manages the shifts. */
 export async function updateShifts(
   context: OrganisationContext,
   edits: readonly ShiftEdit[],
 ): Promise<void> {
-  await lockStructureShared(context);
-  const revisions = (await prepareRevisions(context, edits)).filter(
-    (revision) => describeAllChanges(revision).length > 0,
-  );
+  const revisions = await planShiftEdits(context, edits);
   if (revisions.length === 0) return;
-  await assertAssigneesStillFit(context, revisions);
 
   await cancelLiveSwaps(
     context,

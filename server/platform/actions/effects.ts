@@ -1,9 +1,13 @@
 import type { AuditAction, AuditDetails } from '@rotaloom/core/audit/actions';
+import { splitIntoChunks } from '@rotaloom/core/collections';
 import type { Topic } from '@rotaloom/core/contract/topics';
 import { buildBulkInsert } from '../database/bulk';
 import type { LiveAudience } from '../live';
 import type { OrganisationContext } from './context';
 import { insertNotifications, type NewNotification } from './notifications';
+
+// Building one statement for all the entries of a large import would block the event loop.
+const AUDIT_CHUNK_SIZE = 5000;
 
 export interface NewAuditEntry {
   action: AuditAction;
@@ -57,8 +61,11 @@ export async function flushEffects(
   changedTopics: readonly Topic[],
 ): Promise<void> {
   const { db, orgId, actor, now } = context;
-  if (buffer.auditEntries.length > 0) {
-    const rows = buffer.auditEntries.map((entry) => ({
+  for (const entries of splitIntoChunks(
+    buffer.auditEntries,
+    AUDIT_CHUNK_SIZE,
+  )) {
+    const rows = entries.map((entry) => ({
       ...entry,
       orgId,
       actorId: actor?.id,

@@ -83,7 +83,9 @@ export async function createShiftTable(
       {
         header: SHIFT_FIELDS.location.label,
         width: 24,
-        getValue: (shift) => shift.locationName,
+        getValue: (shift) =>
+          indexes.location.findReference(shift.locationId) ??
+          shift.locationName,
       },
       {
         header: SHIFT_FIELDS.job.label,

@@ -7,13 +7,30 @@ import type { Table } from '../../../platform/spreadsheet/table';
 import { JOB_FIELDS } from '../../imports/jobs/fields';
 import { getOwnRate } from '../../imports/jobs/plan';
 import { LOCATION_FIELDS } from '../../imports/locations/fields';
+import { loadNameIndexes } from '../../imports/nameIndex';
 import { getJobTree } from '../../jobs/queries';
-import { CURSOR_BATCH_SIZE } from './dataset';
 
-export function createLocationTable({
-  db,
-  orgId,
-}: MemberContext): Table<Selectable<Locations>> {
+/** The current locations, each under the name that imports as that location again. */
+async function* generateLocationRows(
+  context: MemberContext,
+): AsyncGenerator<Selectable<Locations>> {
+  const indexes = await loadNameIndexes(context);
+  const locations = await context.db
+    .selectFrom('locations')
+    .selectAll()
+    .where('orgId', '=', context.orgId)
+    .where('archived', '=', false)
+    .orderBy('name')
+    .execute();
+  yield* locations.map((location) => ({
+    ...location,
+    name: indexes.location.findReference(location.id) ?? location.name,
+  }));
+}
+
+export function createLocationTable(
+  context: MemberContext,
+): Table<Selectable<Locations>> {
   return {
     columns: [
       {
@@ -32,13 +49,7 @@ export function createLocationTable({
         getValue: (location) => location.timeZone,
       },
     ],
-    rows: db
-      .selectFrom('locations')
-      .selectAll()
-      .where('orgId', '=', orgId)
-      .where('archived', '=', false)
-      .orderBy('name')
-      .stream(CURSOR_BATCH_SIZE),
+    rows: generateLocationRows(context),
   };
 }
 

@@ -4,7 +4,7 @@ import type { MemberContext } from '../../../platform/actions/context';
 import { createLocations, updateLocations } from '../../locations/actions';
 import { hasShifts } from '../../locations/timeZones';
 import { describeDifferences, pickDifferences } from '../differences';
-import { loadNameIndexes } from '../nameIndex';
+import { describeAmbiguity, loadNameIndexes } from '../nameIndex';
 import { quoteText, toNameKey } from '../parsing/text';
 import { visitRows, type ImportPlan, type PlanInput } from '../planner';
 import { LOCATION_FIELDS } from './fields';
@@ -48,7 +48,7 @@ export async function planLocationImport(
       if (otherLocations.length > 0)
         report.addProblem(
           rowNumber,
-          `More than one location is called ${quoteText(name)}. Rename one of them first.`,
+          describeAmbiguity('location', name, [location, ...otherLocations]),
         );
       if (location.archived)
         report.addWarning(

@@ -19,6 +19,8 @@ import {
 } from '../parsing/field';
 import { numberCellSchema } from '../parsing/numbers';
 
+// As copied from a mail program or a link: "Ann Lee <ann@example.com>" or "mailto:ann@example.com".
+const PASTED_ADDRESS = /^(?:[^<>@]*<([^<>]+)>|mailto:(.+))$/i;
 const NO_DOCUMENT = /^(\p{Pd}|n\/?a|no|none|missing)$/iu;
 const NO_EXPIRY = /^(yes|y|true|no expiry|never|indefinite)$/i;
 
@@ -30,6 +32,10 @@ export interface ComplianceTypeSummary {
 
 const memberShape = memberEndpoints.invite.body.shape;
 const nameCellSchema = singleLineSchema.pipe(nameSchema);
+const emailCellSchema = z
+  .string()
+  .transform((text) => text.replace(PASTED_ADDRESS, '$1$2'))
+  .pipe(emailSchema);
 const listCellSchema = createTextSchema(30_000);
 
 const roleCellSchema = createKeywordSchema<Role>(
@@ -37,11 +43,14 @@ const roleCellSchema = createKeywordSchema<Role>(
     worker: 'worker',
     employee: 'worker',
     staff: 'worker',
+    // In Deputy and When I Work a supervisor has less access than a Manager has here.
+    supervisor: 'worker',
     manager: 'manager',
     locationmanager: 'manager',
     admin: 'admin',
     administrator: 'admin',
     systemadministrator: 'admin',
+    accountholder: 'admin',
   },
   'Use Worker, Manager or Admin, or match this column to Jobs',
 );
@@ -76,7 +85,7 @@ export const MEMBER_FIELDS = {
   email: {
     label: 'Email',
     aliases: ['Email address'],
-    schema: emailSchema,
+    schema: emailCellSchema,
     isRequired: true,
   },
   phone: {
@@ -100,6 +109,9 @@ export const MEMBER_FIELDS = {
       'Job',
       'Positions',
       'Position',
+      'Roles',
+      'Default role',
+      'Job role',
       'Job title',
       'Job codes',
       'Job code',
@@ -112,6 +124,7 @@ export const MEMBER_FIELDS = {
     aliases: [
       'Location',
       'Main location',
+      'Default location',
       'Other locations',
       'Schedules',
       'Schedule',

@@ -6,6 +6,7 @@ import { recordImportedChecks } from '../../documents/importedChecks';
 import { activateWorkers } from '../../members/activation';
 import { createMembers } from '../../members/creation';
 import { updateMembers } from '../../members/updates';
+import { saveInBatches } from '../batches';
 import { visitRows, type ImportPlan, type PlanInput } from '../planner';
 import { loadResolvers } from '../references';
 import type { MemberFields } from './fields';
@@ -20,10 +21,11 @@ import { loadComplianceTypes, selectStoredMembers } from './queries';
 
 async function saveMembers(
   context: MemberContext,
-  creations: PlannedCreation[],
-  updates: PlannedUpdate[],
+  changes: (PlannedCreation | PlannedUpdate)[],
   shouldActivate: boolean,
 ): Promise<void> {
+  const creations = changes.filter((change) => change.type === 'creation');
+  const updates = changes.filter((change) => change.type === 'update');
   await updateMembers(
     context,
     updates.map(({ member }) => member),
@@ -65,23 +67,24 @@ export async function planMemberImport(
     members.map((member) => [member.email, member]),
   );
 
-  const creations: PlannedCreation[] = [];
-  const updates: PlannedUpdate[] = [];
+  const changes: (PlannedCreation | PlannedUpdate)[] = [];
   await visitRows(rows, (row) => {
     const { email } = row.values;
     if (!email || !report.registerUniqueKey(row.rowNumber, email, email))
       return;
     const member = membersByEmail.get(email);
     if (!member) {
-      creations.push(planCreation(rowContext, row, email));
+      changes.push(planCreation(rowContext, row, email));
       return;
     }
     const update = planUpdate(rowContext, row, member);
-    if (update) updates.push(update);
+    if (update) changes.push(update);
   });
 
   return {
     applyChanges: () =>
-      saveMembers(context, creations, updates, options.activate ?? false),
+      saveInBatches(context, changes, (batch) =>
+        saveMembers(context, batch, options.activate ?? false),
+      ),
   };
 }

@@ -16,11 +16,13 @@ export interface RowContext extends CheckContext {
 }
 
 export interface PlannedCreation {
+  type: 'creation';
   member: NewMember;
   checks: PlannedCheck[];
 }
 
 export interface PlannedUpdate {
+  type: 'update';
   member: Partial<NewMember> & { id: string };
   checks: PlannedCheck[];
 }
@@ -91,6 +93,7 @@ export function planCreation(
   const jobIds = jobs.map((job) => job.id);
   const locationIds = locations.map((location) => location.id);
   return {
+    type: 'creation',
     member: {
       email,
       role,
@@ -164,6 +167,7 @@ export function planUpdate(
   report.addExistingRecord(rowNumber, member.displayName, changes);
   if (changes.length === 0) return null;
   return {
+    type: 'update',
     member: {
       id: member.id,
       ...differences,

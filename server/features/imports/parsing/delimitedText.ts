@@ -9,6 +9,8 @@ import {
 import { hasContent, toTextCell, type Sheet, type SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t'];
+// Exports write ="007" to stop Excel dropping the zeros.
+const TEXT_FORMULA = /^="([^"]*)"$/;
 
 interface TextRow extends SheetRow {
   hasUnmatchedQuote: boolean;
@@ -44,7 +46,7 @@ function parseRows(
       rowNumber += 1;
       const row = {
         rowNumber,
-        cells: data.map(toTextCell),
+        cells: data.map((cell) => toTextCell(cell.replace(TEXT_FORMULA, '$1'))),
         hasUnmatchedQuote: errors.length > 0,
       };
       if (hasContent(row)) rows.push(row);

@@ -81,6 +81,33 @@ describe('text files', () => {
     expect(rows.map((row) => row.values)).toEqual([EXPECTED_VALUES]);
   });
 
+  test.each(['="0042"', '"=""0042"""', "'0042"])(
+    'the payroll id %s reads as a spreadsheet shows it',
+    async (cell) => {
+      const { rows } = await parsePeople([
+        'Email,Payroll ID',
+        `ann@example.test,${cell}`,
+      ]);
+      expect(rows[0]?.values.payrollId).toBe('0042');
+    },
+  );
+
+  test.each(['Ann Lee <ann@example.test>', 'mailto:ann@example.test'])(
+    'the pasted address %s is read',
+    async (cell) => {
+      const { rows } = await parsePeople(['Email', cell]);
+      expect(rows[0]?.values.email).toBe('ann@example.test');
+    },
+  );
+
+  test('a supervisor is read as a worker', async () => {
+    const { rows } = await parsePeople([
+      'Email,Role',
+      'ann@example.test,Supervisor',
+    ]);
+    expect(rows[0]?.values.role).toBe('worker');
+  });
+
   test('a row number counts titles and empty rows, but not line breaks in a cell', async () => {
     const { problems } = await parsePeople([
       'Staff',
@@ -227,6 +254,10 @@ describe('column matching', () => {
       'locations',
       'payrollId',
     ]);
+  });
+
+  test("RotaCloud's Roles are jobs, while Role is the level of access", async () => {
+    expect(await listMatchedFields('Roles,Role')).toEqual(['jobs', 'role']);
   });
 
   test('of two columns for one field, the more specific wins', async () => {

@@ -1,4 +1,4 @@
-import { getRequired } from '@rotaloom/core/collections';
+import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import { MAX_SHIFTS_PER_ROTA } from '@rotaloom/core/contract/rotas';
 import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
 import type { Pricing } from '@rotaloom/core/rules/payTerms';
@@ -7,11 +7,13 @@ import { getWeekStart, type Instant } from '@rotaloom/core/rules/time';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../../platform/actions/context';
 import { lockStructureShared } from '../../../platform/actions/structureLock';
+import { ApiError } from '../../../platform/errors';
 import { loadPricing } from '../../pricing/loadPricing';
 import { ensureRotas } from '../../rotas/createRotas';
 import { insertShifts, type NewShift } from '../../shifts/insertShifts';
-import { updateShifts } from '../../shifts/updateShifts';
+import { planShiftEdits, updateShifts } from '../../shifts/updateShifts';
 import { findJobError } from '../../shifts/validation';
+import { saveInBatches } from '../batches';
 import { describeDifferences, pickDifferences } from '../differences';
 import { visitRows, type ImportPlan, type PlanInput } from '../planner';
 import { loadResolvers } from '../references';
@@ -33,7 +35,7 @@ interface PlanState {
   pricing: Pricing;
   shiftCountsByRota: Map<string, number>;
   newShifts: Omit<NewShift, 'rotaId'>[];
-  edits: { shiftId: string; changes: ShiftChanges }[];
+  edits: { rowNumber: number; shiftId: string; changes: ShiftChanges }[];
 }
 
 function describeRow({ job, location, timing }: ResolvedRow): string {
@@ -43,9 +45,10 @@ function describeRow({ job, location, timing }: ResolvedRow): string {
 function planCreation(
   { report, pricing, shiftCountsByRota, newShifts }: PlanState,
   row: ResolvedRow,
+  defaultHeadcount: number,
 ): void {
   const { rowNumber, job, location, timing } = row;
-  const { headcount = 1, breakMinutes = 0, notes } = row.values;
+  const { headcount = defaultHeadcount, breakMinutes = 0, notes } = row.values;
   const shift = {
     ...toShiftIdentity(row),
     date: timing.date,
@@ -116,10 +119,44 @@ function planEdit(
   const changes = describeDifferences(SHIFT_FIELDS, shift, differences);
   if (changes.length > 0)
     edits.push({
+      rowNumber,
       shiftId: shift.id,
       changes: { ...differences, reconfirm: true },
     });
   report.addExistingRecord(rowNumber, describeRow(row), changes);
+}
+
+/** Reports what would make saving fail, such as an assignee whom a shorter break takes past their cap. */
+async function validateEdits(
+  context: MemberContext,
+  { report, edits }: PlanState,
+): Promise<void> {
+  const validEdits = edits.filter((edit) => !report.hasProblem(edit.rowNumber));
+  if (validEdits.length === 0) return;
+  try {
+    await planShiftEdits(context, validEdits);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const edit = edits.find(
+      ({ shiftId }) => shiftId === error.extensions.shiftId,
+    );
+    if (!edit) throw error;
+    report.addProblem(edit.rowNumber, error.message);
+  }
+}
+
+/** Other rota products export one row for each person and no headcount, so there equal rows are one shift. */
+function groupRowsByShift(
+  rows: ResolvedRow[],
+  report: ImportReport,
+): ResolvedRow[][] {
+  if (report.hasColumn('headcount')) return rows.map((row) => [row]);
+  const groups = groupByKey(
+    rows,
+    (row) =>
+      `${toShiftKey(toShiftIdentity(row))} ${row.values.breakMinutes} ${row.values.notes}`,
+  );
+  return [...groups.values()];
 }
 
 async function saveShifts(
@@ -132,13 +169,15 @@ async function saveShifts(
   );
   const rotas = await ensureRotas(context, [...firstShiftsByRota.values()]);
   const rotaIdsByKey = new Map(rotas.map((rota) => [toRotaKey(rota), rota.id]));
-  await insertShifts(
-    context,
-    newShifts.map((shift) => ({
-      ...shift,
-      rotaId: getRequired(rotaIdsByKey, toRotaKey(shift)),
-    })),
-  );
+  await saveInBatches(context, newShifts, async (batch) => {
+    await insertShifts(
+      context,
+      batch.map((shift) => ({
+        ...shift,
+        rotaId: getRequired(rotaIdsByKey, toRotaKey(shift)),
+      })),
+    );
+  });
 }
 
 export async function planShiftImport(
@@ -160,7 +199,9 @@ export async function planShiftImport(
     edits: [],
   };
 
-  await visitRows(resolvedRows, (row) => {
+  await visitRows(groupRowsByShift(resolvedRows, report), (equalRows) => {
+    const [row] = equalRows;
+    if (!row) return;
     const timingError = findTimingError({
       ...row.timing,
       breakMinutes: row.values.breakMinutes ?? 0,
@@ -178,8 +219,9 @@ export async function planShiftImport(
     )
       return;
     if (shift) planEdit(state, row, shift);
-    else planCreation(state, row);
+    else planCreation(state, row, equalRows.length);
   });
+  await validateEdits(context, state);
 
   return { applyChanges: () => saveShifts(context, state) };
 }
