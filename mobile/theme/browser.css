@@ -18,14 +18,24 @@
   min-width: 0;
 }
 
+/* The inner ring keeps the outline visible on a blue or red fill. */
 :root :focus-visible {
   outline: 2px solid var(--color-info-text);
   outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px var(--color-card);
 }
 
 /* The frame around a text input shows its focus. */
 :root :is(input:not([type='checkbox']), textarea):focus-visible {
   outline: none;
+  box-shadow: none;
+}
+
+/* react-native-web's font stack, which these plain DOM inputs do not inherit. */
+input:is([type='date'], [type='time']) {
+  font-family:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial,
+    sans-serif;
 }
 
 /* Vendor prefixing turns Tailwind's placeholder reset into a grey colour on the empty input itself. */

@@ -1,24 +1,15 @@
 import { expect } from '@playwright/test';
 import { weekOverviewEndpoints } from '@rotaloom/core/contract/weekOverview';
-import {
-  addDays,
-  getLocalDate,
-  getWeekStart,
-  toInstant,
-} from '@rotaloom/core/rules/time';
-import { DEMO_TIME_ZONE } from '@rotaloom/dev/demo/context';
 import { openApp } from './appSession';
 import { test } from './demoFixture';
+import { getDraftWeekStart } from './demoRoutes';
 
 test("an Admin fills and publishes the demo agency's draft week", async ({
   page,
   demo,
 }) => {
   const admin = await demo.signIn('admin');
-  const weekStart = addDays(
-    getWeekStart(getLocalDate(toInstant(Date.now()), DEMO_TIME_ZONE)),
-    14,
-  );
+  const weekStart = getDraftWeekStart();
 
   await openApp(page, admin, `/app/auto-fill?weekStart=${weekStart}`);
   await page.getByRole('button', { name: 'Preview a plan' }).click();

@@ -7,12 +7,15 @@ import {
   openServices,
 } from '@rotaloom/server/platform/services';
 import { parseSettings } from '@rotaloom/server/platform/settings';
-import { createUser, type TestUser } from '../support/agency';
+import {
+  createUser,
+  type ServerHandle,
+  type TestUser,
+} from '../support/agency';
 import { createEnvironment } from '../support/environment';
 import { startServerProcess } from '../support/serverProcess';
 
-interface DemoServer {
-  url: string;
+interface DemoServer extends ServerHandle {
   signIn(login: keyof typeof DEMO_LOGINS): Promise<TestUser>;
 }
 
@@ -34,6 +37,7 @@ export const test = base.extend<object, { demo: DemoServer }>({
         .executeTakeFirstOrThrow();
       await use({
         url,
+        services,
         signIn: (login) =>
           createUser({ url, services }, DEMO_LOGINS[login], organisation.id),
       });

@@ -36,7 +36,7 @@ export function SignInScreen(): ReactNode {
               Rotaloom
             </Text>
             <Text variant="lead" color="muted" className="text-center">
-              Your shifts, documents and pay in one place
+              Shifts, documents and pay in one place
             </Text>
           </View>
           {hasSessionExpired && !isCodeSent && (

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import {
   Card,
   DetailRow,
-  FloatingButton,
   PagedList,
   Screen,
   SearchBox,
@@ -54,7 +53,7 @@ export function ClientsScreen(): ReactNode {
               onChange={setSearch}
             />
           }
-          floating={<FloatingButton icon="plus" {...addAction} />}
+          addAction={addAction}
         >
           <PagedList
             query={clients}

@@ -5,11 +5,9 @@ import {
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import {
-  Card,
   DetailRow,
-  FloatingButton,
-  Icon,
   PagedList,
+  RowCard,
   Screen,
   Text,
 } from '@/components/common';
@@ -23,10 +21,9 @@ export function ComplianceTypesScreen(): ReactNode {
 
   function renderType(type: ComplianceType): ReactNode {
     return (
-      <Card
+      <RowCard
         tone="success"
         title={type.name}
-        trailing={<Icon name="chevron-right" color="muted" />}
         onPress={() => setEditedType(type)}
       >
         <DetailRow
@@ -44,22 +41,15 @@ export function ComplianceTypesScreen(): ReactNode {
         {type.cannotBeOverridden && (
           <DetailRow icon="lock" text="Cannot be overridden" tone="info" />
         )}
-      </Card>
+      </RowCard>
     );
   }
 
   return (
     <Screen
       title="Compliance types"
-      width="narrow"
       scroll={false}
-      floating={
-        <FloatingButton
-          icon="plus"
-          label="Add compliance type"
-          onPress={newTypeSheet.open}
-        />
-      }
+      addAction={{ label: 'Add compliance type', onPress: newTypeSheet.open }}
     >
       <PagedList
         query={types}

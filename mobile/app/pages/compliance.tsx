@@ -11,7 +11,6 @@ import { useState, type ReactNode } from 'react';
 import {
   Figure,
   FilterPill,
-  FloatingButton,
   Grid,
   PillRow,
   PillTabs,
@@ -109,13 +108,7 @@ export function ComplianceScreen(): ReactNode {
         />
       }
       scroll={false}
-      floating={
-        <FloatingButton
-          icon="plus"
-          label="Ask for a document"
-          onPress={requestSheet.open}
-        />
-      }
+      addAction={{ label: 'Ask for a document', onPress: requestSheet.open }}
       toolbar={
         <PillTabs
           value={tab}

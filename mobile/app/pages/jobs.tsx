@@ -1,12 +1,6 @@
 import { jobEndpoints, type Job } from '@rotaloom/core/contract/jobs';
 import { useState, type ReactNode } from 'react';
-import {
-  Button,
-  EmptyState,
-  QueryView,
-  Screen,
-  SearchBox,
-} from '@/components/common';
+import { EmptyState, QueryView, Screen, SearchBox } from '@/components/common';
 import { TransferButton } from '@/components/exports/TransferButton';
 import { JobSheet } from '@/components/jobs/JobSheet';
 import { JobTreeList } from '@/components/jobs/JobTreeList';
@@ -46,18 +40,10 @@ export function JobsScreen(): ReactNode {
   return (
     <Screen
       title="Job structure"
+      width="narrow"
       scroll={false}
-      action={
-        <>
-          <TransferButton kind="jobs" />
-          <Button
-            label="Add"
-            accessibilityLabel="Add job"
-            size="small"
-            onPress={() => setSheet({})}
-          />
-        </>
-      }
+      action={<TransferButton kind="jobs" />}
+      addAction={{ label: 'Add job', onPress: () => setSheet({}) }}
       toolbar={
         jobs.length > 0 && (
           <SearchBox label="Search jobs" value={search} onChange={setSearch} />

@@ -4,7 +4,6 @@ import {
 } from '@rotaloom/core/contract/locations';
 import { useState, type ReactNode } from 'react';
 import {
-  Button,
   PagedList,
   PillTabs,
   Screen,
@@ -58,19 +57,9 @@ export function LocationsScreen(): ReactNode {
   return (
     <Screen
       title="Locations"
-      width="narrow"
       scroll={false}
-      action={
-        <>
-          <TransferButton kind="locations" />
-          <Button
-            label="Add"
-            accessibilityLabel="Add location"
-            size="small"
-            onPress={() => setSheet({})}
-          />
-        </>
-      }
+      action={<TransferButton kind="locations" />}
+      addAction={{ label: 'Add location', onPress: () => setSheet({}) }}
       toolbar={
         <>
           <SearchBox

@@ -3,7 +3,6 @@ import type { RunKind } from '@rotaloom/core/rules/settlement';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import {
-  Button,
   Card,
   DetailRow,
   PagedList,
@@ -46,15 +45,7 @@ function RunsScreen({ kind }: { kind: RunKind }): ReactNode {
         <Screen
           title={text.listTitle}
           scroll={false}
-          action={
-            <Button
-              label="New"
-              icon="plus"
-              size="small"
-              accessibilityLabel={text.newTitle}
-              onPress={newRunSheet.open}
-            />
-          }
+          addAction={{ label: text.newTitle, onPress: newRunSheet.open }}
         >
           <PagedList
             query={runs}

@@ -1,12 +1,8 @@
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { siteRuleEndpoints } from '@rotaloom/core/contract/siteRules';
 import type { ReactNode } from 'react';
-import {
-  EmptyState,
-  QueryView,
-  Screen,
-  SelectInput,
-} from '@/components/common';
+import { QueryView, Screen, SelectInput } from '@/components/common';
+import { NoLocationState } from '@/components/locations/NoLocationState';
 import { LocationBars } from '@/components/siteRules/LocationBars';
 import { RequiredTypes } from '@/components/siteRules/RequiredTypes';
 import {
@@ -59,11 +55,7 @@ export function SiteRulesScreen(): ReactNode {
               <LocationRules locationId={locationId} />
             </>
           ) : (
-            <EmptyState
-              icon="map-pin"
-              title="No locations yet"
-              message="Once you have a location, it can require more documents or bar a worker."
-            />
+            <NoLocationState />
           )
         }
       </QueryView>

@@ -9,11 +9,10 @@ import { useState, type ReactNode } from 'react';
 import {
   Button,
   ButtonRow,
-  Card,
   DetailRow,
   EmptyState,
-  FloatingButton,
   QueryView,
+  RowCard,
   Screen,
 } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
@@ -43,7 +42,7 @@ function PatternList({ template }: { template: Template }): ReactNode {
   return (
     <>
       {toPatterns(template.slots).map((pattern) => (
-        <Card
+        <RowCard
           key={getPatternKey(pattern)}
           tone="info"
           title={`${pattern.start}–${pattern.end}`}
@@ -66,7 +65,7 @@ function PatternList({ template }: { template: Template }): ReactNode {
             icon="calendar"
             text={describeWeekdays(pattern.weekdays)}
           />
-        </Card>
+        </RowCard>
       ))}
       {editedPattern && (
         <SlotPatternSheet
@@ -137,17 +136,9 @@ export function TemplateDetailScreen(): ReactNode {
         query.data &&
         `${query.data.locationName} · ${describeSlots(query.data.slots)}`
       }
-      width="narrow"
       onRefresh={query.refetch}
-      floating={
-        query.data && (
-          <FloatingButton
-            icon="plus"
-            label="Add shift"
-            onPress={addSheet.open}
-          />
-        )
-      }
+      addAction={query.data && { label: 'Add shift', onPress: addSheet.open }}
+      footer={query.data && <TemplateActions template={query.data} />}
     >
       <QueryView query={query}>
         {(template) => (
@@ -164,7 +155,6 @@ export function TemplateDetailScreen(): ReactNode {
               />
             )}
             <PatternList template={template} />
-            <TemplateActions template={template} />
             {addSheet.isOpen && (
               <SlotPatternSheet template={template} onClose={addSheet.close} />
             )}

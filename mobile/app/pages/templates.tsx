@@ -1,12 +1,11 @@
 import { templateEndpoints } from '@rotaloom/core/contract/templates';
 import { useState, type ReactNode } from 'react';
 import {
-  Card,
   DetailRow,
   FilterPill,
-  FloatingButton,
   PagedList,
   PillRow,
+  RowCard,
   Screen,
 } from '@/components/common';
 import { NewTemplateSheet } from '@/components/templates/NewTemplateSheet';
@@ -26,7 +25,6 @@ export function TemplatesScreen(): ReactNode {
   return (
     <Screen
       title="Templates"
-      width="narrow"
       scroll={false}
       toolbar={
         locationOptions.length > 1 && (
@@ -41,22 +39,20 @@ export function TemplatesScreen(): ReactNode {
           </PillRow>
         )
       }
-      floating={
-        <FloatingButton icon="plus" label="New template" onPress={sheet.open} />
-      }
+      addAction={{ label: 'New template', onPress: sheet.open }}
     >
       <PagedList
         query={templates}
         getKey={({ id }) => id}
         renderItem={({ id, name, locationName, slots }) => (
-          <Card
+          <RowCard
             tone="info"
             title={name}
             onPress={() => navigate('TemplateDetail', { templateId: id })}
           >
             <DetailRow icon="map-pin" text={locationName} />
             <DetailRow icon="calendar" text={describeSlots(slots)} />
-          </Card>
+          </RowCard>
         )}
         empty={{
           icon: 'layout',

@@ -1,7 +1,10 @@
 import { timeOffEndpoints } from '@rotaloom/core/contract/timeOff';
 import type { ReactNode } from 'react';
-import { FloatingButton, PagedList, Screen } from '@/components/common';
-import { CancelTimeOffButton } from '@/components/timeOff/CancelTimeOffButton';
+import { PagedList, Screen } from '@/components/common';
+import {
+  CancelTimeOffButton,
+  useCanCancelTimeOff,
+} from '@/components/timeOff/CancelTimeOffButton';
 import { TimeOffCard } from '@/components/timeOff/TimeOffCard';
 import { TimeOffSheet } from '@/components/timeOff/TimeOffSheet';
 import { useDisclosure, useMembership, usePagedQuery } from '@/hooks';
@@ -40,17 +43,14 @@ function TimeOffListScreen({
   const records = usePagedQuery(timeOffEndpoints.list, { query: { view } });
   const sheet = useDisclosure();
   const createAction = { label: createLabel, onPress: sheet.open };
+  const canCancel = useCanCancelTimeOff();
   const isTeam = view === 'team';
   return (
     <Screen
       title={title}
-      width="narrow"
+      width={isTeam ? 'regular' : 'narrow'}
       scroll={false}
-      floating={
-        records.items.length > 0 && (
-          <FloatingButton icon="plus" {...createAction} />
-        )
-      }
+      addAction={records.items.length > 0 ? createAction : undefined}
     >
       <PagedList
         query={records}
@@ -59,9 +59,13 @@ function TimeOffListScreen({
           from > getToday(timeZone) ? 'Coming up' : startedHeading
         }
         renderItem={(timeOff) => (
-          <TimeOffCard timeOff={timeOff} showMember={isTeam}>
-            <CancelTimeOffButton timeOff={timeOff} />
-          </TimeOffCard>
+          <TimeOffCard
+            timeOff={timeOff}
+            showMember={isTeam}
+            actions={
+              canCancel(timeOff) && <CancelTimeOffButton timeOff={timeOff} />
+            }
+          />
         )}
         empty={{ icon: 'sun', ...empty, action: createAction }}
       />

@@ -1,13 +1,7 @@
 import { upliftEndpoints, type Uplift } from '@rotaloom/core/contract/uplifts';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
-import {
-  Card,
-  DetailRow,
-  FloatingButton,
-  PagedList,
-  Screen,
-} from '@/components/common';
+import { DetailRow, PagedList, RowCard, Screen } from '@/components/common';
 import { RepriceHint } from '@/components/rates/RepriceHint';
 import { UpliftSheet } from '@/components/rates/UpliftSheet';
 import { useDisclosure, usePagedQuery } from '@/hooks';
@@ -38,7 +32,7 @@ function UpliftCard({
   const { name, multiplier, start, end, jobName, clientName, chargeable } =
     uplift;
   return (
-    <Card
+    <RowCard
       tone="accent"
       title={name}
       badge={{ label: `× ${multiplier}`, tone: 'accent' }}
@@ -55,7 +49,7 @@ function UpliftCard({
       {chargeable && (
         <DetailRow icon="file-text" text="Also raises the client’s charge" />
       )}
-    </Card>
+    </RowCard>
   );
 }
 
@@ -66,12 +60,7 @@ export function UpliftsScreen(): ReactNode {
   const addAction = { label: 'Add uplift', onPress: addSheet.open };
 
   return (
-    <Screen
-      title="Uplifts"
-      width="narrow"
-      scroll={false}
-      floating={<FloatingButton icon="plus" {...addAction} />}
-    >
+    <Screen title="Uplifts" scroll={false} addAction={addAction}>
       <PagedList
         query={uplifts}
         header={

@@ -5,7 +5,6 @@ import {
 import { useState, type ReactNode } from 'react';
 import {
   Checkbox,
-  EmptyState,
   Figure,
   Grid,
   QueryView,
@@ -13,6 +12,7 @@ import {
   VirtualList,
   WeekSwitcher,
 } from '@/components/common';
+import { NoLocationState } from '@/components/locations/NoLocationState';
 import { LocationWeekRow } from '@/components/weekOverview/LocationWeekRow';
 import {
   countFilled,
@@ -63,14 +63,7 @@ export function WeekOverviewScreen(): ReactNode {
   );
 
   function renderWeeks(weeks: LocationWeek[]): ReactNode {
-    if (weeks.length === 0)
-      return (
-        <EmptyState
-          icon="map-pin"
-          title="No locations"
-          message="Once an Admin has given you a location, its week shows here."
-        />
-      );
+    if (weeks.length === 0) return <NoLocationState />;
     return (
       <VirtualList
         items={weeks}

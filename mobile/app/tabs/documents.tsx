@@ -30,7 +30,8 @@ export function DocumentsScreen(): ReactNode {
   const documents = useMyDocuments();
   const isWide = useIsWide();
   const { navigate } = useAppNavigation();
-  const [selectedId, setSelectedId] = useState<string>();
+  const [chosenId, setChosenId] = useState<string>();
+  const selectedId = chosenId ?? sortByUrgency(documents.data ?? [])[0]?.id;
 
   function renderDocuments(items: DocumentAssignment[]): ReactNode {
     if (items.length === 0) {
@@ -50,7 +51,7 @@ export function DocumentsScreen(): ReactNode {
         actions={isUploadDue(document) && <UploadButton document={document} />}
         onPress={() =>
           isWide
-            ? setSelectedId(document.id)
+            ? setChosenId(document.id)
             : navigate('DocumentDetail', { documentId: document.id })
         }
       />
@@ -73,7 +74,7 @@ export function DocumentsScreen(): ReactNode {
           <DocumentDetail
             key={selectedId}
             documentId={selectedId}
-            onRemoved={() => setSelectedId(undefined)}
+            onRemoved={() => setChosenId(undefined)}
           />
         )
       }

@@ -2,36 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { EmptyState, QueryView, Screen } from '@/components/common';
+import { QueryView, Screen } from '@/components/common';
+import { NoLocationState } from '@/components/locations/NoLocationState';
 import { RotaBuilder } from '@/components/rota/RotaBuilder';
 import {
   RotaUndoContext,
   type UndoableChange,
 } from '@/components/rota/RotaUndoContext';
 import { ShiftSheet } from '@/components/rota/ShiftSheet';
-import { useAllPages, useAppNavigation, useHasAccess } from '@/hooks';
+import { useAllPages } from '@/hooks';
 import { useRotaSelection } from '@/hooks/useRotaSelection';
 
 /** From this window width the grid stays usable beside an open shift. */
 const MIN_DOCKING_WIDTH = 1200;
-
-function NoLocationState(): ReactNode {
-  const { navigate } = useAppNavigation();
-  return useHasAccess('admin') ? (
-    <EmptyState
-      icon="map-pin"
-      title="Add a location first"
-      message="Each location has its own rota for every week."
-      action={{ label: 'Add a location', onPress: () => navigate('Locations') }}
-    />
-  ) : (
-    <EmptyState
-      icon="map-pin"
-      title="No locations yet"
-      message="Ask an Admin to add the locations that you manage."
-    />
-  );
-}
 
 export function RotaScreen(): ReactNode {
   const { width } = useWindowDimensions();

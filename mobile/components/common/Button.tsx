@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { ColorToken } from '@/theme/tokens';
 import { joinClasses } from '@/utils/classNames';
 import { Icon, type IconName } from './Icon';
@@ -92,14 +93,21 @@ export function Button({
   );
 }
 
-/** Gives its buttons equal widths. The negative action goes first. */
+const MIN_BUTTON_WIDTH = 120;
+
+/** Gives its buttons equal widths, and stacks them for large text. The negative action goes first. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  const minWidth = MIN_BUTTON_WIDTH * useFontScale();
   return (
     <View className="flex-row flex-wrap gap-2">
       {Children.map(
         children,
         (child) =>
-          child && <View className="min-w-[120px] flex-1">{child}</View>,
+          child && (
+            <View className="flex-1" style={{ minWidth }}>
+              {child}
+            </View>
+          ),
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { Badge, type BadgeProps } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface CardProps extends PropsWithChildren {
+export interface CardProps extends PropsWithChildren {
   /** The colour of the left edge. Without it the card has none. */
   tone?: Tone;
   title?: string;
@@ -25,6 +25,22 @@ interface CardProps extends PropsWithChildren {
   accessibilityLabel?: string;
   className?: string;
   testID?: string;
+}
+
+export function CardTitle({
+  title,
+  titleNote,
+}: Pick<CardProps, 'title' | 'titleNote'>): ReactNode {
+  return (
+    <Text variant="title" className="flex-1">
+      {titleNote ? `${title} ` : title}
+      {titleNote ? (
+        <Text variant="caption" color="muted">
+          {titleNote}
+        </Text>
+      ) : null}
+    </Text>
+  );
 }
 
 export function Card({
@@ -52,12 +68,7 @@ export function Card({
       <View className={joinClasses('flex-1 gap-1.5', !leading && 'self-start')}>
         {title !== undefined && (
           <View className="flex-row items-start gap-2">
-            <Text variant="title" className="flex-1">
-              {title}
-              {titleNote ? (
-                <Text variant="caption" color="muted">{` ${titleNote}`}</Text>
-              ) : null}
-            </Text>
+            <CardTitle title={title} titleNote={titleNote} />
             {badge && (
               <View className="max-w-[55%]">
                 <Badge {...badge} />

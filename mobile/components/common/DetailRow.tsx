@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Tone } from '@/theme/tones';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,10 +12,15 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ icon, text, tone }: DetailRowProps): ReactNode {
+  const iconSize = 16 * useFontScale();
   return (
     <View className="flex-row gap-2">
       <View className="pt-0.5">
-        <Icon name={icon} size={16} color={tone ? `${tone}-text` : 'muted'} />
+        <Icon
+          name={icon}
+          size={iconSize}
+          color={tone ? `${tone}-text` : 'muted'}
+        />
       </View>
       <Text color={tone ?? 'muted'} className="shrink">
         {text}

@@ -11,6 +11,7 @@ const MAX_LARGE_VALUE_LENGTH = 5;
 interface FigureProps {
   value: string | number;
   label: string;
+  /** Not applied to a count of 0, which needs no attention. */
   tone?: Tone;
   /** Centred and without a card, as above the rota grid on a phone. */
   compact?: boolean;
@@ -35,7 +36,7 @@ export function Figure({
         <Text
           variant={fitsLargeText && !compact ? 'figure' : 'title'}
           weight="bold"
-          color={tone}
+          color={value === 0 ? 'neutral' : tone}
           numberOfLines={1}
           adjustsFontSizeToFit
         >

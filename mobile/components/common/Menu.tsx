@@ -45,6 +45,8 @@ interface MenuRowProps {
   leading?: ReactNode;
   /** A badge or value. It can be a control only when the row has no `onPress`. */
   trailing?: ReactNode;
+  /** Shows what `onPress` does, for a row that does not open a screen. */
+  actionIcon?: IconName;
   onPress?: () => void;
 }
 
@@ -55,6 +57,7 @@ export function MenuRow({
   tone = 'info',
   leading,
   trailing,
+  actionIcon = 'chevron-right',
   onPress,
 }: MenuRowProps): ReactNode {
   const className = 'min-h-14 flex-row items-center gap-3 bg-card px-4 py-3';
@@ -77,7 +80,7 @@ export function MenuRow({
         ) : null}
       </View>
       {trailing}
-      {onPress && <Icon name="chevron-right" color="muted" />}
+      {onPress && <Icon name={actionIcon} color="muted" />}
     </>
   );
   return onPress ? (

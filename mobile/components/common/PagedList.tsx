@@ -44,7 +44,7 @@ export function VirtualList<Item>({
   onEndReached,
   onRefresh,
 }: VirtualListProps<Item>): ReactNode {
-  const { width, bottomPadding } = use(ContentLayoutContext);
+  const { width, topPadding, bottomPadding } = use(ContentLayoutContext);
   const refreshControl = useRefreshControl(onRefresh);
   const columnClassName = WIDTH_CLASSES[width];
 
@@ -83,11 +83,8 @@ export function VirtualList<Item>({
       )}
       ListHeaderComponent={
         <View
-          className={joinClasses(
-            'gap-3 pt-2',
-            columnClassName,
-            !!header && 'pb-3',
-          )}
+          className={joinClasses('gap-3', columnClassName, !!header && 'pb-3')}
+          style={{ paddingTop: topPadding }}
         >
           {header}
         </View>

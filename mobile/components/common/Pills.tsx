@@ -59,15 +59,15 @@ export function Pill({
   );
 }
 
-/** A row of pills that scrolls sideways when it overflows. */
+/** A row of pills that scrolls sideways, across the gutters, when it overflows. */
 export function PillRow({ children }: PropsWithChildren): ReactNode {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="shrink-0 grow-0"
-      contentContainerClassName="gap-2"
+      className="-mx-5 shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-5"
     >
       {children}
     </ScrollView>

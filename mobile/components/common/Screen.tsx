@@ -7,7 +7,9 @@ import { ScreenKindContext } from '@/contexts/ScreenKindContext';
 import { useIsWide } from '@/hooks/useIsWide';
 import { GUTTER } from '@/theme/tokens';
 import { joinClasses } from '@/utils/classNames';
+import { Button, type Action } from './Button';
 import { ContentLayoutContext, WIDTH_CLASSES } from './contentLayout';
+import { FloatingButton } from './IconButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SyncStatus } from './SyncStatus';
 import { useRefreshControl } from './useRefreshControl';
@@ -19,7 +21,8 @@ export interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   toolbar?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  floating?: ReactNode;
+  /** A floating plus button on a phone, and a labelled button in a wide window's header. */
+  addAction?: Action;
   /** Pass false when the child scrolls itself. It then fills the screen without a gutter. */
   scroll?: boolean;
   onRefresh?: () => Promise<unknown>;
@@ -29,7 +32,8 @@ export interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
 export function Screen({
   toolbar,
   footer,
-  floating,
+  action,
+  addAction,
   scroll = true,
   onRefresh,
   width = 'regular',
@@ -43,13 +47,25 @@ export function Screen({
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
   const showsSyncStatus = use(QueueContext) !== null && kind !== 'pane';
 
+  const floatingAction = isWide ? undefined : addAction;
+  const headerAction =
+    isWide && addAction ? (
+      <>
+        {action}
+        <Button size="small" icon="plus" {...addAction} />
+      </>
+    ) : (
+      action
+    );
+
+  const topPadding = toolbar ? 8 : 16;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const bottomMargin = GUTTER + (footer ? 0 : bottomInset);
   const bottomPadding =
-    bottomMargin + (floating ? FLOATING_BUTTON_CLEARANCE : 0);
+    bottomMargin + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0);
   const layout = useMemo(
-    () => ({ width, bottomPadding }),
-    [width, bottomPadding],
+    () => ({ width, topPadding, bottomPadding }),
+    [width, topPadding, bottomPadding],
   );
   const columnClassName = WIDTH_CLASSES[width];
 
@@ -62,7 +78,7 @@ export function Screen({
       }}
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <ScreenHeader width={width} {...headerProps} />
+        <ScreenHeader width={width} action={headerAction} {...headerProps} />
         {showsSyncStatus && <SyncStatus className={columnClassName} />}
         {toolbar ? (
           <View className={joinClasses('gap-2 pb-1 pt-3', columnClassName)}>
@@ -75,9 +91,12 @@ export function Screen({
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 refreshControl={refreshControl}
-                contentContainerStyle={{ paddingBottom: bottomPadding }}
+                contentContainerStyle={{
+                  paddingTop: topPadding,
+                  paddingBottom: bottomPadding,
+                }}
               >
-                <View className={joinClasses('gap-3 pt-4', columnClassName)}>
+                <View className={joinClasses('gap-3', columnClassName)}>
                   {children}
                 </View>
               </ScrollView>
@@ -85,19 +104,28 @@ export function Screen({
               children
             )}
           </ContentLayoutContext>
-          {floating ? (
+          {floatingAction && (
             <View className="absolute right-5" style={{ bottom: bottomMargin }}>
-              {floating}
+              <FloatingButton icon="plus" {...floatingAction} />
             </View>
-          ) : null}
+          )}
         </View>
         {footer ? (
           <View
             className="border-t border-border bg-card"
             style={{ paddingBottom: bottomInset }}
           >
-            <View className={joinClasses('gap-2 py-3', columnClassName)}>
-              {footer}
+            <View className={columnClassName}>
+              <View
+                className={joinClasses(
+                  'w-full gap-2 self-end py-3',
+                  width === 'narrow'
+                    ? 'wide:max-w-[400px]'
+                    : 'wide:max-w-[600px]',
+                )}
+              >
+                {footer}
+              </View>
             </View>
           </View>
         ) : null}

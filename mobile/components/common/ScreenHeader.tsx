@@ -39,6 +39,7 @@ export function ScreenHeader({
     <Text
       variant={isRoot ? rootVariant : 'header'}
       role="heading"
+      aria-level={1}
       numberOfLines={onTitlePress ? 1 : 2}
       className="shrink"
     >
@@ -53,16 +54,16 @@ export function ScreenHeader({
     >
       <View
         className={joinClasses(
-          'flex-row items-center gap-3',
+          'flex-row flex-wrap items-center gap-x-3 gap-y-1',
           WIDTH_CLASSES[width],
-          kind === 'page' ? 'py-2.5' : 'pt-5',
+          kind === 'page' ? 'py-2' : 'pt-[18px]',
         )}
       >
         {kind === 'page' && (
           <IconButton icon="arrow-left" label="Back" filled onPress={goBack} />
         )}
         {leading}
-        <View className="min-h-11 flex-1 justify-center">
+        <View className="min-h-12 min-w-28 flex-1 justify-center">
           {onTitlePress ? (
             <Touchable
               onPress={() => onTitlePress()}
@@ -85,7 +86,7 @@ export function ScreenHeader({
           ) : null}
         </View>
         {action ? (
-          <View className="flex-row items-center gap-2">{action}</View>
+          <View className="ml-auto flex-row items-center gap-2">{action}</View>
         ) : null}
       </View>
     </View>

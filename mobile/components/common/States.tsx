@@ -36,7 +36,7 @@ export function EmptyState({
       >
         {title}
       </Text>
-      <Text color="muted" className="max-w-xs text-center">
+      <Text color="muted" className="max-w-xs text-center web:text-balance">
         {message}
       </Text>
       {action && <Button {...action} className="mt-3 min-w-[140px]" />}

@@ -3,6 +3,7 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
+import { MAX_FONT_SCALE } from '@/hooks/useFontScale';
 import { joinClasses } from '@/utils/classNames';
 
 const WEIGHT_CLASSES = {
@@ -41,6 +42,15 @@ const COLOR_CLASSES = {
   neutral: 'text-neutral-text',
 };
 
+/** Large variants grow less, as the systems' own titles do, so that a word still fits on a line. */
+const MAX_SCALES_BY_VARIANT: Partial<Record<keyof typeof VARIANTS, number>> = {
+  section: 1.8,
+  header: 1.4,
+  figure: 1.3,
+  display: 1.2,
+  hero: 1.2,
+};
+
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface TextProps extends NativeTextProps {
@@ -60,7 +70,7 @@ export function Text({
   const style = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       className={joinClasses(
         style.size,
         WEIGHT_CLASSES[weight ?? style.weight],

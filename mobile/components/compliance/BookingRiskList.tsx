@@ -9,9 +9,9 @@ import type { ReactNode } from 'react';
 import {
   Button,
   ButtonRow,
-  Card,
   DetailRow,
   PagedList,
+  RowCard,
 } from '@/components/common';
 import { useAppNavigation, usePagedQuery } from '@/hooks';
 import { formatDayHeading, formatTimeRange } from '@/utils/format';
@@ -21,7 +21,7 @@ function BookingRiskCard({ risk }: { risk: BookingRisk }): ReactNode {
   const { memberId, locationId, shiftId, timeZone } = risk;
   const weekStart = getWeekStart(getLocalDate(risk.start, timeZone));
   return (
-    <Card
+    <RowCard
       tone="danger"
       title={risk.memberName}
       actions={
@@ -51,7 +51,7 @@ function BookingRiskCard({ risk }: { risk: BookingRisk }): ReactNode {
         icon="map-pin"
         text={`${risk.locationName} · ${risk.jobName}`}
       />
-    </Card>
+    </RowCard>
   );
 }
 

@@ -31,6 +31,7 @@ export function DownloadRow<E extends Endpoint>({
       {...rowProps}
       subtitle={isPending ? 'Preparing the file…' : subtitle}
       trailing={isPending && <ActivityIndicator aria-label="Downloading" />}
+      actionIcon="download"
       onPress={startDownload}
     />
   );

@@ -2,7 +2,7 @@ import type { Location } from '@rotaloom/core/contract/locations';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Card, DetailRow } from '@/components/common';
+import { Button, DetailRow, RowCard } from '@/components/common';
 import { useAppNavigation } from '@/hooks';
 import { toTimeZoneOption } from '@/hooks/useRegionOptions';
 
@@ -32,7 +32,7 @@ export function LocationRow({
     { label: 'Edit', onPress: onEdit },
   ];
   return (
-    <Card
+    <RowCard
       tone={archived ? 'neutral' : 'info'}
       title={name}
       badge={archived ? { label: 'Archived', tone: 'neutral' } : undefined}
@@ -51,18 +51,20 @@ export function LocationRow({
         </View>
       }
     >
-      {addressText !== '' && <DetailRow icon="map-pin" text={addressText} />}
+      <>
+        {addressText !== '' && <DetailRow icon="map-pin" text={addressText} />}
+        {timeZone !== null && (
+          <DetailRow
+            icon="globe"
+            text={`${toTimeZoneOption(timeZone).label} time`}
+          />
+        )}
+      </>
       <DetailRow
         icon="users"
         text={describeCount(activeWorkerCount, 'active worker')}
       />
       {clientName !== null && <DetailRow icon="tag" text={clientName} />}
-      {timeZone !== null && (
-        <DetailRow
-          icon="globe"
-          text={`${toTimeZoneOption(timeZone).label} time`}
-        />
-      )}
-    </Card>
+    </RowCard>
   );
 }

@@ -8,10 +8,15 @@ import { Text } from '@/components/common/Text';
 import { useIsWide } from '@/hooks/useIsWide';
 import { GUTTER } from '@/theme/tokens';
 import { joinClasses } from '@/utils/classNames';
+import { DockedPanel } from './DockedPanel';
 import { ModalFrame } from './ModalFrame';
 
 const SIDE_PANEL_STYLE: ViewStyle = { width: 420, flex: 1 };
-const CONTENT_LAYOUT = { width: 'full', bottomPadding: GUTTER } as const;
+const CONTENT_LAYOUT = {
+  width: 'full',
+  topPadding: 8,
+  bottomPadding: GUTTER,
+} as const;
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -64,7 +69,11 @@ export function Sheet({
           <Text variant="header" role="heading" aria-level={2}>
             {title}
           </Text>
-          {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+          {subtitle ? (
+            <Text color="muted" className="pb-1.5">
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
         <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
       </View>
@@ -90,9 +99,9 @@ export function Sheet({
 
   if (docked && isWide)
     return (
-      <View role="dialog" aria-label={title} className="w-[380px]">
-        {panel}
-      </View>
+      <DockedPanel label={title} onClose={onClose}>
+        <View className="w-[380px] flex-1">{panel}</View>
+      </DockedPanel>
     );
 
   return (

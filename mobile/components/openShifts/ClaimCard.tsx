@@ -42,8 +42,8 @@ export function ClaimCard({
         </View>
         <View className="min-w-[240px] flex-1 flex-row gap-2">
           <Button
-            label="Turn down"
-            accessibilityLabel={`Turn down ${displayName}`}
+            label="Reject"
+            accessibilityLabel={`Reject ${displayName}`}
             variant="secondary"
             size="small"
             className="flex-1"

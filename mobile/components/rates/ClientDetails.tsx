@@ -115,10 +115,11 @@ export function ClientDetails({
       onRefresh={query.refetch}
       action={
         query.data && (
-          <IconButton
-            icon="edit-2"
-            label="Edit client"
-            filled
+          <Button
+            label="Edit"
+            accessibilityLabel="Edit client"
+            variant="tinted"
+            size="small"
             onPress={editSheet.open}
           />
         )

@@ -81,6 +81,8 @@ export function ReportCharts({ report }: { report: Report }): ReactNode {
             <Text
               variant="section"
               weight="bold"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               color={option === metric ? option.tone : 'foreground'}
             >
               {formatMetric(option, totals, currency)}

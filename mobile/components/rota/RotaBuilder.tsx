@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Button,
-  FloatingButton,
   IconButton,
   QueryView,
   Screen,
@@ -134,14 +133,10 @@ export function RotaBuilder({
           )}
         </View>
       }
-      floating={
-        !isWide && (
-          <FloatingButton
-            icon="plus"
-            label="Rota actions"
-            onPress={() => setModal({ name: 'menu' })}
-          />
-        )
+      addAction={
+        isWide
+          ? undefined
+          : { label: 'Rota actions', onPress: () => setModal({ name: 'menu' }) }
       }
     >
       <QueryView query={query}>

@@ -31,7 +31,7 @@ export function SwapButtons({
   const hasAgreed =
     memberId === swap.toMemberId &&
     (swap.status === 'pending_manager' || swap.returnShift !== null);
-  const rejectLabel = hasAgreed ? 'Withdraw' : 'Turn down';
+  const rejectLabel = hasAgreed ? 'Withdraw' : 'Decline';
 
   return (
     <>

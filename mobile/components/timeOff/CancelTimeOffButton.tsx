@@ -9,20 +9,24 @@ import { ConfirmDialog } from '@/components/modals';
 import { useApiMutation, useDisclosure, useMembership } from '@/hooks';
 import { formatDateRange, getToday } from '@/utils/format';
 
-/** Renders nothing if the user cannot cancel `timeOff`. */
+export function useCanCancelTimeOff(): (timeOff: TimeOff) => boolean {
+  const { memberId, role, timeZone } = useMembership();
+  return (timeOff) =>
+    canCancelTimeOff(timeOff, {
+      isManager: role === 'admin' || timeOff.memberId !== memberId,
+      today: getToday(timeZone),
+    });
+}
+
 export function CancelTimeOffButton({
   timeOff,
 }: {
   timeOff: TimeOff;
 }): ReactNode {
-  const { memberId, role, timeZone } = useMembership();
   const dialog = useDisclosure();
   const cancel = useApiMutation(timeOffEndpoints.cancel, {
     successMessage: 'Time off cancelled',
   });
-  const isManager = role === 'admin' || timeOff.memberId !== memberId;
-  if (!canCancelTimeOff(timeOff, { isManager, today: getToday(timeZone) }))
-    return null;
 
   const isPending = timeOff.status === 'pending';
   const label = isPending ? 'Withdraw request' : 'Cancel time off';
@@ -33,7 +37,6 @@ export function CancelTimeOffButton({
         label={label}
         variant="secondary"
         size="small"
-        className="mt-1.5 self-start"
         onPress={dialog.open}
       />
       {dialog.isOpen && (

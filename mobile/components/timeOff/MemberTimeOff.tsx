@@ -2,7 +2,10 @@ import { timeOffEndpoints } from '@rotaloom/core/contract/timeOff';
 import { useState, type ReactNode } from 'react';
 import { Button, QueryView, Section, Text } from '@/components/common';
 import { useAllPages, useDisclosure } from '@/hooks';
-import { CancelTimeOffButton } from './CancelTimeOffButton';
+import {
+  CancelTimeOffButton,
+  useCanCancelTimeOff,
+} from './CancelTimeOffButton';
 import { TimeOffCard } from './TimeOffCard';
 import { TimeOffSheet } from './TimeOffSheet';
 
@@ -12,6 +15,7 @@ const COLLAPSED_COUNT = 3;
 export function MemberTimeOff({ memberId }: { memberId: string }): ReactNode {
   const query = useAllPages(timeOffEndpoints.list, { query: { memberId } });
   const sheet = useDisclosure();
+  const canCancel = useCanCancelTimeOff();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Section
@@ -26,11 +30,16 @@ export function MemberTimeOff({ memberId }: { memberId: string }): ReactNode {
             )}
             {(isExpanded ? records : records.slice(0, COLLAPSED_COUNT)).map(
               (timeOff) => (
-                <TimeOffCard key={timeOff.id} timeOff={timeOff}>
-                  {timeOff.status === 'approved' && (
-                    <CancelTimeOffButton timeOff={timeOff} />
-                  )}
-                </TimeOffCard>
+                <TimeOffCard
+                  key={timeOff.id}
+                  timeOff={timeOff}
+                  actions={
+                    timeOff.status === 'approved' &&
+                    canCancel(timeOff) && (
+                      <CancelTimeOffButton timeOff={timeOff} />
+                    )
+                  }
+                />
               ),
             )}
             {!isExpanded && records.length > COLLAPSED_COUNT && (

@@ -3,7 +3,6 @@ import {
   type TimeOff,
 } from '@rotaloom/core/contract/timeOff';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button, ButtonRow, DetailRow, PagedList } from '@/components/common';
 import { ReasonDialog } from '@/components/modals';
 import {
@@ -25,12 +24,10 @@ function TimeOffApprovalCard({ timeOff }: { timeOff: TimeOff }): ReactNode {
     successMessage: 'Time off rejected',
   });
   return (
-    <TimeOffCard timeOff={timeOff} showMember>
-      {conflicts.length === 0 && (
-        <DetailRow icon="check" tone="success" text="No shifts on these days" />
-      )}
-      <ConflictNotice titlePrefix="Approving frees" conflicts={conflicts} />
-      <View className="mt-1.5 wide:w-80">
+    <TimeOffCard
+      timeOff={timeOff}
+      showMember
+      actions={
         <ButtonRow>
           <Button
             label="Reject"
@@ -49,7 +46,12 @@ function TimeOffApprovalCard({ timeOff }: { timeOff: TimeOff }): ReactNode {
             }
           />
         </ButtonRow>
-      </View>
+      }
+    >
+      {conflicts.length === 0 && (
+        <DetailRow icon="check" tone="success" text="No shifts on these days" />
+      )}
+      <ConflictNotice titlePrefix="Approving frees" conflicts={conflicts} />
       {rejectDialog.isOpen && (
         <ReasonDialog
           title="Reject this time off?"

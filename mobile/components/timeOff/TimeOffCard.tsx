@@ -2,7 +2,7 @@ import type { TimeOff } from '@rotaloom/core/contract/timeOff';
 import { countDaysBetween } from '@rotaloom/core/rules/time';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Card, DetailRow } from '@/components/common';
+import { Card, DetailRow, RowCard } from '@/components/common';
 import { ReasonQuote } from '@/components/documents/ReasonQuote';
 import { useMembership } from '@/hooks';
 import { formatDateRange, getToday } from '@/utils/format';
@@ -12,11 +12,13 @@ interface TimeOffCardProps extends PropsWithChildren {
   timeOff: TimeOff;
   /** For a list of several people, all with the same status. */
   showMember?: boolean;
+  actions: ReactNode;
 }
 
 export function TimeOffCard({
   timeOff,
   showMember,
+  actions,
   children,
 }: TimeOffCardProps): ReactNode {
   const { timeZone } = useMembership();
@@ -28,21 +30,25 @@ export function TimeOffCard({
     formatDateRange(from, to) +
     (getToday(timeZone).startsWith(year) ? '' : ` ${year}`);
   const length = describeCount(countDaysBetween(from, to) + 1, 'day');
+  const Container = showMember ? RowCard : Card;
   return (
-    <Card
+    <Container
       testID="time-off"
       tone={statusBadge.tone}
       title={showMember ? displayName : dates}
       badge={showMember ? kindBadge : statusBadge}
+      actions={actions}
     >
       {showMember ? (
         <DetailRow icon="calendar" text={`${dates} · ${length}`} />
       ) : (
         <DetailRow icon={icon} text={`${kindBadge.label} · ${length}`} />
       )}
-      {note && <DetailRow icon="message-square" text={note} />}
-      <ReasonQuote reason={reason} />
-      {children}
-    </Card>
+      <>
+        {note && <DetailRow icon="message-square" text={note} />}
+        <ReasonQuote reason={reason} />
+        {children}
+      </>
+    </Container>
   );
 }

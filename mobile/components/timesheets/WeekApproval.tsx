@@ -91,11 +91,11 @@ export function WeekApproval({ scope, totals }: WeekApprovalProps): ReactNode {
           compact={isCompact}
           label="To approve"
           value={pendingCount}
-          tone={pendingCount > 0 ? 'warning' : 'success'}
+          tone="warning"
         />
       </Grid>
       {matchingCount + plannedCount > 0 && (
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-2 wide:self-end">
           {plannedCount > 0 && (
             <Button
               label={`Review ${plannedCount} unclocked`}

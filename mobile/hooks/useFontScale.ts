@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+export const MAX_FONT_SCALE = 2;
+
+/** The factor by which the system's text size setting enlarges body text, from 1 to `MAX_FONT_SCALE`. */
+export function useFontScale(): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+}

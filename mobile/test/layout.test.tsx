@@ -1,0 +1,62 @@
+import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { createRegistry } from '@/app/navigation/registry';
+import { Grid, Screen, Text } from '@/components/common';
+import { SCREEN_PATHS } from '../../test/browser/screenPaths';
+import { renderScreen } from './renderScreen';
+
+function setWindow(width: number, fontScale = 1): void {
+  Dimensions.set({ window: { width, height: 800, scale: 1, fontScale } });
+}
+
+it('lists every registered route for the accessibility scan', () => {
+  const { tabs, pages } = createRegistry('admin');
+  const scannedPaths = Object.values(SCREEN_PATHS)
+    .flat()
+    .map((path) => path.split('?')[0]);
+
+  expect(new Set(scannedPaths)).toEqual(
+    new Set([...tabs, ...pages].map(({ path }) => path)),
+  );
+});
+
+it.each([
+  { width: 360, labelCount: 0 },
+  { width: 1440, labelCount: 1 },
+])(
+  'shows one add button with $labelCount visible labels at $width points',
+  async ({ width, labelCount }) => {
+    setWindow(width);
+    await renderScreen(
+      <Screen
+        title="Clients"
+        addAction={{ label: 'Add client', onPress: jest.fn() }}
+      />,
+    );
+
+    expect(
+      screen.getByRole('button', { name: 'Add client' }),
+    ).toBeOnTheScreen();
+    expect(screen.queryAllByText('Add client')).toHaveLength(labelCount);
+  },
+);
+
+it.each([
+  { fontScale: 0.8, width: '33.33%' },
+  { fontScale: 1, width: '33.33%' },
+  { fontScale: 1.5, width: '50%' },
+] as const)(
+  'makes a cell of a three-column grid $width wide at font scale $fontScale',
+  ({ fontScale, width }) => {
+    setWindow(360, fontScale);
+    render(
+      <Grid columns={3}>
+        <Text>Cell</Text>
+      </Grid>,
+    );
+
+    expect(screen.toJSON()).toMatchObject({
+      children: [{ props: { style: { width } } }],
+    });
+  },
+);
