@@ -109,3 +109,8 @@ export function addBooking(
 ): void {
   member.bookings.push({ ...shift, ...assignment, shiftId: shift.id });
 }
+
+/** Eligibility ignores the member's own assignment to the shift, so this is a separate check. */
+export function isAssigned(member: MemberFacts, shiftId: string): boolean {
+  return member.bookings.some((booking) => booking.shiftId === shiftId);
+}

@@ -133,7 +133,7 @@ export function toSnapshot(
 }
 
 /** The columns to write when an assignment is accepted, or null if the job has no rate. */
-export function takeSnapshot(
+export function createSnapshot(
   pricing: Pricing,
   shift: ShiftScope,
 ): AcceptedSnapshot | null {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildJobTree, type RatedJob } from './jobTree';
-import { takeSnapshot, type Pricing } from './payTerms';
+import { createSnapshot, type Pricing } from './payTerms';
 import { estimateOvertime, priceShift } from './shiftCost';
 import { addDays } from './time';
 
@@ -67,7 +67,7 @@ test('an accepted assignment keeps its snapshot while the rest take a rise', () 
   const shift = createShift(0);
   const accepted = {
     ...OFFERED,
-    ...takeSnapshot(createPricing(), shift),
+    ...createSnapshot(createPricing(), shift),
     status: 'accepted',
   };
   expect(priceShift(createPricing('13.00'), shift, [accepted]).cost).toBe(
@@ -79,7 +79,7 @@ test('the snapshot of a swapped-out assignment is ignored', () => {
   const shift = createShift(0);
   const swappedOut = {
     ...OFFERED,
-    ...takeSnapshot(createPricing(), shift),
+    ...createSnapshot(createPricing(), shift),
     status: 'swapped_out',
   };
   expect(priceShift(createPricing('13.00'), shift, [swappedOut]).cost).toBe(

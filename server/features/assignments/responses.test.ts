@@ -53,6 +53,19 @@ describe('accepting', () => {
     });
   });
 
+  test.each(['start', 'end'])(
+    'it is rejected if the worker saw another %s',
+    async (field) => {
+      const offer = await createOfferedAssignment(agency, worker);
+      const { start, end } = offer.shift;
+      const seen = { start, end, rate: '12.00', [field]: '2027-01-12T12:00Z' };
+      expect((await postAccept(offer, { seen })).body).toMatchObject({
+        code: 'terms_changed',
+        terms: { start, end },
+      });
+    },
+  );
+
   test('of two overlapping offers only one is accepted, even at the same moment', async () => {
     const offers = [
       await createOfferedAssignment(agency, worker),

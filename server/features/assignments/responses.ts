@@ -1,7 +1,7 @@
 import type { SeenTerms } from '@rotaloom/core/contract/assignments';
 import type { Assignment } from '@rotaloom/core/contract/shiftRecords';
 import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
-import { takeSnapshot } from '@rotaloom/core/rules/payTerms';
+import { createSnapshot } from '@rotaloom/core/rules/payTerms';
 import { canManageLocation } from '@rotaloom/core/rules/permissions';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
@@ -63,7 +63,7 @@ async function confirmAssignment(
   shift: ShiftSummary,
   seen?: SeenTerms,
 ): Promise<Assignment> {
-  const snapshot = takeSnapshot(await loadPricing(context, [shift]), shift);
+  const snapshot = createSnapshot(await loadPricing(context, [shift]), shift);
   if (!snapshot) throw createNoRateError();
   assertTermsUnchanged(seen, shift, {
     rate: snapshot.rateSnapshot,

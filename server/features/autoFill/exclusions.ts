@@ -5,9 +5,12 @@ import {
   type EligibilityWarning,
   type IneligibilityReason,
 } from '@rotaloom/core/rules/eligibility';
-import type { MemberFacts } from '@rotaloom/core/rules/eligibilityFacts';
+import {
+  isAssigned,
+  type MemberFacts,
+} from '@rotaloom/core/rules/eligibilityFacts';
 import { describeList } from '@rotaloom/core/text/messageFormat';
-import { isAssigned, type SnapshotShift } from './weekSnapshot';
+import type { SnapshotShift } from './weekSnapshot';
 
 type Exclusion = IneligibilityReason | EligibilityWarning | 'declined';
 

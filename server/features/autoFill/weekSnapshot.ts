@@ -1,9 +1,11 @@
 import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import type { WeekScope } from '@rotaloom/core/contract/weekOverview';
+import { memoize } from '@rotaloom/core/memoize';
 import { evaluateEligibility } from '@rotaloom/core/rules/eligibility';
-import type {
-  MemberFacts,
-  ShiftFacts,
+import {
+  isAssigned,
+  type MemberFacts,
+  type ShiftFacts,
 } from '@rotaloom/core/rules/eligibilityFacts';
 import type { Pricing } from '@rotaloom/core/rules/payTerms';
 import { addDays, type PlainDate } from '@rotaloom/core/rules/time';
@@ -114,27 +116,16 @@ function createQualificationLookup(
     ),
     (membership) => membership.locationId,
   );
-  const cache = new Map<string, MemberFacts[]>();
-  return (shift, jobId) => {
-    const key = `${shift.locationId} ${jobId}`;
-    if (!cache.has(key)) {
-      const localMembers = (memberships.get(shift.locationId) ?? []).map(
-        ({ member }) => member,
-      );
-      cache.set(
-        key,
-        localMembers.filter(
+  return memoize(
+    (shift: ShiftFacts, _jobId: string) =>
+      (memberships.get(shift.locationId) ?? [])
+        .map(({ member }) => member)
+        .filter(
           (member) =>
             !evaluateEligibility(member, shift).reasons.includes('job'),
         ),
-      );
-    }
-    return getRequired(cache, key);
-  };
-}
-
-export function isAssigned(member: MemberFacts, shiftId: string): boolean {
-  return member.bookings.some((booking) => booking.shiftId === shiftId);
+    (shift, jobId) => `${shift.locationId} ${jobId}`,
+  );
 }
 
 export async function loadWeekSnapshot(

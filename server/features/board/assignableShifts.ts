@@ -1,3 +1,4 @@
+import { isAssigned } from '@rotaloom/core/rules/eligibilityFacts';
 import type { Evaluation } from '@rotaloom/core/text/eligibilityText';
 import type { MemberContext } from '../../platform/actions/context';
 import type { ShiftSummary } from '../booking/shiftSummaries';
@@ -6,13 +7,11 @@ import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
 /** Eligibility is evaluated in memory, so the board considers only this many of the soonest. */
 export const MAX_BOARD_SIZE = 2000;
 
-/** Eligibility ignores the member's own assignment to the shift, so this is a separate check. */
-export function isAlreadyAssigned({ member, shift }: Evaluation): boolean {
-  return member.bookings.some((booking) => booking.shiftId === shift.id);
-}
-
 export function isAssignable(evaluation: Evaluation): boolean {
-  return evaluation.eligibility.eligible && !isAlreadyAssigned(evaluation);
+  return (
+    evaluation.eligibility.eligible &&
+    !isAssigned(evaluation.member, evaluation.shift.id)
+  );
 }
 
 export async function listAssignableShiftIds(

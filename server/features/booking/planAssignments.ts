@@ -6,7 +6,7 @@ import {
   type RequiredType,
 } from '@rotaloom/core/rules/eligibilityFacts';
 import {
-  takeSnapshot,
+  createSnapshot,
   type AssignmentSnapshot,
   type Pricing,
 } from '@rotaloom/core/rules/payTerms';
@@ -134,7 +134,7 @@ function planAssignment(
   const extraError = batch.findError?.(evaluation, shift);
   if (extraError) return extraError;
 
-  const snapshot = request.accept ? takeSnapshot(pricing, shift) : null;
+  const snapshot = request.accept ? createSnapshot(pricing, shift) : null;
   if (request.accept && !snapshot) return createNoRateError();
 
   const id = randomUUID();

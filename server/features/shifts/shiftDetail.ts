@@ -48,7 +48,7 @@ async function isOfferedBySwap(
   return swap !== undefined;
 }
 
-async function canTakeShift(
+async function isShiftAvailable(
   context: MemberContext,
   shift: ShiftSummary,
   assignmentIds: string[],
@@ -88,21 +88,21 @@ export async function getShiftDetail(
     .orderBy('assignments.createdAt', 'desc')
     .execute();
   const activeAssignments = assignments.filter(isActiveAssignment);
-  const heldAssignment = activeAssignments.find(
+  const activeAssignment = activeAssignments.find(
     (row) => row.memberId === actor.id,
   );
   const ownAssignment =
-    heldAssignment ?? assignments.find((row) => row.memberId === actor.id);
+    activeAssignment ?? assignments.find((row) => row.memberId === actor.id);
 
   const isManager = canManageLocation(actor, shift.locationId);
-  const canTake =
-    !heldAssignment &&
-    (await canTakeShift(
+  const isAvailable =
+    !activeAssignment &&
+    (await isShiftAvailable(
       context,
       shift,
       activeAssignments.map((row) => row.id),
     ));
-  if (!ownAssignment && !canTake) {
+  if (!ownAssignment && !isAvailable) {
     if (actor.role === 'worker') throw new NotFoundError('shift');
     assertManagesLocation(context, shift.locationId);
   }
@@ -110,23 +110,23 @@ export async function getShiftDetail(
   const staffing = isManager ? await loadStaffing(context, [shift]) : undefined;
   const pricing = staffing?.pricing ?? (await loadPricing(context, [shift]));
   const offeredTerms =
-    canTake || isManager ? getCurrentTerms(pricing, shift) : null;
+    isAvailable || isManager ? getCurrentTerms(pricing, shift) : null;
   // A former assignee no longer learns who is on the shift.
   const colleagues =
-    heldAssignment || canTake || isManager ? activeAssignments : [];
+    activeAssignment || isAvailable || isManager ? activeAssignments : [];
   return {
     ...shift,
     ...(staffing &&
       (await addAttendance(context, addStaffing(shift, staffing)))),
     ...toVisiblePay(
-      heldAssignment
-        ? getAssignmentTerms(pricing, shift, heldAssignment)
+      activeAssignment
+        ? getAssignmentTerms(pricing, shift, activeAssignment)
         : offeredTerms,
       shift,
     ),
     assignment: ownAssignment ?? null,
     colleagues: colleagues
-      .filter((row) => row !== heldAssignment)
+      .filter((row) => row !== activeAssignment)
       .map(({ displayName }) => ({ displayName, jobName: shift.jobName })),
   };
 }

@@ -67,12 +67,18 @@ describe('responding to an offer', () => {
     ).toEqual([`Ann Reid would like Ben Costa to take ${SHIFT_TEXT}.`]);
   });
 
-  it('lets the target reject without a reason, and notifies the initiator', async () => {
+  it('lets the target reject without a reason', async () => {
     const { initiator, target, assignment } = await createSwapFixture(server);
     const swap = await offerSwap(initiator, assignment, target);
     expect((await target.post(`/swaps/${swap.id}/reject`)).body).toMatchObject({
       status: 'rejected',
     });
+  });
+
+  it('notifies the initiator when the target rejects', async () => {
+    const { initiator, target, assignment } = await createSwapFixture(server);
+    const swap = await offerSwap(initiator, assignment, target);
+    await target.post(`/swaps/${swap.id}/reject`);
     expect(await listNotificationTexts(initiator, 'swap_updated')).toEqual([
       `Ben Costa turned down the swap of ${SHIFT_TEXT}.`,
     ]);

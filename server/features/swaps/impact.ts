@@ -11,7 +11,7 @@ import {
   type Money,
 } from '@rotaloom/core/rules/money';
 import {
-  takeSnapshot,
+  createSnapshot,
   type Pricing,
   type ShiftScope,
 } from '@rotaloom/core/rules/payTerms';
@@ -79,7 +79,7 @@ function simulateTransfers(
     return transfer
       ? {
           ...booking,
-          ...takeSnapshot(pricing, booking),
+          ...createSnapshot(pricing, booking),
           memberId: transfer.recipientId,
         }
       : booking;

@@ -147,7 +147,7 @@ describe('the notice period for a 12:00 start', () => {
 });
 
 describe('cancelling a swap', () => {
-  it('is possible until approval, and notifies the target', async () => {
+  it('is possible until approval', async () => {
     const { initiator, target, assignment } = await createSwapFixture(server);
     const swap = await createAgreedSwap(initiator, assignment, target);
     expect(
@@ -155,6 +155,12 @@ describe('cancelling a swap', () => {
     ).toMatchObject({
       status: 'cancelled',
     });
+  });
+
+  it('notifies the target', async () => {
+    const { initiator, target, assignment } = await createSwapFixture(server);
+    const swap = await createAgreedSwap(initiator, assignment, target);
+    await initiator.post(`/swaps/${swap.id}/cancel`);
     expect(await listNotificationTexts(target, 'swap_updated')).toEqual([
       `Ann Reid has cancelled the swap of ${SHIFT_TEXT}.`,
     ]);

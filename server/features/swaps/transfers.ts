@@ -1,7 +1,7 @@
+import { isAssigned } from '@rotaloom/core/rules/eligibilityFacts';
 import type { Evaluation } from '@rotaloom/core/text/eligibilityText';
 import type { MemberContext } from '../../platform/actions/context';
 import { ConflictError } from '../../platform/errors';
-import { isAlreadyAssigned } from '../board/assignableShifts';
 import { createAssignments } from '../booking/createAssignments';
 import { updateAssignments } from '../booking/releaseAssignments';
 import type { ShiftSummary } from '../booking/shiftSummaries';
@@ -65,7 +65,7 @@ export async function assertRecipientsEligible(
   for (const evaluation of evaluateTransfers(facts, transfers)) {
     if (!evaluation.eligibility.eligible)
       throw createIneligibleError(context, evaluation);
-    if (isAlreadyAssigned(evaluation)) {
+    if (isAssigned(evaluation.member, evaluation.shift.id)) {
       const { id, displayName } = evaluation.member;
       // The existing assignment can be a draft, so the message does not name the cause.
       throw new ConflictError(

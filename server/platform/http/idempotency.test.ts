@@ -1,5 +1,9 @@
 import { createAgency } from '@rotaloom/test/agency';
-import { assignMember, createShift } from '@rotaloom/test/scheduling';
+import {
+  assignMember,
+  createOfferedAssignment,
+  createShift,
+} from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { expect, test } from 'vitest';
 
@@ -44,6 +48,19 @@ test('a key sent with a different body is rejected', async () => {
   expect(
     (await admin.post('/locations', { name: 'Hilltop' }, headers)).body.code,
   ).toBe('idempotency_key_reused');
+});
+
+test('a key sent to a different endpoint is rejected', async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const { id } = await createOfferedAssignment(agency, worker);
+  await worker.post(`/assignments/${id}/decline`, {}, headers);
+  expect(
+    await worker.post(`/assignments/${id}/accept`, {}, headers),
+  ).toMatchObject({
+    status: 409,
+    body: { code: 'idempotency_key_reused' },
+  });
 });
 
 test("one member's key does not replay for another", async () => {
