@@ -82,8 +82,8 @@ test.describe('with the keyboard alone,', () => {
   });
 
   test('a worker offers a shift to a colleague', async ({ page, server }) => {
-    const { giver, target } = await createSwapFixture(server, { start });
-    await openApp(page, giver);
+    const { initiator, target } = await createSwapFixture(server, { start });
+    await openApp(page, initiator);
 
     await activateControl(page.getByRole('tab', { name: 'Shifts' }));
     for (const name of [
@@ -97,11 +97,11 @@ test.describe('with the keyboard alone,', () => {
   });
 
   test('a manager rejects a swap with a reason', async ({ page, server }) => {
-    const { manager, giver, target, assignment } = await createSwapFixture(
+    const { manager, initiator, target, assignment } = await createSwapFixture(
       server,
       { start },
     );
-    await createAgreedSwap(giver, assignment, target);
+    await createAgreedSwap(initiator, assignment, target);
     await openApp(page, manager);
 
     await activateControl(page.getByRole('tab', { name: 'Approvals' }));
