@@ -15,6 +15,8 @@ export default defineConfig({
     locale: 'en-GB',
     // Not the agencies' zone, so that a time shown in the device's zone fails a test.
     timezoneId: 'America/New_York',
+    // `page.route` does not see the requests that a service worker handles.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

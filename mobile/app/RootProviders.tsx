@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastOutlet } from '@/components/common/ToastOutlet';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import { AuthProvider } from '@/contexts/AuthContext';
+import { ModalQueueProvider } from '@/contexts/ModalQueueContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { StartRouteProvider } from '@/contexts/StartRouteContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
@@ -23,7 +24,9 @@ export function RootProviders({
             <View className="flex-1 bg-page">
               <ErrorBoundary>
                 <StartRouteProvider>
-                  <AuthProvider>{children}</AuthProvider>
+                  <ModalQueueProvider>
+                    <AuthProvider>{children}</AuthProvider>
+                  </ModalQueueProvider>
                 </StartRouteProvider>
               </ErrorBoundary>
               <ToastOutlet />

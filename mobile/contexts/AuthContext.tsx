@@ -1,3 +1,4 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   createContext,
   useCallback,
@@ -7,13 +8,15 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { deleteDownloads } from '@/services/fileTransfer';
+import { deleteCachedFiles } from '@/services/fileTransfer';
 import {
   deleteSession,
   loadSession,
   saveSession,
+  subscribeToSessionEnd,
   type StoredSession,
 } from '@/services/sessionStore';
+import { revokeTokens } from '@/services/tokenRevocation';
 import { deleteCaches, deleteUserData } from '@/services/userStorage';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
@@ -53,7 +56,7 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
     if (state.status !== 'anonymous') void deleteSession();
     if (state.status === 'signedOut') void deleteUserData(state.userId);
     void deleteCaches();
-    deleteDownloads();
+    deleteCachedFiles();
   }, [state]);
 
   const expireSession = useCallback((token: string) => {
@@ -64,6 +67,22 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
         : current,
     );
   }, []);
+
+  useEffect(() => subscribeToSessionEnd(expireSession), [expireSession]);
+
+  // Completes sign-outs that were made offline.
+  useEffect(() => {
+    function revokeIfActive(isActive: boolean): void {
+      if (isActive) void revokeTokens(authClient);
+    }
+    void revokeTokens(authClient);
+    const unsubscribeFromOnline = onlineManager.subscribe(revokeIfActive);
+    const unsubscribeFromFocus = focusManager.subscribe(revokeIfActive);
+    return () => {
+      unsubscribeFromOnline();
+      unsubscribeFromFocus();
+    };
+  }, [authClient]);
 
   const auth = useMemo<Auth>(() => {
     const session = state.status === 'signedIn' ? state.session : null;
@@ -81,8 +100,7 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
       },
       signOut() {
         if (!session) return;
-        // Signing out must work offline. The token is deleted here and then expires unused.
-        authClient.signOut(session.token).catch(() => undefined);
+        void revokeTokens(authClient, session.token);
         setState({ status: 'signedOut', userId: session.userId });
       },
     };

@@ -18,7 +18,9 @@ function RestoreGuard({ children }: PropsWithChildren): ReactNode {
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   const { userId } = useSession();
   const [queryClient] = useState(createQueryClient);
-  const [offlineCache] = useState(() => createOfflineCache(userId));
+  const [offlineCache] = useState(() =>
+    createOfflineCache(userId, queryClient),
+  );
 
   useEffect(() => {
     offlineCache.setWritable(true);

@@ -4,12 +4,12 @@ import {
   type EndpointResponse,
 } from '@rotaloom/core/contract/endpoint';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { useToast } from '@/contexts/ToastContext';
 import type { ApiInput, UploadOptions } from '@/services/apiClient';
 import { ConnectionError, hasErrorStatus } from '@/services/apiErrors';
 import { invalidateTopics } from '@/services/queryClient';
+import { createRandomId } from '@/services/randomId';
 import { useApi } from './useApi';
 
 type MutationInput<E extends Endpoint> = ApiInput<E> & UploadOptions;
@@ -51,7 +51,7 @@ export function useApiMutation<E extends Endpoint>(
 
     const inputJson = JSON.stringify(input);
     const idempotencyKey =
-      unconfirmedKeys.current.get(inputJson) ?? randomUUID();
+      unconfirmedKeys.current.get(inputJson) ?? createRandomId();
     unconfirmedKeys.current.delete(inputJson);
     try {
       return await api.request(endpoint, input, { idempotencyKey });

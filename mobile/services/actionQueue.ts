@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Endpoint } from '@rotaloom/core/contract/endpoint';
-import { randomUUID } from 'expo-crypto';
 import type { RequestParts } from './apiClient';
-import { ApiError } from './apiErrors';
+import { ApiError, UNEXPECTED_RESPONSE_CODE } from './apiErrors';
 import { runWithLock } from './lock';
+import { createRandomId } from './randomId';
 
 export interface ActionSummary {
   /** The id of the record that shows the pending state. */
@@ -80,7 +80,7 @@ export class ActionQueue {
   ): Promise<void> {
     const action: QueuedAction = {
       ...actionSummary,
-      idempotencyKey: randomUUID(),
+      idempotencyKey: createRandomId(),
       endpoint: { method, path, summary, access, topics },
       input,
       status: 'pending',
@@ -144,7 +144,11 @@ export class ActionQueue {
       this.scheduleRetry();
       return false;
     }
-    if (error.problem.status >= 500) {
+    // A proxy's own error page, such as a 404 during a deployment, is not the server's response.
+    if (
+      error.problem.status >= 500 ||
+      error.problem.code === UNEXPECTED_RESPONSE_CODE
+    ) {
       const serverErrorCount = action.serverErrorCount + 1;
       const status =
         serverErrorCount < MAX_SERVER_ERRORS ? 'pending' : 'stalled';

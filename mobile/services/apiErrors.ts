@@ -1,5 +1,7 @@
 import { problemSchema, type Problem } from '@rotaloom/core/contract/problem';
 
+export const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
+
 /** The server responded with an error status. */
 export class ApiError extends Error {
   readonly problem: Problem;
@@ -32,7 +34,7 @@ export function parseApiError(status: number, body: unknown): ApiError {
     return new ApiError({
       status,
       title: 'Unexpected response',
-      code: 'unexpected_response',
+      code: UNEXPECTED_RESPONSE_CODE,
       detail: 'The server could not do that just now. Try again.',
     });
   }

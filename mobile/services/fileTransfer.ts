@@ -1,10 +1,10 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { downloadAsync, FileSystemSessionType } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { UploadFile } from './apiClient';
 import { ConnectionError, parseApiError } from './apiErrors';
+import { createRandomId } from './randomId';
 
 declare global {
   interface FormData {
@@ -15,6 +15,10 @@ declare global {
     ): void;
   }
 }
+
+const DOWNLOAD_DIRECTORY = 'downloads';
+/** Where the Expo pickers copy each chosen file, on both platforms. */
+const PICKER_DIRECTORIES = ['ImagePicker', 'DocumentPicker'];
 
 /** The file part comes last, so that the server has every field before it streams the file. */
 export async function createUploadBody(
@@ -30,10 +34,6 @@ export async function createUploadBody(
     body.append('file', { uri, name, type: mimeType });
   }
   return body;
-}
-
-function getDownloadDirectory(): Directory {
-  return new Directory(Paths.cache, 'downloads');
 }
 
 function parseFileName(contentDisposition = ''): string {
@@ -62,7 +62,11 @@ export async function downloadAndShare(
   url: string,
   headers: Record<string, string>,
 ): Promise<void> {
-  const directory = new Directory(getDownloadDirectory(), randomUUID());
+  const directory = new Directory(
+    Paths.cache,
+    DOWNLOAD_DIRECTORY,
+    createRandomId(),
+  );
   directory.create({ intermediates: true });
   const file = new File(directory, 'response');
   // Only the legacy API exposes the response's status and headers.
@@ -82,10 +86,12 @@ export async function downloadAndShare(
   await shareAsync(file.uri, { dialogTitle: name });
 }
 
-export function deleteDownloads(): void {
+export function deleteCachedFiles(): void {
   if (Platform.OS === 'web') return;
-  const directory = getDownloadDirectory();
-  if (directory.exists) directory.delete();
+  for (const name of [DOWNLOAD_DIRECTORY, ...PICKER_DIRECTORIES]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
 }
 
 export function readBlob(

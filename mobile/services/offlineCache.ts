@@ -17,12 +17,14 @@ import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
 import { uploadEndpoints } from '@rotaloom/core/contract/uploads';
 import { DAY_MS } from '@rotaloom/core/rules/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { isUnavailable } from './apiErrors';
+import { decodeData, encodeData, type EncodedData } from './cacheEncoding';
 import { getStorageKey } from './userStorage';
 
 /** Android cannot read an AsyncStorage value larger than 2 MB. */
@@ -55,16 +57,21 @@ const ALLOW_LIST: [endpoint: Endpoint, maxEntries: number][] = [
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
+interface StoredCache extends Omit<PersistedClient, 'clientState'> {
+  entries: { query: StoredQuery; data: EncodedData }[];
+}
+
 export function isCachedOffline(path: string | undefined): boolean {
   return ALLOW_LIST.some(([endpoint]) => endpoint.path === path);
 }
 
-/** Drops the error of a failed refetch, and marks the data to be refetched after a restart. */
-function toStaleSuccess(query: StoredQuery): StoredQuery {
+/** Also drops the error of a failed refetch, and marks the query to be refetched after a restart. */
+function replaceData(query: StoredQuery, data: unknown): StoredQuery {
   return {
     ...query,
     state: {
       ...query.state,
+      data,
       status: 'success',
       error: null,
       fetchFailureReason: null,
@@ -73,23 +80,52 @@ function toStaleSuccess(query: StoredQuery): StoredQuery {
   };
 }
 
-function serializeCache(client: PersistedClient): string {
-  const newestFirst = [...client.clientState.queries].sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-  );
-  const candidates = ALLOW_LIST.flatMap(([{ path }, maxEntries]) =>
-    newestFirst.filter(({ meta }) => meta?.path === path).slice(0, maxEntries),
-  );
+/** Queries of mounted screens come first: the rota last viewed need not be the one last fetched. */
+function listByPriority(
+  queries: StoredQuery[],
+  queryClient: QueryClient,
+): StoredQuery[] {
+  function getUsageRank({ queryHash }: StoredQuery): number {
+    return queryClient.getQueryCache().get(queryHash)?.isActive() ? 0 : 1;
+  }
+  function compareUsage(first: StoredQuery, second: StoredQuery): number {
+    return getUsageRank(first) - getUsageRank(second);
+  }
+  const sorted = queries
+    .filter(({ state }) => Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS)
+    .sort(
+      (first, second) =>
+        compareUsage(first, second) ||
+        second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    );
+  return ALLOW_LIST.flatMap(([{ path }, maxEntries]) =>
+    sorted.filter(({ meta }) => meta?.path === path).slice(0, maxEntries),
+  ).sort(compareUsage);
+}
 
-  const queries: StoredQuery[] = [];
+function serializeCache(
+  { clientState, ...header }: PersistedClient,
+  queryClient: QueryClient,
+): string {
+  const cache: StoredCache = { ...header, entries: [] };
   let freeBytes = MAX_CACHE_BYTES;
-  for (const query of candidates.map(toStaleSuccess)) {
-    const sizeBytes = new TextEncoder().encode(JSON.stringify(query)).length;
+  for (const candidate of listByPriority(clientState.queries, queryClient)) {
+    const query = replaceData(candidate, undefined);
+    const data = encodeData(candidate.state.data);
+    const sizeBytes = data.sizeBytes + JSON.stringify(query).length;
     if (sizeBytes > freeBytes) continue;
     freeBytes -= sizeBytes;
-    queries.push(query);
+    cache.entries.push({ query, data });
   }
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+  return JSON.stringify(cache);
+}
+
+function deserializeCache(json: string): PersistedClient {
+  const { entries, ...header }: StoredCache = JSON.parse(json);
+  const queries = entries.map(({ query, data }) =>
+    replaceData(query, decodeData(data)),
+  );
+  return { ...header, clientState: { queries, mutations: [] } };
 }
 
 interface OfflineCache {
@@ -98,11 +134,15 @@ interface OfflineCache {
   setWritable: (isWritable: boolean) => void;
 }
 
-export function createOfflineCache(userId: string): OfflineCache {
+export function createOfflineCache(
+  userId: string,
+  queryClient: QueryClient,
+): OfflineCache {
   let isWritable = true;
   const persister = createAsyncStoragePersister({
     key: getStorageKey('cache', userId),
-    serialize: serializeCache,
+    serialize: (client) => serializeCache(client, queryClient),
+    deserialize: deserializeCache,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
 import { ActionQueue, type QueuedAction } from '@/services/actionQueue';
-import { ConnectionError } from '@/services/apiErrors';
+import { ConnectionError, parseApiError } from '@/services/apiErrors';
 import { createApiError } from './fakeApiClient';
 
 let storageKey: string;
@@ -101,6 +101,7 @@ test.each([
   ['a timeout', new ConnectionError('timeout')],
   ['a 401', createApiError({ status: 401 })],
   ['a 429', createApiError({ status: 429 })],
+  ["a proxy's 404 page", parseApiError(404, '404 page not found')],
   ['a 503', createApiError({ status: 503 })],
 ])('an action is retried after %s', async (_, error) => {
   const { queue, sendAction, listSentIds } = await startQueue();

@@ -43,6 +43,12 @@ export class FakeApiClient implements ApiClient {
   private readonly handlers = new Map<string, Handler<unknown>>();
   private readonly requests = new Map<string, RecordedRequest[]>();
 
+  constructor(
+    private readonly getDefaultHandler?: (
+      endpoint: Endpoint,
+    ) => Handler<unknown> | undefined,
+  ) {}
+
   stubResponse<E extends Endpoint>(
     endpoint: E,
     response: EndpointResponse<E>,
@@ -82,7 +88,8 @@ export class FakeApiClient implements ApiClient {
     const routeKey = getRouteKey(endpoint);
     const request = { ...input, ...options };
     this.requests.set(routeKey, [...this.listRequests(endpoint), request]);
-    const handler = this.handlers.get(routeKey);
+    const handler =
+      this.handlers.get(routeKey) ?? this.getDefaultHandler?.(endpoint);
     if (!handler && !endpoint.download)
       throw createApiError({
         status: 501,

@@ -23,7 +23,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-crypto', () => ({
-  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+  getRandomBytes: jest.requireActual('node:crypto').randomBytes,
 }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', currencyCode: 'GBP' }],
@@ -43,7 +43,7 @@ jest.mock('expo-secure-store', () => {
   const storage = jest.requireMock('@react-native-async-storage/async-storage');
   return {
     getItemAsync: storage.getItem,
-    setItemAsync: storage.setItem,
+    setItemAsync: (key: string, value: string) => storage.setItem(key, value),
     deleteItemAsync: storage.removeItem,
   };
 });

@@ -63,6 +63,18 @@ const settingsSchema = z.object({
   PROCESS_ROLE: z
     .enum(['all', 'api', 'jobs'], 'must be all, api or jobs')
     .default('all'),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be TEAMID.bundle.identifier')
+    .optional(),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be a package name')
+    .optional(),
+  ANDROID_CERTIFICATE_SHA256: z
+    .string()
+    .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be 32 bytes, as AB:CD:…')
+    .optional(),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],

@@ -24,8 +24,10 @@ function mapNamesToPaths(
 }
 
 export function createLinking({ tabs, pages }: Registry): Linking {
+  const serverUrl = process.env.EXPO_PUBLIC_API_URL;
   return {
-    prefixes: [createURL('')],
+    // Links in mail start with the server's address.
+    prefixes: [createURL(''), ...(serverUrl ? [serverUrl] : [])],
     // StartRouteProvider holds the launch URL, and passes it on once.
     getInitialURL: () => null,
     config: {

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueueContext } from '@/contexts/QueueContext';
 import { ScreenKindContext } from '@/contexts/ScreenKindContext';
@@ -10,6 +10,7 @@ import { joinClasses } from '@/utils/classNames';
 import { Button, type Action } from './Button';
 import { ContentLayoutContext, WIDTH_CLASSES } from './contentLayout';
 import { FloatingButton } from './IconButton';
+import { InputScrollView } from './InputScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SyncStatus } from './SyncStatus';
 import { useRefreshControl } from './useRefreshControl';
@@ -77,7 +78,12 @@ export function Screen({
         paddingRight: insets.right,
       }}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, for which the footer is already padded.
+        keyboardVerticalOffset={-bottomInset}
+        className="flex-1"
+      >
         <ScreenHeader width={width} action={headerAction} {...headerProps} />
         {showsSyncStatus && <SyncStatus className={columnClassName} />}
         {toolbar ? (
@@ -88,8 +94,7 @@ export function Screen({
         <View className="flex-1">
           <ContentLayoutContext value={layout}>
             {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <InputScrollView
                 refreshControl={refreshControl}
                 contentContainerStyle={{
                   paddingTop: topPadding,
@@ -99,7 +104,7 @@ export function Screen({
                 <View className={joinClasses('gap-3', columnClassName)}>
                   {children}
                 </View>
-              </ScrollView>
+              </InputScrollView>
             ) : (
               children
             )}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Icon } from './Icon';
@@ -23,6 +23,10 @@ export function SearchBox({
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
 
+  // In a nested iOS modal `value` arrives one commit late, and TextInput would undo the keystroke.
+  const [draft, setDraft] = useState({ value, text: value });
+  if (draft.value !== value) setDraft({ value, text: value });
+
   // Deferred, because a parent modal takes the focus back until the new modal is active.
   useEffect(() => {
     if (!autoFocus) return undefined;
@@ -41,8 +45,11 @@ export function SearchBox({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors['muted-inset']}
-        value={value}
-        onChangeText={onChange}
+        value={draft.text}
+        onChangeText={(text) => {
+          setDraft({ value, text });
+          onChange(text);
+        }}
         maxLength={120}
         ref={inputRef}
         autoCapitalize="none"

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Entrance } from '@/components/common/Entrance';
+import { InputScrollView } from '@/components/common/InputScrollView';
 import { Text } from '@/components/common/Text';
 import { ModalFrame } from './ModalFrame';
 
@@ -38,8 +39,7 @@ export function Dialog({
         }}
       >
         <View className="shrink rounded-2xl border border-border bg-card">
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <InputScrollView
             alwaysBounceVertical={false}
             contentContainerClassName="gap-3 p-5"
           >
@@ -52,7 +52,7 @@ export function Dialog({
               </Text>
             ) : null}
             {children}
-          </ScrollView>
+          </InputScrollView>
           <View className="gap-2 px-5 pb-5">{footer}</View>
         </View>
       </Entrance>

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastOutlet } from '@/components/common/ToastOutlet';
 import { joinClasses } from '@/utils/classNames';
-import { useIsPresentable } from './useIsPresentable';
+import { ModalWindow } from './ModalWindow';
 
 interface ModalFrameProps extends PropsWithChildren {
   label: string;
@@ -13,7 +14,7 @@ interface ModalFrameProps extends PropsWithChildren {
   className: string;
 }
 
-/** iOS presents a second modal only from inside the first, so render it among the first's children. */
+/** Render a second modal among the first's children. On iOS a sibling waits until the first closes. */
 export function ModalFrame({
   label,
   onClose,
@@ -22,17 +23,9 @@ export function ModalFrame({
 }: ModalFrameProps): ReactNode {
   // A link or the browser's Back button can change the route while a modal is open.
   const isRouteFocused = useIsFocused();
-  const isPresentable = useIsPresentable();
+  const insets = useSafeAreaInsets();
   return (
-    <Modal
-      visible={isRouteFocused && isPresentable}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => onClose()}
-    >
+    <ModalWindow label={label} visible={isRouteFocused} onClose={onClose}>
       {/* A responder instead of a Pressable, so that the backdrop never takes keyboard focus. */}
       <View
         aria-hidden
@@ -42,6 +35,7 @@ export function ModalFrame({
       />
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
         className="flex-1"
       >
@@ -54,6 +48,6 @@ export function ModalFrame({
         </View>
       </KeyboardAvoidingView>
       <ToastOutlet />
-    </Modal>
+    </ModalWindow>
   );
 }

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentLayoutContext } from '@/components/common/contentLayout';
 import { Entrance } from '@/components/common/Entrance';
 import { IconButton } from '@/components/common/IconButton';
+import { InputScrollView } from '@/components/common/InputScrollView';
 import { Text } from '@/components/common/Text';
 import { useIsWide } from '@/hooks/useIsWide';
 import { GUTTER } from '@/theme/tokens';
@@ -61,6 +62,7 @@ export function Sheet({
       )}
       style={{
         paddingTop: isWide ? insets.top : 0,
+        paddingRight: isWide ? insets.right : 0,
         paddingBottom: insets.bottom,
       }}
     >
@@ -80,13 +82,12 @@ export function Sheet({
       {toolbar ? <View className="gap-2 px-5 pt-2">{toolbar}</View> : null}
       <ContentLayoutContext value={CONTENT_LAYOUT}>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <InputScrollView
             alwaysBounceVertical={false}
             contentContainerClassName="gap-4 px-5 pb-5 pt-3"
           >
             {children}
-          </ScrollView>
+          </InputScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}

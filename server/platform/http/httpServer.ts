@@ -11,6 +11,7 @@ import {
 } from 'fastify';
 import { NotFoundError } from '../errors';
 import type { Services } from '../services';
+import { registerAppLinks } from './appLinks';
 import { dispatchRequest } from './dispatch';
 import { handleError, MAX_BODY_BYTES } from './errorHandler';
 import { buildOpenApiDocument } from './openApi';
@@ -125,6 +126,7 @@ export async function createHttpServer(
     services.settings.PUBLIC_URL,
   );
   app.get('/openapi.json', async () => openApiDocument);
+  registerAppLinks(app, services.settings);
   app.get('/', (_request, reply) => reply.redirect('/app'));
   app.get('/health', async () => {
     await services.pool.query('select 1');

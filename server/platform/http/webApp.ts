@@ -28,6 +28,12 @@ export async function registerWebApp(
   app.get('/app/favicon.ico', (_request, reply) =>
     reply.sendFile('favicon.ico'),
   );
+  // The header widens the worker's scope from /app/ to /app.
+  app.get('/app/service-worker.js', (_request, reply) =>
+    reply
+      .header('service-worker-allowed', '/app')
+      .sendFile('service-worker.js'),
+  );
   for (const path of ['/app', '/app/*'])
     app.get(path, (_request, reply) => reply.sendFile('index.html'));
 }

@@ -21,6 +21,7 @@ export interface DateTimeInputProps extends FieldFrameProps {
   clearable?: boolean;
 }
 
+const MONDAY = 1;
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 /** A date without a clock change, on which every clock time exists. */
 const TIME_REFERENCE_DATE = '2024-01-15';
@@ -50,7 +51,11 @@ export function DateTimeInput({
   function getInitialDate(): Date {
     if (!isDate)
       return toPickerDate(`${TIME_REFERENCE_DATE}T${value || '09:00'}`);
-    return value ? toPickerDate(value) : (limits.minimumDate ?? new Date());
+    // iOS shows the nearest permitted date but reports no change, so Done would return the original.
+    const { minimumDate, maximumDate } = limits;
+    const date = value ? toPickerDate(value) : new Date();
+    if (minimumDate && date < minimumDate) return minimumDate;
+    return maximumDate && date > maximumDate ? maximumDate : date;
   }
 
   function commitDate(date: Date): void {
@@ -67,6 +72,7 @@ export function DateTimeInput({
         mode,
         value: getInitialDate(),
         is24Hour: true,
+        firstDayOfWeek: MONDAY,
         onValueChange: (_, date) => commitDate(date),
         ...limits,
       });
@@ -98,10 +104,13 @@ export function DateTimeInput({
             </ButtonRow>
           }
         >
-          <View className="items-center">
+          {/* The wheels are 320 points wide, which leaves no room for padding on a small phone. */}
+          <View className="-mx-5 items-center">
             <DateTimePicker
               mode={mode}
               display="spinner"
+              // iOS has no `is24Hour`, and takes the clock from the locale.
+              locale={isDate ? undefined : 'en-GB'}
               themeVariant={scheme}
               value={iosDraft}
               onValueChange={(_, date) => setIosDraft(date)}
