@@ -14,7 +14,7 @@ const STRINGS_BY_FIELD_NAME: [RegExp, string][] = [
   [/timeZones?$/i, 'Europe/London'],
   [/^currency$/, 'GBP'],
   [/^weekStart$/, SAMPLE_WEEK_START],
-  [/^(dates?|from|to)$|(On|Until|From)$/, SAMPLE_DATE],
+  [/^(dates?|from|to|key)$|(On|Until|From)$/, SAMPLE_DATE],
   [/^start$|(Start|At)$/, `${SAMPLE_DATE}T09:00:00.000Z`],
   [/^end$|End$/, `${SAMPLE_DATE}T17:00:00.000Z`],
 ];
@@ -48,10 +48,11 @@ function createValue(schema: z.core.$ZodType, fieldName: string): unknown {
   if (schema instanceof z.ZodEnum) return schema.options[0];
   if (schema instanceof z.ZodBoolean) return false;
   if (schema instanceof z.ZodNumber) return 1;
-  return (
+  const text =
     STRINGS_BY_FIELD_NAME.find(([pattern]) => pattern.test(fieldName))?.[1] ??
-    DEFAULT_STRING
-  );
+    DEFAULT_STRING;
+  // In availability and templates, `start` and `end` are clock times instead of instants.
+  return z.safeParse(schema, text).success ? text : text.slice(11, 16);
 }
 
 /** A response of `endpoint` in which every field is set and every list has one item. */

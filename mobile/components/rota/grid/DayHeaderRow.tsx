@@ -8,15 +8,13 @@ import { PinnedCell } from './PinnedCell';
 export function DayHeaderRow({
   weekStart,
   today,
-  corner,
 }: {
   weekStart: PlainDate;
   today: PlainDate;
-  corner: ReactNode;
 }): ReactNode {
   return (
     <View className="z-10 -mb-px flex-row border-b border-border">
-      <PinnedCell>{corner}</PinnedCell>
+      <PinnedCell />
       {listWeekDates(weekStart).map((date) => (
         <View
           key={date}

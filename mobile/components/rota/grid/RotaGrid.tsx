@@ -2,6 +2,7 @@ import { listWeekDates, type PlainDate } from '@rotaloom/core/rules/time';
 import { FlashList } from '@shopify/flash-list';
 import { use, useRef, useState, type ReactNode } from 'react';
 import {
+  ActivityIndicator,
   Animated,
   Platform,
   useWindowDimensions,
@@ -84,6 +85,14 @@ export function RotaGrid({
         onPointerLeave={drag.endDrag}
         className="mt-2 flex-1 overflow-hidden border-t border-border bg-card web:select-none wide:mx-5 wide:mb-5 wide:mt-3 wide:rounded-xl wide:border"
       >
+        {/* Not in a PinnedCell: until the user has scrolled, Pressable measures one at its unmoved position. */}
+        <View
+          className="absolute left-0 top-0 z-10 min-h-[52px] justify-center py-2 pl-2.5 pr-1"
+          style={{ width: labelWidth }}
+        >
+          {/* The system's spinner is centred on the whole week, which can be off screen. */}
+          {refreshControl?.props.refreshing ? <ActivityIndicator /> : corner}
+        </View>
         <Animated.ScrollView
           ref={scrollViewRef}
           horizontal
@@ -99,7 +108,7 @@ export function RotaGrid({
           )}
         >
           <View style={{ width: labelWidth + 7 * dayWidth }}>
-            <DayHeaderRow weekStart={weekStart} today={today} corner={corner} />
+            <DayHeaderRow weekStart={weekStart} today={today} />
             <FlashList
               data={rows}
               keyExtractor={(row) => row.key}
