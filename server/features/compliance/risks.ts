@@ -17,6 +17,18 @@ export interface BookingRiskRow extends BookingRisk {
   typeIds: string[];
 }
 
+/** The types that `requirements` has for a shift's `keyColumn`. The JSON object is a map, built once per statement. */
+function lookUpTypeIds(
+  requirements: RawBuilder<unknown>,
+  keyColumn: 'jobId' | 'locationId',
+): RawBuilder<string[] | null> {
+  return sql`((
+    select jsonb_object_agg(key, type_ids) from (
+      select ${sql.ref(keyColumn)} as key, array_agg(type_id)::text as type_ids from ${requirements} pairs group by key
+    ) entries
+  ) ->> ${sql.ref(`shifts.${keyColumn}`)}::text)::uuid[]`;
+}
+
 /**
  * A table expression of the offered and accepted assignments, not yet started, whose member lacks a
  * required document on the shift's date. It is the SQL form of `listMissingTypes`, for paging and counting.
@@ -26,38 +38,40 @@ export function selectBookingRisks({
   now,
   organisation,
 }: OrganisationContext): RawBuilder<BookingRiskRow> {
-  // Applied in each branch of the union, where the planner's row estimates are good enough to hash it.
-  const isUncovered = sql`not exists (
-    select from documents
-    where org_id = ${orgId} and member_id = bookings.member_id and type_id = requirements.type_id
-      and covering_upload_id is not null and coalesce(covered_until, 'infinity') >= bookings.date
-  )`;
+  const locationRequirements = sql`(select * from location_compliance_types where org_id = ${orgId})`;
+  // Each booking takes one look-up by key. As an anti-join it was quadratic whenever the planner
+  // underestimated the bookings. OFFSET 0 keeps a look-up from being inlined and repeated.
   return sql`(
-    with bookings as not materialized (
-      select assignments.id as assignment_id, member_id, override_type_ids, shift_id, job_id, location_id, date, shifts.start, shifts."end"
-      from assignments join shifts on shifts.org_id = assignments.org_id and shifts.id = shift_id
-      where assignments.org_id = ${orgId} and status in ('offered', 'accepted') and shifts.start > ${now}
-    ), uncovered as (
-      select bookings.*, type_id from bookings
-      join ${selectShiftJobRequirements(orgId)} requirements using (job_id)
-      where ${isUncovered}
-      union all
-      select bookings.*, type_id from bookings
-      join location_compliance_types requirements using (location_id)
-      where org_id = ${orgId} and ${isUncovered}
-    ), gaps as (
-      select assignment_id, member_id, shift_id, job_id, location_id, date, start, "end",
-        array_agg(distinct type_id) as type_ids, array_agg(distinct name) as type_names
-      from uncovered join compliance_types on compliance_types.org_id = ${orgId} and compliance_types.id = type_id
-      where cannot_be_overridden or type_id <> all (override_type_ids)
-      group by assignment_id, member_id, shift_id, job_id, location_id, date, start, "end"
-    )
-    select gaps.*, members.display_name as member_name, jobs.name as job_name, locations.name as location_name,
-      coalesce(locations.time_zone, ${organisation.timeZone}) as time_zone
-    from gaps
-    join members on members.org_id = ${orgId} and members.id = member_id
-    join jobs on jobs.org_id = ${orgId} and jobs.id = job_id
-    join locations on locations.org_id = ${orgId} and locations.id = location_id
+    select assignments.id as assignment_id, member_id, shift_id, job_id, location_id, date, shifts.start, shifts."end",
+      gaps.type_ids, gaps.type_names,
+      (select display_name from members where org_id = ${orgId} and id = member_id) as member_name,
+      (select name from jobs where org_id = ${orgId} and id = job_id) as job_name,
+      (select name from locations where org_id = ${orgId} and id = location_id) as location_name,
+      (select coalesce(time_zone, ${organisation.timeZone}) from locations where org_id = ${orgId} and id = location_id) as time_zone
+    from shifts
+    cross join lateral (
+      select ${lookUpTypeIds(selectShiftJobRequirements(orgId), 'jobId')}
+        || ${lookUpTypeIds(locationRequirements, 'locationId')} as required_type_ids
+      offset 0
+    ) requirements
+    join assignments on assignments.org_id = ${orgId} and shift_id = shifts.id
+    cross join lateral (
+      select array(
+        select type_id from documents
+        where org_id = ${orgId} and member_id = assignments.member_id
+          and covering_upload_id is not null and coalesce(covered_until, 'infinity') >= shifts.date
+      ) as covered_type_ids
+      offset 0
+    ) coverage
+    cross join lateral (
+      select array_agg(id order by id) as type_ids, array_agg(distinct name) as type_names
+      from compliance_types
+      where not required_type_ids <@ covered_type_ids
+        and org_id = ${orgId} and id = any (required_type_ids) and id <> all (covered_type_ids)
+        and (cannot_be_overridden or id <> all (override_type_ids))
+    ) gaps
+    where shifts.org_id = ${orgId} and shifts.start > ${now} and required_type_ids is not null
+      and status in ('offered', 'accepted') and gaps.type_ids is not null
   )`;
 }
 

@@ -9,6 +9,10 @@ import {
 import { selectMemberJobRequirements } from '../compliance/requirements';
 import { requestUploads } from './requests';
 
+function getLockName(orgId: string): string {
+  return `required_documents:${orgId}`;
+}
+
 /**
  * Assigns `memberIds`, or every member, the types that their jobs and locations require, and asks for the new ones.
  * A document that is no longer required goes, unless it has an upload or a manager assigned it.
@@ -20,7 +24,7 @@ export async function syncRequiredDocuments(
   const { db, orgId } = context;
   // Without the lock, a concurrent job edit and member edit would each miss the other's change.
   const acquireLock = memberIds ? acquireSharedNamedLock : acquireNamedLock;
-  await acquireLock(db, `required_documents:${orgId}`);
+  await acquireLock(db, getLockName(orgId));
 
   const isInScope = memberIds
     ? matchAnyId('memberId', memberIds)
@@ -79,4 +83,22 @@ export async function deleteUnusedDocuments(
     .where('required', '=', false)
     .where('currentUploadId', 'is', null)
     .execute();
+}
+
+export async function syncLocationDocuments(
+  context: OrganisationContext,
+  locationId: string,
+): Promise<void> {
+  const { db, orgId } = context;
+  // Taken before the members are read, so that none can join the location unseen.
+  await acquireNamedLock(db, getLockName(orgId));
+  const links = await db
+    .selectFrom('memberLocations')
+    .select('memberId')
+    .where((eb) => eb.and({ orgId, locationId }))
+    .execute();
+  await syncRequiredDocuments(
+    context,
+    links.map((link) => link.memberId),
+  );
 }

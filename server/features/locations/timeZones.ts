@@ -11,11 +11,12 @@ import { ConflictError } from '../../platform/errors';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
 import { updateShifts } from '../shifts/updateShifts';
 
-export const hasShifts = sql<boolean>`exists (
-  select from rotas
-  join shifts on shifts.org_id = rotas.org_id and shifts.rota_id = rotas.id
-  where rotas.org_id = locations.org_id and rotas.location_id = locations.id and not cancelled
-)`;
+// EXISTS would become a join that reads every shift when many locations are checked.
+export const hasShifts = sql<boolean>`((
+  select id from shifts
+  where org_id = locations.org_id and location_id = locations.id and not cancelled
+  order by start limit 1
+) is not null)`;
 
 /** A worked shift's date, week and uplifts follow its location's zone, and must not change. */
 async function assertNoWorkedShifts(

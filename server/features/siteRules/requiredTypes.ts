@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { assertComplianceTypesExist } from '../complianceTypes/queries';
-import { syncRequiredDocuments } from '../documents/sync';
+import { syncLocationDocuments } from '../documents/sync';
 import { getLocation } from '../locations/queries';
 
 export async function getSiteRules(
@@ -59,6 +59,6 @@ export async function setRequiredTypes(
       complianceTypeId: typeId,
     });
 
-  await syncRequiredDocuments(context);
+  await syncLocationDocuments(context, locationId);
   return getSiteRules(context, locationId);
 }

@@ -1,4 +1,3 @@
-import { getRequired } from '@rotaloom/core/collections';
 import {
   sql,
   type Insertable,
@@ -6,6 +5,7 @@ import {
   type InsertResult,
   type RawBuilder,
 } from 'kysely';
+import { toSnakeCase } from './columnNames';
 import type { Database } from './connection';
 import type { DB } from './schema.generated';
 
@@ -24,10 +24,6 @@ export function toJsonb<Value>(value: Value): RawBuilder<Value> {
   return sql<Value>`${JSON.stringify(value)}::jsonb`;
 }
 
-function toSnakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}
-
 function listColumns(rows: readonly object[]): string[] {
   const columns = new Set<string>();
   for (const row of rows) for (const column in row) columns.add(column);
@@ -39,14 +35,10 @@ export function toRecordSet<Row extends object>(
   table: keyof DB,
   rows: readonly Row[],
 ): RawBuilder<Row> {
-  const sqlNames = new Map(
-    listColumns(rows).map((column) => [column, toSnakeCase(column)]),
-  );
   // A plain loop, because this runs on the request thread for up to 50,000 rows.
   const records = rows.map((row) => {
     const record: Record<string, unknown> = {};
-    for (const column in row)
-      record[getRequired(sqlNames, column)] = row[column];
+    for (const column in row) record[toSnakeCase(column)] = row[column];
     return record;
   });
   return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;

@@ -1,9 +1,10 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { CamelCaseResultPlugin, SnakeCaseDialect } from './columnNames';
 import { DisconnectSafeCursor } from './cursor';
 import { createPreparingPool } from './preparedStatements';
-import { FastCamelCasePlugin, types } from './rowMapping';
+import { types } from './typeParsers';
 import type { DB } from './schema.generated';
 
 export type Database = Kysely<DB>;
@@ -13,8 +14,9 @@ const CONNECTION_TIMEOUT_MS = 30_000;
 const KEEPALIVE_IDLE_SECONDS = 30;
 const SESSION_SETTINGS = [
   'timezone=UTC',
-  // JIT compilation costs more than it saves on queries of this size.
+  // JIT compilation and parallel workers cost more than they save on queries of this size.
   'jit=off',
+  'max_parallel_workers_per_gather=0',
   // The default of 4 assumes spinning disks, and scans a whole table for a hundred members' rows.
   'random_page_cost=1.1',
   `tcp_keepalives_idle=${KEEPALIVE_IDLE_SECONDS}`,
@@ -45,10 +47,10 @@ export function createPool(
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({
+    dialect: new SnakeCaseDialect({
       pool: createPreparingPool(pool),
       cursor: DisconnectSafeCursor,
     }),
-    plugins: [new FastCamelCasePlugin()],
+    plugins: [new CamelCaseResultPlugin()],
   });
 }

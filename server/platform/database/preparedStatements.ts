@@ -37,14 +37,12 @@ class PreparingClient implements PostgresPoolClient {
     query: string | PostgresCursor<unknown>,
     values: readonly unknown[] = [],
   ): unknown {
-    if (typeof query === 'string')
-      return this.client.query({
-        name: getStatementName(query),
-        text: query,
-        values: [...values],
-      });
-    const cursorClient: PostgresPoolClient = this.client;
-    return cursorClient.query(query);
+    const client: PostgresPoolClient = this.client;
+    if (typeof query !== 'string') return client.query(query);
+    const name = getStatementName(query);
+    return name
+      ? this.client.query({ name, text: query, values: [...values] })
+      : client.query(query, values);
   }
 
   release(): void {

@@ -5,11 +5,14 @@ import {
   type QueryId,
   type RootOperationNode,
 } from 'kysely';
+import { toSnakeCase } from './columnNames';
 
 const RAW_WRITE_PATTERN = /(?<=insert into )\w+|(?<=update )\w+(?= set\b)/g;
 
 function listTableNames(node: OperationNode | undefined): string[] {
-  return node && TableNode.is(node) ? [node.table.identifier.name] : [];
+  return node && TableNode.is(node)
+    ? [toSnakeCase(node.table.identifier.name)]
+    : [];
 }
 
 function listWrittenTables(node: RootOperationNode): string[] {

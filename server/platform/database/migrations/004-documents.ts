@@ -89,6 +89,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index uploads_by_document on uploads (org_id, document_id, sequence);
     create index uploads_by_status on uploads (org_id, status, sequence);
+    create index uploads_in_order on uploads (org_id, sequence);
     create index uploads_by_reviewer on uploads (org_id, reviewer_id);
 
     -- Stored files that no upload refers to. Each is deleted from the store once delete_after has passed.

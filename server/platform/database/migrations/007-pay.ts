@@ -146,5 +146,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index timesheets_charge_adjustments on timesheets (org_id) where charge_due and charge_run_id is not null;
     create index assignments_by_week on assignments (org_id, week_start, start, id);
     create index assignments_no_shows on assignments (org_id) where no_show;
+    create index assignments_by_client on assignments (org_id, (pricing_snapshot #>> '{charge,clientId}'))
+      where pricing_snapshot is not null;
   `.execute(db);
 }
