@@ -43,3 +43,12 @@ export function splitIntoChunks<Item>(
     (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+export function sumBy<Item>(
+  items: Iterable<Item>,
+  getValue: (item: Item) => number,
+): number {
+  let sum = 0;
+  for (const item of items) sum += getValue(item);
+  return sum;
+}

@@ -22,7 +22,7 @@ async function queryServer(
   }
 }
 
-/** Ends the process with one line of advice if PostgreSQL does not answer. */
+/** Ends the process with one line of advice if PostgreSQL does not respond. */
 export async function requirePostgres(): Promise<void> {
   await queryServer('select 1').catch((error: NodeJS.ErrnoException) => {
     console.error(

@@ -45,7 +45,7 @@ export async function startApplication({
       ? null
       : startJobRunner(services, taskHandlers);
 
-  // A jobs-only process still listens, to answer /health.
+  // A jobs-only process still listens, to serve /health.
   const httpServer = await createHttpServer(
     services,
     settings.PROCESS_ROLE === 'jobs' ? [] : routes,

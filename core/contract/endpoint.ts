@@ -21,7 +21,7 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The request is multipart: one `file` part, and `body` as text fields. */
   upload?: { maxBytes: number };
-  /** Without `response` or `download` the endpoint answers 204. */
+  /** Without `response` or `download` the endpoint responds with 204. */
   response?: z.ZodType;
   /** Replaces `response` for callers whose role is worker. It must be a subset of it. */
   workerResponse?: z.ZodType;

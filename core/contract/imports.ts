@@ -109,7 +109,7 @@ const importResultSchema = fileLayoutSchema.extend({
   unchanged: z.number(),
   problems: z.array(rowMessageSchema),
   problemCount: z.number(),
-  /** What the import leaves alone on purpose. Warnings do not block it. */
+  /** What the import skips on purpose. Warnings do not block it. */
   warnings: z.array(rowMessageSchema),
   warningCount: z.number(),
   outcomes: z.array(rowOutcomeSchema),

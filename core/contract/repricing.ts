@@ -26,7 +26,7 @@ const repricedAssignmentSchema = z.object({
 
 const repricingSchema = z.object({
   assignmentCount: z.number(),
-  /** The workers whose pay changes, who are told. */
+  /** The workers whose pay changes, who are notified. */
   workerCount: z.number(),
   belowMinimumWageCount: z.number(),
   ...differenceShape,

@@ -51,7 +51,7 @@ export const ISSUERS_BY_TYPE_NAME = new Map(
   TYPES.map(({ name, issuer }) => [name, issuer]),
 );
 
-/** No job requires First aid, so it can lapse without blocking the demo's rotas. */
+/** No job requires First aid, so it can expire without blocking the demo's rotas. */
 export async function seedComplianceTypes(agency: DemoAgency): Promise<void> {
   const { client } = agency.admin;
   const typeIdsByName = new Map<string, string>();

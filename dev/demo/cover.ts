@@ -28,7 +28,7 @@ async function requestTimeOff(
   return { params: { id } };
 }
 
-/** The soonest accepted assignment of any of `members` that starts after `after`. */
+/** The earliest accepted assignment of any of `members` that starts after `after`. */
 async function findNextBooking(
   members: readonly DemoMember[],
   after: string,

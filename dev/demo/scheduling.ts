@@ -95,7 +95,7 @@ async function createTemplates(
   });
 }
 
-/** Two past weeks and this week, all accepted; next week, partly answered; then a draft with only Monday staffed. */
+/** Two past weeks and this week, all accepted; next week, partly accepted; then a draft with only Monday staffed. */
 export async function seedRotas(agency: DemoAgency): Promise<void> {
   const planner = new RotaPlanner(agency);
   const thisWeekStart = getWeekStart(agency.today);

@@ -85,7 +85,7 @@ const settingsSchema = z.object({
 
 export type Settings = z.output<typeof settingsSchema>;
 
-/** A start-up failure whose one-line message tells the operator which setting to change. */
+/** A start-up failure whose one-line message names the setting to change. */
 export class SettingsError extends Error {}
 
 export function parseSettings(

@@ -33,3 +33,7 @@ export function getNextWeekShiftStart(): string {
   const today = getLocalDate(new Date().toISOString(), 'Europe/London');
   return `${addDays(getWeekStart(today), 8)}T09:00:00.000Z`;
 }
+
+export function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}

@@ -13,7 +13,7 @@ import {
   toBuffer,
   type FileContent,
 } from '../support/transfer';
-import { openApp } from './appSession';
+import { clickButton, openApp } from './appSession';
 import { test } from './fixtures';
 
 const COMPLIANCE_TYPES = ['Right to work', 'Enhanced DBS'];
@@ -34,10 +34,6 @@ async function createEmptyOrganisation(
     },
   });
   return createUser(server, user.email, id);
-}
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function chooseFile(

@@ -107,7 +107,7 @@ test('times clocked offline are kept and sent on reconnecting', async ({
   await expect(page.getByText('Clocked, sent late')).toBeVisible();
 });
 
-test('a manager answers a query by correcting the hours', async ({
+test('a manager resolves a query by correcting the hours', async ({
   page,
   server,
 }) => {

@@ -128,7 +128,7 @@ test("five taps go from last week's rota to this week's, published", async ({
   await expect(getButton(page, /1\/1 offered/)).toBeVisible();
 });
 
-test("a later save is told of a colleague's edit and overwrites nothing", async ({
+test("a later save conflicts with a colleague's edit and overwrites nothing", async ({
   page,
 }) => {
   const shift = await createShift(agency, { start: mondayMorning });

@@ -14,15 +14,16 @@ import {
   listSwaps,
   offerSwap,
 } from '../support/swaps';
-import { getNextWeekShiftStart, getVisibleText, openApp } from './appSession';
+import {
+  clickButton,
+  getNextWeekShiftStart,
+  getVisibleText,
+  openApp,
+} from './appSession';
 import { test } from './fixtures';
 
 const start = getNextWeekShiftStart();
 const SHIFT_CARD_NAME = /Carer · £12.00/;
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function expectText(page: Page, text: string | RegExp): Promise<void> {
   await expect(getVisibleText(page, text)).toBeVisible();
@@ -34,14 +35,14 @@ async function offerAndAcceptSwap(
   target: TestMember,
 ): Promise<void> {
   await openApp(page, initiator, '/app/shifts');
-  await pressButton(page, SHIFT_CARD_NAME);
-  await pressButton(page, 'Swap');
-  await pressButton(page, `Offer to ${target.displayName}`);
+  await clickButton(page, SHIFT_CARD_NAME);
+  await clickButton(page, 'Swap');
+  await clickButton(page, `Offer to ${target.displayName}`);
   await expectText(page, 'Swap offered');
 
   await openApp(page, target, '/app/board');
   await expectText(page, `${initiator.displayName} is offering you this shift`);
-  await pressButton(page, 'Accept');
+  await clickButton(page, 'Accept');
   await page.getByRole('tab', { name: /My swaps/ }).click();
 }
 
@@ -83,7 +84,7 @@ test('acceptance check 7: with approval, a swap is pending until a manager appro
   ]);
 
   await openApp(page, manager, '/app/approvals');
-  await pressButton(page, 'Approve');
+  await clickButton(page, 'Approve');
 
   await expectText(page, 'No swaps to approve');
   expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
@@ -102,9 +103,9 @@ test("a manager's reason for rejecting a swap reaches the initiator", async ({
   await createAgreedSwap(initiator, assignment, target);
 
   await openApp(page, manager, '/app/approvals');
-  await pressButton(page, 'Reject');
+  await clickButton(page, 'Reject');
   await page.getByLabel('Reason').fill('Ben needs an induction');
-  await pressButton(page, 'Reject swap');
+  await clickButton(page, 'Reject swap');
   await expectText(page, 'No swaps to approve');
 
   await openApp(page, initiator, '/app/board?tab=mine');
@@ -122,11 +123,11 @@ test('two colleagues trade shifts', async ({ page, server }) => {
   await offerSwap(initiator, assignment, target);
 
   await openApp(page, target, '/app/board?tab=mine');
-  await pressButton(page, 'Propose a trade');
-  await pressButton(page, /^Offer /);
+  await clickButton(page, 'Propose a trade');
+  await clickButton(page, /^Offer /);
   await expectText(page, 'You proposed a trade to Ann Reid');
   await openApp(page, initiator, '/app/board?tab=mine');
-  await pressButton(page, 'Accept');
+  await clickButton(page, 'Accept');
 
   await expectText(page, 'Swapped');
   expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
@@ -151,7 +152,7 @@ test('a swap taken offline shows the error when a colleague was first', async ({
   await expectText(page, 'From Ann Reid');
 
   await context.setOffline(true);
-  await pressButton(page, 'Take');
+  await clickButton(page, 'Take');
   await expectText(page, 'Take pending');
   await acceptSwap(await agency.addMember(), swap);
   await context.setOffline(false);
@@ -173,10 +174,10 @@ test('a shift opened for the first time offline can be posted to the board', asy
   await expectText(page, 'Accepted');
 
   await context.setOffline(true);
-  await pressButton(page, SHIFT_CARD_NAME);
+  await clickButton(page, SHIFT_CARD_NAME);
   await expectText(page, 'Use the side door');
-  await pressButton(page, 'Swap');
-  await pressButton(page, /Post to the board/);
+  await clickButton(page, 'Swap');
+  await clickButton(page, /Post to the board/);
   await expectText(page, 'Swap pending');
   await context.setOffline(false);
 
@@ -195,10 +196,10 @@ test('a manager gives an open shift to a worker who asked for it', async ({
   });
 
   await openApp(page, worker, '/app/board');
-  await pressButton(page, 'Ask for this shift');
+  await clickButton(page, 'Ask for this shift');
   await expectText(page, 'Requested');
   await openApp(page, agency.admin, '/app/approvals?tab=requests');
-  await pressButton(page, 'Give shift to Ann Reid');
+  await clickButton(page, 'Give shift to Ann Reid');
 
   await expectText(page, 'No shift requests');
   expect(await listAcceptedMemberIds(agency, shift)).toEqual([worker.id]);

@@ -25,7 +25,7 @@ const COMMAND_WEIGHTS: Record<CommandName, number> = {
   claimAsAnyWorker: 8,
   approveClaim: 8,
   offerSwap: 5,
-  takeSwap: 6,
+  acceptSwapOffer: 6,
   tradeShifts: 12,
   approveSwap: 8,
   editTimes: 4,

@@ -133,7 +133,7 @@ export const COMMANDS = {
     );
   },
 
-  takeSwap(context) {
+  acceptSwapOffer(context) {
     const swap = pickSwap(context, ['open', 'pending_target']);
     return isApplied(
       swap &&

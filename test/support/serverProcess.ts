@@ -16,7 +16,7 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs the built server, as `npm start` does, and waits until it answers. */
+/** Runs the built server, as `npm start` does, and waits until it responds. */
 export async function startServerProcess(
   variables: Record<string, string>,
   { captureLog = false } = {},

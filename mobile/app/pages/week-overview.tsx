@@ -15,7 +15,7 @@ import {
 import { NoLocationState } from '@/components/locations/NoLocationState';
 import { LocationWeekRow } from '@/components/weekOverview/LocationWeekRow';
 import {
-  countFilled,
+  countFilledSlots,
   listLocationIds,
   sumCounts,
 } from '@/components/weekOverview/locationWeeks';
@@ -27,7 +27,7 @@ import { toggleItem } from '@/utils/toggleItem';
 
 function WeekFigures({ weeks }: { weeks: readonly LocationWeek[] }): ReactNode {
   const headcount = sumCounts(weeks, (week) => week.headcount);
-  const filledCount = sumCounts(weeks, countFilled);
+  const filledCount = sumCounts(weeks, countFilledSlots);
   const publishedCount = weeks.filter(
     ({ status }) => status === 'published',
   ).length;

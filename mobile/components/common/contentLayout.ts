@@ -8,7 +8,7 @@ export const WIDTH_CLASSES = {
 
 export type ContentWidth = keyof typeof WIDTH_CLASSES;
 
-/** Tells a list how its screen or sheet positions content. */
+/** How a list's screen or sheet positions content. */
 export const ContentLayoutContext = createContext<{
   width: ContentWidth;
   topPadding: number;

@@ -1,12 +1,12 @@
 import type { FillCounts } from '@rotaloom/core/contract/weekOverview';
 import type { ReactNode } from 'react';
 import { Text, type Tone } from '@/components/common';
-import { countFilled } from './locationWeeks';
+import { countFilledSlots } from './locationWeeks';
 import { Legend, StackedBar } from './StackedBar';
 
 export function FillSummary({ week }: { week: FillCounts }): ReactNode {
   const { headcount, acceptedCount, offeredCount, draftCount } = week;
-  const filledCount = countFilled(week);
+  const filledCount = countFilledSlots(week);
   const segments: { label: string; value: number; tone: Tone }[] = [
     {
       label: `${acceptedCount} accepted`,

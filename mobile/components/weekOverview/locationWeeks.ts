@@ -3,7 +3,7 @@ import type {
   LocationWeek,
 } from '@rotaloom/core/contract/weekOverview';
 
-export function countFilled({
+export function countFilledSlots({
   draftCount,
   offeredCount,
   acceptedCount,

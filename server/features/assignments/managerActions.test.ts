@@ -157,7 +157,7 @@ describe('overriding', () => {
 describe('accepting for a worker', () => {
   const PAST_SHIFT = { start: '2027-01-02T09:00:00Z' };
 
-  test('it is audited and the worker is told', async () => {
+  test('it is audited and the worker is notified', async () => {
     await acceptAssignment(
       agency.admin,
       await createOfferedAssignment(agency, worker),

@@ -16,7 +16,7 @@ import { toVisiblePay } from '../booking/shiftSummaries';
 import { loadPricing } from '../pricing/loadPricing';
 import { fetchListRows, type ListRow } from './listRows';
 
-async function assertMayViewMember(
+async function assertCanViewMember(
   context: MemberContext,
   memberId: string,
 ): Promise<void> {
@@ -31,7 +31,10 @@ async function assertMayViewMember(
 }
 
 /** A worker sees pay only on a shift that they hold. */
-function getHeldTerms(row: ListRow, pricing: Pricing | null): PayTerms | null {
+function getVisibleTerms(
+  row: ListRow,
+  pricing: Pricing | null,
+): PayTerms | null {
   if (row.status === 'accepted') return getSnapshotTerms(row);
   return row.status === 'offered' && pricing
     ? getCurrentTerms(pricing, row)
@@ -44,7 +47,7 @@ export async function listAssignments(
 ): Promise<Page<AssignmentWithShift>> {
   const { memberId = context.actor.id } = query;
   if (memberId !== context.actor.id)
-    await assertMayViewMember(context, memberId);
+    await assertCanViewMember(context, memberId);
   const page = await fetchListRows(context, memberId, query);
   const offers = page.items.filter(({ status }) => status === 'offered');
   const pricing = offers.length > 0 ? await loadPricing(context, offers) : null;
@@ -53,7 +56,7 @@ export async function listAssignments(
   const items = page.items.map((row) => ({
     shift: { ...row, id: row.shiftId },
     ...row,
-    ...toVisiblePay(getHeldTerms(row, pricing), row),
+    ...toVisiblePay(getVisibleTerms(row, pricing), row),
   }));
   return { ...page, items };
 }

@@ -6,7 +6,7 @@ import type { RateLimit } from '../../platform/actions/rateLimit';
 
 const EMAIL_ONLY_FACTOR = 10;
 
-/** The strict limit includes the client's address, so that a stranger cannot lock someone out. */
+/** The strict limit includes the client's address, so that a third party cannot lock a user out. */
 function createLimitPair(
   limit: RateLimit,
   email: string,

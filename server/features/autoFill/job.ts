@@ -40,7 +40,7 @@ export function enqueueRun(db: Database, { orgId, id }: RunKey): Promise<void> {
   );
 }
 
-/** A run that is waiting for a server, or whose server has died. */
+/** A run that is waiting for a server, or whose server has terminated. */
 function matchUnclaimedRun(now: Instant): RawBuilder<boolean> {
   return sql`(status = 'running' and (heartbeat_at is null or heartbeat_at < ${addMilliseconds(now, -HEARTBEAT_TIMEOUT_MS)}))`;
 }

@@ -4,7 +4,7 @@ import type { MemberContext } from '../../platform/actions/context';
 import type { ShiftSummary } from '../booking/shiftSummaries';
 import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
 
-/** Eligibility is evaluated in memory, so the board considers only this many of the soonest. */
+/** Eligibility is evaluated in memory, so the board considers only this many of the earliest. */
 export const MAX_BOARD_SIZE = 2000;
 
 export function isAssignable(evaluation: Evaluation): boolean {

@@ -4,7 +4,7 @@ import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { describeShift, loadShiftSummaries } from './shiftSummaries';
 
-/** Cancels the undecided swaps that give or return these assignments, and tells both parties. */
+/** Cancels the undecided swaps that give or return these assignments, and notifies both parties. */
 export async function cancelLiveSwaps(
   context: OrganisationContext,
   assignmentIds: readonly string[],

@@ -85,7 +85,7 @@ async function loadAssigneeIds(
   return assigneeIds;
 }
 
-/** An assignment that is not accepted can be a draft, so a worker is not told of it. */
+/** An assignment that is not accepted can be a draft, so it is hidden from a worker. */
 function createAlreadyAssignedError(
   { actor }: OrganisationContext,
   member: MemberFacts,

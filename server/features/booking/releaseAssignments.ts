@@ -57,7 +57,7 @@ export async function updateAssignments(
 
 /**
  * Ends assignments that `lockAssignments` returned, cancels their live swaps, audits, and
- * tells those concerned. It leaves alone any that is not active or whose work has started.
+ * notifies those concerned. It skips any that is not active or whose work has started.
  */
 export async function releaseAssignments(
   context: OrganisationContext,

@@ -12,22 +12,25 @@ import {
   assertManagesLocations,
   matchManagedMember,
 } from '../../platform/actions/authorisation';
-import type { MemberContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../platform/actions/context';
+import { assertRecordsExist } from '../../platform/actions/records';
 import { countRows, fetchPage } from '../../platform/database/pagination';
-import { assertComplianceTypesExist } from '../complianceTypes/queries';
 import {
   matchMemberAtLocations,
   selectDocumentSummaries,
   type DocumentQuery,
 } from './documentQuery';
 import { selectManagedBookingRisks } from './risks';
-import { getOrganisationDate, selectDocumentComplianceStatus } from './status';
+import { selectDocumentComplianceStatus } from './status';
 
 export async function assertScopeAccess(
   context: MemberContext,
   { typeId, locationId }: ComplianceScope,
 ): Promise<void> {
-  if (typeId) await assertComplianceTypesExist(context, [typeId]);
+  if (typeId) await assertRecordsExist(context, 'complianceTypes', [typeId]);
   if (locationId) await assertManagesLocations(context, [locationId]);
 }
 

@@ -9,7 +9,7 @@ import type { OrganisationContext } from '../../platform/actions/context';
 import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
 import { selectBookingRisks, type BookingRiskRow } from './risks';
 
-/** Returns the risks that were not yet recorded. A resolved one is forgotten, so it alerts again if it returns. */
+/** Returns the risks that were not yet recorded. A resolved one is deleted, so it alerts again if it returns. */
 async function recordNewRisks(
   context: OrganisationContext,
   memberId: string | undefined,
@@ -51,7 +51,7 @@ function describeRisks(
   return `${memberName} is booked for ${describeInterval(firstRisk, timeZone)} at ${locationName}${laterShifts} without valid ${describeList(typeNames)}.`;
 }
 
-/** Tells each location's managers once of every booking at risk, in one notification per worker. */
+/** Notifies each location's managers once of every booking at risk, in one notification per worker. */
 export async function alertBookingRisks(
   context: OrganisationContext,
   memberId?: string,

@@ -69,7 +69,7 @@ describe('when a renewal is revoked and the earlier upload ends on 12 January', 
     ]);
   });
 
-  test('the manager is told at once, and not again by the nightly job', async () => {
+  test('the manager is notified at once, and not again by the nightly job', async () => {
     const expectedTexts = [
       'Wen Worker is booked for Wed 13 Jan, 09:00–17:00 at Elm House without valid First aid.',
     ];

@@ -2,16 +2,11 @@ import {
   COMPLIANCE_STATUSES,
   type ComplianceStatus,
 } from '@rotaloom/core/rules/documents';
-import { getLocalDate, type PlainDate } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
-
-export function getOrganisationDate({
-  now,
-  organisation,
-}: OrganisationContext): PlainDate {
-  return getLocalDate(now, organisation.timeZone);
-}
+import {
+  getOrganisationDate,
+  type OrganisationContext,
+} from '../../platform/actions/context';
 
 /** For a query that joins `documents` to `complianceTypes`. It never waits for the nightly job. */
 export function selectDocumentComplianceStatus(

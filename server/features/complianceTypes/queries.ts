@@ -1,7 +1,6 @@
 import type { ComplianceType } from '@rotaloom/core/contract/complianceTypes';
 import type { Page } from '@rotaloom/core/contract/pagination';
 import type { OrganisationContext } from '../../platform/actions/context';
-import { matchAnyId } from '../../platform/database/bulk';
 import { fetchPage } from '../../platform/database/pagination';
 import { NotFoundError } from '../../platform/errors';
 
@@ -20,21 +19,6 @@ export function listComplianceTypes(
       ['id', 'uuid'],
     ],
   });
-}
-
-export async function assertComplianceTypesExist(
-  { db, orgId }: OrganisationContext,
-  typeIds: readonly string[],
-): Promise<void> {
-  if (typeIds.length === 0) return;
-  const types = await db
-    .selectFrom('complianceTypes')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where(matchAnyId('id', typeIds))
-    .execute();
-  if (types.length < new Set(typeIds).size)
-    throw new NotFoundError('compliance type');
 }
 
 /** Inside a transaction, the type cannot be deleted until that transaction ends. */

@@ -21,7 +21,7 @@ import { loadPricing } from '../pricing/loadPricing';
 import { getManagedLocation } from '../shifts/queries';
 import { loadFlaggedAssignments, matchIssue } from './issues';
 
-/** Further ahead than this, a draft's vacancies are unfinished planning and would bury the rest. */
+/** Further ahead than this, a draft's vacancies are unfinished planning and would dominate the list. */
 const DRAFT_HORIZON_MS = 7 * DAY_MS;
 
 type ShiftSelect = ReturnType<typeof selectShiftSummaries>;

@@ -1,17 +1,17 @@
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import { describeDate } from '@rotaloom/core/text/messageFormat';
 import { sql } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type OrganisationContext,
+} from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { acquireNamedLock } from '../../platform/database/locks';
 import {
   matchContactableMember,
   selectFromDocuments,
 } from '../compliance/documentQuery';
-import {
-  getOrganisationDate,
-  selectDocumentComplianceStatus,
-} from '../compliance/status';
+import { selectDocumentComplianceStatus } from '../compliance/status';
 import { refreshDocuments } from './refresh';
 
 type ExpiryStage = 'expiring' | 'expired';

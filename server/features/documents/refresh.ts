@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
-import { getOrganisationDate } from '../compliance/status';
+import {
+  getOrganisationDate,
+  type OrganisationContext,
+} from '../../platform/actions/context';
 
 /** Recomputes the columns of `documents` that derive from `uploads`. Call it after every change to an upload. */
 export async function refreshDocuments(

@@ -79,7 +79,7 @@ describe('rejection', () => {
     },
   );
 
-  test('rejects the document and tells the worker why', async () => {
+  test('rejects the document and notifies the worker of the reason', async () => {
     const upload = await submitUpload(worker, documentId);
     await manager.post(`/uploads/${upload.id}/reject`, { reason: 'Blurred' });
     expect(await getDocument(agency, documentId)).toMatchObject({

@@ -3,10 +3,12 @@ import { findExpiryError } from '@rotaloom/core/rules/documents';
 import { canManageMember } from '@rotaloom/core/rules/permissions';
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import { describeDate } from '@rotaloom/core/text/messageFormat';
-import type { MemberContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../platform/actions/context';
 import { ConflictError, InvalidInputError } from '../../platform/errors';
 import { alertBookingRisks } from '../compliance/riskAlerts';
-import { getOrganisationDate } from '../compliance/status';
 import { enforceSelfApprovalRule } from '../managers/selfApproval';
 import {
   assertManagesOwner,

@@ -8,14 +8,16 @@ import {
 } from '@rotaloom/core/rules/documents';
 import { DAY_MS, type PlainDate } from '@rotaloom/core/rules/time';
 import { fileTypeFromFile } from 'file-type';
-import type { MemberContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../platform/actions/context';
 import { consumeRateLimit } from '../../platform/actions/rateLimit';
 import { ApiError, InvalidInputError } from '../../platform/errors';
 import {
   defineStagedRoute,
   type UploadedFile,
 } from '../../platform/http/route';
-import { getOrganisationDate } from '../compliance/status';
 import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
 import { assertNotRemoved, getOwner } from './access';
 import { getDocumentSummary } from './documentQueries';

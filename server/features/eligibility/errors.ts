@@ -7,7 +7,7 @@ import {
 import type { OrganisationContext } from '../../platform/actions/context';
 import { ConflictError } from '../../platform/errors';
 
-/** All that a Manager is told about someone whom they cannot otherwise see. */
+/** All that is disclosed to a Manager about a member whom they cannot otherwise see. */
 export const OTHER_LOCATION_TEXT = 'Works at other locations';
 
 export function canViewFacts(
@@ -23,7 +23,7 @@ export function canViewFacts(
   );
 }
 
-/** A worker is never told why a colleague is ineligible. */
+/** A colleague's ineligibility reasons are never disclosed to a worker. */
 export function createIneligibleError(
   context: OrganisationContext,
   evaluation: Evaluation,

@@ -1,11 +1,13 @@
 import { exportEndpoints } from '@rotaloom/core/contract/exports';
-import type { MemberContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../platform/actions/context';
 import { assertRecordsExist } from '../../platform/actions/records';
 import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
 import { createSpreadsheetDownload } from '../../platform/spreadsheet/download';
 import { assertScopeAccess } from '../compliance/overview';
-import { getOrganisationDate } from '../compliance/status';
 import { getManagedLocation } from '../shifts/queries';
 import { exportOrganisation } from './archive/organisationArchive';
 import { exportPersonalData } from './archive/personalArchive';

@@ -1,10 +1,12 @@
 import { getLocalDate } from '@rotaloom/core/rules/time';
-import type { MemberContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../platform/actions/context';
 import type { Download } from '../../platform/http/route';
 import { resolveThreadUrl, runThread } from '../../platform/threads';
 import { getManagedRota } from '../booking/rotaSummaries';
 import { selectDocumentSummaries } from '../compliance/documentQuery';
-import { getOrganisationDate } from '../compliance/status';
 import { assertManagesOwner, getOwner } from '../documents/access';
 import { selectApprovals } from './documentChecks';
 import { toSlug } from './fileNames';

@@ -1,7 +1,7 @@
 import { jobEndpoints } from '@rotaloom/core/contract/jobs';
-import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { createAgency, type Agency } from '@rotaloom/test/agency';
 import { createComplianceType, grantDocument } from '@rotaloom/test/documents';
+import { createLocation } from '@rotaloom/test/people';
 import {
   createAcceptedAssignment,
   createShift,
@@ -18,13 +18,11 @@ beforeEach(async () => {
   agency = await createAgency(server);
 });
 
-function createLocation(name: string) {
-  return agency.admin.call(locationEndpoints.create, { body: { name } });
-}
-
 describe.each(['csv', 'xlsx'])('as %s', (format) => {
   test('an export of people imports again unchanged', async () => {
-    const location = await createLocation('@Home; North, East');
+    const location = await createLocation(agency, {
+      name: '@Home; North, East',
+    });
     const namesake = await agency.admin.call(jobEndpoints.create, {
       body: { name: 'Carer', code: '007' },
     });
@@ -67,7 +65,7 @@ describe.each(['csv', 'xlsx'])('as %s', (format) => {
   ] as const)(
     'an export of %s imports again unchanged when two locations share a name',
     async (kind, path) => {
-      const namesake = await createLocation('Elm House');
+      const namesake = await createLocation(agency, { name: 'Elm House' });
       await createShift(agency);
       await createShift(agency, { locationId: namesake.id });
       expect(
@@ -151,7 +149,7 @@ describe('a Manager', () => {
     });
     await agency.addMember({ displayName: 'Ann' });
     await agency.addMember({
-      locationIds: [(await createLocation('Oak Lodge')).id],
+      locationIds: [(await createLocation(agency)).id],
     });
     expect(
       parseCsv(await downloadFile(manager, '/exports/members')).map(
@@ -177,7 +175,7 @@ describe('a Manager', () => {
   test('exports no shift of another location', async () => {
     const manager = await agency.addMember({ role: 'manager' });
     await createShift(agency, {
-      locationId: (await createLocation('Oak Lodge')).id,
+      locationId: (await createLocation(agency)).id,
     });
     expect(parseCsv(await downloadFile(manager, SHIFTS_PATH))).toEqual([]);
   });

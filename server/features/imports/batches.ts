@@ -6,7 +6,7 @@ const MIN_BATCH_SIZE = 1000;
 const MAX_BATCH_COUNT = 10;
 
 /**
- * Saves in the caller's transaction, and tells the importer's app after each batch.
+ * Saves in the caller's transaction, and notifies the importer's app after each batch.
  * One statement for all of `items` would block the event loop while it is built.
  */
 export async function saveInBatches<Item>(

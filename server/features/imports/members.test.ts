@@ -321,7 +321,7 @@ describe('document dates', () => {
   });
 });
 
-test('the importer is told how many people are saved after each batch', async () => {
+test('the importer is notified of how many people are saved after each batch', async () => {
   const { socket } = await connectLiveClient(agency.admin);
   const handleProgress = vi.fn();
   socket.on('importProgress', handleProgress);

@@ -97,7 +97,7 @@ interface NameIndexes extends Record<ReferenceType, NameIndex> {
   location: NameIndex<LocationRecord>;
 }
 
-/** A location has no code of its own, so exports tell two of one name apart by part of the id. */
+/** A location has no code of its own, so exports distinguish two of one name by part of the id. */
 function toLocationCode({ id, name }: NamedRecord): string {
   return `${truncateText(name)} #${id.slice(-6)}`;
 }

@@ -56,7 +56,7 @@ export async function parseUpload<Kind extends ImportKind>(
   }
 }
 
-/** An import sends no mail. Those whose shifts it changes are still told in the app. */
+/** An import sends no mail. Those whose shifts it changes are still notified in the app. */
 function suppressMail(context: MemberContext): MemberContext {
   return {
     ...context,

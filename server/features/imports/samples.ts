@@ -8,11 +8,13 @@ import {
   getWeekStart,
   type PlainDate,
 } from '@rotaloom/core/rules/time';
-import type { MemberContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../platform/actions/context';
 import type { Download } from '../../platform/http/route';
 import { createSpreadsheetDownload } from '../../platform/spreadsheet/download';
 import type { CellValue, ColumnType } from '../../platform/spreadsheet/table';
-import { getOrganisationDate } from '../compliance/status';
 import { getJobTree } from '../jobs/queries';
 import { JOB_FIELDS } from './jobs/fields';
 import { LOCATION_FIELDS } from './locations/fields';

@@ -66,7 +66,7 @@ test('a row with the same location, job, start and end updates that shift', asyn
   ]);
 });
 
-test('an edit tells the assignee in the app and sends no mail', async () => {
+test('an edit notifies the assignee in the app and sends no mail', async () => {
   const worker = await agency.addMember();
   await createAcceptedAssignment(agency, worker);
   await server.runJobs();

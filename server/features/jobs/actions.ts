@@ -9,11 +9,13 @@ import {
 } from '@rotaloom/core/rules/jobTree';
 import { getLocalDate } from '@rotaloom/core/rules/time';
 import type { MemberContext } from '../../platform/actions/context';
-import { updateRecords } from '../../platform/actions/records';
+import {
+  assertRecordsExist,
+  updateRecords,
+} from '../../platform/actions/records';
 import { lockStructure } from '../../platform/actions/structureLock';
 import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
 import { NotFoundError } from '../../platform/errors';
-import { assertComplianceTypesExist } from '../complianceTypes/queries';
 import { syncRequiredDocuments } from '../documents/sync';
 import { recordJobRevision } from './audit';
 import { applyJobChanges } from './edits';
@@ -135,8 +137,9 @@ export async function planJobs(
   batch: JobBatch,
 ): Promise<{ newJobs: JobRow[]; revisions: Revision<JobRow>[] }> {
   const { created = [], updated = [] } = batch;
-  await assertComplianceTypesExist(
+  await assertRecordsExist(
     context,
+    'complianceTypes',
     [...created, ...updated].flatMap(
       (job) => job.requiredComplianceTypeIds ?? [],
     ),

@@ -21,7 +21,7 @@ export function loadManagers({
 
 /**
  * The Managers of any of `locationIds`, or the Admins if there is none.
- * `excludedMemberId` is whoever caused the alert, who is never told of it.
+ * `excludedMemberId` is whoever caused the alert, who is never notified of it.
  */
 export function selectAlertRecipientIds(
   managers: Actor[],

@@ -8,7 +8,7 @@ import { createEmailTakenError } from './errors';
 import { mailAddressChangeNotices, mailInvitations } from './mail';
 import type { MemberRow } from './queries';
 
-/** Moves each member to the user with the new address. The former address loses access and is told. */
+/** Moves each member to the user with the new address. The former address loses access and is notified. */
 export async function changeAddresses(
   context: MemberContext,
   revisions: Revision<MemberRow>[],

@@ -107,7 +107,7 @@ describe('removal', () => {
     },
   );
 
-  test("the location's Manager is told how many shifts need cover", async () => {
+  test("the location's Manager is notified of how many shifts need cover", async () => {
     const agency = await createAgency(server);
     const manager = await agency.addMember({ role: 'manager' });
     const worker = await agency.addMember({ displayName: 'Amara' });

@@ -13,7 +13,7 @@ import { revokeAccess } from './access';
 import { assertActiveAdminRemains } from './lastAdmin';
 import { loadMemberForUpdate, type MemberRow } from './queries';
 
-/** Each manager is told how many shifts were freed at their own locations. */
+/** Each manager is notified of how many shifts were freed at their own locations. */
 async function notifyManagers(
   context: MemberContext,
   member: MemberRow,

@@ -39,7 +39,7 @@ export async function addToMembers(
   return { updatedCount: await saveRevisions(context, revisions) };
 }
 
-/** The one way in which a Manager reaches a worker outside their locations, so the Admins are told. */
+/** The one way in which a Manager reaches a worker outside their locations, so the Admins are notified. */
 export async function borrowWorker(
   context: MemberContext,
   memberId: string,

@@ -52,7 +52,7 @@ async function closePendingClaims(
 
 /**
  * Rejects the pending claims on shifts that were filled, edited, closed, cancelled or have
- * ended, and tells the claimants. Without `shiftIds` it covers the whole organisation.
+ * ended, and notifies the claimants. Without `shiftIds` it covers the whole organisation.
  */
 export async function rejectStaleClaims(
   context: OrganisationContext,

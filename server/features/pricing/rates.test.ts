@@ -1,6 +1,5 @@
 import { clientEndpoints } from '@rotaloom/core/contract/clients';
 import { jobEndpoints } from '@rotaloom/core/contract/jobs';
-import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { notificationEndpoints } from '@rotaloom/core/contract/notifications';
 import { reportEndpoints } from '@rotaloom/core/contract/reports';
 import { repricingEndpoints } from '@rotaloom/core/contract/repricing';
@@ -20,6 +19,7 @@ import {
   createTimesheet,
   PAST_WEEK,
 } from '@rotaloom/test/pay';
+import { createLocation } from '@rotaloom/test/people';
 import {
   createAcceptedAssignment,
   createPublishedShift,
@@ -52,12 +52,6 @@ function createChildJob() {
   });
 }
 
-function createLocation(timeZone?: string) {
-  return admin.call(locationEndpoints.create, {
-    body: { name: 'Oak Lodge', timeZone },
-  });
-}
-
 function getTimesheet({ id }: { id: string }) {
   return admin.call(timesheetEndpoints.get, { params: { id } });
 }
@@ -70,7 +64,7 @@ describe('uplifts', () => {
 
   test("an uplift follows the location's clock", async () => {
     const timeZone = 'Pacific/Auckland';
-    const { id: locationId } = await createLocation(timeZone);
+    const { id: locationId } = await createLocation(agency, { timeZone });
     await createUplift();
     // The default shift is Tuesday 22:00 to Wednesday 06:00 there.
     expect((await createShift(agency, { locationId, timeZone })).cost).toBe(
@@ -94,8 +88,11 @@ describe('uplifts', () => {
     await createUplift({ clientId: (await createClient(agency)).id });
     expect((await createShift(agency)).cost).toBe('192.00');
     expect(
-      (await createShift(agency, { locationId: (await createLocation()).id }))
-        .cost,
+      (
+        await createShift(agency, {
+          locationId: (await createLocation(agency)).id,
+        })
+      ).cost,
     ).toBe('96.00');
   });
 
@@ -187,7 +184,7 @@ describe('clients', () => {
     await createClient(agency);
     await createClient(agency, {
       name: 'Oak Homes',
-      locationId: (await createLocation()).id,
+      locationId: (await createLocation(agency)).id,
     });
     const manager = await agency.addMember({ role: 'manager' });
     expect((await manager.call(clientEndpoints.list)).items).toMatchObject([
@@ -274,7 +271,7 @@ describe('repricing', () => {
     expect((await getTimesheet(timesheet)).pay).toBe('192.00');
   });
 
-  test('a worker is told once, however many shifts change', async () => {
+  test('a worker is notified once, however many shifts change', async () => {
     await createTimesheet(agency, worker);
     await createTimesheet(agency, worker, {
       start: '2026-12-30T09:00:00.000Z',
@@ -286,7 +283,7 @@ describe('repricing', () => {
     ]);
   });
 
-  test('a worker is not told when only the charge changes', async () => {
+  test('a worker is not notified when only the charge changes', async () => {
     await createTimesheet(agency, worker);
     await createClient(agency);
     expect((await applyRepricing()).assignmentCount).toBe(1);
@@ -365,7 +362,7 @@ describe('reports', () => {
     await createTimesheet(agency, worker);
     const manager = await agency.addMember({
       role: 'manager',
-      locationIds: [(await createLocation()).id],
+      locationIds: [(await createLocation(agency)).id],
     });
     expect((await getReport(manager)).totals).toMatchObject({
       headcount: 0,

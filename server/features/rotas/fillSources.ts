@@ -71,7 +71,7 @@ export async function copyLastWeek(
       date: addDays(shift.date, 7),
       start: addWeek(shift.start, shift.timeZone),
       end: addWeek(shift.end, shift.timeZone),
-      // Posting to the board answers one week's gap, so it is not repeated.
+      // Posting to the board addresses one week's vacancy, so it is not repeated.
       open: 'no',
       memberIds: assignmentsByShiftId
         .get(shift.id)

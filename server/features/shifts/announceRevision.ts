@@ -6,7 +6,7 @@ import type { OrganisationContext } from '../../platform/actions/context';
 import { describeShift } from '../booking/shiftSummaries';
 import type { Revision } from './revisions';
 
-/** The changes that an assignee is told of. */
+/** The changes that an assignee is notified of. */
 function describeVisibleChanges({
   before,
   after,

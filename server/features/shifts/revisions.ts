@@ -80,13 +80,16 @@ export function createRevision(
   };
 }
 
-/** Lets the caller of a batch of edits tell which one failed. */
+/** Lets the caller of a batch of edits identify which one failed. */
 export function attachShiftId(error: ApiError, shiftId: string): ApiError {
   error.extensions.shiftId = shiftId;
   return error;
 }
 
-export function assertWorkedHoursKept(revision: Revision, now: Instant): void {
+export function assertWorkedHoursUnchanged(
+  revision: Revision,
+  now: Instant,
+): void {
   if (
     hasNewTerms(revision) &&
     revision.assignments.some((assignment) => hasWorkStarted(assignment, now))

@@ -21,7 +21,7 @@ import { loadPricing } from '../pricing/loadPricing';
 import { addAttendance } from './attendance';
 import { loadStaffing, addStaffing } from './managedShifts';
 
-/** Whether an undecided swap of the shift is on the board or offered to the actor, as a gift or in return. */
+/** Whether an undecided swap of the shift is on the board or offered to the actor, directly or as a return shift. */
 async function isOfferedBySwap(
   { db, orgId, actor }: MemberContext,
   assignmentIds: string[],

@@ -125,7 +125,7 @@ describe('editing a shift', () => {
     ).toMatchObject([{ status: 'offered' }]);
   });
 
-  test('the assignee is told what changed', async () => {
+  test('the assignee is notified of the change', async () => {
     await patchShift(
       (await createAcceptedAssignment(agency, worker)).shift,
       NEW_TIME,
@@ -135,7 +135,7 @@ describe('editing a shift', () => {
     ]);
   });
 
-  test('the member of a draft is told nothing', async () => {
+  test('the member of a draft is not notified', async () => {
     const shift = await createShift(agency);
     await assignMember(agency, shift, worker);
     await patchShift(shift, NEW_TIME);

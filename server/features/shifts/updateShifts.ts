@@ -25,7 +25,7 @@ import { loadPricing } from '../pricing/loadPricing';
 import { announceRevision, describeAllChanges } from './announceRevision';
 import { refreshBoard } from './board';
 import {
-  assertWorkedHoursKept,
+  assertWorkedHoursUnchanged,
   attachShiftId,
   createHeadcountError,
   createRevision,
@@ -75,7 +75,7 @@ async function prepareRevisions(
       job,
       assignmentsByShiftId.get(shift.id) ?? [],
     );
-    assertWorkedHoursKept(revision, context.now);
+    assertWorkedHoursUnchanged(revision, context.now);
     // A shift may keep a job that has since been archived.
     const jobError =
       hasNewTerms(revision) &&
@@ -107,7 +107,7 @@ function moveBookings(
   }
 }
 
-async function assertAssigneesStillFit(
+async function assertAssigneesEligible(
   context: OrganisationContext,
   revisions: readonly Revision[],
 ): Promise<void> {
@@ -190,7 +190,7 @@ export async function planShiftEdits(
   const revisions = (await prepareRevisions(context, edits)).filter(
     (revision) => describeAllChanges(revision).length > 0,
   );
-  if (revisions.length > 0) await assertAssigneesStillFit(context, revisions);
+  if (revisions.length > 0) await assertAssigneesEligible(context, revisions);
   return revisions;
 }
 

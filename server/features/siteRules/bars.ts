@@ -67,7 +67,7 @@ export async function listBars(
   );
 }
 
-/** The member is told of each cancellation, but not its cause. */
+/** The member is notified of each cancellation, but not its cause. */
 async function releaseBarredAssignments(
   context: MemberContext,
   locationId: string,

@@ -1,8 +1,8 @@
 import type { SiteRules } from '@rotaloom/core/contract/siteRules';
 import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
+import { assertRecordsExist } from '../../platform/actions/records';
 import { matchAnyId } from '../../platform/database/bulk';
-import { assertComplianceTypesExist } from '../complianceTypes/queries';
 import { syncLocationDocuments } from '../documents/sync';
 import { getLocation } from '../locations/queries';
 
@@ -31,7 +31,7 @@ export async function setRequiredTypes(
 ): Promise<SiteRules> {
   const { db, orgId } = context;
   await getLocation(context, locationId);
-  await assertComplianceTypesExist(context, typeIds);
+  await assertRecordsExist(context, 'complianceTypes', typeIds);
 
   const removedRows = await db
     .deleteFrom('locationComplianceTypes')

@@ -34,7 +34,7 @@ async function closeLiveSwaps(
   );
 }
 
-/** Stores the status that every read already resolves, and tells the parties. */
+/** Stores the status that every read already resolves, and notifies the parties. */
 export async function expireSwaps(
   context: OrganisationContext,
   condition: RawBuilder<boolean> = sql.lit(true),
@@ -43,7 +43,7 @@ export async function expireSwaps(
     recordSwapEvent(context, swap, 'swap.expired');
 }
 
-/** For a removal: cancels the live swaps that the member gives or receives, and tells the other party. */
+/** For a removal: cancels the live swaps that the member gives or receives, and notifies the other party. */
 export async function cancelMemberSwaps(
   context: OrganisationContext,
   memberId: string,

@@ -64,7 +64,7 @@ function composeMessages(
   }
 }
 
-/** Audits `event` on each of the swap's shifts, and tells the parties whom it concerns. */
+/** Audits `event` on each of the swap's shifts, and notifies the parties whom it concerns. */
 export function recordSwapEvent(
   context: OrganisationContext,
   swap: SwapWithShifts,

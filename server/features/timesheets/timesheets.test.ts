@@ -239,7 +239,7 @@ describe('entering and correcting', () => {
     });
   });
 
-  test('the worker is told of a correction', async () => {
+  test('the worker is notified of a correction', async () => {
     const { id } = await createTimesheet(agency, worker);
     await admin.patch(`/timesheets/${id}`, {
       breakMinutes: 30,

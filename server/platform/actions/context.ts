@@ -1,5 +1,9 @@
 import type { Role } from '@rotaloom/core/rules/permissions';
-import type { Instant } from '@rotaloom/core/rules/time';
+import {
+  getLocalDate,
+  type Instant,
+  type PlainDate,
+} from '@rotaloom/core/rules/time';
 import type { Selectable } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Organisations } from '../database/schema.generated';
@@ -50,3 +54,11 @@ export type QueryContext = Pick<
   OrganisationContext,
   'db' | 'now' | 'orgId' | 'organisation'
 >;
+
+/** Today, in the organisation's time zone. */
+export function getOrganisationDate({
+  now,
+  organisation,
+}: OrganisationContext): PlainDate {
+  return getLocalDate(now, organisation.timeZone);
+}

@@ -8,6 +8,7 @@ import type { OrganisationContext } from './context';
 
 const ENTITY_NAMES = {
   clients: 'client',
+  complianceTypes: 'compliance type',
   jobs: 'job',
   locations: 'location',
   members: 'person',

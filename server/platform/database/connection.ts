@@ -10,7 +10,7 @@ import type { DB } from './schema.generated';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 30_000;
-// Both ends probe, so that a machine that vanishes does not hold locks or connections for hours.
+// Both ends probe, so that a dead peer does not hold locks or connections for hours.
 const KEEPALIVE_IDLE_SECONDS = 30;
 const SESSION_SETTINGS = [
   'timezone=UTC',

@@ -18,7 +18,7 @@ async function postRawBody(path, body, contentType = 'application/json') {
   return { status: response.status, code: (await response.json()).code };
 }
 
-test('/health answers without a session', async () => {
+test('/health responds without a session', async () => {
   expect((await anonymous.get('/health')).status).toBe(200);
 });
 

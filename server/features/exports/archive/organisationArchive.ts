@@ -1,11 +1,13 @@
-import type { MemberContext } from '../../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../../platform/actions/context';
 import { runInOrganisation } from '../../../platform/actions/organisationAction';
 import { runTransaction } from '../../../platform/actions/transaction';
 import type { Download } from '../../../platform/http/route';
 import { createCsvStream } from '../../../platform/spreadsheet/csvWriter';
 import { limitExportCount } from '../../../platform/spreadsheet/download';
 import { createZipStream, type AddZipEntry } from '../../../platform/zip';
-import { getOrganisationDate } from '../../compliance/status';
 import { createAuditTable } from '../datasets/audit';
 import { createComplianceTable } from '../datasets/compliance';
 import { createMemberTable } from '../datasets/members';

@@ -1,7 +1,9 @@
 import { getRequired } from '@rotaloom/core/collections';
 import { sql } from 'kysely';
-import type { MemberContext } from '../../../platform/actions/context';
-import { getOrganisationDate } from '../../compliance/status';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../../platform/actions/context';
 import { recordImportedChecks } from '../../documents/importedChecks';
 import { activateWorkers } from '../../members/activation';
 import { createMembers } from '../../members/creation';
