@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { ANNEALING_STAGES, runAnnealingStage } from './annealing';
 import { getMoveLimit, getSweepCount } from './budget';
 import { buildGraph, type ShiftNode } from './graph';
@@ -50,10 +51,7 @@ export function searchPlan(
     minRestMinutes: problem.minRestMinutes,
     overtimeThresholdMinutes: problem.overtimeThresholdMinutes,
   };
-  const vacancyCount = shifts.reduce(
-    (sum, shift) => sum + shift.vacancyCount,
-    0,
-  );
+  const vacancyCount = sumBy(shifts, (shift) => shift.vacancyCount);
   const reportProgress = createProgressReporter(onProgress);
 
   buildInitialPlan(context, getSweepCount(vacancyCount), (fraction) =>

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { Rate } from './jobTree';
 import {
   calculateHourlyAmount,
@@ -105,9 +106,10 @@ export function isHourlyLine({ kind }: PriceLine): boolean {
 /** An overtime line is a premium on minutes that another line already counts. */
 export function sumLines(lines: readonly PriceLine[]): Omit<Price, 'lines'> {
   return {
-    paidMinutes: lines
-      .filter((line) => line.kind !== 'overtime')
-      .reduce((total, line) => total + line.minutes, 0),
+    paidMinutes: sumBy(
+      lines.filter((line) => line.kind !== 'overtime'),
+      (line) => line.minutes,
+    ),
     total: sumMoney(lines.map((line) => line.amount)),
   };
 }

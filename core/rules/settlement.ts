@@ -1,4 +1,4 @@
-import { groupByKey } from '../collections';
+import { groupByKey, sumBy } from '../collections';
 import { multiplyMoney, sumMoney, ZERO_MONEY } from './money';
 import { allocateOvertime, priceOvertime, type MemberWork } from './overtime';
 import { getChargeTariff, type PayTerms } from './payTerms';
@@ -73,7 +73,7 @@ export function listDueLines(
   );
   return [...groups.values()].flatMap((lines) => {
     const [line] = lines;
-    const minutes = lines.reduce((total, { minutes }) => total + minutes, 0);
+    const minutes = sumBy(lines, ({ minutes }) => minutes);
     const amount = sumMoney(lines.map(({ amount }) => amount));
     if (!line || (minutes === 0 && amount === ZERO_MONEY)) return [];
     const adjustment = settledIds.has(line.timesheetId);

@@ -5,7 +5,11 @@ import type { TestUser } from '../support/agency';
 /** Opens `path` in `user`'s organisation, skipping the sign-in screens. */
 export async function openApp(
   page: Page,
-  { credentials: { token, organisationId }, userId, email }: TestUser,
+  {
+    credentials: { token, organisationId },
+    userId,
+    email,
+  }: Pick<TestUser, 'credentials' | 'userId' | 'email'>,
   path = '/app',
 ): Promise<void> {
   // Storage can be written only from a page of the server's origin.

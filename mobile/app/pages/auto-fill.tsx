@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import { weekOverviewEndpoints } from '@rotaloom/core/contract/weekOverview';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
@@ -13,7 +14,6 @@ import {
   Text,
   WeekSwitcher,
 } from '@/components/common';
-import { sumCounts } from '@/components/weekOverview/locationWeeks';
 import { useAllPages, useAppNavigation, useRouteParams } from '@/hooks';
 import { useLocationPicker } from '@/hooks/usePickers';
 import { useStartAutoFill } from '@/hooks/useStartAutoFill';
@@ -58,7 +58,7 @@ export function AutoFillScreen(): ReactNode {
     query: { weekStart },
   });
   const { startAutoFill, isStarting } = useStartAutoFill();
-  const vacancyCount = sumCounts(
+  const vacancyCount = sumBy(
     (weeks.data ?? []).filter(
       ({ locationId }) =>
         locationIds.length === 0 || locationIds.includes(locationId),

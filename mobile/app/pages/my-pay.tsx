@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import {
   earningsEndpoints,
   type EarningsWeek,
@@ -33,10 +34,7 @@ function EarningsTotal({
 }): ReactNode {
   const { currency, holidayPayPercent } = useMembership();
   const gross = sumMoney(weeks.map((week) => week.gross));
-  const paidMinutes = weeks.reduce(
-    (total, week) => total + week.paidMinutes,
-    0,
-  );
+  const paidMinutes = sumBy(weeks, (week) => week.paidMinutes);
   const workedEntries = weeks
     .flatMap((week) => week.entries)
     .filter((entry) => entry.status !== 'no_show');

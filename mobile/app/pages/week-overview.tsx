@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import {
   weekOverviewEndpoints,
   type LocationWeek,
@@ -17,7 +18,6 @@ import { LocationWeekRow } from '@/components/weekOverview/LocationWeekRow';
 import {
   countFilledSlots,
   listLocationIds,
-  sumCounts,
 } from '@/components/weekOverview/locationWeeks';
 import { WeekActions } from '@/components/weekOverview/WeekActions';
 import { useAllPages, useAppNavigation, useRouteParams } from '@/hooks';
@@ -26,8 +26,8 @@ import { formatNumber } from '@/utils/format';
 import { toggleItem } from '@/utils/toggleItem';
 
 function WeekFigures({ weeks }: { weeks: readonly LocationWeek[] }): ReactNode {
-  const headcount = sumCounts(weeks, (week) => week.headcount);
-  const filledCount = sumCounts(weeks, countFilledSlots);
+  const headcount = sumBy(weeks, (week) => week.headcount);
+  const filledCount = sumBy(weeks, countFilledSlots);
   const publishedCount = weeks.filter(
     ({ status }) => status === 'published',
   ).length;

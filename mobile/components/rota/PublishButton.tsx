@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import { rotaEndpoints, type RotaDetail } from '@rotaloom/core/contract/rotas';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
@@ -46,10 +47,7 @@ export function PublishDialog({
 }): ReactNode {
   const publish = useApiMutation(rotaEndpoints.publish);
   const recipientCount = countRecipients(rota);
-  const vacancyCount = rota.shifts.reduce(
-    (sum, shift) => sum + countVacancies(shift),
-    0,
-  );
+  const vacancyCount = sumBy(rota.shifts, countVacancies);
   const audience =
     recipientCount > 0
       ? `${describePeople(recipientCount)} will be told and asked to accept.`

@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import type { RotaDetail } from '@rotaloom/core/contract/rotas';
 import { ZERO_MONEY } from '@rotaloom/core/rules/money';
 import { getPaidMinutes } from '@rotaloom/core/rules/pricing';
@@ -12,14 +13,11 @@ export function RotaTotals({ rota }: { rota: RotaDetail }): ReactNode {
   const isWide = useIsWide();
   const { cost, overtimeEstimate, charge, margin } = rota;
   const shifts = rota.shifts.filter((shift) => !shift.cancelled);
-  const headcount = shifts.reduce((sum, shift) => sum + shift.headcount, 0);
-  const vacancyCount = shifts.reduce(
-    (sum, shift) => sum + countVacancies(shift),
-    0,
-  );
-  const paidMinutes = shifts.reduce(
-    (sum, shift) => sum + shift.headcount * getPaidMinutes(shift),
-    0,
+  const headcount = sumBy(shifts, (shift) => shift.headcount);
+  const vacancyCount = sumBy(shifts, countVacancies);
+  const paidMinutes = sumBy(
+    shifts,
+    (shift) => shift.headcount * getPaidMinutes(shift),
   );
   const overtimeLabel = `${isWide ? 'Cost, plus about' : '+'} ${formatMoney(overtimeEstimate, currency)} overtime`;
   const showsMargin = isWide && charge !== null && margin !== null;

@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import type { TemplateSlot } from '@rotaloom/core/contract/templates';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { formatWeekday } from '@/utils/format';
@@ -58,6 +59,6 @@ export function describeWeekdays(weekdays: readonly number[]): string {
 
 /** "14 shifts · 21 places" */
 export function describeSlots(slots: readonly TemplateSlot[]): string {
-  const headcount = slots.reduce((sum, slot) => sum + slot.headcount, 0);
+  const headcount = sumBy(slots, (slot) => slot.headcount);
   return `${describeCount(slots.length, 'shift')} · ${describeCount(headcount, 'place')}`;
 }

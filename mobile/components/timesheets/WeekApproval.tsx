@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import {
   timesheetEndpoints,
   type BulkApproval,
@@ -23,9 +24,10 @@ export function countTimesheets(
   totals: TimesheetTotals | undefined,
   ...statuses: TimesheetStatus[]
 ): number {
-  return (totals?.statuses ?? [])
-    .filter(({ status }) => statuses.includes(status))
-    .reduce((total, { count }) => total + count, 0);
+  return sumBy(
+    (totals?.statuses ?? []).filter(({ status }) => statuses.includes(status)),
+    ({ count }) => count,
+  );
 }
 
 function SkippedNotice({ skipped }: Pick<BulkApproval, 'skipped'>): ReactNode {

@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import type { TimesheetTotals } from '@rotaloom/core/contract/timesheets';
 import type { TimesheetStatus } from '@rotaloom/core/rules/timesheets';
 
@@ -5,9 +6,10 @@ export function countTimesheets(
   totals: TimesheetTotals | undefined,
   ...statuses: TimesheetStatus[]
 ): number {
-  return (totals?.statuses ?? [])
-    .filter(({ status }) => statuses.includes(status))
-    .reduce((total, { count }) => total + count, 0);
+  return sumBy(
+    (totals?.statuses ?? []).filter(({ status }) => statuses.includes(status)),
+    ({ count }) => count,
+  );
 }
 
 export function countPendingTimesheets(

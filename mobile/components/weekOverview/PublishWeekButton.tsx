@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import {
   weekOverviewEndpoints,
   type LocationWeek,
@@ -10,7 +11,7 @@ import { ConfirmDialog } from '@/components/modals';
 import { SkippedDialog, type Outcome } from '@/components/rota/SkippedDialog';
 import { useApiMutation, useDisclosure, useToast } from '@/hooks';
 import { formatWeek } from '@/utils/format';
-import { listLocationIds, needsPublishing, sumCounts } from './locationWeeks';
+import { listLocationIds, needsPublishing } from './locationWeeks';
 
 interface PublishWeekButtonProps {
   weekStart: PlainDate;
@@ -28,7 +29,7 @@ export function PublishWeekButton({
   const publish = useApiMutation(weekOverviewEndpoints.publish);
   const unpublishedWeeks = weeks.filter(needsPublishing);
   const rotas = describeCount(unpublishedWeeks.length, 'rota');
-  const offerCount = sumCounts(unpublishedWeeks, (week) => week.draftCount);
+  const offerCount = sumBy(unpublishedWeeks, (week) => week.draftCount);
 
   async function publishWeeks(): Promise<void> {
     const { rotaCount, notifiedCount, skipped } = await publish.mutateAsync({

@@ -15,13 +15,6 @@ export function needsPublishing({ status, draftCount }: LocationWeek): boolean {
   return status === 'draft' || draftCount > 0;
 }
 
-export function sumCounts(
-  weeks: readonly LocationWeek[],
-  getCount: (week: LocationWeek) => number,
-): number {
-  return weeks.reduce((sum, week) => sum + getCount(week), 0);
-}
-
 export function listLocationIds(weeks: readonly LocationWeek[]): string[] {
   return weeks.map((week) => week.locationId);
 }

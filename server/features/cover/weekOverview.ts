@@ -7,13 +7,15 @@ import type {
 } from '@rotaloom/core/contract/weekOverview';
 import {
   addDays,
-  getLocalDate,
   getWeekStart,
   type PlainDate,
 } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { matchManagedLocation } from '../../platform/actions/authorisation';
-import type { MemberContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
@@ -99,9 +101,7 @@ function selectFillCounts({
 export function listUpcomingWeeks(
   context: MemberContext,
 ): Promise<UpcomingWeek[]> {
-  const firstWeekStart = getWeekStart(
-    getLocalDate(context.now, context.organisation.timeZone),
-  );
+  const firstWeekStart = getWeekStart(getOrganisationDate(context));
   return selectFillCounts(context)
     .select([
       'weekStart',

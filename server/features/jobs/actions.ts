@@ -7,8 +7,10 @@ import {
   listJobAndDescendants,
   type JobTree,
 } from '@rotaloom/core/rules/jobTree';
-import { getLocalDate } from '@rotaloom/core/rules/time';
-import type { MemberContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../platform/actions/context';
 import {
   assertRecordsExist,
   updateRecords,
@@ -80,15 +82,15 @@ function propagateArchiving(storedTree: JobTree<JobRow>, jobs: JobRow[]): void {
 
 /** Returns copies of all the organisation's jobs as they are after `batch`. */
 function applyBatch(
-  { orgId, organisation, now }: MemberContext,
+  context: MemberContext,
   storedTree: JobTree<JobRow>,
   { created = [], updated = [] }: JobBatch,
 ): JobRow[] {
   assertWithinJobLimit(storedTree.jobsById.size + created.length);
-  const today = getLocalDate(now, organisation.timeZone);
+  const today = getOrganisationDate(context);
   const jobsById = new Map(storedTree.jobsById);
   for (const { id, name, code } of created)
-    jobsById.set(id, { ...JOB_DEFAULTS, orgId, id, name, code });
+    jobsById.set(id, { ...JOB_DEFAULTS, orgId: context.orgId, id, name, code });
   for (const { id, ...changes } of [...created, ...updated]) {
     const job = jobsById.get(id);
     if (!job) throw new NotFoundError('job');

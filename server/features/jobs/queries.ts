@@ -7,9 +7,11 @@ import {
   listJobAndDescendants,
   type JobTree,
 } from '@rotaloom/core/rules/jobTree';
-import { getLocalDate } from '@rotaloom/core/rules/time';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import type { OrganisationContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type OrganisationContext,
+} from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB, Jobs } from '../../platform/database/schema.generated';
@@ -56,15 +58,11 @@ async function loadAncestry(
 }
 
 function toJob(
-  { now, organisation }: OrganisationContext,
+  context: OrganisationContext,
   tree: JobTree<JobRow>,
   jobId: string,
 ): Job {
-  const rate = getEffectiveRate(
-    tree,
-    jobId,
-    getLocalDate(now, organisation.timeZone),
-  );
+  const rate = getEffectiveRate(tree, jobId, getOrganisationDate(context));
   return {
     ...getRequired(tree.jobsById, jobId),
     effectiveRate: rate?.rate ?? null,

@@ -1,4 +1,4 @@
-import { getRequired, groupByKey } from '@rotaloom/core/collections';
+import { getRequired, groupByKey, sumBy } from '@rotaloom/core/collections';
 import type { RunTotals } from '@rotaloom/core/contract/payRuns';
 import {
   calculatePercentage,
@@ -34,7 +34,7 @@ function sumAmounts(items: readonly Amounts[]): Amounts {
     overtime: sumField('overtime'),
     holidayPay: sumField('holidayPay'),
     adjustments: sumField('adjustments'),
-    paidMinutes: items.reduce((total, item) => total + item.paidMinutes, 0),
+    paidMinutes: sumBy(items, (item) => item.paidMinutes),
   };
 }
 

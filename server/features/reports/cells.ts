@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import type {
   ReportFigures,
   ReportQuery,
@@ -107,10 +108,7 @@ export async function loadWorkCells(
       clientId: terms.charge?.clientId ?? group.clientId,
       headcount: 0,
       filledCount: periods.length,
-      paidMinutes: periods.reduce(
-        (total, period) => total + getPaidMinutes(period),
-        0,
-      ),
+      paidMinutes: sumBy(periods, getPaidMinutes),
       ...sumCostings(periods.map((period) => calculateCosting(terms, period))),
     });
   }
@@ -119,9 +117,9 @@ export async function loadWorkCells(
 
 export function sumFigures(cells: readonly ReportFigures[]): ReportFigures {
   return {
-    headcount: cells.reduce((total, cell) => total + cell.headcount, 0),
-    filledCount: cells.reduce((total, cell) => total + cell.filledCount, 0),
-    paidMinutes: cells.reduce((total, cell) => total + cell.paidMinutes, 0),
+    headcount: sumBy(cells, (cell) => cell.headcount),
+    filledCount: sumBy(cells, (cell) => cell.filledCount),
+    paidMinutes: sumBy(cells, (cell) => cell.paidMinutes),
     ...sumCostings(cells),
   };
 }

@@ -2,6 +2,7 @@ import {
   getRequired,
   groupByKey,
   removeDuplicates,
+  sumBy,
 } from '@rotaloom/core/collections';
 import type { PartyImpact, SwapImpact } from '@rotaloom/core/contract/swaps';
 import {
@@ -100,12 +101,13 @@ function sumWeekHours(
   memberId: string,
   weekStart: string,
 ): number {
-  const minutes = bookings
-    .filter(
+  const minutes = sumBy(
+    bookings.filter(
       (booking) =>
         booking.memberId === memberId && booking.weekStart === weekStart,
-    )
-    .reduce((total, booking) => total + getPaidMinutes(booking), 0);
+    ),
+    getPaidMinutes,
+  );
   return minutes / 60;
 }
 

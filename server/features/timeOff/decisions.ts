@@ -1,9 +1,11 @@
 import type { DecidedTimeOff, TimeOff } from '@rotaloom/core/contract/timeOff';
 import { canManageMember } from '@rotaloom/core/rules/permissions';
-import { getLocalDate } from '@rotaloom/core/rules/time';
 import { canCancelTimeOff } from '@rotaloom/core/rules/timeOff';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
-import type { MemberContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../platform/actions/context';
 import { ConflictError, ForbiddenError } from '../../platform/errors';
 import { enforceSelfApprovalRule } from '../managers/selfApproval';
 import { loadMemberForUpdate, type MemberRow } from '../members/queries';
@@ -133,11 +135,10 @@ export async function cancelTimeOff(
   context: MemberContext,
   timeOffId: string,
 ): Promise<TimeOff> {
-  const { actor, now, organisation } = context;
   const { timeOff, member } = await lockTimeOff(context, timeOffId);
   const isAllowed = canCancelTimeOff(timeOff, {
-    isManager: canManageMember(actor, member),
-    today: getLocalDate(now, organisation.timeZone),
+    isManager: canManageMember(context.actor, member),
+    today: getOrganisationDate(context),
   });
   if (!isAllowed)
     throw timeOff.status === 'approved'

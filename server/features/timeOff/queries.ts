@@ -8,11 +8,14 @@ import {
   canManageMember,
   type Principal,
 } from '@rotaloom/core/rules/permissions';
-import { addDays, getLocalDate } from '@rotaloom/core/rules/time';
+import { addDays } from '@rotaloom/core/rules/time';
 import { MAX_TIME_OFF_DAYS } from '@rotaloom/core/rules/timeOff';
 import type { SelectQueryBuilder } from 'kysely';
 import { matchManagedMember } from '../../platform/actions/authorisation';
-import type { MemberContext } from '../../platform/actions/context';
+import {
+  getOrganisationDate,
+  type MemberContext,
+} from '../../platform/actions/context';
 import {
   countRows,
   fetchPage,
@@ -97,7 +100,7 @@ function listTeamTimeOff(
   context: MemberContext,
   cursor: string | undefined,
 ): Promise<Page<TimeOff>> {
-  const today = getLocalDate(context.now, context.organisation.timeZone);
+  const today = getOrganisationDate(context);
   const query = selectManagedTimeOff(context, 'approved')
     .where('timeOff.to', '>=', today)
     // Redundant beside `to`, but `from` is the indexed column.

@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import type { Page } from '@rotaloom/core/contract/pagination';
 import type {
   Timesheet,
@@ -163,8 +164,8 @@ export async function getTimesheetTotals(
     .groupBy('timesheetStatus')
     .execute();
   return {
-    plannedMinutes: rows.reduce((total, row) => total + row.plannedMinutes, 0),
-    paidMinutes: rows.reduce((total, row) => total + row.paidMinutes, 0),
+    plannedMinutes: sumBy(rows, (row) => row.plannedMinutes),
+    paidMinutes: sumBy(rows, (row) => row.paidMinutes),
     statuses: rows.map((row) => ({
       status: row.timesheetStatus,
       count: row.count,

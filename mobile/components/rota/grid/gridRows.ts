@@ -1,4 +1,4 @@
-import { groupByKey } from '@rotaloom/core/collections';
+import { groupByKey, sumBy } from '@rotaloom/core/collections';
 import type { Job } from '@rotaloom/core/contract/jobs';
 import type {
   ManagedAssignment,
@@ -93,7 +93,7 @@ export function groupByMember(shifts: readonly ManagedShift[]): GridGroup[] {
   ]
     .map(([memberId, memberEntries]) => ({
       title: memberEntries[0]?.assignment.displayName ?? '',
-      caption: `${formatHours(memberEntries.reduce((sum, { shift }) => sum + getPaidMinutes(shift), 0) / 60)} here`,
+      caption: `${formatHours(sumBy(memberEntries, ({ shift }) => getPaidMinutes(shift)) / 60)} here`,
       memberId,
       entries: memberEntries,
     }))
@@ -101,7 +101,7 @@ export function groupByMember(shifts: readonly ManagedShift[]): GridGroup[] {
 
   const vacancyGroup: GridGroup = {
     title: 'Open places',
-    caption: `${shifts.reduce((sum, shift) => sum + countVacancies(shift), 0)} to fill`,
+    caption: `${sumBy(shifts, countVacancies)} to fill`,
     entries: shifts
       .filter((shift) => countVacancies(shift) > 0)
       .map((shift) => ({ kind: 'vacancy', shift })),

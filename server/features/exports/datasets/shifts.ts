@@ -1,3 +1,4 @@
+import { memoize } from '@rotaloom/core/memoize';
 import {
   getLocalClockTime,
   getWeekStart,
@@ -70,13 +71,10 @@ export async function createShiftTable(
   if (locationId) query = query.where('rotas.locationId', '=', locationId);
 
   // Zone conversions are slow, and a rota repeats few distinct times.
-  const timeCache = new Map<string, TimeCells>();
-  function getTimes(shift: StaffedShift): TimeCells {
-    const cacheKey = `${shift.start} ${shift.end} ${shift.timeZone}`;
-    const times = timeCache.get(cacheKey) ?? formatTimes(shift);
-    timeCache.set(cacheKey, times);
-    return times;
-  }
+  const getTimes = memoize(
+    (shift: StaffedShift) => formatTimes(shift),
+    ({ start, end, timeZone }) => `${start} ${end} ${timeZone}`,
+  );
 
   return {
     columns: [
