@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { dateSchema, idParamsSchema, idSchema } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
+import { weekStartSchema } from './rotas';
 import { locatedShiftSchema, ROTA_STATUSES } from './shiftRecords';
 
 const ASSIGNMENT_ISSUES = ['dropout', 'unanswered', 'at_risk'] as const;
@@ -46,6 +47,18 @@ const coverShiftSchema = locatedShiftSchema.extend({
 /** `vacancy` counts vacancies, and each of the others counts shifts. */
 const coverCountsSchema = z.record(z.enum(COVER_ISSUES), z.number());
 
+const expiredOfferQuerySchema = pageQuerySchema.extend({
+  weekStart: weekStartSchema,
+  locationId: idSchema.optional(),
+});
+
+const expiredOfferShiftSchema = locatedShiftSchema.extend({
+  /** The members who never responded. */
+  displayNames: z.array(z.string()),
+});
+
+export type ExpiredOfferQuery = z.output<typeof expiredOfferQuerySchema>;
+export type ExpiredOfferShift = z.output<typeof expiredOfferShiftSchema>;
 export type CoverScope = z.output<typeof coverScopeSchema>;
 export type CoverQuery = z.output<typeof coverQuerySchema>;
 export type FlaggedAssignment = z.output<typeof flaggedAssignmentSchema>;
@@ -73,6 +86,15 @@ export const coverEndpoints = {
     topics: COVER_TOPICS,
     query: coverScopeSchema,
     response: coverCountsSchema,
+  }),
+  listExpiredOffers: defineEndpoint({
+    method: 'GET',
+    path: '/cover/expired-offers',
+    summary: "List a week's shifts that ended with an unanswered offer",
+    access: 'manager',
+    topics: ['shifts'],
+    query: expiredOfferQuerySchema,
+    response: createPageSchema(expiredOfferShiftSchema),
   }),
   nudge: defineEndpoint({
     method: 'POST',

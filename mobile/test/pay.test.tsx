@@ -1,4 +1,5 @@
 import { clientEndpoints, type Client } from '@rotaloom/core/contract/clients';
+import { coverEndpoints } from '@rotaloom/core/contract/cover';
 import { earningsEndpoints } from '@rotaloom/core/contract/earnings';
 import { jobEndpoints } from '@rotaloom/core/contract/jobs';
 import {
@@ -33,6 +34,7 @@ import { UpliftsScreen } from '@/app/pages/uplifts';
 import { HomeClock } from '@/components/timesheets/HomeClock';
 import { createPage, FakeApiClient } from './fakeApiClient';
 import { pressButton, renderScreen } from './renderScreen';
+import { buildShift } from './shiftFixtures';
 
 const START = '2027-01-12T09:00:00.000Z';
 const END = '2027-01-12T17:00:00.000Z';
@@ -169,6 +171,34 @@ test('approving planned times leaves out an unticked person', async () => {
   expect(api.listRequests(timesheetEndpoints.approvePlanned)).toMatchObject([
     { body: { timesheetIds: [TIMESHEET.id] } },
   ]);
+});
+
+test('Timesheets lists who never responded to an offer that has expired', async () => {
+  const api = new FakeApiClient().stubResponse(
+    coverEndpoints.listExpiredOffers,
+    createPage([{ ...buildShift(-1), displayNames: ['Bo Birch'] }]),
+  );
+  await renderScreen(<TimesheetsScreen />, { api });
+  await pressButton('Check who worked');
+  expect(screen.getByText('Bo Birch')).toBeOnTheScreen();
+});
+
+test('an approved week leads to a pay run for that week', async () => {
+  const api = new FakeApiClient().stubResponse(timesheetEndpoints.getTotals, {
+    plannedMinutes: 480,
+    paidMinutes: 480,
+    statuses: [{ status: 'approved', count: 1 }],
+  });
+  await renderScreen(<TimesheetsScreen />, {
+    api,
+    params: { weekStart: '2026-11-02' },
+  });
+  await pressButton('Make a pay run');
+  await waitFor(() =>
+    expect(api.listRequests(payRunEndpoints.preview)).toMatchObject([
+      { query: { from: '2026-11-02', to: '2026-11-08' } },
+    ]),
+  );
 });
 
 test('My pay shows how each line is calculated', async () => {

@@ -118,6 +118,11 @@ describe('organisations', () => {
     );
   });
 
+  test('a member whose organisation is no longer listed is told that access has ended', async () => {
+    await openSignedIn('', { api: createApi([]) });
+    expect(await screen.findByText('Your access has ended')).toBeOnTheScreen();
+  });
+
   test('Join opens the organisation', async () => {
     const api = createApi([{ ...membership, status: 'invited' }]).stubHandler(
       organisationEndpoints.join,

@@ -17,18 +17,23 @@ import {
   WeekSwitcher,
   type EmptyStateProps,
 } from '@/components/common';
+import { PayWeekButton } from '@/components/payRuns/PayWeekButton';
+import { ShiftSheet } from '@/components/rota/ShiftSheet';
+import {
+  countPendingTimesheets,
+  countTimesheets,
+} from '@/components/timesheets/counts';
+import { ExpiredOffers } from '@/components/timesheets/ExpiredOffers';
 import { STATUS_BADGES } from '@/components/timesheets/labels';
 import { LocationFilter } from '@/components/timesheets/LocationFilter';
 import { TimesheetSheet } from '@/components/timesheets/TimesheetDetails';
 import { TimesheetListItem } from '@/components/timesheets/TimesheetListItem';
-import {
-  countTimesheets,
-  WeekApproval,
-} from '@/components/timesheets/WeekApproval';
+import { WeekApproval } from '@/components/timesheets/WeekApproval';
 import {
   useApiQuery,
   useAppNavigation,
   useDebouncedValue,
+  useHasAccess,
   useIsWide,
   useMembership,
   usePagedQuery,
@@ -62,10 +67,12 @@ export function TimesheetsScreen(): ReactNode {
   const { setParams } = useAppNavigation();
   const params = useRouteParams<'Timesheets'>();
   const isWide = useIsWide();
+  const isAdmin = useHasAccess('admin');
   const [locationId, setLocationId] = useState<string>();
   const [status, setStatus] = useState<TimesheetStatus>();
   const [search, setSearch] = useState('');
   const [openId, setOpenId] = useState<string>();
+  const [selectedShiftId, setSelectedShiftId] = useState<string>();
   const q = useDebouncedValue(search);
   const weekStart =
     weekStartSchema.safeParse(params?.weekStart).data ??
@@ -89,6 +96,10 @@ export function TimesheetsScreen(): ReactNode {
   const statuses = STATUS_ORDER.filter(
     (option) => option === status || countTimesheets(totals, option) > 0,
   );
+  const isWeekApproved =
+    !locationId &&
+    countPendingTimesheets(totals) === 0 &&
+    countTimesheets(totals, 'approved') > 0;
   const searchBox = (
     <SearchBox label="Search people" value={search} onChange={setSearch} />
   );
@@ -125,17 +136,22 @@ export function TimesheetsScreen(): ReactNode {
       <PagedList
         query={timesheets}
         header={
-          totals &&
-          totals.statuses.length > 0 && (
-            <>
-              <WeekApproval
-                key={`${weekStart} ${locationId}`}
-                scope={scope}
-                totals={totals}
-              />
-              {!isWide && searchBox}
-            </>
-          )
+          <>
+            <ExpiredOffers scope={scope} onSelectShift={setSelectedShiftId} />
+            {totals && totals.statuses.length > 0 && (
+              <>
+                <WeekApproval
+                  key={`${weekStart} ${locationId}`}
+                  scope={scope}
+                  totals={totals}
+                />
+                {isAdmin && isWeekApproved && (
+                  <PayWeekButton weekStart={weekStart} />
+                )}
+                {!isWide && searchBox}
+              </>
+            )}
+          </>
         }
         getKey={({ id }) => id}
         getSectionTitle={({ date }) => formatDate(date, 'heading')}
@@ -155,6 +171,13 @@ export function TimesheetsScreen(): ReactNode {
         <TimesheetSheet
           timesheetId={openId}
           onClose={() => setOpenId(undefined)}
+        />
+      )}
+      {selectedShiftId && (
+        <ShiftSheet
+          shiftId={selectedShiftId}
+          initialTab="details"
+          onClose={() => setSelectedShiftId(undefined)}
         />
       )}
     </Screen>

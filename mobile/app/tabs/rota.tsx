@@ -45,7 +45,7 @@ export function RotaScreen(): ReactNode {
           lastChange={lastChange}
           onUndone={() => setLastChange(undefined)}
         />
-        {shiftId && isFocused ? (
+        {shiftId ? (
           <ShiftSheet
             key={shiftId}
             shiftId={shiftId}

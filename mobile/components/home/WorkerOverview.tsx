@@ -16,7 +16,10 @@ import { SwapCard } from '@/components/swaps/SwapCard';
 import { useAppNavigation, useNow } from '@/hooks';
 import { useBoard } from '@/hooks/useBoard';
 import { useDueDocumentCount } from '@/hooks/useDocuments';
-import { useMyAssignments } from '@/hooks/useMyAssignments';
+import {
+  useMyAssignments,
+  useUnansweredOfferCount,
+} from '@/hooks/useMyAssignments';
 import { useIncomingSwaps } from '@/hooks/useSwaps';
 
 const MAX_VISIBLE_COUNT = 2;
@@ -25,6 +28,7 @@ export function WorkerOverview(): ReactNode {
   const { navigate } = useAppNavigation();
   const now = useNow();
   const assignments = useMyAssignments('upcoming');
+  const unansweredCount = useUnansweredOfferCount();
   const incomingSwaps = useIncomingSwaps();
   const { openShiftCount, boardSwapCount = 0 } = useBoard();
   const dueDocumentCount = useDueDocumentCount();
@@ -73,7 +77,7 @@ export function WorkerOverview(): ReactNode {
     <>
       <Grid columns={3}>
         <Figure
-          value={assignments.hasData ? offers.length : '–'}
+          value={assignments.hasData ? unansweredCount : '–'}
           label="New offers"
           tone="info"
           onPress={() => navigate('Shifts')}

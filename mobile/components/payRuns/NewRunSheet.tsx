@@ -46,12 +46,15 @@ function listWarnings(kind: RunKind, preview: RunPreview): string[] {
 
 interface NewRunSheetProps {
   kind: RunKind;
+  /** Defaults to last week. */
+  initialPeriod?: DateRange;
   onCreated: (runId: string) => void;
   onClose: () => void;
 }
 
 export function NewRunSheet({
   kind,
+  initialPeriod,
   onCreated,
   onClose,
 }: NewRunSheetProps): ReactNode {
@@ -61,7 +64,7 @@ export function NewRunSheet({
   const [includesBacklog, setIncludesBacklog] = useState(true);
   const form = useApiForm({
     schema: endpoints.create.body,
-    defaultValues: resolvePreset('lastWeek', today),
+    defaultValues: initialPeriod ?? resolvePreset('lastWeek', today),
     onSubmit: (chosenPeriod): Promise<void> =>
       createRun
         .mutateAsync({ body: extendPeriod(chosenPeriod) })

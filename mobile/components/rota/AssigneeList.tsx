@@ -7,9 +7,9 @@ import { getLocalClockTime } from '@rotaloom/core/rules/time';
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Badge, Text } from '@/components/common';
+import { Avatar, Badge, Text, Touchable } from '@/components/common';
 import { CallButton } from '@/components/people/CallButton';
-import { useNow } from '@/hooks';
+import { useAppNavigation, useNow } from '@/hooks';
 import { formatTimeRange } from '@/utils/format';
 import {
   AcceptForButton,
@@ -51,41 +51,49 @@ function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
     overrideReason,
     atRiskTypeNames,
   } = assignment;
+  const { navigate } = useAppNavigation();
   const isActive = isActiveAssignment(assignment);
   return (
     <View className="min-h-14 flex-row items-center gap-3 py-1.5">
-      <Avatar name={displayName} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text variant="label" className="shrink">
-            {displayName}
-          </Text>
-          <Badge {...getAssignmentBadge(assignment)} />
+      <Touchable
+        className="min-h-11 flex-1 flex-row items-center gap-3"
+        onPress={() =>
+          navigate('PersonDetail', { memberId: assignment.memberId })
+        }
+      >
+        <Avatar name={displayName} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+            <Text variant="label" className="shrink">
+              {displayName}
+            </Text>
+            <Badge {...getAssignmentBadge(assignment)} />
+          </View>
+          {isActive && phone ? (
+            <Text variant="caption" color="muted">
+              {phone}
+            </Text>
+          ) : null}
+          {status === 'accepted' && (
+            <ClockStatus shift={shift} assignment={assignment} />
+          )}
+          {isAtRisk(assignment) && (
+            <Text variant="caption" color="danger">
+              No valid {describeList(atRiskTypeNames)} on this day
+            </Text>
+          )}
+          {overrideReason ? (
+            <Text variant="caption" color="warning">
+              Override: {overrideReason}
+            </Text>
+          ) : null}
+          {reason ? (
+            <Text variant="caption" color="muted">
+              {reason}
+            </Text>
+          ) : null}
         </View>
-        {isActive && phone ? (
-          <Text variant="caption" color="muted">
-            {phone}
-          </Text>
-        ) : null}
-        {status === 'accepted' && (
-          <ClockStatus shift={shift} assignment={assignment} />
-        )}
-        {isAtRisk(assignment) && (
-          <Text variant="caption" color="danger">
-            No valid {describeList(atRiskTypeNames)} on this day
-          </Text>
-        )}
-        {overrideReason ? (
-          <Text variant="caption" color="warning">
-            Override: {overrideReason}
-          </Text>
-        ) : null}
-        {reason ? (
-          <Text variant="caption" color="muted">
-            {reason}
-          </Text>
-        ) : null}
-      </View>
+      </Touchable>
       {isActive && (
         <View className="-mr-2.5 flex-row">
           <CallButton displayName={displayName} phone={phone} />

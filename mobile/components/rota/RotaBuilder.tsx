@@ -161,7 +161,11 @@ export function RotaBuilder({
         />
       )}
       {modal?.name === 'menu' && (
-        <ActionSheet title="This week" actions={actions} onClose={closeModal} />
+        <ActionSheet
+          title="Rota actions"
+          actions={actions}
+          onClose={closeModal}
+        />
       )}
       {modal && (
         <RotaModal

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   isManagedShiftDetail,
   shiftEndpoints,
@@ -69,6 +70,7 @@ export function ShiftSheet({
   docked,
   onClose,
 }: ShiftSheetProps): ReactNode {
+  const isFocused = useIsFocused();
   const query = useApiQuery(shiftEndpoints.get, { params: { id: shiftId } });
   const isRemoved = hasErrorStatus(query.error, 404);
   const shift =
@@ -109,6 +111,8 @@ export function ShiftSheet({
     );
   }
 
+  // A modal would otherwise cover a page that was opened from it.
+  if (!isFocused) return null;
   return (
     <Sheet
       title={shift?.jobName ?? 'Shift'}

@@ -5,10 +5,7 @@ import {
   type TimesheetTotals,
   type WeekScope,
 } from '@rotaloom/core/contract/timesheets';
-import {
-  MATCH_TOLERANCE_MINUTES,
-  type TimesheetStatus,
-} from '@rotaloom/core/rules/timesheets';
+import { MATCH_TOLERANCE_MINUTES } from '@rotaloom/core/rules/timesheets';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,19 +13,10 @@ import { Button, Figure, Grid, Notice } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
 import { useApiMutation, useDisclosure, useIsWide, useToast } from '@/hooks';
 import { formatDate, formatHours } from '@/utils/format';
+import { countPendingTimesheets, countTimesheets } from './counts';
 import { PlannedTimesSheet } from './PlannedTimesSheet';
 
 const MAX_LISTED_SKIPS = 5;
-
-export function countTimesheets(
-  totals: TimesheetTotals | undefined,
-  ...statuses: TimesheetStatus[]
-): number {
-  return sumBy(
-    (totals?.statuses ?? []).filter(({ status }) => statuses.includes(status)),
-    ({ count }) => count,
-  );
-}
 
 function SkippedNotice({ skipped }: Pick<BulkApproval, 'skipped'>): ReactNode {
   const lines = skipped
@@ -61,13 +49,7 @@ export function WeekApproval({ scope, totals }: WeekApprovalProps): ReactNode {
   const isCompact = !useIsWide();
   const matchingCount = countTimesheets(totals, 'matching');
   const plannedCount = countTimesheets(totals, 'planned');
-  const pendingCount = countTimesheets(
-    totals,
-    'matching',
-    'planned',
-    'differing',
-    'queried',
-  );
+  const pendingCount = countPendingTimesheets(totals);
 
   function showResult(result: BulkApproval): void {
     plannedSheet.close();

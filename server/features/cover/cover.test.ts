@@ -357,3 +357,45 @@ describe('the week overview', () => {
     expect(response.status).toBe(403);
   });
 });
+
+describe('expired offers', () => {
+  const SHIFT_END = '2027-01-12T17:00:00Z';
+
+  async function listExpiredOfferNames(viewer = agency.admin) {
+    const { items } = await viewer.call(coverEndpoints.listExpiredOffers, {
+      query: { weekStart: DEFAULT_WEEK_START },
+    });
+    return items.flatMap((shift) => shift.displayNames);
+  }
+
+  it.each([
+    ['2027-01-12T16:59:00Z', []],
+    [SHIFT_END, ['Ann Reid']],
+  ])(
+    'at %s lists %j for a shift that ends at 17:00',
+    async (time, expectedNames) => {
+      await createOfferedAssignment(agency, worker);
+      await server.setTime(time);
+      expect(await listExpiredOfferNames()).toEqual(expectedNames);
+    },
+  );
+
+  it('leaves out an offer once the work is recorded', async () => {
+    const { id } = await createOfferedAssignment(agency, worker);
+    await server.setTime(SHIFT_END);
+    await agency.admin.post(`/assignments/${id}/accept`, {
+      reason: 'Signed in on paper',
+    });
+    expect(await listExpiredOfferNames()).toEqual([]);
+  });
+
+  it("leaves out another manager's locations", async () => {
+    const manager = await agency.addMember({
+      role: 'manager',
+      locationIds: [otherLocationId],
+    });
+    await createOfferedAssignment(agency, worker);
+    await server.setTime(SHIFT_END);
+    expect(await listExpiredOfferNames(manager)).toEqual([]);
+  });
+});

@@ -3,6 +3,7 @@ import { weekOverviewEndpoints } from '@rotaloom/core/contract/weekOverview';
 import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
 import { countCoverIssues, listCoverShifts } from './board';
+import { listExpiredOfferShifts } from './expiredOffers';
 import { nudgeAssignee } from './nudges';
 import { copyWeek, publishWeek } from './weekActions';
 import { listLocationWeeks, listUpcomingWeeks } from './weekOverview';
@@ -14,6 +15,9 @@ export const coverFeature: Feature = {
     ),
     defineRoute(coverEndpoints.countIssues, (context, { query }) =>
       countCoverIssues(context, query),
+    ),
+    defineRoute(coverEndpoints.listExpiredOffers, (context, { query }) =>
+      listExpiredOfferShifts(context, query),
     ),
     defineRoute(coverEndpoints.nudge, async (context, { params }) => {
       await nudgeAssignee(context, params.id);
