@@ -28,7 +28,7 @@ export function isLiveOffer(
 }
 
 /** Live offers with no response in the offline queue. */
-export function useUnansweredOffers(): AssignmentWithShift[] {
+export function usePendingOffers(): AssignmentWithShift[] {
   const now = useNow();
   const actions = useQueuedActions();
   return useMyAssignments('upcoming').items.filter(
@@ -38,8 +38,8 @@ export function useUnansweredOffers(): AssignmentWithShift[] {
   );
 }
 
-export function useUnansweredOfferCount(): number {
-  return useUnansweredOffers().length;
+export function usePendingOfferCount(): number {
+  return usePendingOffers().length;
 }
 
 export function useAcceptOffer(): (offer: AssignmentWithShift) => void {

@@ -9,7 +9,8 @@ import {
   toInstant,
 } from '@rotaloom/core/rules/time';
 import { createAgency, type ServerHandle } from '../support/agency';
-import { createClient, createTimesheet, parseCsvRecords } from '../support/pay';
+import { createClient, createTimesheet } from '../support/pay';
+import { parseCsv } from '../support/transfer';
 import { openApp } from './appSession';
 import { test } from './fixtures';
 
@@ -47,7 +48,7 @@ async function downloadCsv(page: Page, buttonName: string) {
   await pressButton(page, buttonName);
   const download = page.waitForEvent('download');
   await pressButton(page, 'CSV');
-  return parseCsvRecords(await readFile(await (await download).path()));
+  return parseCsv(await readFile(await (await download).path()));
 }
 
 test('clocked hours reach the payroll file and the client’s file', async ({

@@ -61,11 +61,3 @@ export async function createClient(
     body: { jobId, rate },
   });
 }
-
-/** The rows of a CSV file, keyed by its header. */
-export function parseCsvRecords(content: unknown): Record<string, string>[] {
-  return Papa.parse<Record<string, string>>(String(content), {
-    header: true,
-    skipEmptyLines: true,
-  }).data;
-}

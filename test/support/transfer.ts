@@ -96,6 +96,7 @@ export async function downloadFile(
   return body;
 }
 
+/** The rows of a CSV file, keyed by its header. */
 export function parseCsv(content: Uint8Array): Record<string, string>[] {
   return Papa.parse<Record<string, string>>(new TextDecoder().decode(content), {
     header: true,

@@ -18,7 +18,7 @@ import { useBoard } from '@/hooks/useBoard';
 import { useDueDocumentCount } from '@/hooks/useDocuments';
 import {
   useMyAssignments,
-  useUnansweredOfferCount,
+  usePendingOfferCount,
 } from '@/hooks/useMyAssignments';
 import { useIncomingSwaps } from '@/hooks/useSwaps';
 
@@ -28,7 +28,7 @@ export function WorkerOverview(): ReactNode {
   const { navigate } = useAppNavigation();
   const now = useNow();
   const assignments = useMyAssignments('upcoming');
-  const unansweredCount = useUnansweredOfferCount();
+  const pendingOfferCount = usePendingOfferCount();
   const incomingSwaps = useIncomingSwaps();
   const { openShiftCount, boardSwapCount = 0 } = useBoard();
   const dueDocumentCount = useDueDocumentCount();
@@ -77,7 +77,7 @@ export function WorkerOverview(): ReactNode {
     <>
       <Grid columns={3}>
         <Figure
-          value={assignments.hasData ? unansweredCount : '–'}
+          value={assignments.hasData ? pendingOfferCount : '–'}
           label="New offers"
           tone="info"
           onPress={() => navigate('Shifts')}

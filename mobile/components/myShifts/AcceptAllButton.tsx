@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, MenuGroup, MenuRow } from '@/components/common';
 import { Sheet } from '@/components/modals';
 import { useMembership } from '@/hooks';
-import { useAcceptOffer, useUnansweredOffers } from '@/hooks/useMyAssignments';
+import { useAcceptOffer, usePendingOffers } from '@/hooks/useMyAssignments';
 import { formatJobAndPay, formatShiftTime } from '@/utils/shiftText';
 
 interface AcceptAllSheetProps {
@@ -44,9 +44,9 @@ function AcceptAllSheet({ offers, onClose }: AcceptAllSheetProps): ReactNode {
   );
 }
 
-/** Renders nothing with fewer than two unanswered offers. */
+/** Renders nothing with fewer than two pending offers. */
 export function AcceptAllButton(): ReactNode {
-  const offers = useUnansweredOffers();
+  const offers = usePendingOffers();
   // A snapshot, so that an offer that arrives or changes while the sheet is open is not accepted unseen.
   const [listedOffers, setListedOffers] = useState<AssignmentWithShift[]>();
   return (

@@ -71,14 +71,17 @@ export function RecordWorkDialog({
   );
 }
 
-export function TakeOffButton({ shift, assignment }: AssigneeProps): ReactNode {
+export function UnassignButton({
+  shift,
+  assignment,
+}: AssigneeProps): ReactNode {
   const { displayName, status } = assignment;
   const dialog = useDisclosure();
   const { showError } = useToast();
   const { cancelAssignment } = useShiftEditing();
   const now = useNow();
   const isNoShow = status === 'accepted' && shift.start <= now;
-  const takeMemberOff = (reason?: string): Promise<void> =>
+  const unassignMember = (reason?: string): Promise<void> =>
     cancelAssignment(shift, assignment, reason);
 
   return (
@@ -93,7 +96,7 @@ export function TakeOffButton({ shift, assignment }: AssigneeProps): ReactNode {
         }
         onPress={
           status === 'draft'
-            ? () => takeMemberOff().catch(showError)
+            ? () => unassignMember().catch(showError)
             : dialog.open
         }
       />
@@ -104,7 +107,7 @@ export function TakeOffButton({ shift, assignment }: AssigneeProps): ReactNode {
           message="They will not be paid for this shift."
           hint="They are told this reason."
           confirmLabel="Mark no-show"
-          onConfirm={takeMemberOff}
+          onConfirm={unassignMember}
           onClose={dialog.close}
         />
       )}
@@ -114,7 +117,7 @@ export function TakeOffButton({ shift, assignment }: AssigneeProps): ReactNode {
           title={`Take ${displayName} off this shift?`}
           message="They are told, and the place becomes open."
           confirmLabel="Take off"
-          onConfirm={takeMemberOff}
+          onConfirm={unassignMember}
           onClose={dialog.close}
         />
       )}

@@ -13,7 +13,7 @@ import { useAppNavigation, useNow } from '@/hooks';
 import { formatTimeRange } from '@/utils/format';
 import {
   AcceptForButton,
-  TakeOffButton,
+  UnassignButton,
   type AssigneeProps,
 } from './AssigneeActions';
 import { getAssignmentBadge, isAtRisk } from './shiftStatus';
@@ -100,7 +100,7 @@ function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
           {status !== 'accepted' && shift.rotaStatus === 'published' && (
             <AcceptForButton shift={shift} assignment={assignment} />
           )}
-          <TakeOffButton shift={shift} assignment={assignment} />
+          <UnassignButton shift={shift} assignment={assignment} />
         </View>
       )}
     </View>

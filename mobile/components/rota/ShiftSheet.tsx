@@ -41,9 +41,9 @@ interface ShiftSheetProps {
 
 /** Requests to pick from are under Details. */
 function getDefaultTab(shift: ManagedShiftDetail): ShiftTab {
-  const takesRequests =
+  const acceptsClaims =
     shift.rotaStatus === 'published' && shift.open === 'manager_picks';
-  return countVacancies(shift) > 0 && !takesRequests ? 'assign' : 'details';
+  return countVacancies(shift) > 0 && !acceptsClaims ? 'assign' : 'details';
 }
 
 function ShiftHeading({ shift }: { shift: ManagedShiftDetail }): ReactNode {

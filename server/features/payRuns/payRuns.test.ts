@@ -16,10 +16,10 @@ import {
   createApprovedTimesheet,
   createClient,
   createTimesheet,
-  parseCsvRecords,
   PAST_WEEK,
 } from '@rotaloom/test/pay';
 import { startTestServer } from '@rotaloom/test/testServer';
+import { parseCsv } from '@rotaloom/test/transfer';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 const server = await startTestServer();
@@ -44,7 +44,7 @@ function createChargeRun() {
 }
 
 async function downloadRecords(path: string) {
-  return parseCsvRecords((await admin.get(path)).body);
+  return parseCsv((await admin.get(path)).body);
 }
 
 /** Five approved 9-hour shifts, Monday to Friday, with overtime at 1.5. */

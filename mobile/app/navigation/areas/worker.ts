@@ -3,7 +3,7 @@ import { ApprovalsScreen } from '@/app/tabs/approvals';
 import { BoardScreen } from '@/app/tabs/board';
 import { MyShiftsScreen } from '@/app/tabs/shifts';
 import { useApprovalCount } from '@/hooks/useDashboard';
-import { useUnansweredOfferCount } from '@/hooks/useMyAssignments';
+import { usePendingOfferCount } from '@/hooks/useMyAssignments';
 import { useIncomingSwapCount } from '@/hooks/useSwaps';
 import type { Area } from '../area';
 
@@ -20,7 +20,7 @@ export const workerArea: Area<WorkerRoutes> = {
   tabs: {
     Shifts: {
       component: MyShiftsScreen,
-      useBadgeCount: useUnansweredOfferCount,
+      useBadgeCount: usePendingOfferCount,
     },
     Board: { component: BoardScreen, useBadgeCount: useIncomingSwapCount },
     Approvals: { component: ApprovalsScreen, useBadgeCount: useApprovalCount },
