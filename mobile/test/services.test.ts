@@ -302,6 +302,19 @@ test('a burst of live events causes one immediate and one batched refresh', asyn
   expect(refresh.mock.calls).toEqual([[['shifts']], [['swaps', 'shifts']]]);
 });
 
+test('sustained live events slow refreshes to one in four seconds', async () => {
+  const refreshTimes: number[] = [];
+  const refreshTopics = createTopicBatcher(async () => {
+    refreshTimes.push(Date.now());
+  });
+  for (let index = 0; index < 80; index++) {
+    void refreshTopics(['shifts']);
+    await jest.advanceTimersByTimeAsync(250);
+  }
+  const [previousTime = 0, lastTime = 0] = refreshTimes.slice(-2);
+  expect(lastTime - previousTime).toBe(4000);
+});
+
 test.each([
   ['14 January 2027', formatDate('2027-01-14')],
   ['11–17 January', formatWeek('2027-01-11')],

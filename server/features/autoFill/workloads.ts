@@ -14,11 +14,12 @@ import {
   priceShift,
   type PricedAssignment,
 } from '@rotaloom/core/rules/shiftCost';
-import { addDays, type PlainDate } from '@rotaloom/core/rules/time';
+import type { PlainDate } from '@rotaloom/core/rules/time';
 import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { selectActiveAssignments } from '../booking/assignmentRows';
 import type { ShiftSummary } from '../booking/shiftSummaries';
+import { matchMemberWeeks } from '../eligibility/workload';
 
 export type PricedBooking = ShiftScope & MemberWork & PricedAssignment;
 
@@ -45,26 +46,16 @@ export function loadWeekBookings(
   memberIds: readonly string[],
   weekStart: PlainDate,
 ): Promise<PricedBooking[]> {
-  return (
-    selectActiveAssignments(context)
-      .innerJoin('shifts', (join) =>
-        join
-          .on('shifts.orgId', '=', context.orgId)
-          .onRef('shifts.id', '=', 'shiftId'),
-      )
-      .select(['jobId', 'locationId', 'date'])
-      .where(matchAnyId('memberId', memberIds))
-      .where('assignments.weekStart', '=', weekStart)
-      // Redundant beside weekStart, but start is the indexed column.
-      .where((eb) =>
-        eb.between(
-          'assignments.start',
-          addDays(weekStart, -1),
-          addDays(weekStart, 8),
-        ),
-      )
-      .execute()
-  );
+  return selectActiveAssignments(context)
+    .innerJoin('shifts', (join) =>
+      join
+        .on('shifts.orgId', '=', context.orgId)
+        .onRef('shifts.id', '=', 'shiftId'),
+    )
+    .select(['jobId', 'locationId', 'date'])
+    .where(matchAnyId('memberId', memberIds))
+    .where(matchMemberWeeks(weekStart, weekStart))
+    .execute();
 }
 
 function sumMinutes(periods: readonly WorkPeriod[]): number {

@@ -33,8 +33,9 @@ function selectUpcomingShifts(context: MemberContext): ShiftSelect {
     selectShiftSummaries(context)
       .where(matchManagedLocation(context, 'shifts.locationId'))
       .where('shifts.cancelled', '=', false)
-      .where('shifts.end', '>', now)
-      // Redundant beside end, but start is the indexed column.
+      // start is the indexed column. Adding 0 to end stops the planner from multiplying
+      // two small estimates, after which it would sort every shift for one page.
+      .where(sql<boolean>`shifts."end" + interval '0' > ${now}`)
       .where('shifts.start', '>', addMilliseconds(now, -DAY_MS))
       .where((eb) =>
         eb.or([

@@ -12,7 +12,10 @@ import { sql, type RawBuilder } from 'kysely';
 import { matchVisibleMember } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
-import { selectManagedBookingRisks } from '../compliance/risks';
+import {
+  selectBookingRisks,
+  selectManagedBookingRisks,
+} from '../compliance/risks';
 import { selectVacancyCount } from '../openShifts/vacancies';
 import { TIME_OFF_REASON } from '../timeOff/conflicts';
 
@@ -48,7 +51,8 @@ export function matchIssue(
     case 'unanswered':
       return matchAnyAssignment(matchUnansweredOffer(context.now));
     case 'at_risk':
-      return sql`shifts.id in ${selectManagedBookingRisks(context, {}).clearSelect().select('risks.shiftId')}`;
+      // OFFSET 0 keeps this a look-up for each shift, so a page does not evaluate every booking.
+      return sql`exists (select from ${selectBookingRisks(context)} risks where shift_id = shifts.id offset 0)`;
   }
 }
 

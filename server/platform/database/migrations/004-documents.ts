@@ -66,6 +66,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       foreign key (org_id, member_id) references members on delete cascade,
       foreign key (org_id, type_id) references compliance_types on delete cascade
     );
+    create index documents_coverage on documents (org_id, member_id) include (type_id, covered_until)
+      where covering_upload_id is not null;
 
     -- file_id, mime and size_bytes are null for an imported check, which has no file.
     create table uploads (
