@@ -61,14 +61,15 @@ export function createLiveServer({
   clock,
   logger,
 }: Pick<Services, 'db' | 'pool' | 'clock' | 'logger'>): LiveServer {
+  // Events and sign-outs are missed while the listener is down, so apps must then reconnect and refetch.
+  const listenerPool = createListenerPool(pool, resetLocalSockets);
   const io = new Server<Record<string, never>, LiveEvents>({
     path: LIVE_PATH,
     // HTTP polling would need sticky sessions behind a load balancer.
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
-    // Events and sign-outs are missed while the listener is down, so apps must then reconnect and refetch.
-    adapter: createAdapter(createListenerPool(pool, resetLocalSockets), {
+    adapter: createAdapter(listenerPool, {
       errorHandler: (error) =>
         logger.warn(`Live event was not relayed: ${error.message}`),
     }),
@@ -130,6 +131,9 @@ export function createLiveServer({
     dropConnections: () => {
       io.engine.close();
     },
-    close: async () => io.sockets.adapter.close(),
+    close: async () => {
+      await io.sockets.adapter.close();
+      listenerPool.releaseListeners();
+    },
   };
 }

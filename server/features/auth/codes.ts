@@ -68,7 +68,9 @@ async function mailCode(
           'We could not send mail to this address. Check it and try again.',
       });
     }
-    logger.error(`Sign-in code was not sent: ${String(error)}`);
+    logger.warn(
+      `Sign-in code was not sent: ${String(error).replaceAll(email, 'recipient')}`,
+    );
     throw new ApiError(
       503,
       'mail_unavailable',

@@ -251,3 +251,22 @@ test('a file that the store has lost gives 404', async () => {
   await server.services.files.delete(`${agency.id}/${fileId}`);
   expect((await worker.get(`/uploads/${id}/file`)).status).toBe(404);
 });
+
+test('a 100 MB upload is rejected before its body is sent', async () => {
+  const upload = request(`${server.url}/documents/${documentId}/uploads`, {
+    method: 'POST',
+    headers: {
+      ...worker.getHeaders(),
+      'content-type': 'multipart/form-data; boundary=part',
+      'content-length': 100 * 1024 * 1024,
+    },
+  });
+  upload.flushHeaders();
+  const [response] = await once(upload, 'response');
+  upload.destroy();
+  expect(response.statusCode).toBe(413);
+});
+
+test('a client that keeps sending a 30 MB upload still receives the 413', async () => {
+  expect((await sendFile(createPdfFile(30 * 1024 * 1024))).status).toBe(413);
+});

@@ -1,22 +1,36 @@
 import type pg from 'pg';
 
+interface ListenerPool extends pg.Pool {
+  releaseListeners(): void;
+}
+
 /**
- * A view of `pool` for socket.io's adapter, which never releases its LISTEN connection when that
- * connection is lost. Each outage would otherwise shrink the pool by one and block `pool.end`.
+ * A view of `pool` for socket.io's adapter, which does not release a LISTEN connection that is lost
+ * or still being set up. Each outage would otherwise shrink the pool by one and block `pool.end`.
  */
 export function createListenerPool(
   pool: pg.Pool,
   onListenerConnect: () => void,
-): pg.Pool {
+): ListenerPool {
+  const listeners = new Set<pg.PoolClient>();
+  pool.on('release', (_error, client) => listeners.delete(client));
+
+  function releaseListener(client: pg.PoolClient): void {
+    if (listeners.has(client)) client.release(true);
+  }
+
   async function connectListener(): Promise<pg.PoolClient> {
     const client = await pool.connect();
-    // The adapter removes this listener before it releases a healthy connection.
-    client.once('end', () => client.release(true));
-    onListenerConnect();
+    listeners.add(client);
+    client.once('end', () => releaseListener(client));
+    if (pool.ending) releaseListener(client);
+    else onListenerConnect();
     return client;
   }
+
   return Object.assign(Object.create(pool), {
     connect: connectListener,
     query: pool.query.bind(pool),
+    releaseListeners: () => listeners.forEach(releaseListener),
   });
 }

@@ -11,7 +11,8 @@ const DRIVER_ERROR_MESSAGE =
 /** Whether `error` means that PostgreSQL is unreachable or saturated, so that a retry can succeed. */
 export function isDatabaseOutage(error: Error & { code?: string }): boolean {
   const code = error.code ?? '';
-  if (error instanceof pg.DatabaseError) return OUTAGE_SQL_STATE.test(code);
+  if (error instanceof pg.DatabaseError)
+    return error.severity === 'FATAL' || OUTAGE_SQL_STATE.test(code);
   return (
     NETWORK_ERROR_CODE.test(code) || DRIVER_ERROR_MESSAGE.test(error.message)
   );

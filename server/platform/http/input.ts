@@ -39,14 +39,17 @@ function omitBlankValues(
   );
 }
 
+function createFileSizeError(maxBytes: number): ApiError {
+  return new ApiError(
+    413,
+    'file_too_large',
+    `This file is too large. The limit is ${maxBytes / 1024 / 1024} MB.`,
+  );
+}
+
 function toUploadError(error: NodeJS.ErrnoException, maxBytes: number): Error {
-  if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-    return new ApiError(
-      413,
-      'file_too_large',
-      `This file is too large. The limit is ${maxBytes / 1024 / 1024} MB.`,
-    );
-  }
+  if (error.code === 'FST_REQ_FILE_TOO_LARGE')
+    return createFileSizeError(maxBytes);
   const isDiskFailure = error.syscall === 'open' || error.syscall === 'write';
   return isDiskFailure
     ? error
@@ -65,6 +68,12 @@ async function receiveUpload(
       'unsupported_media_type',
       'Send the file as multipart/form-data.',
     );
+  // The multipart parser reads the whole body before it reports an oversized file.
+  const maxBodyBytes =
+    maxBytes + MULTIPART_LIMITS.fields * MULTIPART_LIMITS.fieldSize;
+  if (Number(request.headers['content-length']) > maxBodyBytes)
+    throw createFileSizeError(maxBytes);
+
   const { files, values } = await request
     .saveRequestFiles({ limits: { ...MULTIPART_LIMITS, fileSize: maxBytes } })
     .catch((error: NodeJS.ErrnoException) => {
