@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createRegistry } from '@/app/navigation/registry';
 import { Grid, Screen, Text } from '@/components/common';
+import { abbreviateName } from '@/components/rota/grid/abbreviateName';
 import { SCREEN_PATHS } from '../../test/browser/screenPaths';
 import { renderScreen } from './renderScreen';
 
@@ -60,3 +61,11 @@ it.each([
     });
   },
 );
+
+it.each([
+  ['Amara Okafor', 'A. Okafor'],
+  ['Łukasz van der Berg', 'Ł. van der Berg'],
+  ['Madonna', 'Madonna'],
+])('abbreviates %s as %s in the rota grid', (name, expected) => {
+  expect(abbreviateName(name)).toBe(expected);
+});

@@ -6,6 +6,7 @@ import {
 } from '@rotaloom/core/contract/templates';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   Button,
   ButtonRow,
@@ -138,7 +139,6 @@ export function TemplateDetailScreen(): ReactNode {
       }
       onRefresh={query.refetch}
       addAction={query.data && { label: 'Add shift', onPress: addSheet.open }}
-      footer={query.data && <TemplateActions template={query.data} />}
     >
       <QueryView query={query}>
         {(template) => (
@@ -155,6 +155,9 @@ export function TemplateDetailScreen(): ReactNode {
               />
             )}
             <PatternList template={template} />
+            <View className="wide:self-end">
+              <TemplateActions template={template} />
+            </View>
             {addSheet.isOpen && (
               <SlotPatternSheet template={template} onClose={addSheet.close} />
             )}

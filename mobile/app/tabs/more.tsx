@@ -1,11 +1,13 @@
 import { ROLE_LABELS } from '@rotaloom/core/text/roles';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MENU_GROUPS, type MenuEntry } from '@/app/navigation/area';
 import { Avatar, MenuGroup, MenuRow, Screen } from '@/components/common';
 import { SignOutRow } from '@/components/shell/SignOutRow';
 import { useRegistry } from '@/contexts/RegistryContext';
 import { useAppNavigation, useIsWide, useMembership } from '@/hooks';
+
+const MIN_THREE_COLUMN_WIDTH = 1280;
 
 type GroupName = MenuEntry['group'];
 
@@ -30,7 +32,9 @@ export function MoreScreen(): ReactNode {
   const { displayName, name, role } = useMembership();
   const { menu } = useRegistry();
   const { navigate, openDestination } = useAppNavigation();
-  const columns = distributeGroups(menu, useIsWide() ? 2 : 1);
+  const wideColumnCount =
+    useWindowDimensions().width < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
+  const columns = distributeGroups(menu, useIsWide() ? wideColumnCount : 1);
 
   function renderGroup(group: GroupName): ReactNode {
     return (

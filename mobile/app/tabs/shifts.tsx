@@ -26,8 +26,9 @@ export function MyShiftsScreen(): ReactNode {
   const { navigate } = useAppNavigation();
   const isWide = useIsWide();
   const [period, setPeriod] = useState<Period>('upcoming');
-  const [selectedShiftId, setSelectedShiftId] = useState<string>();
+  const [chosenShiftId, setChosenShiftId] = useState<string>();
   const assignments = useMyAssignments(period);
+  const selectedShiftId = chosenShiftId ?? assignments.items[0]?.shiftId;
 
   const emptyStates: Record<Period, EmptyStateProps> = {
     upcoming: {
@@ -45,7 +46,7 @@ export function MyShiftsScreen(): ReactNode {
   };
 
   function openShift(shiftId: string): void {
-    if (isWide) setSelectedShiftId(shiftId);
+    if (isWide) setChosenShiftId(shiftId);
     else navigate('ShiftDetail', { shiftId });
   }
 

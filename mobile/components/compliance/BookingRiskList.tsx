@@ -46,11 +46,13 @@ function BookingRiskCard({ risk }: { risk: BookingRisk }): ReactNode {
         tone="danger"
         text={`No valid ${describeList(risk.typeNames)}`}
       />
-      <DetailRow icon="clock" text={formatTimeRange(risk, timeZone)} />
-      <DetailRow
-        icon="map-pin"
-        text={`${risk.locationName} · ${risk.jobName}`}
-      />
+      <>
+        <DetailRow icon="clock" text={formatTimeRange(risk, timeZone)} />
+        <DetailRow
+          icon="map-pin"
+          text={`${risk.locationName} · ${risk.jobName}`}
+        />
+      </>
     </RowCard>
   );
 }

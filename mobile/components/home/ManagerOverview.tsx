@@ -15,19 +15,19 @@ export function ManagerOverview(): ReactNode {
         <Figure
           value={dashboard?.vacancyCount ?? '–'}
           label="Open places"
-          tone={dashboard?.vacancyCount ? 'accent' : 'neutral'}
+          tone="accent"
           onPress={() => navigate('CoverBoard', { issue: 'vacancy' })}
         />
         <Figure
           value={dashboard ? approvalCount : '–'}
           label="To approve"
-          tone={approvalCount ? 'warning' : 'neutral'}
+          tone="warning"
           onPress={() => navigate('Approvals')}
         />
         <Figure
           value={dashboard?.expiringDocumentCount ?? '–'}
           label="Expiring soon"
-          tone={dashboard?.expiringDocumentCount ? 'danger' : 'neutral'}
+          tone="danger"
           onPress={() => navigate('Compliance', { status: 'expiring' })}
         />
       </Grid>

@@ -6,6 +6,7 @@ import { Icon, Text, TONE_CLASSES, Touchable } from '@/components/common';
 import { joinClasses } from '@/utils/classNames';
 import { formatDate, formatTimeRange } from '@/utils/format';
 import { getAssignmentBadge, getShiftBadge, isAtRisk } from '../shiftStatus';
+import { abbreviateName } from './abbreviateName';
 import { useGridSettings } from './GridContext';
 import type { GridEntry } from './gridRows';
 
@@ -18,8 +19,7 @@ function listEntryAssignments(entry: GridEntry): ManagedAssignment[] {
     : [];
 }
 
-function listNameLines(assignments: readonly ManagedAssignment[]): string[] {
-  const names = assignments.map((assignment) => assignment.displayName);
+function limitNames(names: string[]): string[] {
   if (names.length <= MAX_NAME_LINES) return names;
   return [
     ...names.slice(0, MAX_NAME_LINES - 1),
@@ -37,14 +37,18 @@ export function ShiftBlock({ entry }: { entry: GridEntry }): ReactNode {
       : getShiftBadge(shift);
   const assignments = listEntryAssignments(entry);
   const hasRisk = assignments.some(isAtRisk);
-  const nameLines = showsNames ? listNameLines(assignments) : [];
+  const names = showsNames
+    ? assignments.map(({ displayName }) => displayName)
+    : [];
+  // An open shift's panel narrows the day columns.
+  const nameLines = selectedShiftId ? names.map(abbreviateName) : names;
   const timeRange = formatTimeRange(shift, timeZone);
   const description = [
     timeRange,
     label,
     shift.jobName,
     formatDate(shift.date, 'heading'),
-    ...nameLines,
+    ...limitNames(names),
   ];
 
   return (
@@ -76,11 +80,13 @@ export function ShiftBlock({ entry }: { entry: GridEntry }): ReactNode {
       <Text variant="caption" color={tone} numberOfLines={1}>
         {label}
       </Text>
-      {(kind === 'shift' ? nameLines : [shift.jobName]).map((line, index) => (
-        <Text key={index} variant="caption" numberOfLines={1}>
-          {line}
-        </Text>
-      ))}
+      {(kind === 'shift' ? limitNames(nameLines) : [shift.jobName]).map(
+        (line, index) => (
+          <Text key={index} variant="caption" numberOfLines={1}>
+            {line}
+          </Text>
+        ),
+      )}
       {hasRisk && (
         <View className="my-0.5 flex-row items-center gap-1 self-start rounded bg-danger-tint px-1">
           <Icon name="alert-triangle" size={11} color="danger-text" />
