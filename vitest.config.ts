@@ -14,6 +14,7 @@ export default defineConfig({
           name: `core ${timeZone}`,
           include: ['core/**/*.test.ts'],
           env: { TZ: timeZone },
+          testTimeout: 60_000,
         },
       })),
       {

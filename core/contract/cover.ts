@@ -5,7 +5,7 @@ import { createPageSchema, pageQuerySchema } from './pagination';
 import { weekStartSchema } from './rotas';
 import { locatedShiftSchema, ROTA_STATUSES } from './shiftRecords';
 
-const ASSIGNMENT_ISSUES = ['dropout', 'unanswered', 'at_risk'] as const;
+const ASSIGNMENT_ISSUES = ['dropout', 'overdue', 'at_risk'] as const;
 export const COVER_ISSUES = ['vacancy', ...ASSIGNMENT_ISSUES] as const;
 export type CoverIssue = (typeof COVER_ISSUES)[number];
 

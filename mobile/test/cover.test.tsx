@@ -25,7 +25,7 @@ import {
   HOLIDAY,
   PREVIEW_SHIFT,
   READY_RUN,
-  UNANSWERED_OFFER,
+  OVERDUE_OFFER,
 } from './coverFixtures';
 import { createPage, FakeApiClient } from './fakeApiClient';
 import { TOM } from './peopleFixtures';
@@ -111,10 +111,10 @@ describe('Home', () => {
   });
 });
 
-it('nudges an unanswered offer from the cover board', async () => {
+it('nudges an overdue offer from the cover board', async () => {
   const shift = buildCoverShift({
     vacancyCount: 0,
-    flaggedAssignments: [UNANSWERED_OFFER],
+    flaggedAssignments: [OVERDUE_OFFER],
   });
   const api = new FakeApiClient().stubResponse(
     coverEndpoints.list,
@@ -123,7 +123,7 @@ it('nudges an unanswered offer from the cover board', async () => {
   await renderScreen(<CoverBoardScreen />, { api });
   await pressText('Nudge');
   await expectRequest(api, coverEndpoints.nudge, {
-    params: { id: UNANSWERED_OFFER.id },
+    params: { id: OVERDUE_OFFER.id },
   });
 });
 

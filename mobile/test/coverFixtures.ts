@@ -11,12 +11,12 @@ import { buildShift } from './shiftFixtures';
 const { orgId, id: memberId, displayName } = TOM;
 const createdAt = '2027-01-04T09:00:00.000Z';
 
-export const UNANSWERED_OFFER: FlaggedAssignment = {
+export const OVERDUE_OFFER: FlaggedAssignment = {
   id: 'offer',
   memberId,
   displayName,
   phone: null,
-  issue: 'unanswered',
+  issue: 'overdue',
   reason: null,
   missingTypeNames: [],
   nudgedAt: null,

@@ -118,7 +118,7 @@ describe('organisations', () => {
     );
   });
 
-  test('a member whose organisation is no longer listed is told that access has ended', async () => {
+  test('a member whose organisation is no longer listed is notified that access has ended', async () => {
     await openSignedIn('', { api: createApi([]) });
     expect(await screen.findByText('Your access has ended')).toBeOnTheScreen();
   });

@@ -31,7 +31,7 @@ import { formatDayHeading } from '@/utils/format';
 const ISSUE_LABELS: Record<CoverIssue, string> = {
   vacancy: 'Open places',
   dropout: 'Drop-outs',
-  unanswered: 'No answer',
+  overdue: 'No answer',
   at_risk: 'At risk',
 };
 

@@ -63,7 +63,7 @@ export function describeAssignmentIssue({
   switch (issue) {
     case 'dropout':
       return reason ? `Dropped out: ${reason}` : 'Declined the offer';
-    case 'unanswered':
+    case 'overdue':
       return 'Has not answered';
     case 'at_risk':
       return `No valid ${describeList(missingTypeNames)}`;

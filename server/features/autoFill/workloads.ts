@@ -1,3 +1,4 @@
+import { sumBy } from '@rotaloom/core/collections';
 import {
   subtractMoney,
   sumMoney,
@@ -59,14 +60,11 @@ export function loadWeekBookings(
 }
 
 function sumMinutes(periods: readonly WorkPeriod[]): number {
-  return periods.reduce((sum, period) => sum + getPaidMinutes(period), 0);
+  return sumBy(periods, getPaidMinutes);
 }
 
 function sumOvertimeMinutes(bookings: readonly PricedBooking[]): number {
-  return [...allocateOvertime(bookings).values()].reduce(
-    (sum, minutes) => sum + minutes,
-    0,
-  );
+  return sumBy(allocateOvertime(bookings).values(), (minutes) => minutes);
 }
 
 /** Overtime is a difference, because an early proposal can push a later booking past the threshold. */

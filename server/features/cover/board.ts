@@ -127,7 +127,7 @@ export async function countCoverIssues(
     .select([
       sumVacancies().as('vacancy'),
       countShifts('dropout').as('dropout'),
-      countShifts('unanswered').as('unanswered'),
+      countShifts('overdue').as('overdue'),
       countShifts('at_risk').as('atRisk'),
     ])
     .executeTakeFirstOrThrow();

@@ -125,10 +125,7 @@ describe('the cover board', () => {
 
   it.each([
     ['2027-01-11T08:59:00Z', []],
-    [
-      '2027-01-11T09:00:00Z',
-      [{ flaggedAssignments: [{ issue: 'unanswered' }] }],
-    ],
+    ['2027-01-11T09:00:00Z', [{ flaggedAssignments: [{ issue: 'overdue' }] }]],
   ])(
     'at %s flags an offer only within 24 hours of its start',
     async (time, expectedShifts) => {
@@ -192,7 +189,7 @@ describe('the cover board', () => {
     expect(await agency.admin.call(coverEndpoints.countIssues)).toEqual({
       vacancy: 2,
       dropout: 0,
-      unanswered: 1,
+      overdue: 1,
       at_risk: 1,
     });
   });

@@ -28,7 +28,7 @@ function matchDropout(): RawBuilder<boolean> {
     and ${selectVacancyCount()} > 0)`;
 }
 
-function matchUnansweredOffer(now: Instant): RawBuilder<boolean> {
+function matchOverdueOffer(now: Instant): RawBuilder<boolean> {
   return sql`(assignments.status = 'offered' and shifts.start <= ${addMilliseconds(now, RESPONSE_DEADLINE_MS)})`;
 }
 
@@ -48,8 +48,8 @@ export function matchIssue(
       return sql`${selectVacancyCount()} > 0`;
     case 'dropout':
       return matchAnyAssignment(matchDropout());
-    case 'unanswered':
-      return matchAnyAssignment(matchUnansweredOffer(context.now));
+    case 'overdue':
+      return matchAnyAssignment(matchOverdueOffer(context.now));
     case 'at_risk':
       // OFFSET 0 keeps this a look-up for each shift, so a page does not evaluate every booking.
       return sql`exists (select from ${selectBookingRisks(context)} risks where shift_id = shifts.id offset 0)`;
@@ -87,9 +87,9 @@ export async function loadFlaggedAssignments(
         >`case when ${matchVisibleMember(context, 'members.id')} then phone end`.as(
           'phone',
         ),
-        sql<'dropout' | 'unanswered' | null>`case
+        sql<'dropout' | 'overdue' | null>`case
           when ${matchDropout()} then 'dropout'
-          when ${matchUnansweredOffer(now)} then 'unanswered'
+          when ${matchOverdueOffer(now)} then 'overdue'
         end`.as('issue'),
         sql<Instant | null>`(
           select max(created_at) from audit_entries
