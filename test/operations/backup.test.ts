@@ -61,9 +61,9 @@ test('the documented backup restores a working agency with its files', async (co
   expect((await admin.get(`/uploads/${upload.id}/file`)).body).toEqual(
     createPdfBuffer(),
   );
-  expect((await admin.get('/members?q=person+1')).body.items).toMatchObject([
-    { id: worker.id },
-  ]);
+  expect(
+    (await admin.get(`/members?q=${worker.email}`)).body.items,
+  ).toMatchObject([{ id: worker.id }]);
   await admin.post(`${rotaPath}/publish`);
   await expect
     .poll(() => restored.mail.listMessagesTo(worker.email))
