@@ -270,7 +270,26 @@ describe('warnings', () => {
         getAverageLimitMinutes({
           weekIndex: 100,
           firstWeekIndex,
-          earlierMinutes: earlierHours * 60,
+          otherWeeks:
+            earlierHours > 0
+              ? [{ weekIndex: 99, paidMinutes: earlierHours * 60 }]
+              : [],
+        }),
+      ).toBe(limitHours * 60);
+    },
+  );
+
+  test.each([
+    { laterHours: 60, limitHours: 36 },
+    { laterHours: 10, limitHours: 48 },
+  ])(
+    'with $laterHours hours booked in the second week, the first may hold $limitHours',
+    ({ laterHours, limitHours }) => {
+      expect(
+        getAverageLimitMinutes({
+          weekIndex: 100,
+          firstWeekIndex: 100,
+          otherWeeks: [{ weekIndex: 101, paidMinutes: laterHours * 60 }],
         }),
       ).toBe(limitHours * 60);
     },

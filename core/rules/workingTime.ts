@@ -104,23 +104,45 @@ export function getGapMinutes(
   );
 }
 
-/** The most paid minutes in week `weekIndex` that keep the average at 48 hours or less. */
+export type WeekTotal = Pick<BookedPeriod, 'weekIndex' | 'paidMinutes'>;
+
+/**
+ * The most paid minutes in week `weekIndex` that keep the average at 48 hours or less,
+ * at the end of that week and of each later week that already has work.
+ */
 export function getAverageLimitMinutes({
   weekIndex,
   firstWeekIndex,
-  earlierMinutes,
+  otherWeeks,
 }: {
   weekIndex: number;
   /** The week in which the member joined. */
   firstWeekIndex: number;
-  /** Paid minutes in the 16 weeks before `weekIndex`. */
-  earlierMinutes: number;
+  /** The weeks with work among the 16 on either side of `weekIndex`. */
+  otherWeeks: readonly WeekTotal[];
 }): number {
-  const weekCount = Math.min(
-    Math.max(weekIndex - firstWeekIndex + 1, 1),
-    AVERAGING_WEEK_COUNT,
-  );
-  return weekCount * MAX_AVERAGE_WEEKLY_MINUTES - earlierMinutes;
+  const otherIndexes = otherWeeks.map((week) => week.weekIndex);
+  // Work can be recorded for weeks before the member had the app.
+  const earliestIndex = Math.min(firstWeekIndex, weekIndex, ...otherIndexes);
+  const endIndexes = [
+    weekIndex,
+    ...otherIndexes.filter((index) => index > weekIndex),
+  ];
+  const limits = endIndexes.map((endIndex) => {
+    const startIndex = Math.max(
+      earliestIndex,
+      endIndex - AVERAGING_WEEK_COUNT + 1,
+    );
+    const otherMinutes = otherWeeks
+      .filter(
+        (week) => startIndex <= week.weekIndex && week.weekIndex <= endIndex,
+      )
+      .reduce((sum, week) => sum + week.paidMinutes, 0);
+    return (
+      (endIndex - startIndex + 1) * MAX_AVERAGE_WEEKLY_MINUTES - otherMinutes
+    );
+  });
+  return Math.min(...limits);
 }
 
 /** An `end` at or before `start` means the next day. */

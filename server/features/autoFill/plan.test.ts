@@ -73,6 +73,20 @@ describe('a plan', () => {
     ]);
   });
 
+  it('keeps the 48-hour average of a later week that is already booked', async () => {
+    await server.setTime('2027-01-11T00:00:00Z');
+    const member = await agency.addMember();
+    for (const day of [18, 19, 20, 21, 22]) {
+      const laterShift = await createShift(agency, {
+        start: `2027-01-${day}T08:00:00.000Z`,
+        end: `2027-01-${day}T20:00:00.000Z`,
+      });
+      await assignMember(agency, laterShift, member);
+    }
+    await createWeekdayShifts('20:00');
+    expect((await createPlan(server, agency.admin)).proposals).toHaveLength(3);
+  });
+
   it('leaves out a shift that has started', async () => {
     await agency.addMember();
     await createShift(agency);

@@ -14,7 +14,7 @@ import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { loadCoverage } from './coverage';
 import { listRequiredTypeIds } from './requirements';
-import { loadBookings, loadWorkHistory, type WorkHistory } from './workload';
+import { loadBookings, loadWeekTotals } from './workload';
 
 function selectLinkedIds(
   table: 'memberJobs' | 'memberLocations',
@@ -23,23 +23,6 @@ function selectLinkedIds(
   return sql<string[]>`array(
     select ${sql.ref(column)} from ${sql.table(table)} where org_id = members.org_id and member_id = members.id
   )`;
-}
-
-function computeAverageLimit(
-  joinedOn: PlainDate,
-  history: WorkHistory | undefined,
-  weekStart: PlainDate,
-): number {
-  // Work can be recorded for weeks before the member had the app.
-  const firstDate =
-    history && history.firstWeekStart < joinedOn
-      ? history.firstWeekStart
-      : joinedOn;
-  return getAverageLimitMinutes({
-    weekIndex: getWeekIndex(weekStart),
-    firstWeekIndex: getWeekIndex(firstDate),
-    earlierMinutes: history?.earlierMinutes ?? 0,
-  });
 }
 
 /** `shifts` must not be empty. The facts hold only what can affect those shifts. */
@@ -54,7 +37,7 @@ export async function loadMemberFacts(
     .map((shift) => shift.date)
     .reduce((earliest, date) => (date < earliest ? date : earliest));
 
-  const [members, bars, timeOff, coverage, bookings, histories] =
+  const [members, bars, timeOff, coverage, bookings, weekTotals] =
     await Promise.all([
       db
         .selectFrom('members')
@@ -92,7 +75,7 @@ export async function loadMemberFacts(
       loadCoverage(context, memberIds, listRequiredTypeIds(shifts)),
       loadBookings(context, memberIds, shifts),
       averagingWeekStart
-        ? loadWorkHistory(context, memberIds, averagingWeekStart)
+        ? loadWeekTotals(context, memberIds, averagingWeekStart)
         : undefined,
     ]);
   const barsByMemberId = groupByKey(bars, (bar) => bar.memberId);
@@ -112,11 +95,11 @@ export async function loadMemberFacts(
     maxWeeklyMinutes: Math.round((member.maxWeeklyHours ?? Infinity) * 60),
     averageLimitMinutes:
       averagingWeekStart && !member.optedOut
-        ? computeAverageLimit(
-            member.joinedOn,
-            histories?.get(member.id),
-            averagingWeekStart,
-          )
+        ? getAverageLimitMinutes({
+            weekIndex: getWeekIndex(averagingWeekStart),
+            firstWeekIndex: getWeekIndex(member.joinedOn),
+            otherWeeks: weekTotals?.get(member.id) ?? [],
+          })
         : Infinity,
     bookings: bookings.get(member.id) ?? [],
   }));

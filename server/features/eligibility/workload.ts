@@ -16,15 +16,12 @@ import {
 import {
   AVERAGING_WEEK_COUNT,
   createBookedPeriod,
+  getWeekIndex,
+  type WeekTotal,
 } from '@rotaloom/core/rules/workingTime';
 import { sql, type RawBuilder } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
-
-export interface WorkHistory {
-  firstWeekStart: PlainDate;
-  earlierMinutes: number;
-}
 
 /** Holds the start of every assignment that shares a capped week with a shift, or is within its rest. */
 function getBookingWindow(shifts: readonly ShiftFacts[]): Interval {
@@ -110,27 +107,40 @@ export function matchMemberWeeks(
     and assignments.week_start + 0 between ${firstWeekStart} and ${lastWeekStart})`;
 }
 
-/** By member id, the work in the weeks that are averaged with the week of `weekStart`. */
-export async function loadWorkHistory(
+/** By member id, the work in the weeks on either side that are averaged with the week of `weekStart`. */
+export async function loadWeekTotals(
   { db, orgId }: QueryContext,
   memberIds: readonly string[],
   weekStart: PlainDate,
-): Promise<Map<string, WorkHistory>> {
-  const firstWeekStart = addDays(weekStart, -7 * (AVERAGING_WEEK_COUNT - 1));
+): Promise<Map<string, WeekTotal[]>> {
+  const radiusDays = 7 * (AVERAGING_WEEK_COUNT - 1);
   const rows = await db
     .selectFrom('assignments')
     .select([
       'memberId',
-      sql<PlainDate>`min(week_start)`.as('firstWeekStart'),
+      'weekStart',
       sql<number>`sum(date_part('epoch', "end" - start) / 60 - break_minutes)`.as(
-        'earlierMinutes',
+        'paidMinutes',
       ),
     ])
     .where('orgId', '=', orgId)
     .where(matchAnyId('memberId', memberIds))
-    .where(matchMemberWeeks(firstWeekStart, addDays(weekStart, -7)))
+    .where(
+      matchMemberWeeks(
+        addDays(weekStart, -radiusDays),
+        addDays(weekStart, radiusDays),
+      ),
+    )
+    .where('weekStart', '<>', weekStart)
     .where('status', 'in', ACTIVE_ASSIGNMENT_STATUSES)
-    .groupBy('memberId')
+    .groupBy(['memberId', 'weekStart'])
     .execute();
-  return new Map(rows.map((row) => [row.memberId, row]));
+  return groupByKey(
+    rows.map((row) => ({
+      memberId: row.memberId,
+      weekIndex: getWeekIndex(row.weekStart),
+      paidMinutes: row.paidMinutes,
+    })),
+    (total) => total.memberId,
+  );
 }

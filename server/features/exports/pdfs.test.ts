@@ -59,6 +59,19 @@ test('a published rota shows local times and marks offers, and counts a draft as
   );
 });
 
+test.each([
+  ['王伟', 'WangWei'],
+  ['김민준', 'GimMinJun'],
+  ['Ольга', 'Ольга'],
+])('the name %s is printed as %s', async (name, expected) => {
+  expect(
+    await captureRotaText({
+      headcount: 1,
+      assignees: [{ name, status: 'accepted' }],
+    }),
+  ).toContain(expected);
+});
+
 test('a shift too long for one page continues on the next, with each name once', async () => {
   const names = Array.from({ length: 50 }, (_, index) => `Worker ${index}`);
   const texts = await captureRotaText({

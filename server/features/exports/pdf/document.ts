@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import anyAscii from 'any-ascii';
 import PDFDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -23,6 +24,10 @@ export const COLOURS = {
 const { resolve } = createRequire(import.meta.url);
 const REGULAR_FONT = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
 const BOLD_FONT = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
+const UNSUPPORTED_SCRIPTS =
+  /(?:[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Armenian}\p{sc=Georgian}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Common}\p{sc=Inherited}]|[\u3000-\u30ff])+/gu;
+const RIGHT_TO_LEFT_WORDS =
+  /[\p{scx=Arabic}\p{scx=Hebrew}]+(?: [\p{scx=Arabic}\p{scx=Hebrew}]+)+/gu;
 
 export interface TextBlock {
   text: string;
@@ -72,8 +77,14 @@ function applyStyle(
     .fillColor(colour);
 }
 
+/** Letters that the font lacks would print as boxes, and PDFKit lays out right to left only within a word. */
 function toPrintableText({ text }: TextBlock): string {
-  return text.replace(/[\p{Cc}\s]+/gu, ' ');
+  return text
+    .replace(/[\p{Cc}\s]+/gu, ' ')
+    .replace(UNSUPPORTED_SCRIPTS, (word) =>
+      anyAscii(word).replace(/^./, (letter) => letter.toUpperCase()),
+    )
+    .replace(RIGHT_TO_LEFT_WORDS, (words) => words.replaceAll(' ', '\u00a0'));
 }
 
 export function measureBlocks(

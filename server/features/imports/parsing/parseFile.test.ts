@@ -193,7 +193,48 @@ describe('workbooks', () => {
     expect((await parsePeople(workbook)).layout.sheetName).toBe('Staff');
   });
 
-  test('a phone stored as a number gets a warning', async () => {
+  test.each([
+    [7700900123, '00000000000', '07700900123'],
+    [7700900123, '00000\\ 000000', '07700 900123'],
+    [7700900123, '0####\\ ######', '07700 900123'],
+    [7700900123, '\\0#', '07700900123'],
+    [447700900123, '\\+0', '+447700900123'],
+    [
+      5551234567,
+      '[<=9999999]###\\-####;\\(###\\)\\ ###\\-####',
+      '(555) 123-4567',
+    ],
+    [42, '"EMP"0000', 'EMP0042'],
+  ])(
+    'the number %i with the format %s reads as %s',
+    async (value, format, expected) => {
+      const workbook = await writeExcelFile([
+        ['Email', 'Payroll ID'],
+        ['ann@example.test', { value, format }],
+      ]).toBuffer();
+      expect((await parsePeople(workbook)).rows[0]?.values.payrollId).toBe(
+        expected,
+      );
+    },
+  );
+
+  test.each([
+    [40, '0" hrs"'],
+    [37.5, '000'],
+  ])(
+    'the quantity %d keeps its value under the format %s',
+    async (value, format) => {
+      const workbook = await writeExcelFile([
+        ['Email', 'Max hours'],
+        ['ann@example.test', { value, format }],
+      ]).toBuffer();
+      expect((await parsePeople(workbook)).rows[0]?.values.maxWeeklyHours).toBe(
+        value,
+      );
+    },
+  );
+
+  test('a phone stored as a plain number gets a warning', async () => {
     const workbook = await writeExcelFile([
       ['Email', 'Phone'],
       ['ann@example.test', 7700900123],

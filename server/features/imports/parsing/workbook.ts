@@ -7,6 +7,11 @@ import {
   createRowLimitError,
   createUnreadableFileError,
 } from './fileErrors';
+import {
+  applyIdentifierFormats,
+  parseStyleFormats,
+  type StyleFormats,
+} from './numberFormats';
 import { hasContent, toTextCell, type Cell, type Sheet } from './sheet';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
@@ -42,18 +47,20 @@ function unpackXmlParts(bytes: Buffer): Unzipped {
   });
 }
 
-function prepareWorksheet(xml: string): string {
+function prepareWorksheet(xml: string, formats: StyleFormats): string {
   if (DISTANT_COLUMN.test(xml)) throw createColumnLimitError();
   if (DISTANT_ROW.test(xml)) throw createRowLimitError();
   // read-excel-file reads an error cell such as #N/A as empty. As a string it is reported.
-  return xml.replaceAll(' t="e"', ' t="str"');
+  return applyIdentifierFormats(xml, formats).replaceAll(' t="e"', ' t="str"');
 }
 
 function prepareWorkbook(bytes: Buffer): Buffer {
   const parts = unpackXmlParts(bytes);
+  const styles = parts['xl/styles.xml'];
+  const formats = styles ? parseStyleFormats(strFromU8(styles)) : [];
   for (const [path, content] of Object.entries(parts)) {
     if (path.includes('worksheets/'))
-      parts[path] = strToU8(prepareWorksheet(strFromU8(content)));
+      parts[path] = strToU8(prepareWorksheet(strFromU8(content), formats));
   }
   return Buffer.from(zipSync(parts, { level: 0 }));
 }
