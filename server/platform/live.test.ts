@@ -43,6 +43,29 @@ test('a manager receives an event when a worker accepts', async () => {
   await expect.poll(() => topics).toContain('shifts');
 });
 
+test('an Admin receives an event when a worker accepts', async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const offer = await createOfferedAssignment(agency, worker);
+  const { topics } = await connectLiveClient(agency.admin);
+  await acceptAssignment(worker, offer);
+  await expect.poll(() => topics).toContain('shifts');
+});
+
+test('a manager of another location receives no event when a worker accepts', async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const offer = await createOfferedAssignment(agency, worker);
+  const location = await agency.admin.post('/locations', { name: 'Oak House' });
+  const manager = await agency.addMember({
+    role: 'manager',
+    locationIds: [location.body.id],
+  });
+  const client = await connectLiveClient(manager);
+  await acceptAssignment(worker, offer);
+  expect(await collectTopicsSoFar(manager, client)).toEqual([]);
+});
+
 test('a worker receives no event for a draft', async () => {
   const agency = await createAgency(server);
   const worker = await agency.addMember();

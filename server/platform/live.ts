@@ -22,7 +22,12 @@ export interface LiveAudience {
 
 export interface LiveServer {
   attachToHttpServer(httpServer: HttpServer): void;
-  publishToManagers(orgId: string, topics: Topic[]): void;
+  /** To every Admin, and to the Managers of `locationIds` or else to every Manager. */
+  publishToManagers(
+    orgId: string,
+    topics: Topic[],
+    locationIds?: string[],
+  ): void;
   publishToAudience(audience: LiveAudience, topics: Topic[]): void;
   publishImportProgress(memberId: string, progress: SaveProgress): void;
   /** Rooms are fixed at connection, so call this after removal and after a change of role, address or locations. */
@@ -35,7 +40,8 @@ export interface LiveServer {
 }
 
 function getRoom(
-  kind: 'session' | 'organisation' | 'managers' | 'member' | 'location',
+  kind:
+    'session' | 'organisation' | 'admins' | 'managers' | 'member' | 'location',
   id: string,
 ): string {
   return `${kind}:${id}`;
@@ -46,12 +52,19 @@ function listRooms({
   organisation,
   actor,
 }: MemberIdentity): string[] {
+  const roomsByRole = {
+    admin: [getRoom('admins', organisation.id)],
+    manager: [organisation.id, ...actor.locationIds].map((id) =>
+      getRoom('managers', id),
+    ),
+    worker: [],
+  };
   return [
     getRoom('session', sessionId),
     getRoom('organisation', organisation.id),
     getRoom('member', actor.id),
     ...actor.locationIds.map((locationId) => getRoom('location', locationId)),
-    ...(actor.role === 'worker' ? [] : [getRoom('managers', organisation.id)]),
+    ...roomsByRole[actor.role],
   ];
 }
 
@@ -110,8 +123,14 @@ export function createLiveServer({
 
   return {
     attachToHttpServer: (httpServer) => io.attach(httpServer),
-    publishToManagers: (orgId, topics) =>
-      publishTopics([getRoom('managers', orgId)], topics),
+    publishToManagers: (orgId, topics, locationIds) =>
+      publishTopics(
+        [
+          getRoom('admins', orgId),
+          ...(locationIds ?? [orgId]).map((id) => getRoom('managers', id)),
+        ],
+        topics,
+      ),
     publishToAudience: ({ memberIds, locationIds }, topics) =>
       publishTopics(
         [

@@ -16,15 +16,20 @@ async function recordNewRisks(
 ): Promise<BookingRiskRow[]> {
   const { db, orgId } = context;
   const isInScope = memberId ? sql`member_id = ${memberId}` : sql.lit(true);
+  // IS TRUE makes the IN a hash look-up. As a join it is quadratic while the alerts have no statistics.
   const { rows } = await sql<BookingRiskRow>`
     with risks as (
       select * from ${selectBookingRisks(context)} risks where ${isInScope}
     ), gaps as (
       select assignment_id, unnest(type_ids) as type_id from risks
     ), resolved as (
-      delete from booking_risk_alerts alerts using assignments
-      where alerts.org_id = ${orgId} and assignments.org_id = ${orgId} and assignments.id = assignment_id
-        and ${isInScope} and (assignment_id, type_id) not in (table gaps)
+      select assignment_id, type_id from booking_risk_alerts alerts
+      join assignments on assignments.org_id = ${orgId} and assignments.id = assignment_id
+      where alerts.org_id = ${orgId} and ${isInScope}
+      except table gaps
+    ), deleted as (
+      delete from booking_risk_alerts
+      where org_id = ${orgId} and ((assignment_id, type_id) in (table resolved)) is true
     ), added as (
       insert into booking_risk_alerts (org_id, assignment_id, type_id)
       select ${orgId}, assignment_id, type_id from gaps order by assignment_id, type_id

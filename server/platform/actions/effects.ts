@@ -84,6 +84,21 @@ export async function flushEffects(
 
 const PERSONAL_TOPICS: readonly Topic[] = ['account', 'notifications'];
 
+/**
+ * The locations of a worker's action, if it concerns only shifts. Thousands of workers
+ * respond at once, so those actions must not make every Manager refetch.
+ */
+function findAffectedLocationIds(
+  actor: OrganisationContext['actor'],
+  { auditEntries, locationIds }: EffectBuffer,
+): string[] | undefined {
+  if (actor?.role !== 'worker' || auditEntries.length === 0) return undefined;
+  const auditedIds = auditEntries.map((entry) => entry.locationId);
+  return auditedIds.every((id) => id !== undefined)
+    ? [...auditedIds, ...locationIds]
+    : undefined;
+}
+
 function publishChange(
   { services: { live }, orgId, actor }: OrganisationContext,
   buffer: EffectBuffer,
@@ -99,6 +114,7 @@ function publishChange(
   live.publishToManagers(
     orgId,
     buffer.auditEntries.length > 0 ? [...sharedTopics, 'audit'] : sharedTopics,
+    findAffectedLocationIds(actor, buffer),
   );
   live.publishToAudience({ memberIds: notifiedIds, locationIds: [] }, [
     ...sharedTopics,
