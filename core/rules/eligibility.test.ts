@@ -169,7 +169,9 @@ describe('overrides', () => {
 
   test('a member with a second reason cannot be overridden', () => {
     expect(
-      canOverride(evaluateEligibility({ ...member, isActive: false }, tuesday)),
+      canOverride(
+        evaluateEligibility({ ...member, barredLocationIds: ['elm'] }, tuesday),
+      ),
     ).toBe(false);
   });
 });

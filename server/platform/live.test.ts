@@ -13,7 +13,7 @@ import { expect, test } from 'vitest';
 const server = await startTestServer();
 
 /** Events arrive in order, so whatever was sent earlier has arrived once this marker has. */
-async function collectTopicsSoFar(member, { topics }) {
+async function collectReceivedTopics(member, { topics }) {
   await member.patch('/notification-preferences', {
     category: 'pay',
     push: true,
@@ -63,7 +63,7 @@ test('a manager of another location receives no event when a worker accepts', as
   });
   const client = await connectLiveClient(manager);
   await acceptAssignment(worker, offer);
-  expect(await collectTopicsSoFar(manager, client)).toEqual([]);
+  expect(await collectReceivedTopics(manager, client)).toEqual([]);
 });
 
 test('a worker receives no event for a draft', async () => {
@@ -71,20 +71,20 @@ test('a worker receives no event for a draft', async () => {
   const worker = await agency.addMember();
   const client = await connectLiveClient(worker);
   await assignMember(agency, await createShift(agency), worker);
-  expect(await collectTopicsSoFar(worker, client)).toEqual([]);
+  expect(await collectReceivedTopics(worker, client)).toEqual([]);
 });
 
 test("an Admin receives no event for another organisation's change", async () => {
   const { admin } = await createAgency(server);
   const client = await connectLiveClient(admin);
   await createShift(await createAgency(server));
-  expect(await collectTopicsSoFar(admin, client)).toEqual([]);
+  expect(await collectReceivedTopics(admin, client)).toEqual([]);
 });
 
 test('a non-member cannot connect', async () => {
   const agency = await createAgency(server);
-  const stranger = await createUser(server, undefined, agency.id);
-  await expect(connectLiveClient(stranger)).rejects.toThrow(
+  const nonMember = await createUser(server, undefined, agency.id);
+  await expect(connectLiveClient(nonMember)).rejects.toThrow(
     'organisation_not_found',
   );
 });

@@ -160,7 +160,7 @@ export async function applyRun(
   }));
 }
 
-/** An assignment that has been offered stays, because its member has been told of it. */
+/** An assignment that has been offered stays, because its member has been notified of it. */
 export async function undoRun(
   context: MemberContext,
   runId: string,
