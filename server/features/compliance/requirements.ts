@@ -4,14 +4,14 @@ import { sql, type RawBuilder } from 'kysely';
 function selectJobLineage(
   orgId: string,
 ): RawBuilder<{ jobId: string; ancestorId: string; archived: boolean }> {
+  // These joins reach MAX_JOB_DEPTH levels. A recursive CTE is overestimated a hundredfold, which distorts the whole plan.
   return sql`(
-    with recursive lineage as (
-      select id as job_id, archived, id as ancestor_id, parent_id from jobs where org_id = ${orgId}
-      union all
-      select lineage.job_id, lineage.archived, parent.id, parent.parent_id
-      from lineage join jobs parent on parent.org_id = ${orgId} and parent.id = lineage.parent_id
-    )
-    select job_id, ancestor_id, archived from lineage
+    select jobs.id as job_id, ancestor_id, jobs.archived
+    from jobs
+    left join jobs parent on parent.org_id = ${orgId} and parent.id = jobs.parent_id
+    left join jobs grandparent on grandparent.org_id = ${orgId} and grandparent.id = parent.parent_id
+    cross join unnest(array[jobs.id, jobs.parent_id, parent.parent_id, grandparent.parent_id]) as ancestor_id
+    where jobs.org_id = ${orgId} and ancestor_id is not null
   )`;
 }
 

@@ -13,6 +13,7 @@ import {
 } from '@rotaloom/core/rules/time';
 import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
+import { matchMemberWeeks } from '../eligibility/workload';
 import {
   matchStarted,
   selectTimesheetRows,
@@ -56,8 +57,7 @@ export async function getEarnings(
     .where(
       sql<boolean>`(assignments.status = 'accepted' or assignments.no_show)`,
     )
-    .where('assignments.weekStart', '>=', getWeekStart(from))
-    .where('assignments.weekStart', '<=', to)
+    .where(matchMemberWeeks(getWeekStart(from), getWeekStart(to)))
     .where(matchStarted(now))
     .orderBy('assignments.start', 'desc')
     .execute();
