@@ -271,6 +271,25 @@ describe('repricing', () => {
     expect((await getTimesheet(timesheet)).pay).toBe('192.00');
   });
 
+  test('a new uplift outside the planned times prices a later overrun', async () => {
+    const timesheet = await createTimesheet(agency, worker);
+    await createUplift({ start: '17:00', end: '22:00' });
+    await applyRepricing();
+    await admin.patch(`/timesheets/${timesheet.id}`, {
+      end: '2026-12-29T18:00:00Z',
+      reason: 'Stayed late',
+    });
+    expect((await getTimesheet(timesheet)).pay).toBe('120.00');
+  });
+
+  test('repricing twice changes nothing the second time', async () => {
+    await createTimesheet(agency, worker);
+    await createUplift();
+    await createUplift({ name: 'Evening', start: '17:00', end: '22:00' });
+    await applyRepricing();
+    expect((await applyRepricing()).assignmentCount).toBe(0);
+  });
+
   test('a worker is notified once, however many shifts change', async () => {
     await createTimesheet(agency, worker);
     await createTimesheet(agency, worker, {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { PAGE_SIZE } from '@rotaloom/core/contract/pagination';
 import type {
   RepricedAssignment,
@@ -86,8 +87,11 @@ function findPriceChange(
   if (!newTerms) return null;
   const before = calculateCosting(oldTerms, row);
   const after = calculateCosting(newTerms, row);
+  const snapshot = toSnapshot(newTerms, row.date);
+  // An uplift outside the current times still prices an overrun or a later correction.
   const affectsPay =
     before.cost !== after.cost ||
+    !isDeepStrictEqual(oldTerms.uplifts, getAcceptedTerms(snapshot).uplifts) ||
     Number(oldTerms.overtimeMultiplier) !== Number(newTerms.overtimeMultiplier);
   const affectsCharge =
     before.charge !== after.charge ||
@@ -102,7 +106,7 @@ function findPriceChange(
     displayName,
     jobName,
     date,
-    snapshot: toSnapshot(newTerms, date),
+    snapshot,
     affectsPay,
     payBefore: before.cost,
     payAfter: after.cost,
