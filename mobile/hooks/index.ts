@@ -11,6 +11,7 @@ export { useDebouncedValue } from './useDebouncedValue';
 export { useDisclosure } from './useDisclosure';
 export { useDownload, useImageSource } from './useDownload';
 export { useField, type FieldProps } from './useField';
+export { useIsExtraWide } from './useIsExtraWide';
 export { useIsWide } from './useIsWide';
 export { useNow } from './useNow';
 export { usePagedOptions } from './usePagedOptions';

@@ -1,13 +1,16 @@
 import { ROLE_LABELS } from '@rotaloom/core/text/roles';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { MENU_GROUPS, type MenuEntry } from '@/app/navigation/area';
 import { Avatar, MenuGroup, MenuRow, Screen } from '@/components/common';
 import { SignOutRow } from '@/components/shell/SignOutRow';
 import { useRegistry } from '@/contexts/RegistryContext';
-import { useAppNavigation, useIsWide, useMembership } from '@/hooks';
-
-const MIN_THREE_COLUMN_WIDTH = 1280;
+import {
+  useAppNavigation,
+  useIsExtraWide,
+  useIsWide,
+  useMembership,
+} from '@/hooks';
 
 type GroupName = MenuEntry['group'];
 
@@ -32,8 +35,7 @@ export function MoreScreen(): ReactNode {
   const { displayName, name, role } = useMembership();
   const { menu } = useRegistry();
   const { navigate, openDestination } = useAppNavigation();
-  const wideColumnCount =
-    useWindowDimensions().width < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
+  const wideColumnCount = useIsExtraWide() ? 3 : 2;
   const columns = distributeGroups(menu, useIsWide() ? wideColumnCount : 1);
 
   function renderGroup(group: GroupName): ReactNode {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { QueryView, Screen } from '@/components/common';
 import { NoLocationState } from '@/components/locations/NoLocationState';
 import { RotaBuilder } from '@/components/rota/RotaBuilder';
@@ -10,14 +10,11 @@ import {
   type UndoableChange,
 } from '@/components/rota/RotaUndoContext';
 import { ShiftSheet } from '@/components/rota/ShiftSheet';
-import { useAllPages } from '@/hooks';
+import { useAllPages, useIsExtraWide } from '@/hooks';
 import { useRotaSelection } from '@/hooks/useRotaSelection';
 
-/** From this window width the grid stays usable beside an open shift. */
-const MIN_DOCKING_WIDTH = 1200;
-
 export function RotaScreen(): ReactNode {
-  const { width } = useWindowDimensions();
+  const isExtraWide = useIsExtraWide();
   const isFocused = useIsFocused();
   const locations = useAllPages(locationEndpoints.list, {});
   const selection = useRotaSelection(locations.data ?? []);
@@ -49,7 +46,7 @@ export function RotaScreen(): ReactNode {
           <ShiftSheet
             key={shiftId}
             shiftId={shiftId}
-            docked={width >= MIN_DOCKING_WIDTH}
+            docked={isExtraWide}
             onClose={() => selectShift(undefined)}
           />
         ) : null}

@@ -1,21 +1,18 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsExtraWide } from '@/hooks/useIsExtraWide';
 import { Badge } from './Badge';
 import { Card, CardTitle, type CardProps } from './Card';
 import { Icon } from './Icon';
 
-/** From this window width a title, three columns and the buttons fit on one line. */
-const MIN_ROW_LAYOUT_WIDTH = 1200;
-
 type RowCardProps = Omit<CardProps, 'leading' | 'trailing'> & { title: string };
 
 /**
- * A `Card` that becomes a table row in a large window. Each child is one column, and an empty
+ * A `Card` that becomes a table row in an extra-wide window. Each child is one column, and an empty
  * child keeps its column, so the rows of a list line up. Pass `actions` or `onPress`, not both.
  */
 export function RowCard(props: RowCardProps): ReactNode {
-  const { width } = useWindowDimensions();
-  if (width < MIN_ROW_LAYOUT_WIDTH) return <Card {...props} />;
+  if (!useIsExtraWide()) return <Card {...props} />;
 
   const { title, titleNote, badge, actions, children, ...cardProps } = props;
   return (

@@ -93,7 +93,7 @@ export function WorkerOverview(): ReactNode {
         <Figure
           value={dueDocumentCount}
           label="To upload"
-          tone={dueDocumentCount > 0 ? 'danger' : 'neutral'}
+          tone="danger"
           onPress={() => navigate('Documents')}
         />
       </Grid>

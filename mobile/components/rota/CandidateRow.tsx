@@ -73,7 +73,7 @@ export function CandidateRow({
         <Text variant="label">{displayName}</Text>
         {eligible && (
           <Text variant="caption" color="muted">
-            {formatHours(weekHours)} that week{phone ? ` · ${phone}` : ''}
+            {formatHours(weekHours)} that week{phone ? `\n${phone}` : ''}
           </Text>
         )}
         {eligible && causesOvertime && (

@@ -10,7 +10,7 @@ import {
   TONE_CLASSES,
   Touchable,
 } from '@/components/common';
-import { useIsWide } from '@/hooks';
+import { useIsExtraWide } from '@/hooks';
 import { useFormatMoney } from '@/hooks/useFormatMoney';
 import { joinClasses } from '@/utils/classNames';
 import { formatDuration, formatTimeRange } from '@/utils/format';
@@ -161,9 +161,9 @@ function TimesheetCard({
   );
 }
 
-/** A card on a phone, and a row of aligned columns in a wide window. */
+/** A card on a phone, and a row of aligned columns in an extra-wide window. */
 export function TimesheetListItem(props: TimesheetListItemProps): ReactNode {
-  return useIsWide() ? (
+  return useIsExtraWide() ? (
     <TimesheetTableRow {...props} />
   ) : (
     <TimesheetCard {...props} />
