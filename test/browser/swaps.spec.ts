@@ -157,7 +157,7 @@ test('a swap taken offline shows the error when a colleague was first', async ({
   await acceptSwap(await agency.addMember(), swap);
   await context.setOffline(false);
 
-  await expectText(page, 'Someone else took this shift first.');
+  await expectText(page, /Someone else took this shift first\.$/);
   await expectText(page, 'Nothing to pick up');
 });
 

@@ -18,7 +18,7 @@ const ASSIGNMENT_BADGES: Record<AssignmentStatus, BadgeProps> = {
   offered: { label: 'Offered', tone: 'info' },
   accepted: { label: 'Accepted', tone: 'success' },
   declined: { label: 'Declined', tone: 'danger' },
-  swapped_out: { label: 'Swapped', tone: 'accent' },
+  swapped_out: { label: 'Swapped out', tone: 'accent' },
   cancelled: { label: 'Taken off', tone: 'neutral' },
 };
 

@@ -1,4 +1,3 @@
-import { sumBy } from '@rotaloom/core/collections';
 import {
   timesheetEndpoints,
   type BulkApproval,
