@@ -8,8 +8,9 @@ export function useDebouncedValue<Value>(
 ): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
+    if (Object.is(value, debouncedValue)) return undefined;
     const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value, debouncedValue, delayMs]);
   return debouncedValue;
 }
