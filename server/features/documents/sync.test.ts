@@ -1,5 +1,6 @@
 import { documentEndpoints } from '@rotaloom/core/contract/documents';
 import { jobEndpoints } from '@rotaloom/core/contract/jobs';
+import { MAX_JOB_DEPTH } from '@rotaloom/core/rules/jobTree';
 import {
   createAgency,
   type Agency,
@@ -47,6 +48,14 @@ test('a worker is asked for the types of their job, its ancestors and its descen
     { typeName: 'Middle check' },
     { typeName: 'Root check' },
   ]);
+});
+
+test('a job at the maximum depth inherits the type of every ancestor', async () => {
+  let job = await createJobWithType('Level1');
+  for (let depth = 2; depth <= MAX_JOB_DEPTH; depth++)
+    job = await createJobWithType(`Level${depth}`, job.id);
+  await setJobs([job.id]);
+  expect(await listDocuments()).toHaveLength(MAX_JOB_DEPTH);
 });
 
 test('adding a type to a job asks the workers who already have that job', async () => {
