@@ -5,7 +5,6 @@ import {
   timesheetEndpoints,
   type Timesheet,
 } from '@rotaloom/core/contract/timesheets';
-import Papa from 'papaparse';
 import type { Agency, TestMember } from './agency';
 import { createPublishedShift, type ShiftOptions } from './scheduling';
 

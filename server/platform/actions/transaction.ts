@@ -33,16 +33,14 @@ async function attemptTransaction<Result>(
   action: (context: Context) => Promise<Result>,
 ): Promise<Result> {
   const callbacks: (() => void | Promise<void>)[] = [];
-  const result = await services.db
-    .transaction()
-    .execute((db: Database) =>
-      action({
-        db,
-        now: services.clock.getNow(),
-        services,
-        runAfterCommit: (callback) => callbacks.push(callback),
-      }),
-    );
+  const result = await services.db.transaction().execute((db: Database) =>
+    action({
+      db,
+      now: services.clock.getNow(),
+      services,
+      runAfterCommit: (callback) => callbacks.push(callback),
+    }),
+  );
   for (const callback of callbacks) {
     try {
       await callback();
