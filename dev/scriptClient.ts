@@ -1,7 +1,8 @@
-import type {
-  Endpoint,
-  EndpointInput,
-  EndpointResponse,
+import {
+  buildPath,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
 } from '@rotaloom/core/contract/endpoint';
 
 export interface Credentials {
@@ -29,10 +30,11 @@ function listStringEntries(values: unknown): [string, string][] {
     .map(([name, value]) => [name, String(value)]);
 }
 
-function buildPath(endpoint: Endpoint, { params, query }: RawInput): string {
-  const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) =>
-    encodeURIComponent(String(params?.[name])),
-  );
+function buildRelativeUrl(
+  endpoint: Endpoint,
+  { params, query }: RawInput,
+): string {
+  const path = buildPath(endpoint.path, params);
   return query
     ? `${path}?${new URLSearchParams(listStringEntries(query))}`
     : path;
@@ -84,7 +86,11 @@ export class ScriptClient {
     const body = input.file
       ? buildFormData(input.body, input.file)
       : input.body;
-    return this.sendRequest(endpoint.method, buildPath(endpoint, input), body);
+    return this.sendRequest(
+      endpoint.method,
+      buildRelativeUrl(endpoint, input),
+      body,
+    );
   }
 
   get(path: string): Promise<RawResponse> {

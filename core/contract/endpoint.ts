@@ -39,6 +39,14 @@ export function requiresMembership(access: Access): access is MemberAccess {
   return access !== 'public' && access !== 'user';
 }
 
+/** Replaces each `:name` in `pathTemplate` with the URL-encoded value of `params[name]`. */
+export function buildPath(pathTemplate: string, params: unknown): string {
+  const values = new Map(Object.entries(params ?? {}));
+  return pathTemplate.replace(/:(\w+)/g, (_match, name: string) =>
+    encodeURIComponent(String(values.get(name) ?? '')),
+  );
+}
+
 type InputPart = 'params' | 'query' | 'body';
 
 /** What a client sends. */

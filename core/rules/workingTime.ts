@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { getPaidMinutes, type WorkPeriod } from './pricing';
 import {
   addDays,
@@ -133,11 +134,12 @@ export function getAverageLimitMinutes({
       earliestIndex,
       endIndex - AVERAGING_WEEK_COUNT + 1,
     );
-    const otherMinutes = otherWeeks
-      .filter(
+    const otherMinutes = sumBy(
+      otherWeeks.filter(
         (week) => startIndex <= week.weekIndex && week.weekIndex <= endIndex,
-      )
-      .reduce((sum, week) => sum + week.paidMinutes, 0);
+      ),
+      (week) => week.paidMinutes,
+    );
     return (
       (endIndex - startIndex + 1) * MAX_AVERAGE_WEEKLY_MINUTES - otherMinutes
     );

@@ -1,4 +1,4 @@
-import type { Endpoint } from '@rotaloom/core/contract/endpoint';
+import { buildPath, type Endpoint } from '@rotaloom/core/contract/endpoint';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { Platform } from 'react-native';
 import type {
@@ -26,13 +26,6 @@ function listDefinedEntries(part: unknown): [string, string][] {
       name,
       typeof value === 'string' ? value : JSON.stringify(value),
     ]);
-}
-
-function buildPath(pathTemplate: string, params: unknown): string {
-  const values = new Map(listDefinedEntries(params));
-  return pathTemplate.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(values.get(name) ?? ''),
-  );
 }
 
 function buildHeaders({

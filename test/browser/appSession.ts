@@ -1,6 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 import { addDays, getLocalDate, getWeekStart } from '@rotaloom/core/rules/time';
-import type { TestUser } from '../support/agency';
+import {
+  createAgency,
+  type ServerHandle,
+  type TestUser,
+} from '../support/agency';
+import { createOfferedAssignment } from '../support/scheduling';
 
 /** Opens `path` in `user`'s organisation, skipping the sign-in screens. */
 export async function openApp(
@@ -36,6 +41,17 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
 export function getNextWeekShiftStart(): string {
   const today = getLocalDate(new Date().toISOString(), 'Europe/London');
   return `${addDays(getWeekStart(today), 8)}T09:00:00.000Z`;
+}
+
+/** Opens My shifts as the worker of a new agency, who has one offer. */
+export async function openOffer(page: Page, server: ServerHandle) {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const offer = await createOfferedAssignment(agency, worker, {
+    start: getNextWeekShiftStart(),
+  });
+  await openApp(page, worker, '/app/shifts');
+  return { agency, worker, offer };
 }
 
 export function clickButton(page: Page, name: string | RegExp): Promise<void> {

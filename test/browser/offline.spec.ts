@@ -4,13 +4,8 @@ import { authEndpoints } from '@rotaloom/core/contract/auth';
 import { jobEndpoints } from '@rotaloom/core/contract/jobs';
 import { memberEndpoints } from '@rotaloom/core/contract/members';
 import { notificationEndpoints } from '@rotaloom/core/contract/notifications';
-import { createAgency } from '../support/agency';
-import {
-  assignMember,
-  createOfferedAssignment,
-  getAssignment,
-} from '../support/scheduling';
-import { getNextWeekShiftStart, getVisibleText, openApp } from './appSession';
+import { assignMember, getAssignment } from '../support/scheduling';
+import { getVisibleText, openApp, openOffer } from './appSession';
 import { signIn, test, type BuiltServer } from './fixtures';
 
 /** Cuts off the API and the live socket. The app's files still load, as on a phone that has it installed. */
@@ -27,20 +22,15 @@ async function controlConnection(page: Page) {
   };
 }
 
-async function openOffer(page: Page, server: BuiltServer) {
+async function openDisconnectableOffer(page: Page, server: BuiltServer) {
   const connection = await controlConnection(page);
-  const agency = await createAgency(server);
-  const worker = await agency.addMember();
-  const offer = await createOfferedAssignment(agency, worker, {
-    start: getNextWeekShiftStart(),
-  });
-  await openApp(page, worker, '/app/shifts');
+  const scenario = await openOffer(page, server);
   await expect(getVisibleText(page, 'Offered')).toBeVisible();
-  return { ...connection, agency, worker, offer };
+  return { ...connection, ...scenario };
 }
 
 async function acceptOffline(page: Page, server: BuiltServer) {
-  const scenario = await openOffer(page, server);
+  const scenario = await openDisconnectableOffer(page, server);
   await expect
     .poll(() => readStorage(page, 'cache'))
     .toContain(scenario.offer.id);
@@ -73,7 +63,7 @@ test('acceptance check 10: an accept made offline is pending, then sent on recon
   context,
   server,
 }) => {
-  const { agency, offer } = await openOffer(page, server);
+  const { agency, offer } = await openDisconnectableOffer(page, server);
   await context.setOffline(true);
   await page.getByRole('button', { name: /^Accept/ }).click();
   await expect(getVisibleText(page, 'Accept pending')).toBeVisible();
@@ -110,7 +100,7 @@ test('a decline whose response is lost after the commit is applied once', async 
   page,
   server,
 }) => {
-  const { agency } = await openOffer(page, server);
+  const { agency } = await openDisconnectableOffer(page, server);
   await page.route(
     '**/decline',
     async (route) => {
@@ -244,7 +234,7 @@ test('documents and shift details that were never opened are readable offline', 
   page,
   server,
 }) => {
-  const { disconnect } = await openOffer(page, server);
+  const { disconnect } = await openDisconnectableOffer(page, server);
   await expect.poll(() => readStorage(page, 'cache')).toContain('/documents');
   disconnect();
   await page.reload();
@@ -262,7 +252,10 @@ test('the rota last viewed is readable after a restart while offline', async ({
   page,
   server,
 }) => {
-  const { agency, offer, disconnect } = await openOffer(page, server);
+  const { agency, offer, disconnect } = await openDisconnectableOffer(
+    page,
+    server,
+  );
   await openApp(page, agency.admin, '/app/rota');
   await page.getByRole('button', { name: 'Next week' }).click();
   await expect(getVisibleText(page, '1/1 offered')).toBeVisible();

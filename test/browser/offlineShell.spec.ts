@@ -1,18 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { createAgency } from '../support/agency';
-import { createOfferedAssignment } from '../support/scheduling';
-import { getNextWeekShiftStart, getVisibleText, openApp } from './appSession';
+import { getVisibleText, openOffer } from './appSession';
 import { test, type BuiltServer } from './fixtures';
 
 test.use({ serviceWorkers: 'allow' });
 
-async function openOffer(page: Page, server: BuiltServer) {
-  const agency = await createAgency(server);
-  const worker = await agency.addMember();
-  const offer = await createOfferedAssignment(agency, worker, {
-    start: getNextWeekShiftStart(),
-  });
-  await openApp(page, worker, '/app/shifts');
+async function openCachedOffer(page: Page, server: BuiltServer) {
+  const { worker, offer } = await openOffer(page, server);
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => null));
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
@@ -31,7 +24,7 @@ test('the app opens in a new tab with no connection', async ({
   context,
   server,
 }) => {
-  await openOffer(page, server);
+  await openCachedOffer(page, server);
   const devTools = await context.newCDPSession(page);
   await devTools.send('Network.clearBrowserCache');
   await page.close();
@@ -44,7 +37,7 @@ test('the app opens in a new tab with no connection', async ({
 });
 
 test('the service worker stores no API response', async ({ page, server }) => {
-  await openOffer(page, server);
+  await openCachedOffer(page, server);
   const apiResponse = page.waitForResponse(/\/assignments\?/);
   await page.reload();
   expect((await apiResponse).fromServiceWorker()).toBe(false);
@@ -63,7 +56,7 @@ test('a connected browser loads the deployed page, not the stored one', async ({
   page,
   server,
 }) => {
-  await openOffer(page, server);
+  await openCachedOffer(page, server);
   await page.evaluate(async () => {
     const [cacheName] = await caches.keys();
     const cache = await caches.open(cacheName!);
@@ -78,7 +71,7 @@ test('a sign-out made offline revokes the token on reconnect', async ({
   context,
   server,
 }) => {
-  const { worker } = await openOffer(page, server);
+  const { worker } = await openCachedOffer(page, server);
   await context.setOffline(true);
   await signOut(page);
   await context.setOffline(false);
@@ -92,7 +85,7 @@ test('a sign-out made offline also signs the other tabs out', async ({
   context,
   server,
 }) => {
-  await openOffer(page, server);
+  await openCachedOffer(page, server);
   const otherTab = await context.newPage();
   await otherTab.goto('/app/shifts');
   await expect(getVisibleText(otherTab, 'Offered')).toBeVisible();
@@ -109,7 +102,7 @@ test('an action is sent without the APIs that plain HTTP withholds', async ({
     Reflect.deleteProperty(Crypto.prototype, 'randomUUID');
     Reflect.deleteProperty(Navigator.prototype, 'locks');
   });
-  await openOffer(page, server);
+  await openCachedOffer(page, server);
   await page.getByRole('button', { name: /^Accept/ }).click();
   await expect(getVisibleText(page, 'Accepted')).toBeVisible();
 });

@@ -26,9 +26,9 @@ export function MyShiftsScreen(): ReactNode {
   const { navigate } = useAppNavigation();
   const isWide = useIsWide();
   const [period, setPeriod] = useState<Period>('upcoming');
-  const [chosenShiftId, setChosenShiftId] = useState<string>();
+  const [pressedShiftId, setPressedShiftId] = useState<string>();
   const assignments = useMyAssignments(period);
-  const selectedShiftId = chosenShiftId ?? assignments.items[0]?.shiftId;
+  const selectedShiftId = pressedShiftId ?? assignments.items[0]?.shiftId;
 
   const emptyStates: Record<Period, EmptyStateProps> = {
     upcoming: {
@@ -46,7 +46,7 @@ export function MyShiftsScreen(): ReactNode {
   };
 
   function openShift(shiftId: string): void {
-    if (isWide) setChosenShiftId(shiftId);
+    if (isWide) setPressedShiftId(shiftId);
     else navigate('ShiftDetail', { shiftId });
   }
 

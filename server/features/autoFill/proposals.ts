@@ -12,10 +12,11 @@ import type { DB } from '../../platform/database/schema.generated';
 import { matchSearchText } from '../../platform/database/search';
 import { NotFoundError } from '../../platform/errors';
 import { loadShiftSummaries } from '../booking/shiftSummaries';
+import { loadWeekBookings } from '../booking/weekBookings';
 import { loadPricing } from '../pricing/loadPricing';
 import { selectDisplayName, selectPreviewShifts } from './preview';
 import { assertRunStatus, getManagedRun } from './runs';
-import { calculateWorkload, loadWeekBookings } from './workloads';
+import { calculateWorkload } from './workloads';
 
 interface ProposalRow extends ProposalChange {
   sequence: number;
@@ -85,7 +86,7 @@ async function refreshWorkload(
       )
     ).values(),
   ];
-  const bookings = await loadWeekBookings(context, [memberId], run.weekStart);
+  const bookings = await loadWeekBookings(context, [memberId], [run.weekStart]);
   const pricing = await loadPricing(context, [...shifts, ...bookings]);
   await db
     .updateTable('autoFillWorkloads')

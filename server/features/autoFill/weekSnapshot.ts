@@ -17,11 +17,12 @@ import {
   selectShiftSummaries,
   type ShiftSummary,
 } from '../booking/shiftSummaries';
+import { loadWeekBookings } from '../booking/weekBookings';
 import { loadEligibilityFacts } from '../eligibility/facts';
 import { selectVacancyCount } from '../openShifts/vacancies';
 import { loadPricing } from '../pricing/loadPricing';
 import { loadDeclinerIds } from './decliners';
-import { loadWeekBookings, type PricedBooking } from './workloads';
+import type { PricedBooking } from './workloads';
 
 const RECENT_DAY_COUNT = 28;
 
@@ -172,7 +173,7 @@ export async function loadWeekSnapshot(
       memberRows.map((row) => [row.id, row.recentLocationIds]),
     ),
     bookingsByMemberId: groupByKey(
-      await loadWeekBookings(context, memberIds, weekStart),
+      await loadWeekBookings(context, memberIds, [weekStart]),
       (booking) => booking.memberId,
     ),
     pricing: await loadPricing(context),

@@ -15,12 +15,7 @@ import {
   priceShift,
   type PricedAssignment,
 } from '@rotaloom/core/rules/shiftCost';
-import type { PlainDate } from '@rotaloom/core/rules/time';
-import type { QueryContext } from '../../platform/actions/context';
-import { matchAnyId } from '../../platform/database/bulk';
-import { selectActiveAssignments } from '../booking/assignmentRows';
 import type { ShiftSummary } from '../booking/shiftSummaries';
-import { matchMemberWeeks } from '../eligibility/workload';
 
 export type PricedBooking = ShiftScope & MemberWork & PricedAssignment;
 
@@ -40,24 +35,6 @@ const DRAFT_ASSIGNMENT: PricedAssignment = {
   unitSnapshot: null,
   pricingSnapshot: null,
 };
-
-/** The members' active assignments of one week, at every location. */
-export function loadWeekBookings(
-  context: QueryContext,
-  memberIds: readonly string[],
-  weekStart: PlainDate,
-): Promise<PricedBooking[]> {
-  return selectActiveAssignments(context)
-    .innerJoin('shifts', (join) =>
-      join
-        .on('shifts.orgId', '=', context.orgId)
-        .onRef('shifts.id', '=', 'shiftId'),
-    )
-    .select(['jobId', 'locationId', 'date'])
-    .where(matchAnyId('memberId', memberIds))
-    .where(matchMemberWeeks(weekStart, weekStart))
-    .execute();
-}
 
 function sumMinutes(periods: readonly WorkPeriod[]): number {
   return sumBy(periods, getPaidMinutes);

@@ -52,14 +52,14 @@ describe('the cover board', () => {
     ]);
   });
 
-  it("leaves out another manager's locations", async () => {
+  it("excludes another manager's locations", async () => {
     await createPublishedShift(agency, { locationId: otherLocationId });
     expect(
       await listCoverShifts({}, await agency.addMember({ role: 'manager' })),
     ).toEqual([]);
   });
 
-  it('leaves out a cancelled shift', async () => {
+  it('excludes a cancelled shift', async () => {
     await agency.admin.post(
       `/shifts/${(await createPublishedShift(agency)).id}/cancel`,
     );
@@ -116,7 +116,7 @@ describe('the cover board', () => {
     expect(await listCoverShifts()).toMatchObject([{ flaggedAssignments: [] }]);
   });
 
-  it('leaves out a dropout who has been replaced', async () => {
+  it('excludes a dropout who has been replaced', async () => {
     const { id, shift } = await createAcceptedAssignment(agency, worker);
     await worker.post(`/assignments/${id}/decline`, { reason: 'Unwell' });
     await assignMember(agency, shift, await agency.addMember());
@@ -377,7 +377,7 @@ describe('expired offers', () => {
     },
   );
 
-  it('leaves out an offer once the work is recorded', async () => {
+  it('excludes an offer once the work is recorded', async () => {
     const { id } = await createOfferedAssignment(agency, worker);
     await server.setTime(SHIFT_END);
     await agency.admin.post(`/assignments/${id}/accept`, {
@@ -386,7 +386,7 @@ describe('expired offers', () => {
     expect(await listExpiredOfferNames()).toEqual([]);
   });
 
-  it("leaves out another manager's locations", async () => {
+  it("excludes another manager's locations", async () => {
     const manager = await agency.addMember({
       role: 'manager',
       locationIds: [otherLocationId],

@@ -5,11 +5,7 @@ import {
 import type { Actor, MemberContext } from '../../platform/actions/context';
 import { selectLocationIds } from '../../platform/authentication';
 import { matchAnyId } from '../../platform/database/bulk';
-import {
-  ConflictError,
-  ForbiddenError,
-  NotFoundError,
-} from '../../platform/errors';
+import { ForbiddenError, NotFoundError } from '../../platform/errors';
 
 export interface DocumentOwner extends Actor {
   status: MemberStatus;
@@ -47,14 +43,6 @@ export function assertManagesOwner(
       : canManageMember(actor, owner);
   if (!isAllowed)
     throw new ForbiddenError('You do not manage this person’s documents.');
-}
-
-export function assertNotRemoved(owner: DocumentOwner): void {
-  if (owner.status === 'removed')
-    throw new ConflictError(
-      'member_removed',
-      `${owner.displayName} has been removed from the organisation.`,
-    );
 }
 
 /** Documents are open to their owner and to that member's managers. */

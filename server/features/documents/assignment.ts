@@ -11,17 +11,13 @@ import {
   matchManagedMember,
 } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
+import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { consumeRateLimit } from '../../platform/actions/rateLimit';
 import { buildBulkInsert } from '../../platform/database/bulk';
 import { ConflictError, NotFoundError } from '../../platform/errors';
 import { matchMemberAtLocations } from '../compliance/documentQuery';
 import { getComplianceType } from '../complianceTypes/queries';
-import {
-  assertManagesOwner,
-  assertNotRemoved,
-  getOwner,
-  listOwners,
-} from './access';
+import { assertManagesOwner, getOwner, listOwners } from './access';
 import { getDocument } from './documentQueries';
 import { requestUploads } from './requests';
 import { deleteUnusedDocuments } from './sync';

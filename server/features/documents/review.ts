@@ -7,15 +7,11 @@ import {
   getOrganisationDate,
   type MemberContext,
 } from '../../platform/actions/context';
+import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { ConflictError, InvalidInputError } from '../../platform/errors';
 import { alertBookingRisks } from '../compliance/riskAlerts';
 import { enforceSelfApprovalRule } from '../managers/selfApproval';
-import {
-  assertManagesOwner,
-  assertNotRemoved,
-  getOwner,
-  type DocumentOwner,
-} from './access';
+import { assertManagesOwner, getOwner, type DocumentOwner } from './access';
 import { lockDocument } from './locks';
 import { refreshDocuments } from './refresh';
 import { getUpload } from './uploadQueries';

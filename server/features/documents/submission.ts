@@ -12,6 +12,7 @@ import {
   getOrganisationDate,
   type MemberContext,
 } from '../../platform/actions/context';
+import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { consumeRateLimit } from '../../platform/actions/rateLimit';
 import { ApiError, InvalidInputError } from '../../platform/errors';
 import {
@@ -19,7 +20,7 @@ import {
   type UploadedFile,
 } from '../../platform/http/route';
 import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
-import { assertNotRemoved, getOwner } from './access';
+import { getOwner } from './access';
 import { getDocumentSummary } from './documentQueries';
 import { lockDocument } from './locks';
 import { refreshDocuments } from './refresh';

@@ -1,4 +1,3 @@
-import type { MemberStatus } from '@rotaloom/core/rules/permissions';
 import { ConflictError } from '../../platform/errors';
 
 export function createEmailTakenError(): ConflictError {
@@ -7,18 +6,4 @@ export function createEmailTakenError(): ConflictError {
   return new ConflictError('email_taken', message, {
     errors: { email: message },
   });
-}
-
-export function assertNotRemoved({
-  status,
-  displayName,
-}: {
-  status: MemberStatus;
-  displayName: string;
-}): void {
-  if (status === 'removed')
-    throw new ConflictError(
-      'member_removed',
-      `${displayName} has been removed. An Admin can invite them again.`,
-    );
 }

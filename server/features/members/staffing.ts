@@ -1,10 +1,10 @@
 import { removeDuplicates } from '@rotaloom/core/collections';
 import type { Member } from '@rotaloom/core/contract/members';
 import type { MemberContext } from '../../platform/actions/context';
+import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { ForbiddenError } from '../../platform/errors';
 import { getLocation } from '../locations/queries';
 import { loadManagers } from '../managers/recipients';
-import { assertNotRemoved } from './errors';
 import { assertLinksExist, replaceLinks } from './links';
 import {
   getMember,

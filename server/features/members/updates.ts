@@ -15,10 +15,10 @@ import {
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import { ROLE_LABELS } from '@rotaloom/core/text/roles';
 import type { Actor, MemberContext } from '../../platform/actions/context';
+import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { updateRecords } from '../../platform/actions/records';
 import { ForbiddenError } from '../../platform/errors';
 import { changeAddresses } from './addresses';
-import { assertNotRemoved } from './errors';
 import { assertActiveAdminRemains } from './lastAdmin';
 import { assertLinksExist, replaceLinks } from './links';
 import { loadMembersForUpdate, type MemberRow } from './queries';

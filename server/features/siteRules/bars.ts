@@ -7,6 +7,7 @@ import { canManageMember } from '@rotaloom/core/rules/permissions';
 import type { SelectQueryBuilder } from 'kysely';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
+import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
 import {
@@ -18,7 +19,6 @@ import { selectActiveAssignments } from '../booking/assignmentRows';
 import { lockAssignments, lockMembersAndShifts } from '../booking/locks';
 import { releaseAssignments } from '../booking/releaseAssignments';
 import { getLocation } from '../locations/queries';
-import { assertNotRemoved } from '../members/errors';
 import { getMember } from '../members/queries';
 import { refreshBoard } from '../shifts/board';
 

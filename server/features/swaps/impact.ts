@@ -11,28 +11,19 @@ import {
   ZERO_MONEY,
   type Money,
 } from '@rotaloom/core/rules/money';
-import {
-  createSnapshot,
-  type Pricing,
-  type ShiftScope,
-} from '@rotaloom/core/rules/payTerms';
+import { createSnapshot, type Pricing } from '@rotaloom/core/rules/payTerms';
 import { getPaidMinutes, priceWork } from '@rotaloom/core/rules/pricing';
 import {
   estimateOvertime,
   getAssignmentTerms,
 } from '@rotaloom/core/rules/shiftCost';
 import { listSwapPartyIds } from '@rotaloom/core/rules/swaps';
-import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import {
   describeReasons,
   describeWarnings,
 } from '@rotaloom/core/text/eligibilityText';
 import type { OrganisationContext } from '../../platform/actions/context';
-import { matchAnyId } from '../../platform/database/bulk';
-import {
-  selectActiveAssignments,
-  type AssignmentRow,
-} from '../booking/assignmentRows';
+import { loadWeekBookings, type WeekBooking } from '../booking/weekBookings';
 import {
   loadEligibilityFacts,
   type EligibilityFacts,
@@ -41,38 +32,11 @@ import { loadPricing } from '../pricing/loadPricing';
 import { listSwapShifts, type SwapWithShifts } from './swapRows';
 import { evaluateTransfers, listTransfers, type Transfer } from './transfers';
 
-type Booking = AssignmentRow & ShiftScope;
-
-function loadWeekBookings(
-  context: OrganisationContext,
-  memberIds: readonly string[],
-  weekStarts: readonly string[],
-): Promise<Booking[]> {
-  return (
-    selectActiveAssignments(context)
-      .innerJoin('shifts', (join) =>
-        join
-          .on('shifts.orgId', '=', context.orgId)
-          .onRef('shifts.id', '=', 'assignments.shiftId'),
-      )
-      .select(['shifts.jobId', 'shifts.locationId', 'shifts.date'])
-      .where(matchAnyId('assignments.memberId', memberIds))
-      // Redundant beside weekStart, as live swaps lie in the future, but start is the indexed column.
-      .where(
-        'assignments.start',
-        '>',
-        addMilliseconds(context.now, -8 * DAY_MS),
-      )
-      .where('assignments.weekStart', 'in', removeDuplicates(weekStarts))
-      .execute()
-  );
-}
-
 function simulateTransfers(
   pricing: Pricing,
-  bookings: readonly Booking[],
+  bookings: readonly WeekBooking[],
   transfers: readonly Transfer[],
-): Booking[] {
+): WeekBooking[] {
   return bookings.map((booking) => {
     const transfer = transfers.find(
       ({ assignmentId }) => assignmentId === booking.id,
@@ -87,7 +51,7 @@ function simulateTransfers(
   });
 }
 
-function sumPay(pricing: Pricing, bookings: readonly Booking[]): Money {
+function sumPay(pricing: Pricing, bookings: readonly WeekBooking[]): Money {
   return sumMoney(
     bookings.map((booking) => {
       const terms = getAssignmentTerms(pricing, booking, booking);
@@ -97,7 +61,7 @@ function sumPay(pricing: Pricing, bookings: readonly Booking[]): Money {
 }
 
 function sumWeekHours(
-  bookings: readonly Booking[],
+  bookings: readonly WeekBooking[],
   memberId: string,
   weekStart: string,
 ): number {
@@ -113,7 +77,7 @@ function sumWeekHours(
 
 function calculateImpact(
   swap: SwapWithShifts,
-  bookingsBefore: readonly Booking[],
+  bookingsBefore: readonly WeekBooking[],
   pricing: Pricing,
   facts: EligibilityFacts,
 ): SwapImpact {

@@ -6,6 +6,7 @@ import type {
 import { canManageMember } from '@rotaloom/core/rules/permissions';
 import { DAY_MS } from '@rotaloom/core/rules/time';
 import type { MemberContext } from '../../platform/actions/context';
+import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { consumeRateLimit } from '../../platform/actions/rateLimit';
 import { ConflictError } from '../../platform/errors';
 import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
@@ -74,11 +75,7 @@ export async function createTimeOff(
   const { db, orgId, now, actor } = context;
   const member = await loadMemberForUpdate(context, memberId);
   assertTimeOffAccess(context, member);
-  if (member.status === 'removed')
-    throw new ConflictError(
-      'member_removed',
-      `${member.displayName} has been removed.`,
-    );
+  assertNotRemoved(member);
   await assertNotDuplicate(context, memberId, fields);
   await consumeRateLimit(context, {
     key: `time-off ${actor.id} ${memberId}`,
