@@ -36,6 +36,10 @@ const runPreviewSchema = runTotalsSchema.extend({
   unratedCount: z.number(),
   /** Accounts without a payroll id or account code. */
   missingReferenceCount: z.number(),
+  /** The first ten of their names, in alphabetical order. */
+  missingReferenceNames: z.array(z.string()),
+  /** Shifts of the period that ended with an unanswered offer, which has no timesheet. */
+  expiredOfferShiftCount: z.number(),
 });
 
 /** A worker in a pay run, or a client in a charge run. */
@@ -101,7 +105,14 @@ const listAccounts = {
 };
 const previewRun = {
   ...readRuns,
-  topics: ['payRuns', 'timesheets', 'members', 'rates', 'organisation'],
+  topics: [
+    'payRuns',
+    'timesheets',
+    'shifts',
+    'members',
+    'rates',
+    'organisation',
+  ],
   query: runPeriodSchema,
   response: runPreviewSchema,
 } as const;

@@ -27,11 +27,14 @@ interface ShiftDetailQuery {
 function toDetailData(shift: ShiftDetail): ShiftDetailData {
   const { rate, unit, pay, assignment, addressText, colleagues } = shift;
   const terms = { rate, unit, pay };
+  // The server sends a former assignee an empty list, which would read as an unstaffed shift.
+  const isFormerAssignee =
+    assignment !== null && !isActiveAssignment(assignment);
   return {
     shift,
     terms,
     addressText,
-    colleagues,
+    colleagues: isFormerAssignee ? undefined : colleagues,
     assignment: assignment && { ...assignment, ...terms, shift },
   };
 }

@@ -43,7 +43,8 @@ describe('Board', () => {
     );
     await renderScreen(<BoardScreen />, { api, role: 'worker' });
     await screen.findByText('Open shifts');
-    const badges = screen.getAllByText(/^(Swap|Open shift)$/);
+    // The first match is the label of the "1 Swap" figure.
+    const [, ...badges] = screen.getAllByText(/^(Swap|Open shift)$/);
     expect(badges.map((badge) => badge.props.children)).toEqual([
       'Open shift',
       'Swap',

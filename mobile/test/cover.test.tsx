@@ -10,6 +10,7 @@ import { weekOverviewEndpoints } from '@rotaloom/core/contract/weekOverview';
 import type { Endpoint } from '@rotaloom/core/contract/endpoint';
 import { addDays, getWeekStart } from '@rotaloom/core/rules/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { peopleArea } from '@/app/navigation/areas/people';
 import { AutoFillScreen } from '@/app/pages/auto-fill';
 import { AutoFillRunScreen } from '@/app/pages/auto-fill-run';
 import { AvailabilityScreen } from '@/app/pages/availability';
@@ -108,6 +109,12 @@ describe('Home', () => {
     await renderScreen(<HomeScreen />, { api, role: 'worker' });
     expect(await screen.findByText('Needs your answer')).toBeOnTheScreen();
     expect(screen.getByText('Accept')).toBeOnTheScreen();
+  });
+});
+
+it('routes the "Person removed" notification to the cover board', () => {
+  expect(peopleArea.notifications?.member_removed?.('m1')).toEqual({
+    name: 'CoverBoard',
   });
 });
 

@@ -4,7 +4,12 @@ import DateTimePicker, {
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { DateTimeInput, SelectInput, TextField } from '@/components/common';
+import {
+  DateTimeInput,
+  Figure,
+  SelectInput,
+  TextField,
+} from '@/components/common';
 import { FormSheet, ReasonDialog, Sheet } from '@/components/modals';
 import { RouteFrame } from '@/components/shell/RouteFrame';
 import { useApiForm, useApiMutation, useDisclosure } from '@/hooks';
@@ -178,4 +183,15 @@ test('a screen that throws offers a way back', async () => {
   await pressButton('Go back');
   expect(onNavigate).toHaveBeenCalledWith('Home', undefined);
   consoleError.mockRestore();
+});
+
+test.each([
+  [0, 'Open places'],
+  [1, 'Open place'],
+  [2, 'Open places'],
+])('a figure of %i is labelled "%s"', async (value, expectedLabel) => {
+  await renderScreen(
+    <Figure value={value} label="Open places" singularLabel="Open place" />,
+  );
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
 });

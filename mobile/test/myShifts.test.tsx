@@ -127,6 +127,21 @@ describe('Shift detail', () => {
     expect(screen.getByText('Ben Costa')).toBeOnTheScreen();
   });
 
+  it('omits the colleague list for a former assignee', async () => {
+    await renderShiftDetail(
+      createApi(booking).stubResponse(shiftEndpoints.get, {
+        ...booking.shift,
+        ...TEST_PAY,
+        rotaStatus: 'published',
+        addressText: '4 Elm Road',
+        assignment: buildAssignment('cancelled'),
+        colleagues: [],
+      }),
+    );
+    await screen.findByText('4 Elm Road');
+    expect(screen.queryByText('Also on this shift')).toBeNull();
+  });
+
   it('falls back on the list of assignments when its request fails', async () => {
     await renderShiftDetail(
       createApi(booking).stubError(shiftEndpoints.get, { status: 503 }),

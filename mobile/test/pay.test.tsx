@@ -223,21 +223,44 @@ test('My pay shows how each line is calculated', async () => {
   expect(await screen.findByText('8 h at £12.00')).toBeOnTheScreen();
 });
 
-test('a new pay run warns of unapproved timesheets', async () => {
+const RUN_PREVIEW = {
+  ...RUN,
+  backlog: { count: 0, from: null },
+  unapprovedCount: 0,
+  unratedCount: 0,
+  missingReferenceCount: 0,
+  missingReferenceNames: [],
+  expiredOfferShiftCount: 0,
+};
+
+test.each([
+  [
+    'unapproved timesheets',
+    { unapprovedCount: 3 },
+    /^3 timesheets are not approved/,
+  ],
+  [
+    'expired offers',
+    { expiredOfferShiftCount: 1 },
+    /^1 shift ended with no answer/,
+  ],
+  [
+    'missing payroll ids by name',
+    { missingReferenceCount: 2, missingReferenceNames: ['Ann', 'Bo'] },
+    /^The payroll ID is missing for Ann and Bo\./,
+  ],
+  [
+    'more missing payroll ids than it names',
+    { missingReferenceCount: 5, missingReferenceNames: ['Ann', 'Bo'] },
+    /^The payroll ID is missing for Ann, Bo and 3 more\./,
+  ],
+])('a new pay run warns of %s', async (_, overrides, expectedText) => {
   const api = new FakeApiClient()
     .stubResponse(payRunEndpoints.list, createPage([RUN]))
-    .stubResponse(payRunEndpoints.preview, {
-      ...RUN,
-      backlog: { count: 0, from: null },
-      unapprovedCount: 3,
-      unratedCount: 0,
-      missingReferenceCount: 0,
-    });
+    .stubResponse(payRunEndpoints.preview, { ...RUN_PREVIEW, ...overrides });
   await renderScreen(<PayRunsScreen />, { api });
   await pressButton('New pay run');
-  expect(
-    await screen.findByText(/^3 timesheets are not approved/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a new pay run reaches back to approved hours that no run has', async () => {
@@ -245,11 +268,8 @@ test('a new pay run reaches back to approved hours that no run has', async () =>
     .stubResponse(payRunEndpoints.list, createPage([RUN]))
     .stubResponse(payRunEndpoints.create, RUN)
     .stubResponse(payRunEndpoints.preview, {
-      ...RUN,
+      ...RUN_PREVIEW,
       backlog: { count: 2, from: '2020-03-04' },
-      unapprovedCount: 0,
-      unratedCount: 0,
-      missingReferenceCount: 0,
     });
   await renderScreen(<PayRunsScreen />, { api });
   await pressButton('New pay run');

@@ -27,7 +27,7 @@ test('an Admin adds a location to everyone who matches a search', async ({
     .getByRole('dialog', { name: 'Home locations' })
     .getByRole('button', { name: 'Done' })
     .click();
-  await page.getByRole('button', { name: 'Add to 2' }).click();
+  await page.getByRole('button', { name: 'Add to 2 people' }).click();
 
   await expect(page.getByText('2 people updated')).toBeVisible();
   expect((await getMember(agency, worker)).locationIds).toContain(locationId);

@@ -22,7 +22,6 @@ import {
 import { WeekActions } from '@/components/weekOverview/WeekActions';
 import { useAllPages, useAppNavigation, useRouteParams } from '@/hooks';
 import { useWeekParam } from '@/hooks/useWeekParam';
-import { formatNumber } from '@/utils/format';
 import { toggleItem } from '@/utils/toggleItem';
 
 function WeekFigures({ weeks }: { weeks: readonly LocationWeek[] }): ReactNode {
@@ -42,8 +41,9 @@ function WeekFigures({ weeks }: { weeks: readonly LocationWeek[] }): ReactNode {
         label="Places filled"
       />
       <Figure
-        value={formatNumber(headcount - filledCount)}
+        value={headcount - filledCount}
         label="Open places"
+        singularLabel="Open place"
         tone="accent"
       />
       <Figure value={`${publishedCount}/${weeks.length}`} label="Published" />

@@ -36,8 +36,18 @@ function AvailableShifts(): ReactNode {
         entries.hasData &&
         entries.items.length > 0 && (
           <Grid columns={3}>
-            <Figure value={openShiftCount} label="Open shifts" tone="accent" />
-            <Figure value={boardSwapCount} label="Swaps" tone="accent" />
+            <Figure
+              value={openShiftCount}
+              label="Open shifts"
+              singularLabel="Open shift"
+              tone="accent"
+            />
+            <Figure
+              value={boardSwapCount}
+              label="Swaps"
+              singularLabel="Swap"
+              tone="accent"
+            />
             <Figure value={incomingSwapCount} label="To answer" tone="info" />
           </Grid>
         )

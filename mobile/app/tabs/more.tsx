@@ -14,7 +14,7 @@ import {
 
 type GroupName = MenuEntry['group'];
 
-/** Puts each group in the column that has the fewest rows so far. */
+/** Puts each group in the column that has the fewest rows so far, and omits empty columns. */
 function distributeGroups(
   menu: MenuEntry[],
   columnCount: number,
@@ -28,7 +28,7 @@ function distributeGroups(
     );
     columns[rowCounts.indexOf(Math.min(...rowCounts))]?.push(group);
   }
-  return columns;
+  return columns.filter((groups) => groups.length > 0);
 }
 
 export function MoreScreen(): ReactNode {

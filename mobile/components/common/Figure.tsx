@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { Tone } from '@/theme/tones';
+import { formatNumber } from '@/utils/format';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,6 +12,8 @@ const MAX_LARGE_VALUE_LENGTH = 5;
 interface FigureProps {
   value: string | number;
   label: string;
+  /** Replaces `label` when `value` is 1. */
+  singularLabel?: string;
   /** Not applied to a count of 0, which needs no attention. */
   tone?: Tone;
   /** Centred and without a card, as above the rota grid on a phone. */
@@ -21,12 +24,14 @@ interface FigureProps {
 export function Figure({
   value,
   label,
+  singularLabel = label,
   tone,
   compact = false,
   onPress,
 }: FigureProps): ReactNode {
+  const valueText = typeof value === 'number' ? formatNumber(value) : value;
   const fitsLargeText =
-    useIsWide() || String(value).length <= MAX_LARGE_VALUE_LENGTH;
+    useIsWide() || valueText.length <= MAX_LARGE_VALUE_LENGTH;
   const className = compact
     ? 'min-h-11 grow items-center justify-center'
     : 'grow rounded-xl border border-border bg-card p-3';
@@ -40,7 +45,7 @@ export function Figure({
           numberOfLines={1}
           adjustsFontSizeToFit
         >
-          {value}
+          {valueText}
         </Text>
       </View>
       <Text
@@ -48,7 +53,7 @@ export function Figure({
         color="muted"
         className={compact ? 'text-center' : undefined}
       >
-        {label}
+        {value === 1 ? singularLabel : label}
       </Text>
     </>
   );

@@ -15,6 +15,7 @@ export function ManagerOverview(): ReactNode {
         <Figure
           value={dashboard?.vacancyCount ?? '–'}
           label="Open places"
+          singularLabel="Open place"
           tone="accent"
           onPress={() => navigate('CoverBoard', { issue: 'vacancy' })}
         />

@@ -79,6 +79,7 @@ export function WorkerOverview(): ReactNode {
         <Figure
           value={assignments.hasData ? pendingOfferCount : '–'}
           label="New offers"
+          singularLabel="New offer"
           tone="info"
           onPress={() => navigate('Shifts')}
         />

@@ -1,7 +1,6 @@
 import type { ImportResult } from '@rotaloom/core/contract/imports';
 import { useState, type ReactNode } from 'react';
 import { Figure, Grid } from '@/components/common';
-import { formatNumber } from '@/utils/format';
 import { getOutcomeGroup, type OutcomeStatus } from './outcomes';
 import { RowListSheet } from './RowList';
 
@@ -23,7 +22,7 @@ export function OutcomeFigures({
               key={status}
               label={title}
               tone={tone}
-              value={formatNumber(totalCount)}
+              value={totalCount}
               onPress={totalCount > 0 ? () => setOpenStatus(status) : undefined}
             />
           );

@@ -4,7 +4,11 @@ import {
 } from '@rotaloom/core/contract/payRuns';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
 import type { DateRange } from '@rotaloom/core/rules/time';
-import { describeCount, describeDate } from '@rotaloom/core/text/messageFormat';
+import {
+  describeCount,
+  describeDate,
+  describeList,
+} from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -24,23 +28,43 @@ import {
   useApiQuery,
   useMembership,
 } from '@/hooks';
-import { getToday } from '@/utils/format';
+import { formatNumber, getToday } from '@/utils/format';
 import { listPresetOptions, resolvePreset } from '@/utils/periods';
 import { RUN_TEXT } from './runText';
 import { RunTotalsCard } from './RunTotalsCard';
 
 const PERIOD_OPTIONS = listPresetOptions(['lastWeek', 'thisWeek', 'lastMonth']);
 
+/** "Ann and Bo", or "Ann, Bo and 3 more" when the server truncated the list. */
+function describeMissingReferenceNames({
+  missingReferenceCount,
+  missingReferenceNames: names,
+}: RunPreview): string {
+  const unlistedCount = missingReferenceCount - names.length;
+  return describeList(
+    unlistedCount > 0
+      ? [...names, `${formatNumber(unlistedCount)} more`]
+      : names,
+  );
+}
+
 function listWarnings(kind: RunKind, preview: RunPreview): string[] {
-  const { accountName, referenceName } = RUN_TEXT[kind];
-  const { unapprovedCount, unratedCount, missingReferenceCount } = preview;
+  const { referenceName } = RUN_TEXT[kind];
+  const {
+    unapprovedCount,
+    expiredOfferShiftCount,
+    unratedCount,
+    missingReferenceCount,
+  } = preview;
   return [
     unapprovedCount > 0 &&
       `${describeCount(unapprovedCount, 'timesheet is', 'timesheets are')} not approved yet and will wait for a later run.`,
+    expiredOfferShiftCount > 0 &&
+      `${describeCount(expiredOfferShiftCount, 'shift')} ended with no answer. Anyone who worked without accepting is left out until you record it under Timesheets.`,
     unratedCount > 0 &&
       `${describeCount(unratedCount, 'shift has', 'shifts have')} no charge rate. Set one under Clients, then reprice.`,
     missingReferenceCount > 0 &&
-      `The ${referenceName} is missing for ${describeCount(missingReferenceCount, accountName)}. Add it first if the file needs it.`,
+      `The ${referenceName} is missing for ${describeMissingReferenceNames(preview)}. Add it first if the file needs it.`,
   ].filter((warning) => warning !== false);
 }
 

@@ -49,7 +49,7 @@ function AddWorkSheet({ memberIds, onClose }: BulkModalProps): ReactNode {
       title="Add jobs or locations"
       subtitle="Everyone keeps what they already have."
       form={form}
-      submitLabel={`Add to ${memberIds.length}`}
+      submitLabel={`Add to ${describePeople(memberIds.length)}`}
       onClose={onClose}
     >
       <FormProvider {...form}>

@@ -8,13 +8,14 @@ import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
 import { buildLocationFilter } from '../timesheets/queries';
+import { matchExpiredOffer } from '../timesheets/rows';
 
 /** Only an accepted assignment has a timesheet, so any work on these shifts would go unpaid. */
 export async function listExpiredOfferShifts(
   context: MemberContext,
   { weekStart, locationId, cursor }: ExpiredOfferQuery,
 ): Promise<Page<ExpiredOfferShift>> {
-  const { db, orgId, now } = context;
+  const { db, orgId } = context;
   const offeredMemberIds = sql`(
     select member_id from assignments where org_id = ${orgId} and shift_id = shifts.id and status = 'offered'
   )`;
@@ -26,8 +27,7 @@ export async function listExpiredOfferShifts(
     )
     .where(await buildLocationFilter(context, locationId, 'rotas.locationId'))
     .where('rotas.weekStart', '=', weekStart)
-    .where('shifts.end', '<=', now)
-    .where(sql<boolean>`exists ${offeredMemberIds}`);
+    .where(matchExpiredOffer(context));
   return fetchPage(db, query, {
     cursor,
     sortKeys: [

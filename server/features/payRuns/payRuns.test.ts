@@ -18,6 +18,7 @@ import {
   createTimesheet,
   PAST_WEEK,
 } from '@rotaloom/test/pay';
+import { createOfferedAssignment } from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { parseCsv } from '@rotaloom/test/transfer';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -198,6 +199,21 @@ describe('a pay run', () => {
       query: NEXT_WEEK,
     });
     expect(backlog).toEqual({ count: 1, from: '2026-12-30' });
+  });
+
+  test('has a preview that names the workers without a payroll id', async () => {
+    await createApprovedTimesheet(agency, worker);
+    for (const displayName of ['Cy Cole', 'Bo Birch'])
+      await createApprovedTimesheet(
+        agency,
+        await agency.addMember({ displayName }),
+      );
+    expect(
+      await admin.call(payRunEndpoints.preview, { query: PAST_WEEK }),
+    ).toMatchObject({
+      missingReferenceCount: 2,
+      missingReferenceNames: ['Bo Birch', 'Cy Cole'],
+    });
   });
 });
 
@@ -441,4 +457,23 @@ describe('earnings', () => {
     await createApprovedTimesheet(agency, worker);
     expect(await listWeeks(await agency.addMember())).toEqual([]);
   });
+});
+
+describe('the preview of an unanswered offer that ends at 17:00 on 12 January', () => {
+  test.each([
+    { time: '16:59', date: '2027-01-12', expectedCount: 0 },
+    { time: '17:00', date: '2027-01-12', expectedCount: 1 },
+    { time: '17:00', date: '2027-01-11', expectedCount: 0 },
+    { time: '17:00', date: '2027-01-13', expectedCount: 0 },
+  ])(
+    'counts $expectedCount expired at $time for a run of $date',
+    async ({ time, date, expectedCount }) => {
+      await createOfferedAssignment(agency, worker);
+      await server.setTime(`2027-01-12T${time}:00Z`);
+      const preview = await admin.call(payRunEndpoints.preview, {
+        query: { from: date, to: date },
+      });
+      expect(preview.expiredOfferShiftCount).toBe(expectedCount);
+    },
+  );
 });

@@ -15,6 +15,7 @@ import type { DB } from '../../platform/database/schema.generated';
 import { NotFoundError } from '../../platform/errors';
 import {
   joinTimesheets,
+  matchExpiredOffer,
   matchPeriod,
   matchStarted,
   selectAcceptedRows,
@@ -26,6 +27,8 @@ import {
   type Balance,
 } from './balances';
 import { generateSettlements, HAS_CHARGE_RATE, matchUnsettled } from './ledger';
+
+const MAX_PREVIEW_NAME_COUNT = 10;
 
 type RunRow = Run & { payCodes: PayCodes };
 
@@ -154,6 +157,16 @@ export async function previewRun(
     .where('approvedAt', 'is not', null)
     .where('shifts.locationId', 'in', clientLocationIds)
     .where(sql<boolean>`not ${HAS_CHARGE_RATE}`);
+  const expiredOfferShifts = db
+    .selectFrom('shifts')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where((eb) => eb.between('date', period.from, period.to))
+    .where(matchExpiredOffer(context));
+  const missingReferenceNames = accounts
+    .filter((account) => !account.reference)
+    .map((account) => account.name)
+    .sort((left, right) => left.localeCompare(right));
   return {
     ...sumBalances(accounts),
     backlog: await getBacklog(context, kind, period),
@@ -162,7 +175,11 @@ export async function previewRun(
       timesheets.where('approvedAt', 'is', null),
     ),
     unratedCount: kind === 'charge' ? await countRows(db, unrated) : 0,
-    missingReferenceCount: accounts.filter((account) => !account.reference)
-      .length,
+    missingReferenceCount: missingReferenceNames.length,
+    missingReferenceNames: missingReferenceNames.slice(
+      0,
+      MAX_PREVIEW_NAME_COUNT,
+    ),
+    expiredOfferShiftCount: await countRows(db, expiredOfferShifts),
   };
 }

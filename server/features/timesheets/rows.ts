@@ -83,6 +83,16 @@ export function matchStarted(now: Instant): RawBuilder<boolean> {
   return sql<boolean>`(assignments.start <= ${now} or timesheets.clocked_in_at is not null)`;
 }
 
+/** Shifts that have ended with an assignment still `offered`. */
+export function matchExpiredOffer({
+  orgId,
+  now,
+}: OrganisationContext): RawBuilder<boolean> {
+  return sql<boolean>`(shifts."end" <= ${now} and exists (
+    select from assignments where org_id = ${orgId} and shift_id = shifts.id and status = 'offered'
+  ))`;
+}
+
 /** Assignments of every status, joined to their shifts and any recorded times. */
 export function joinTimesheets({
   db,

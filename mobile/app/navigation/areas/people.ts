@@ -109,10 +109,7 @@ export const peopleArea: Area<PeopleRoutes> = {
     },
   ],
   notifications: {
-    member_removed: (memberId) => ({
-      name: 'PersonDetail',
-      params: { memberId },
-    }),
+    member_removed: () => ({ name: 'CoverBoard' }),
     member_borrowed: (memberId) => ({
       name: 'PersonDetail',
       params: { memberId },
