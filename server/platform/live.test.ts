@@ -12,7 +12,7 @@ import { expect, test } from 'vitest';
 
 const server = await startTestServer();
 
-/** Events arrive in order, so whatever was sent earlier has arrived once this marker has. */
+/** An action emits its events before it responds, so every earlier event precedes this marker. */
 async function collectReceivedTopics(member, { topics }) {
   await member.patch('/notification-preferences', {
     category: 'pay',

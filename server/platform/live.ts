@@ -39,6 +39,14 @@ export interface LiveServer {
   close(): Promise<void>;
 }
 
+type RoomCommand = { rooms: string[] } & (
+  { type: 'publish'; topics: Topic[] } | { type: 'disconnect' }
+);
+
+interface RelayEvents {
+  commands(commands: RoomCommand[]): void;
+}
+
 function getRoom(
   kind:
     'session' | 'organisation' | 'admins' | 'managers' | 'member' | 'location',
@@ -76,7 +84,7 @@ export function createLiveServer({
 }: Pick<Services, 'db' | 'pool' | 'clock' | 'logger'>): LiveServer {
   // Events and sign-outs are missed while the listener is down, so apps must then reconnect and refetch.
   const listenerPool = createListenerPool(pool, resetLocalSockets);
-  const io = new Server<Record<string, never>, LiveEvents>({
+  const io = new Server<Record<string, never>, LiveEvents, RelayEvents>({
     path: LIVE_PATH,
     // HTTP polling would need sticky sessions behind a load balancer.
     transports: ['websocket'],
@@ -111,14 +119,33 @@ export function createLiveServer({
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
   }
 
-  // socket.io reads an empty list of rooms as "everyone", hence the guards.
+  function applyCommand(command: RoomCommand): void {
+    const sockets = io.local.to(command.rooms);
+    if (command.type === 'publish') sockets.emit('changed', command.topics);
+    else sockets.disconnectSockets(true);
+  }
+
+  io.on('commands', (commands) => commands.forEach(applyCommand));
+
+  // The adapter's own broadcast costs a NOTIFY each, and reaches local sockets only after it, in any order.
+  const commandsToRelay: RoomCommand[] = [];
+  function sendCommand(command: RoomCommand): void {
+    // socket.io reads an empty list of rooms as "everyone".
+    if (command.rooms.length === 0) return;
+    applyCommand(command);
+    if (commandsToRelay.length === 0)
+      queueMicrotask(() =>
+        io.serverSideEmit('commands', commandsToRelay.splice(0)),
+      );
+    commandsToRelay.push(command);
+  }
+
   function publishTopics(rooms: string[], topics: Topic[]): void {
-    if (rooms.length > 0 && topics.length > 0)
-      io.to(rooms).emit('changed', topics);
+    if (topics.length > 0) sendCommand({ type: 'publish', rooms, topics });
   }
 
   function disconnectRooms(rooms: string[]): void {
-    if (rooms.length > 0) io.in(rooms).disconnectSockets(true);
+    sendCommand({ type: 'disconnect', rooms });
   }
 
   return {
