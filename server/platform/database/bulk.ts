@@ -24,10 +24,30 @@ export function toJsonb<Value>(value: Value): RawBuilder<Value> {
   return sql<Value>`${JSON.stringify(value)}::jsonb`;
 }
 
-function listColumns(rows: readonly object[]): string[] {
+export function listColumns(rows: readonly object[]): string[] {
   const columns = new Set<string>();
   for (const row of rows) for (const column in row) columns.add(column);
   return [...columns];
+}
+
+/** A JSON array of objects whose keys are SQL column names. */
+export function serialiseRows<Row extends object>(
+  rows: readonly Row[],
+): string {
+  // A plain loop, because this runs on the request thread for up to 50,000 rows.
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const column in row) record[toSnakeCase(column)] = row[column];
+    return record;
+  });
+  return JSON.stringify(records);
+}
+
+function populateRecordSet<Row>(
+  table: keyof DB,
+  json: string,
+): RawBuilder<Row> {
+  return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${json})`;
 }
 
 /** `rows` as a table expression with the column types of `table`. An omitted key is NULL. */
@@ -35,13 +55,23 @@ export function toRecordSet<Row extends object>(
   table: keyof DB,
   rows: readonly Row[],
 ): RawBuilder<Row> {
-  // A plain loop, because this runs on the request thread for up to 50,000 rows.
-  const records = rows.map((row) => {
-    const record: Record<string, unknown> = {};
-    for (const column in row) record[toSnakeCase(column)] = row[column];
-    return record;
-  });
-  return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+  return populateRecordSet(table, serialiseRows(rows));
+}
+
+/** An insert of `columns` from `json`, which has the form of `serialiseRows`. */
+export function buildJsonInsert<Table extends keyof DB>(
+  db: Database,
+  table: Table,
+  columns: readonly string[],
+  json: string,
+): InsertQueryBuilder<DB, Table, InsertResult> {
+  const columnList = sql.join(columns.map((column) => sql.ref(column)));
+  return db
+    .insertInto(table)
+    .columns(columns as (keyof DB[Table] & string)[])
+    .expression(
+      sql`select ${columnList} from ${populateRecordSet(table, json)}`,
+    );
 }
 
 /**
@@ -55,10 +85,5 @@ export function buildBulkInsert<Table extends keyof DB>(
 ): InsertQueryBuilder<DB, Table, InsertResult> {
   if (rows.length === 0)
     throw new Error(`Bulk insert into ${table} received no rows`);
-  const columns = listColumns(rows) as (keyof DB[Table] & string)[];
-  const columnList = sql.join(columns.map((column) => sql.ref(column)));
-  return db
-    .insertInto(table)
-    .columns(columns)
-    .expression(sql`select ${columnList} from ${toRecordSet(table, rows)}`);
+  return buildJsonInsert(db, table, listColumns(rows), serialiseRows(rows));
 }
