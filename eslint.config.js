@@ -105,4 +105,20 @@ export default defineConfig(
     files: ['test/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
+  {
+    files: ['test/browser/*.spec.ts'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: 'Date', message: 'Use server.services.clock or a fixed date.' },
+      ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'browser',
+          message: 'Use the openDevice fixture, which sets the clock.',
+        },
+      ],
+    },
+  },
 );

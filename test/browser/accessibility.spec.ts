@@ -4,7 +4,7 @@ import { autoFillEndpoints } from '@rotaloom/core/contract/autoFills';
 import { createUser } from '../support/agency';
 import { openApp } from './appSession';
 import { test } from './demoFixture';
-import { getDraftWeekStart, resolveDemoPath } from './demoRoutes';
+import { DRAFT_WEEK_START, resolveDemoPath } from './demoRoutes';
 import { SCREEN_PATHS } from './screenPaths';
 
 // Pairing each scheme with one layout covers both of each in half the scans.
@@ -68,7 +68,7 @@ for (const display of DISPLAYS) {
     test.beforeAll(async ({ demo }) => {
       const admin = await demo.signIn('admin');
       await admin.call(autoFillEndpoints.create, {
-        body: { weekStart: getDraftWeekStart() },
+        body: { weekStart: DRAFT_WEEK_START },
       });
     });
 

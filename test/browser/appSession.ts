@@ -1,5 +1,4 @@
 import type { Locator, Page } from '@playwright/test';
-import { addDays, getLocalDate, getWeekStart } from '@rotaloom/core/rules/time';
 import {
   createAgency,
   type ServerHandle,
@@ -37,19 +36,11 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
-/** 09:00 UTC on Tuesday of next week. Browser tests run on the real clock. */
-export function getNextWeekShiftStart(): string {
-  const today = getLocalDate(new Date().toISOString(), 'Europe/London');
-  return `${addDays(getWeekStart(today), 8)}T09:00:00.000Z`;
-}
-
 /** Opens My shifts as the worker of a new agency, who has one offer. */
 export async function openOffer(page: Page, server: ServerHandle) {
   const agency = await createAgency(server);
   const worker = await agency.addMember();
-  const offer = await createOfferedAssignment(agency, worker, {
-    start: getNextWeekShiftStart(),
-  });
+  const offer = await createOfferedAssignment(agency, worker);
   await openApp(page, worker, '/app/shifts');
   return { agency, worker, offer };
 }

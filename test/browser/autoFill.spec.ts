@@ -2,16 +2,15 @@ import { expect } from '@playwright/test';
 import { weekOverviewEndpoints } from '@rotaloom/core/contract/weekOverview';
 import { openApp } from './appSession';
 import { test } from './demoFixture';
-import { getDraftWeekStart } from './demoRoutes';
+import { DRAFT_WEEK_START } from './demoRoutes';
 
 test("an Admin fills and publishes the demo agency's draft week", async ({
   page,
   demo,
 }) => {
   const admin = await demo.signIn('admin');
-  const weekStart = getDraftWeekStart();
 
-  await openApp(page, admin, `/app/auto-fill?weekStart=${weekStart}`);
+  await openApp(page, admin, `/app/auto-fill?weekStart=${DRAFT_WEEK_START}`);
   await page.getByRole('button', { name: 'Preview a plan' }).click();
   await page
     .getByRole('button', { name: /^Drop / })
@@ -29,7 +28,7 @@ test("an Admin fills and publishes the demo agency's draft week", async ({
   ).toBeVisible();
 
   const { items } = await admin.call(weekOverviewEndpoints.list, {
-    query: { weekStart },
+    query: { weekStart: DRAFT_WEEK_START },
   });
   expect(items.map(({ status }) => status)).toEqual(Array(4).fill('published'));
   for (const { offeredCount, headcount } of items)

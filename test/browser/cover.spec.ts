@@ -1,33 +1,13 @@
-import { expect, type Browser, type Page } from '@playwright/test';
-import {
-  addDays,
-  getLocalDate,
-  HOUR_MS,
-  MINUTE_MS,
-  resolveLocalTime,
-  toInstant,
-} from '@rotaloom/core/rules/time';
-import { createAgency, type TestMember } from '../support/agency';
+import { expect } from '@playwright/test';
+import { createAgency } from '../support/agency';
 import { getMember } from '../support/people';
 import { createAcceptedAssignment, getAssignment } from '../support/scheduling';
 import { listAcceptedMemberIds } from '../support/swaps';
 import { openApp } from './appSession';
 import { test } from './fixtures';
 
-const TIME_ZONE = 'Europe/London';
-
-async function openOwnDevice(
-  browser: Browser,
-  member: TestMember,
-  path?: string,
-): Promise<Page> {
-  const page = await browser.newPage();
-  await openApp(page, member, path);
-  return page;
-}
-
 test('a dropout shows live on Home, one tap posts it, and a colleague covers it', async ({
-  browser,
+  openDevice,
   page: managerPage,
   server,
 }) => {
@@ -35,24 +15,15 @@ test('a dropout shows live on Home, one tap posts it, and a colleague covers it'
   const manager = await agency.addMember({ role: 'manager', jobIds: [] });
   const assignee = await agency.addMember({ displayName: 'Ann Reid' });
   const replacement = await agency.addMember({ displayName: 'Bo Costa' });
-  const start = toInstant(
-    Math.ceil((Date.now() + HOUR_MS) / MINUTE_MS) * MINUTE_MS,
-  );
   const assignment = await createAcceptedAssignment(agency, assignee, {
-    start,
+    start: '2027-01-08T16:00:00.000Z',
   });
   await openApp(managerPage, manager);
   await expect(managerPage.getByText('No cover needed')).toBeVisible();
-  const assigneePage = await openOwnDevice(
-    browser,
-    assignee,
-    `/app/shifts/${assignment.shiftId}`,
-  );
-  const replacementPage = await openOwnDevice(
-    browser,
-    replacement,
-    '/app/board',
-  );
+  const assigneePage = await openDevice();
+  await openApp(assigneePage, assignee, `/app/shifts/${assignment.shiftId}`);
+  const replacementPage = await openDevice();
+  await openApp(replacementPage, replacement, '/app/board');
 
   await assigneePage.getByRole('button', { name: 'Can’t make it' }).click();
   await assigneePage.getByLabel('Reason').fill('Unwell');
@@ -74,7 +45,6 @@ test('a dropout shows live on Home, one tap posts it, and a colleague covers it'
   expect(await listAcceptedMemberIds(agency, assignment.shift)).toEqual([
     replacement.id,
   ]);
-  await Promise.all([assigneePage.close(), replacementPage.close()]);
 });
 
 test('approving time off shows the conflicting shift and releases it', async ({
@@ -83,14 +53,11 @@ test('approving time off shows the conflicting shift and releases it', async ({
 }) => {
   const agency = await createAgency(server);
   const worker = await agency.addMember();
-  const date = addDays(getLocalDate(toInstant(Date.now()), TIME_ZONE), 5);
-  const assignment = await createAcceptedAssignment(agency, worker, {
-    start: resolveLocalTime(date, '09:00', TIME_ZONE),
-  });
+  const assignment = await createAcceptedAssignment(agency, worker);
 
   await openApp(page, worker, '/app/time-off');
   await page.getByRole('button', { name: 'Ask for time off' }).click();
-  await page.getByLabel('First day').fill(date);
+  await page.getByLabel('First day').fill('2027-01-12');
   await page.getByRole('button', { name: 'Send request' }).click();
   await expect(page.getByTestId('time-off')).toContainText('Waiting');
 

@@ -1,6 +1,8 @@
-import { addDays, getLocalDate, getWeekStart } from '@rotaloom/core/rules/time';
-import { DEMO_LOGINS, DEMO_TIME_ZONE } from '@rotaloom/dev/demo/context';
+import { DEMO_LOGINS } from '@rotaloom/dev/demo/context';
 import type { Database } from '@rotaloom/server/platform/database/connection';
+
+/** The week that the demo agency has planned but not yet staffed. */
+export const DRAFT_WEEK_START = '2027-01-18';
 
 /** For each route prefix that ends in a parameter, selects the demo records that it can open. */
 function buildRecordQueries(db: Database) {
@@ -47,10 +49,4 @@ export async function resolveDemoPath(
   if (!query) throw new Error(`buildRecordQueries has no entry for "${path}"`);
   const { id } = await query.executeTakeFirstOrThrow();
   return path.replace(/:\w+/, id);
-}
-
-/** The week that the demo agency has planned but not yet staffed. */
-export function getDraftWeekStart(): string {
-  const today = getLocalDate(new Date().toISOString(), DEMO_TIME_ZONE);
-  return addDays(getWeekStart(today), 14);
 }

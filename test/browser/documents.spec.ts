@@ -2,13 +2,6 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { expect, type Page } from '@playwright/test';
 import { documentEndpoints } from '@rotaloom/core/contract/documents';
-import {
-  addDays,
-  addMilliseconds,
-  DAY_MS,
-  getLocalDate,
-  getWeekStart,
-} from '@rotaloom/core/rules/time';
 import { drawCertificatePng } from '@rotaloom/dev/demo/certificates';
 import { createAgency, type Agency, type TestMember } from '../support/agency';
 import {
@@ -19,11 +12,9 @@ import {
   submitApprovedUpload,
   submitUpload,
 } from '../support/documents';
-import { createShift } from '../support/scheduling';
+import { createShift, DEFAULT_WEEK_START } from '../support/scheduling';
 import { getVisibleText, openApp } from './appSession';
 import { test } from './fixtures';
-
-const TIME_ZONE = 'Europe/London';
 
 let agency: Agency;
 let manager: TestMember;
@@ -49,13 +40,11 @@ async function chooseFile(
 }
 
 async function expectIneligibleOnAssign(page: Page) {
-  const start = addMilliseconds(new Date().toISOString(), 2 * DAY_MS);
-  const shift = await createShift(agency, { start });
-  const weekStart = getWeekStart(getLocalDate(start, TIME_ZONE));
+  const shift = await createShift(agency);
   await openApp(
     page,
     manager,
-    `/app/rota?locationId=${agency.locationId}&weekStart=${weekStart}&shiftId=${shift.id}`,
+    `/app/rota?locationId=${agency.locationId}&weekStart=${DEFAULT_WEEK_START}&shiftId=${shift.id}`,
   );
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('tab', { name: 'Assign' }).click();
@@ -122,14 +111,9 @@ test('acceptance check 11: the nightly job expires a document, and the worker is
   page,
   server,
 }) => {
-  const today = getLocalDate(new Date().toISOString(), TIME_ZONE);
-  const upload = await submitApprovedUpload(
-    agency,
-    documentId,
-    addDays(today, 1),
-  );
-  // The built server runs on the real clock, so the date moves instead.
-  const yesterday = addDays(today, -1);
+  const upload = await submitApprovedUpload(agency, documentId, '2027-01-09');
+  // The server's clock is shared with other tests, so the expiry date moves instead.
+  const yesterday = '2027-01-07';
   const { db } = server.services;
   await db
     .updateTable('uploads')

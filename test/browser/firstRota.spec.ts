@@ -39,11 +39,11 @@ test('acceptance check 1: a new user who creates an organisation is its Admin, w
 
 test('a new agency goes from first sign-in to an accepted shift', async ({
   page,
-  browser,
+  openDevice,
   server,
 }) => {
   const workerEmail = generateEmail();
-  const workerPage = await browser.newPage();
+  const workerPage = await openDevice();
 
   await test.step('sign in and create the organisation', async () => {
     await signIn(page, server, generateEmail());
@@ -118,5 +118,4 @@ test('a new agency goes from first sign-in to an accepted shift', async ({
     await expect(getVisibleText(workerPage, 'Accepted')).toBeVisible();
     await expect(page.getByText('1/1 accepted')).toBeVisible();
   });
-  await workerPage.close();
 });

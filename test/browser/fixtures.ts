@@ -1,38 +1,29 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import type { MailCatcher } from '@rotaloom/dev/mailCatcher';
-import { systemClock } from '@rotaloom/server/platform/clock';
-import {
-  closeServices,
-  openServices,
-} from '@rotaloom/server/platform/services';
-import { parseSettings } from '@rotaloom/server/platform/settings';
-import type { ServerHandle } from '../support/agency';
-import { createEnvironment } from '../support/environment';
-import { startServerProcess } from '../support/serverProcess';
+import { runBuiltServer, type BuiltServer } from './builtServer';
 
-export interface BuiltServer extends ServerHandle {
-  mail: MailCatcher;
-  variables: Record<string, string>;
+interface TestFixtures {
+  /** Opens a page that shares no storage with `page`. */
+  openDevice(): Promise<Page>;
 }
 
-/** Each Playwright worker runs the built server, on the real clock, against its own empty database. */
-export const test = base.extend<object, { server: BuiltServer }>({
-  server: [
-    async ({}, use) => {
-      const { variables, mail, dispose } = await createEnvironment();
-      const serverProcess = await startServerProcess(variables);
-      const services = await openServices(
-        parseSettings(variables),
-        systemClock,
-      );
-      await use({ url: serverProcess.url, services, mail, variables });
-      await closeServices(services);
-      await serverProcess.stop();
-      await dispose();
-    },
-    { scope: 'worker' },
-  ],
+/** Each Playwright worker has its own server, and each page's clock follows that server's. */
+export const test = base.extend<TestFixtures, { server: BuiltServer }>({
+  server: [({}, use) => runBuiltServer(use), { scope: 'worker' }],
   baseURL: ({ server }, use) => use(server.url),
+  context: async ({ context, server }, use) => {
+    await context.clock.setSystemTime(server.services.clock.getNow());
+    await use(context);
+  },
+  openDevice: async ({ browser, server }, use) => {
+    const pages: Page[] = [];
+    await use(async () => {
+      const page = await browser.newPage();
+      pages.push(page);
+      await page.clock.setSystemTime(server.services.clock.getNow());
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.close()));
+  },
 });
 
 /** Signs in through the app, with the code from the caught mail. */

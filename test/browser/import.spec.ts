@@ -131,8 +131,7 @@ test('a worker makes a calendar link that works without signing in', async ({
   const agency = await createAgency(server);
   await openApp(page, await agency.addMember(), '/app/calendar');
   await clickButton(page, 'Make my link');
-  const response = await request.get(
-    await page.getByText(/shifts\.ics$/).innerText(),
-  );
+  const link = await page.getByText(/shifts\.ics$/).innerText();
+  const response = await request.get(new URL(link).pathname);
   expect(await response.text()).toContain('X-WR-CALNAME:Harbour Care shifts');
 });

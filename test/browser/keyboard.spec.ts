@@ -2,11 +2,10 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { createAgency, generateEmail, type Agency } from '../support/agency';
 import { createShift } from '../support/scheduling';
 import { createAgreedSwap, createSwapFixture } from '../support/swaps';
-import { getNextWeekShiftStart, getVisibleText, openApp } from './appSession';
+import { getVisibleText, openApp } from './appSession';
 import { test } from './fixtures';
 
 const MAX_TAB_PRESSES = 60;
-const start = getNextWeekShiftStart();
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
@@ -69,7 +68,7 @@ test.describe('with the keyboard alone,', () => {
   }) => {
     const agency = await createAgency(server);
     const worker = await agency.addMember({ displayName: 'Ann Reid' });
-    await createShift(agency, { start });
+    await createShift(agency);
 
     await openNextWeeksShift(page, agency);
     for (const name of ['Assign Ann Reid', 'Done', 'Publish to 1', 'Publish'])
@@ -82,7 +81,7 @@ test.describe('with the keyboard alone,', () => {
   });
 
   test('a worker offers a shift to a colleague', async ({ page, server }) => {
-    const { initiator, target } = await createSwapFixture(server, { start });
+    const { initiator, target } = await createSwapFixture(server);
     await openApp(page, initiator);
 
     await activateControl(page.getByRole('tab', { name: 'Shifts' }));
@@ -97,10 +96,8 @@ test.describe('with the keyboard alone,', () => {
   });
 
   test('a manager rejects a swap with a reason', async ({ page, server }) => {
-    const { manager, initiator, target, assignment } = await createSwapFixture(
-      server,
-      { start },
-    );
+    const { manager, initiator, target, assignment } =
+      await createSwapFixture(server);
     await createAgreedSwap(initiator, assignment, target);
     await openApp(page, manager);
 
@@ -171,7 +168,7 @@ test.describe('a modal sheet', () => {
 test.describe('the panel beside the rota', () => {
   test.beforeEach(async ({ page, server }) => {
     const agency = await createAgency(server);
-    await createShift(agency, { start });
+    await createShift(agency);
     await openNextWeeksShift(page, agency);
   });
 

@@ -11,7 +11,7 @@ import {
   createShift,
   publishRota,
 } from '../support/scheduling';
-import { getNextWeekShiftStart, getVisibleText, openApp } from './appSession';
+import { getVisibleText, openApp } from './appSession';
 import { test } from './fixtures';
 
 const DEV_BUILD_DIRECTORY = fileURLToPath(
@@ -44,19 +44,12 @@ async function openDevBuild(page: Page, member: TestMember): Promise<void> {
 }
 
 test('acceptance check 5: publishing sends each of three workers a push that opens their shifts', async ({
-  browser,
+  openDevice,
   server,
 }) => {
   const agency = await createAgency(server);
-  const shift = await createShift(agency, {
-    start: getNextWeekShiftStart(),
-    headcount: 3,
-  });
-  const pages = [
-    await browser.newPage(),
-    await browser.newPage(),
-    await browser.newPage(),
-  ];
+  const shift = await createShift(agency, { headcount: 3 });
+  const pages = [await openDevice(), await openDevice(), await openDevice()];
   for (const page of pages) {
     const worker = await agency.addMember();
     await assignMember(agency, shift, worker);
@@ -74,7 +67,6 @@ test('acceptance check 5: publishing sends each of three workers a push that ope
         .getByRole('button', { name: /^New shift/ })
         .click();
       await expect(getVisibleText(page, 'Offered')).toBeVisible();
-      await page.close();
     }),
   );
 });
@@ -92,9 +84,7 @@ test('a category with push switched off reaches the list without a banner', asyn
   await page.getByRole('button', { name: 'Notifications' }).click();
   await expect(page.getByText('No notifications yet')).toBeVisible();
 
-  await createOfferedAssignment(agency, worker, {
-    start: getNextWeekShiftStart(),
-  });
+  await createOfferedAssignment(agency, worker);
   await page.getByRole('button', { name: 'Unread. New shift' }).click();
   await expect(getVisibleText(page, 'Offered')).toBeVisible();
   expect(await page.getByRole('alert').count()).toBe(0);
@@ -110,9 +100,7 @@ test('an open app shows a new offer without a reload', async ({
   await expect(
     page.getByRole('heading', { name: /^No .*shifts/ }),
   ).toBeVisible();
-  await createOfferedAssignment(agency, worker, {
-    start: getNextWeekShiftStart(),
-  });
+  await createOfferedAssignment(agency, worker);
   await expect(getVisibleText(page, 'Offered')).toBeVisible();
 });
 
@@ -137,7 +125,6 @@ test('a mail link switches organisation and opens its subject', async ({
   const { shiftId } = await createOfferedAssignment(
     otherAgency,
     await otherAgency.addMember({ email: worker.email }),
-    { start: getNextWeekShiftStart() },
   );
 
   await openApp(

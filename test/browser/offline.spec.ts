@@ -6,7 +6,8 @@ import { memberEndpoints } from '@rotaloom/core/contract/members';
 import { notificationEndpoints } from '@rotaloom/core/contract/notifications';
 import { assignMember, getAssignment } from '../support/scheduling';
 import { getVisibleText, openApp, openOffer } from './appSession';
-import { signIn, test, type BuiltServer } from './fixtures';
+import type { BuiltServer } from './builtServer';
+import { signIn, test } from './fixtures';
 
 /** Cuts off the API and the live socket. The app's files still load, as on a phone that has it installed. */
 async function controlConnection(page: Page) {

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { getVisibleText, openOffer } from './appSession';
-import { test, type BuiltServer } from './fixtures';
+import type { BuiltServer } from './builtServer';
+import { test } from './fixtures';
 
 test.use({ serviceWorkers: 'allow' });
 

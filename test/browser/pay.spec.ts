@@ -1,29 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
-import {
-  addDays,
-  getLocalDate,
-  getWeekStart,
-  resolveLocalTime,
-  toInstant,
-} from '@rotaloom/core/rules/time';
 import { createAgency, type ServerHandle } from '../support/agency';
-import { createClient, createTimesheet } from '../support/pay';
+import { createClient, createTimesheet, PAST_WEEK } from '../support/pay';
 import { parseCsv } from '../support/transfer';
 import { openApp } from './appSession';
 import { test } from './fixtures';
 
-const TIME_ZONE = 'Europe/London';
-const LAST_WEEK_START = addDays(
-  getWeekStart(getLocalDate(toInstant(Date.now()), TIME_ZONE)),
-  -7,
-);
-const TIMESHEETS_PATH = `/app/timesheets?weekStart=${LAST_WEEK_START}`;
+const TIMESHEETS_PATH = `/app/timesheets?weekStart=${PAST_WEEK.from}`;
 
 /** A clock time on last week's Tuesday. */
 function toShiftInstant(clockTime: string): string {
-  return resolveLocalTime(addDays(LAST_WEEK_START, 1), clockTime, TIME_ZONE);
+  return `2026-12-29T${clockTime}:00.000Z`;
 }
 
 /** Ann Ash is booked 09:00–17:00 on last week's Tuesday, paid 12.00 and charged at 20.00 an hour. */
@@ -65,7 +53,7 @@ test('clocked hours reach the payroll file and the client’s file', async ({
   await pressButton(page, 'Clock out');
   await expect(page.getByText('£102.00 for 8 h 30 min')).toBeVisible();
 
-  await page.clock.setSystemTime(Date.now());
+  await page.clock.setSystemTime(server.services.clock.getNow());
   await openApp(page, admin, TIMESHEETS_PATH);
   await pressButton(page, 'Approve hours for Ann Ash');
   await expect(page.getByText('Hours approved')).toBeVisible();

@@ -1,28 +1,18 @@
 import { expect, type Page } from '@playwright/test';
-import {
-  addDays,
-  getLocalDate,
-  getWeekStart,
-  resolveLocalTime,
-} from '@rotaloom/core/rules/time';
 import { createAgency, type Agency } from '../support/agency';
 import { listNotificationTexts } from '../support/notifications';
 import { createJob } from '../support/people';
 import {
   createAcceptedAssignment,
   createShift,
+  DEFAULT_WEEK_START,
   getRota,
 } from '../support/scheduling';
 import { openApp } from './appSession';
 import { test } from './fixtures';
 
-const TIME_ZONE = 'Europe/London';
 const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
-const weekStart = addDays(
-  getWeekStart(getLocalDate(new Date().toISOString(), TIME_ZONE)),
-  14,
-);
-const mondayMorning = resolveLocalTime(weekStart, '09:00', TIME_ZONE);
+const MONDAY_MORNING = `${DEFAULT_WEEK_START}T09:00:00.000Z`;
 let agency: Agency;
 
 test.beforeEach(async ({ server }) => {
@@ -30,7 +20,11 @@ test.beforeEach(async ({ server }) => {
 });
 
 function openRota(page: Page) {
-  return openApp(page, agency.admin, `/app/rota?weekStart=${weekStart}`);
+  return openApp(
+    page,
+    agency.admin,
+    `/app/rota?weekStart=${DEFAULT_WEEK_START}`,
+  );
 }
 
 function getButton(page: Page, name: string | RegExp) {
@@ -83,7 +77,7 @@ test('acceptance check 5: publishing offers all three assignments and notifies e
     ['Ann', 'Bo', 'Cy'].map((displayName) => agency.addMember({ displayName })),
   );
   const { rotaId } = await createShift(agency, {
-    start: mondayMorning,
+    start: MONDAY_MORNING,
     headcount: 3,
   });
   await openRota(page);
@@ -114,7 +108,7 @@ test("five taps go from last week's rota to this week's, published", async ({
   page,
 }) => {
   await createAcceptedAssignment(agency, await agency.addMember(), {
-    start: mondayMorning,
+    start: MONDAY_MORNING,
   });
   await openRota(page);
   for (const name of [
@@ -131,7 +125,7 @@ test("five taps go from last week's rota to this week's, published", async ({
 test("a later save conflicts with a colleague's edit and overwrites nothing", async ({
   page,
 }) => {
-  const shift = await createShift(agency, { start: mondayMorning });
+  const shift = await createShift(agency, { start: MONDAY_MORNING });
   await openRota(page);
   await getButton(page, /1 open/).click();
   await page.getByRole('tab', { name: 'Details' }).click();
@@ -147,7 +141,7 @@ test("a later save conflicts with a colleague's edit and overwrites nothing", as
 test('a grid of 1,000 shifts renders only those near the screen', async ({
   page,
 }) => {
-  const { rotaId } = await createShift(agency, { start: mondayMorning });
+  const { rotaId } = await createShift(agency, { start: MONDAY_MORNING });
   const slots = Array.from({ length: 999 }, (_, index) => ({
     weekday: (index % 7) + 1,
     start: '08:00',
@@ -174,7 +168,7 @@ test.describe('on a desktop', () => {
   test.use({ viewport: DESKTOP_VIEWPORT });
 
   test.beforeEach(async ({ page }) => {
-    await createShift(agency, { start: mondayMorning });
+    await createShift(agency, { start: MONDAY_MORNING });
     await openRota(page);
   });
 

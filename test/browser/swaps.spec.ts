@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import { createAgency, type TestMember } from '../support/agency';
 import {
   createAcceptedAssignment,
@@ -14,15 +13,9 @@ import {
   listSwaps,
   offerSwap,
 } from '../support/swaps';
-import {
-  clickButton,
-  getNextWeekShiftStart,
-  getVisibleText,
-  openApp,
-} from './appSession';
+import { clickButton, getVisibleText, openApp } from './appSession';
 import { test } from './fixtures';
 
-const start = getNextWeekShiftStart();
 const SHIFT_CARD_NAME = /Carer · £12.00/;
 
 async function expectText(page: Page, text: string | RegExp): Promise<void> {
@@ -52,7 +45,7 @@ test('acceptance check 6: without approval, an accepted swap moves the shift at 
 }) => {
   const { agency, initiator, target, assignment } = await createSwapFixture(
     server,
-    { start, swapNeedsApproval: false },
+    { swapNeedsApproval: false },
   );
 
   await offerAndAcceptSwap(page, initiator, target);
@@ -71,7 +64,7 @@ test('acceptance check 7: with approval, a swap is pending until a manager appro
   server,
 }) => {
   const { agency, manager, initiator, target, assignment } =
-    await createSwapFixture(server, { start });
+    await createSwapFixture(server);
 
   await offerAndAcceptSwap(page, initiator, target);
 
@@ -96,10 +89,8 @@ test("a manager's reason for rejecting a swap reaches the initiator", async ({
   page,
   server,
 }) => {
-  const { manager, initiator, target, assignment } = await createSwapFixture(
-    server,
-    { start },
-  );
+  const { manager, initiator, target, assignment } =
+    await createSwapFixture(server);
   await createAgreedSwap(initiator, assignment, target);
 
   await openApp(page, manager, '/app/approvals');
@@ -115,10 +106,10 @@ test("a manager's reason for rejecting a swap reaches the initiator", async ({
 test('two colleagues trade shifts', async ({ page, server }) => {
   const { agency, initiator, target, assignment } = await createSwapFixture(
     server,
-    { start, swapNeedsApproval: false },
+    { swapNeedsApproval: false },
   );
   const returnAssignment = await createAcceptedAssignment(agency, target, {
-    start: addMilliseconds(start, DAY_MS),
+    start: '2027-01-13T09:00:00.000Z',
   });
   await offerSwap(initiator, assignment, target);
 
@@ -143,10 +134,8 @@ test('a swap taken offline shows the error when a colleague was first', async ({
   context,
   server,
 }) => {
-  const { agency, initiator, target, assignment } = await createSwapFixture(
-    server,
-    { start },
-  );
+  const { agency, initiator, target, assignment } =
+    await createSwapFixture(server);
   const swap = await offerSwap(initiator, assignment);
   await openApp(page, target, '/app/board');
   await expectText(page, 'From Ann Reid');
@@ -167,7 +156,6 @@ test('a shift opened for the first time offline can be posted to the board', asy
   server,
 }) => {
   const { initiator } = await createSwapFixture(server, {
-    start,
     notes: 'Use the side door',
   });
   await openApp(page, initiator, '/app/shifts');
@@ -191,7 +179,6 @@ test('a manager gives an open shift to a worker who asked for it', async ({
   const agency = await createAgency(server);
   const worker = await agency.addMember({ displayName: 'Ann Reid' });
   const shift = await createPublishedShift(agency, {
-    start,
     open: 'manager_picks',
   });
 

@@ -1,5 +1,3 @@
-import { rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { autoFillEndpoints } from '@rotaloom/core/contract/autoFills';
 import { DAY_MS, getWeekStart, toInstant } from '@rotaloom/core/rules/time';
 import { ScriptClient } from '@rotaloom/dev/scriptClient';
@@ -8,36 +6,32 @@ import { scheduleRecurringJobs } from '@rotaloom/server/platform/jobs/schedule';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createUser, generateEmail } from '../support/agency';
 import { connectLiveClient } from '../support/live';
+import { createSharedClock } from '../support/sharedClock';
 import { advanceJobs, createDeployment, waitUntilMailSent } from './deployment';
 import { createDraftRota } from './draftRota';
 
-const deployment = await createDeployment(afterAll);
-const { mail } = deployment;
-const offsetPath = join(deployment.filesDirectory, 'clock-offset');
-let offsetMs;
-
-async function setClockOffset(days) {
-  offsetMs = days * DAY_MS;
-  await writeFile(`${offsetPath}.new`, String(offsetMs));
-  await rename(`${offsetPath}.new`, offsetPath);
+function getSkewedTime(days) {
+  return toInstant(Date.now() + days * DAY_MS);
 }
 
-await setClockOffset(100);
+const deployment = await createDeployment(afterAll);
+const { mail } = deployment;
+const clock = await createSharedClock(
+  deployment.filesDirectory,
+  getSkewedTime(100),
+);
 const server = await deployment.startServer({
-  NODE_OPTIONS: `--import ${new URL('offsetClock.js', import.meta.url)}`,
-  CLOCK_OFFSET_FILE: offsetPath,
+  ...clock.variables,
   LOG_LEVEL: 'warn',
 });
-const services = await deployment.openServices({
-  getNow: () => toInstant(Date.now() + offsetMs),
-});
+const services = await deployment.openServices(clock);
 const handle = { url: server.url, services };
 
 // One process serves every case, so its clock jumps forward and then back while it runs.
 describe.each([100, 103, -100])(
   "with the server's clock %i days from PostgreSQL's",
   (days) => {
-    beforeAll(() => setClockOffset(days));
+    beforeAll(() => clock.setTime(getSkewedTime(days)));
 
     test('a mailed code signs in', async () => {
       const client = new ScriptClient(server.url);

@@ -1,11 +1,8 @@
-import { spawn } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
-import { findFreePort, waitUntilServing } from '@rotaloom/dev/network';
 
-const SERVER_BUNDLE_PATH = fileURLToPath(
-  new URL('../../server/dist/main.js', import.meta.url),
-);
+const SERVER_BUNDLE_URL = new URL('../../server/dist/main.js', import.meta.url);
+const ORIGIN_PRELOAD_URL = new URL('preloads/reportOrigin.js', import.meta.url);
 
 export interface ServerProcess {
   url: string;
@@ -16,31 +13,23 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs the built server, as `npm start` does, and waits until it responds. */
+/** Runs the built server, as `npm start` does, and waits until it listens. */
 export async function startServerProcess(
   variables: Record<string, string>,
   { captureLog = false } = {},
 ): Promise<ServerProcess> {
-  const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
-  const child = spawn(
-    process.execPath,
-    ['--enable-source-maps', SERVER_BUNDLE_PATH],
-    {
-      env: {
-        ...process.env,
-        ...variables,
-        PORT: String(port),
-        PUBLIC_URL: url,
-      },
-      stdio: captureLog ? 'pipe' : 'inherit',
-    },
-  );
+  const child = fork(SERVER_BUNDLE_URL, {
+    execArgv: ['--enable-source-maps', '--import', ORIGIN_PRELOAD_URL.href],
+    // A port chosen in advance could be taken by another process during start-up.
+    env: { ...process.env, ...variables, PORT: '0' },
+    silent: captureLog,
+  });
   let log = '';
   for (const stream of [child.stdout, child.stderr])
     stream?.setEncoding('utf8').on('data', (text: string) => (log += text));
-  const exit = once(child, 'exit');
-  if (!(await waitUntilServing(child, `${url}/health`))) {
+  const exit = once(child, 'close');
+  const [url] = await Promise.race([once(child, 'message'), exit]);
+  if (typeof url !== 'string') {
     throw new Error(
       `Server process exited with code ${child.exitCode} during start-up\n${log}`,
     );
