@@ -85,6 +85,7 @@ const memberQuerySchema = pageQuerySchema.extend({
   compliance: z.enum(COMPLIANCE_STATUSES).optional(),
 });
 
+export type UnavailablePeriod = z.output<typeof unavailablePeriodSchema>;
 export type NewMember = z.output<typeof newMemberSchema>;
 export type Member = z.output<typeof memberSchema>;
 export type MemberQuery = z.output<typeof memberQuerySchema>;
