@@ -1,9 +1,11 @@
+export type NonEmptyArray<Item> = [Item, ...Item[]];
+
 /** `Map.groupBy`, which neither Node 20 nor Hermes has. */
 export function groupByKey<Item, Key>(
   items: Iterable<Item>,
   getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
+): Map<Key, NonEmptyArray<Item>> {
+  const groups = new Map<Key, NonEmptyArray<Item>>();
   for (const item of items) {
     const key = getKey(item);
     const group = groups.get(key);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
-import { createPeriodSchema, priceLineSchema } from './payFields';
+import { createDateRangeSchema } from './fields';
+import { priceLineSchema } from './payFields';
 
 const earningsEntrySchema = z.object({
   timesheetId: z.string(),
@@ -36,7 +37,7 @@ export const earningsEndpoints = {
       "Read one's own hours and gross pay for the weeks that a period touches, newest first",
     access: 'member',
     topics: ['timesheets', 'payRuns'],
-    query: createPeriodSchema(371),
+    query: createDateRangeSchema(371),
     response: z.object({ weeks: z.array(earningsWeekSchema) }),
   }),
 };

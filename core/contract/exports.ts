@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { countDaysBetween } from '../rules/time';
 import { auditFilterSchema } from './audit';
 import { complianceFilterSchema } from './compliance';
 import { defineEndpoint } from './endpoint';
-import { dateSchema, idParamsSchema, idSchema } from './fields';
+import { createDateRangeSchema, idParamsSchema, idSchema } from './fields';
 
 const MAX_RANGE_DAYS = 731;
 
@@ -14,17 +13,10 @@ export type SpreadsheetFormat = z.output<typeof spreadsheetFormatSchema>;
 
 const formatShape = { format: spreadsheetFormatSchema };
 
-/** Both dates are included. */
-export const exportRangeSchema = z
-  .object({ from: dateSchema, to: dateSchema })
-  .refine(({ from, to }) => from <= to, {
-    path: ['to'],
-    error: 'Choose a date on or after the first day',
-  })
-  .refine(({ from, to }) => countDaysBetween(from, to) < MAX_RANGE_DAYS, {
-    path: ['to'],
-    error: 'Choose at most two years',
-  });
+export const exportRangeSchema = createDateRangeSchema(
+  MAX_RANGE_DAYS,
+  'two years',
+);
 
 export const exportEndpoints = {
   members: defineEndpoint({

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { DateTime, IANAZone } from 'luxon';
 import { z } from 'zod';
+import { countDaysBetween } from '../rules/time';
 
 // These schemas validate requests and forms. Response schemas use plain z.string(),
 // because stored values are already valid and format checks are slow on large responses.
@@ -90,6 +91,24 @@ export const instantSchema = z
 export const dateSchema = z.iso
   .date({ error: 'Choose a date', abort: true })
   .refine(isInYearRange, YEAR_RANGE_MESSAGE);
+
+const dateRangeSchema = z.object({ from: dateSchema, to: dateSchema });
+
+/** Both dates are included. */
+export function createDateRangeSchema(
+  maxDayCount: number,
+  maxLengthText = `${maxDayCount} days`,
+): typeof dateRangeSchema {
+  return dateRangeSchema
+    .refine(({ from, to }) => from <= to, {
+      path: ['to'],
+      error: 'The last day cannot be before the first',
+    })
+    .refine(({ from, to }) => countDaysBetween(from, to) < maxDayCount, {
+      path: ['to'],
+      error: `Choose at most ${maxLengthText}`,
+    });
+}
 
 export const clockTimeSchema = z
   .string('Enter a time')

@@ -1,12 +1,17 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { spreadsheetFormatSchema } from './exports';
-import { createTextSchema, idParamsSchema, idSchema } from './fields';
+import {
+  createDateRangeSchema,
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+} from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
-import { createPeriodSchema, priceLineSchema } from './payFields';
+import { priceLineSchema } from './payFields';
 
 // A run is settled week by week, so its period can be wide enough to mean "everything".
-const runPeriodSchema = createPeriodSchema(100 * 366);
+const runPeriodSchema = createDateRangeSchema(100 * 366);
 
 const runTotalsSchema = z.object({
   /** Includes `overtime`, `holidayPay` and `adjustments`. */

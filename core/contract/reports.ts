@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
-import { allowBlank, idSchema } from './fields';
-import { createPeriodSchema } from './payFields';
+import { allowBlank, createDateRangeSchema, idSchema } from './fields';
 
-const reportQuerySchema = createPeriodSchema(98).safeExtend({
+const reportQuerySchema = createDateRangeSchema(98).safeExtend({
   locationId: allowBlank(idSchema),
 });
 

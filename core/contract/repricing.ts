@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
-import { allowBlank, idSchema, reasonSchema } from './fields';
-import { createPeriodSchema } from './payFields';
+import {
+  allowBlank,
+  createDateRangeSchema,
+  idSchema,
+  reasonSchema,
+} from './fields';
 
-const repricingScopeSchema = createPeriodSchema(366).safeExtend({
+const repricingScopeSchema = createDateRangeSchema(366).safeExtend({
   /** Includes the job's descendants. */
   jobId: allowBlank(idSchema),
   locationId: allowBlank(idSchema),

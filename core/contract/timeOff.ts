@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { ASSIGNMENT_STATUSES } from '../rules/assignments';
-import { countDaysBetween } from '../rules/time';
 import {
   MAX_TIME_OFF_DAYS,
   TIME_OFF_KINDS,
@@ -9,25 +8,15 @@ import {
 import { defineEndpoint } from './endpoint';
 import {
   allowBlank,
+  createDateRangeSchema,
   createTextSchema,
-  dateSchema,
   idParamsSchema,
   idSchema,
   reasonSchema,
 } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
 
-const timeOffDatesSchema = z
-  .object({ from: dateSchema, to: dateSchema })
-  .refine(({ from, to }) => from <= to, {
-    path: ['to'],
-    error: 'The last day cannot be before the first',
-  })
-  .refine(({ from, to }) => countDaysBetween(from, to) < MAX_TIME_OFF_DAYS, {
-    when: ({ issues }) => issues.length === 0,
-    path: ['to'],
-    error: `Choose at most ${MAX_TIME_OFF_DAYS} days`,
-  });
+const timeOffDatesSchema = createDateRangeSchema(MAX_TIME_OFF_DAYS);
 
 const newTimeOffSchema = timeOffDatesSchema.safeExtend({
   kind: z.enum(TIME_OFF_KINDS, 'Choose holiday, sick or other'),

@@ -3,7 +3,7 @@ import { groupByKey } from '../collections';
 import { calculateHourlyAmount } from './money';
 import type { PayTerms } from './payTerms';
 import { getPaidMinutes, type PriceLine, type WorkPeriod } from './pricing';
-import type { PlainDate } from './time';
+import { compareByStart, type PlainDate } from './time';
 
 export const OVERTIME_THRESHOLD_MINUTES = 40 * 60;
 
@@ -22,9 +22,7 @@ export function allocateOvertime<Work extends MemberWork>(
     ({ memberId, weekStart }) => `${memberId} ${weekStart}`,
   );
   for (const week of weeks.values()) {
-    week.sort(
-      (first, second) => Date.parse(first.start) - Date.parse(second.start),
-    );
+    week.sort(compareByStart);
     let weekMinutes = 0;
     for (const period of week) {
       const paidMinutes = getPaidMinutes(period);

@@ -75,7 +75,7 @@ export function listDueLines(
     const [line] = lines;
     const minutes = sumBy(lines, ({ minutes }) => minutes);
     const amount = sumMoney(lines.map(({ amount }) => amount));
-    if (!line || (minutes === 0 && amount === ZERO_MONEY)) return [];
+    if (minutes === 0 && amount === ZERO_MONEY) return [];
     const adjustment = settledIds.has(line.timesheetId);
     return [{ ...line, minutes, amount, adjustment }];
   });

@@ -41,6 +41,11 @@ export function getElapsedMinutes({ start, end }: Interval): number {
   return (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
 }
 
+/** Earliest first, as for `Array.sort`. */
+export function compareByStart(first: Interval, second: Interval): number {
+  return Date.parse(first.start) - Date.parse(second.start);
+}
+
 /** Intervals that only touch do not overlap. */
 export function hasOverlap(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;

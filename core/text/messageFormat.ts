@@ -55,3 +55,7 @@ export function describeValue(
   if (typeof value === 'boolean') return value ? 'on' : 'off';
   return String(value ?? 'none');
 }
+
+export function appendReason(sentence: string, reason: string | null): string {
+  return reason ? `${sentence} Reason: ${reason}` : sentence;
+}

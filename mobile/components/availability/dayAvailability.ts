@@ -1,8 +1,6 @@
 import { clockTimeSchema, weekdaySchema } from '@rotaloom/core/contract/fields';
-import type { Member } from '@rotaloom/core/contract/members';
+import type { UnavailablePeriod } from '@rotaloom/core/contract/members';
 import { z } from 'zod';
-
-type UnavailablePeriod = Member['unavailable'][number];
 
 /** An end at the start means the next day. */
 const WHOLE_DAY = { start: '00:00', end: '00:00' };

@@ -11,9 +11,12 @@ import {
   releaseAssignments,
   updateAssignments,
 } from '../booking/releaseAssignments';
-import { describeShift, type ShiftSummary } from '../booking/shiftSummaries';
+import {
+  describeShift,
+  getManagedShiftSummary,
+  type ShiftSummary,
+} from '../booking/shiftSummaries';
 import { refreshBoard } from '../shifts/board';
-import { authoriseShift } from '../shifts/managedShifts';
 import { lockVisibleAssignment } from './lockedAssignment';
 import { enforceNoSelfApproval, recordManagerBooking } from './managerBooking';
 
@@ -21,7 +24,7 @@ export async function assignMember(
   context: MemberContext,
   request: NewAssignment,
 ): Promise<Assignment> {
-  const shift = await authoriseShift(context, request.shiftId);
+  const shift = await getManagedShiftSummary(context, request.shiftId);
   const assignment = await createAssignment(context, request);
   if (assignment.overrideReason)
     await enforceNoSelfApproval(context, { ...request, shift }, 'override');

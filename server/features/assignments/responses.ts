@@ -3,9 +3,9 @@ import type { Assignment } from '@rotaloom/core/contract/shiftRecords';
 import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
 import { createSnapshot } from '@rotaloom/core/rules/payTerms';
 import { canManageLocation } from '@rotaloom/core/rules/permissions';
+import { appendReason } from '@rotaloom/core/text/messageFormat';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
-import { toJsonb } from '../../platform/database/bulk';
 import { countRows } from '../../platform/database/pagination';
 import {
   ConflictError,
@@ -32,7 +32,7 @@ import {
 import { describeShift, type ShiftSummary } from '../booking/shiftSummaries';
 import { createIneligibleError } from '../eligibility/errors';
 import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
-import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { notifyManagers } from '../managers/recipients';
 import { loadPricing } from '../pricing/loadPricing';
 import { refreshBoard } from '../shifts/board';
 import { lockVisibleAssignment } from './lockedAssignment';
@@ -82,8 +82,6 @@ async function confirmAssignment(
 
   await updateAssignments(context, [assignment], {
     ...snapshot,
-    pricingSnapshot:
-      snapshot.pricingSnapshot && toJsonb(snapshot.pricingSnapshot),
     status: 'accepted',
     offeredAt: assignment.offeredAt ?? context.now,
     respondedAt: context.now,
@@ -127,27 +125,20 @@ export async function acceptAssignment(
   return confirmAssignment(context, assignment, shift, seen);
 }
 
-async function alertManagers(
+function notifyManagersOfDecline(
   context: MemberContext,
   { shift, previousStatus, reason }: ReleasedAssignment,
 ): Promise<void> {
-  const { actor } = context;
   const verb =
     previousStatus === 'accepted' ? 'can no longer work' : 'declined';
-  const text = `${actor.displayName} ${verb} ${describeShift(shift)}.${reason ? ` Reason: ${reason}` : ''}`;
-  for (const memberId of selectAlertRecipientIds(
-    await loadManagers(context),
-    [shift.locationId],
-    actor.id,
-  )) {
-    context.notifyMember({
-      memberId,
-      kind: 'shift_declined',
-      refId: shift.id,
-      text,
-      mentionedMemberIds: [actor.id],
-    });
-  }
+  return notifyManagers(context, [shift.locationId], {
+    kind: 'shift_declined',
+    refId: shift.id,
+    text: appendReason(
+      `${context.actor.displayName} ${verb} ${describeShift(shift)}.`,
+      reason,
+    ),
+  });
 }
 
 export async function declineAssignment(
@@ -172,7 +163,7 @@ export async function declineAssignment(
     notifyAssignees: false,
   });
   if (!released) throw createWithdrawnError();
-  await alertManagers(context, released);
+  await notifyManagersOfDecline(context, released);
   await refreshBoard(context, [released.shiftId]);
   return released;
 }

@@ -3,11 +3,10 @@ import type { AuditEntry, AuditFilter } from '@rotaloom/core/contract/audit';
 import type { Page } from '@rotaloom/core/contract/pagination';
 import { canManageMember } from '@rotaloom/core/rules/permissions';
 import { sql } from 'kysely';
-import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
 import { ForbiddenError } from '../../platform/errors';
-import { getShiftSummary } from '../booking/shiftSummaries';
+import { getManagedShiftSummary } from '../booking/shiftSummaries';
 import { getLocation } from '../locations/queries';
 import { getMember } from '../members/queries';
 import { selectAuditEntries, type AuditQuery } from './entryQuery';
@@ -48,8 +47,7 @@ export async function listShiftHistory(
   shiftId: string,
   cursor: string | undefined,
 ): Promise<Page<AuditEntry>> {
-  const shift = await getShiftSummary(context, shiftId);
-  assertManagesLocation(context, shift.locationId);
+  await getManagedShiftSummary(context, shiftId);
   const query = selectAuditEntries(context).where('shiftId', '=', shiftId);
   return fetchEntryPage(context, query, cursor, { shift: 'this shift' });
 }

@@ -1,5 +1,4 @@
 import { ACTIVE_ASSIGNMENT_STATUSES } from '@rotaloom/core/rules/assignments';
-import type { PricingSnapshot } from '@rotaloom/core/rules/payTerms';
 import type { Instant } from '@rotaloom/core/rules/time';
 import {
   sql,
@@ -11,7 +10,6 @@ import type { QueryContext } from '../../platform/actions/context';
 import type { Assignments, DB } from '../../platform/database/schema.generated';
 
 export interface AssignmentRow extends Selectable<Assignments> {
-  pricingSnapshot: PricingSnapshot | null;
   /** From the timesheet, where a time in the future counts only once approved. A row that was just created has none. */
   clockedInAt?: Instant | null;
 }
@@ -35,8 +33,7 @@ export function selectAssignments({
           and (not clock_ahead or approved_at is not null)
       )`.as('clockedInAt'),
     )
-    .where('assignments.orgId', '=', orgId)
-    .$narrowType<{ pricingSnapshot: PricingSnapshot | null }>();
+    .where('assignments.orgId', '=', orgId);
 }
 
 export function selectActiveAssignments(

@@ -3,7 +3,7 @@ import {
   groupByKey,
   removeDuplicates,
 } from '@rotaloom/core/collections';
-import type { Instant } from '@rotaloom/core/rules/time';
+import { compareByStart, type Instant } from '@rotaloom/core/rules/time';
 import { describeDate, describeList } from '@rotaloom/core/text/messageFormat';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { describeShift, type ShiftSummary } from './shiftSummaries';
@@ -38,9 +38,7 @@ export function announceOffers(
   )) {
     const shifts = memberOffers
       .map((offer) => getRequired(shiftsById, offer.shiftId))
-      .sort(
-        (first, second) => Date.parse(first.start) - Date.parse(second.start),
-      );
+      .sort(compareByStart);
     const [firstShift] = shifts;
     if (!firstShift) continue;
     context.notifyMember({

@@ -1,6 +1,7 @@
 import { getRequired } from '@rotaloom/core/collections';
 import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
 import type { Instant } from '@rotaloom/core/rules/time';
+import { appendReason } from '@rotaloom/core/text/messageFormat';
 import type { Updateable } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
@@ -104,7 +105,10 @@ export async function releaseAssignments(
       memberId,
       kind: 'shift_cancelled',
       refId: shift.id,
-      text: `Your shift has been cancelled: ${describeShift(shift)}.${reason ? ` Reason: ${reason}` : ''}`,
+      text: appendReason(
+        `Your shift has been cancelled: ${describeShift(shift)}.`,
+        reason,
+      ),
     });
   }
   return released;

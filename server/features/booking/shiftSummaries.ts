@@ -4,7 +4,11 @@ import type { PayTerms } from '@rotaloom/core/rules/payTerms';
 import { priceWork, type WorkPeriod } from '@rotaloom/core/rules/pricing';
 import { describeInterval } from '@rotaloom/core/text/messageFormat';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import type { QueryContext } from '../../platform/actions/context';
+import { assertManagesLocation } from '../../platform/actions/authorisation';
+import type {
+  MemberContext,
+  QueryContext,
+} from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { PREPARED } from '../../platform/database/preparedStatements';
 import type {
@@ -80,6 +84,15 @@ export function getShiftSummary(
     .where('shifts.id', '=', shiftId)
     .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow(() => new NotFoundError('shift'));
+}
+
+export async function getManagedShiftSummary(
+  context: MemberContext,
+  shiftId: string,
+): Promise<ShiftSummary> {
+  const shift = await getShiftSummary(context, shiftId);
+  assertManagesLocation(context, shift.locationId);
+  return shift;
 }
 
 /** "Carer at Elm House, Fri 15 Jan, 20:00–08:00" */

@@ -77,12 +77,10 @@ export async function sendReminders(
 
   for (const memberId of remindedIds) {
     const documents = getRequired(documentsByMemberId, memberId);
-    const [firstDocument] = documents;
-    if (!firstDocument) continue;
     context.notifyMember({
       memberId,
       kind: 'document_requested',
-      refId: firstDocument.id,
+      refId: documents[0].id,
       text: `Please upload your ${describeList(documents.map(describeDocument))}.`,
     });
   }

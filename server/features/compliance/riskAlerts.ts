@@ -6,7 +6,7 @@ import {
 } from '@rotaloom/core/text/messageFormat';
 import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
-import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { loadManagers, listAlertRecipientIds } from '../managers/recipients';
 import { selectBookingRisks, type BookingRiskRow } from './risks';
 
 /** Returns the risks that were not yet recorded. A resolved one is deleted, so it alerts again if it returns. */
@@ -65,7 +65,7 @@ export async function alertBookingRisks(
   if (risks.length === 0) return;
   const managers = await loadManagers(context);
   const alerts = risks.flatMap((risk) =>
-    selectAlertRecipientIds(managers, [risk.locationId], risk.memberId).map(
+    listAlertRecipientIds(managers, [risk.locationId], risk.memberId).map(
       (recipientId) => ({ ...risk, recipientId }),
     ),
   );
@@ -74,7 +74,6 @@ export async function alertBookingRisks(
     (alert) => `${alert.recipientId} ${alert.memberId}`,
   );
   for (const [firstAlert, ...laterAlerts] of alertGroups.values()) {
-    if (!firstAlert) continue;
     context.notifyMember({
       memberId: firstAlert.recipientId,
       kind: 'booking_at_risk',

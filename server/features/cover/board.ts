@@ -10,7 +10,10 @@ import type { Page } from '@rotaloom/core/contract/pagination';
 import { listJobAndDescendants } from '@rotaloom/core/rules/jobTree';
 import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
-import { matchManagedLocation } from '../../platform/actions/authorisation';
+import {
+  assertManagesLocations,
+  matchManagedLocation,
+} from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { assertRecordsExist } from '../../platform/actions/records';
 import { matchAnyId } from '../../platform/database/bulk';
@@ -18,7 +21,6 @@ import { fetchPage } from '../../platform/database/pagination';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
 import { selectVacancyCount } from '../openShifts/vacancies';
 import { loadPricing } from '../pricing/loadPricing';
-import { getManagedLocation } from '../shifts/queries';
 import { loadFlaggedAssignments, matchIssue } from './issues';
 
 /** Further ahead than this, a draft's vacancies are unfinished planning and would dominate the list. */
@@ -63,7 +65,7 @@ async function buildScopeCondition(
     );
   }
   if (locationId) {
-    await getManagedLocation(context, locationId);
+    await assertManagesLocations(context, [locationId]);
     conditions.push(sql`shifts.location_id = ${locationId}`);
   }
   if (from) conditions.push(sql`shifts.date >= ${from}`);

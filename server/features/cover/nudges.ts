@@ -1,7 +1,6 @@
 import { MIN_NUDGE_INTERVAL_MINUTES } from '@rotaloom/core/contract/cover';
 import { DAY_MS, MINUTE_MS } from '@rotaloom/core/rules/time';
 import { describeList } from '@rotaloom/core/text/messageFormat';
-import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import type { NewNotification } from '../../platform/actions/notifications';
 import { consumeRateLimit } from '../../platform/actions/rateLimit';
@@ -13,7 +12,7 @@ import {
 } from '../booking/assignmentRows';
 import {
   describeShift,
-  getShiftSummary,
+  getManagedShiftSummary,
   type ShiftSummary,
 } from '../booking/shiftSummaries';
 import { selectManagedBookingRisks } from '../compliance/risks';
@@ -69,8 +68,7 @@ export async function nudgeAssignee(
     .where('id', '=', assignmentId)
     .executeTakeFirstOrThrow(() => new NotFoundError('booking'));
   const { memberId, shiftId } = assignment;
-  const shift = await getShiftSummary(context, shiftId);
-  assertManagesLocation(context, shift.locationId);
+  const shift = await getManagedShiftSummary(context, shiftId);
 
   const reminder =
     (await composeDocumentReminder(context, assignment, shift)) ??

@@ -30,13 +30,11 @@ export async function requestUploads(
   );
 
   for (const [memberId, memberDocuments] of documentsByMemberId) {
-    const [firstDocument] = memberDocuments;
-    if (!firstDocument) continue;
     const typeNames = memberDocuments.map((document) => document.typeName);
     context.notifyMember({
       memberId,
       kind: 'document_requested',
-      refId: firstDocument.id,
+      refId: memberDocuments[0].id,
       text: `Please upload your ${describeList(typeNames)}.`,
     });
   }

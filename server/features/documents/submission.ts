@@ -19,7 +19,7 @@ import {
   defineStagedRoute,
   type UploadedFile,
 } from '../../platform/http/route';
-import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { notifyManagers } from '../managers/recipients';
 import { getOwner } from './access';
 import { getDocumentSummary } from './documentQueries';
 import { lockDocument } from './locks';
@@ -59,19 +59,11 @@ async function notifyReviewers(
   const { actor } = context;
   // Only Admins review a Manager's documents, and no locations selects the Admins.
   const locationIds = actor.role === 'worker' ? actor.locationIds : [];
-  for (const memberId of selectAlertRecipientIds(
-    await loadManagers(context),
-    locationIds,
-    actor.id,
-  )) {
-    context.notifyMember({
-      memberId,
-      kind: 'document_submitted',
-      refId: upload.id,
-      text: `${upload.memberName} uploaded ${upload.typeName} for approval.`,
-      mentionedMemberIds: [upload.memberId],
-    });
-  }
+  await notifyManagers(context, locationIds, {
+    kind: 'document_submitted',
+    refId: upload.id,
+    text: `${upload.memberName} uploaded ${upload.typeName} for approval.`,
+  });
 }
 
 async function recordUpload(

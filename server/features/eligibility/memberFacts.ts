@@ -3,7 +3,7 @@ import type {
   MemberFacts,
   ShiftFacts,
 } from '@rotaloom/core/rules/eligibilityFacts';
-import type { ClockTime, PlainDate } from '@rotaloom/core/rules/time';
+import type { PlainDate } from '@rotaloom/core/rules/time';
 import {
   getAverageLimitMinutes,
   getWeekIndex,
@@ -54,9 +54,6 @@ export async function loadMemberFacts(
         ])
         .where('orgId', '=', orgId)
         .where(matchAnyId('id', memberIds))
-        .$narrowType<{
-          unavailable: { weekday: number; start: ClockTime; end: ClockTime }[];
-        }>()
         .execute(),
       db
         .selectFrom('locationBars')

@@ -1,4 +1,5 @@
 import { exportEndpoints } from '@rotaloom/core/contract/exports';
+import { assertManagesLocations } from '../../platform/actions/authorisation';
 import {
   getOrganisationDate,
   type MemberContext,
@@ -8,7 +9,6 @@ import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
 import { createSpreadsheetDownload } from '../../platform/spreadsheet/download';
 import { assertScopeAccess } from '../compliance/overview';
-import { getManagedLocation } from '../shifts/queries';
 import { exportOrganisation } from './archive/organisationArchive';
 import { exportPersonalData } from './archive/personalArchive';
 import { createAuditTable } from './datasets/audit';
@@ -46,7 +46,8 @@ export const exportsFeature: Feature = {
       ),
     ),
     defineRoute(exportEndpoints.shifts, async (context, { query }) => {
-      if (query.locationId) await getManagedLocation(context, query.locationId);
+      if (query.locationId)
+        await assertManagesLocations(context, [query.locationId]);
       return createSpreadsheetDownload(
         `shifts-${query.from}-to-${query.to}`,
         query.format,
@@ -67,7 +68,8 @@ export const exportsFeature: Feature = {
         'members',
         [query.actorId, query.memberId].filter((id) => id !== undefined),
       );
-      if (query.locationId) await getManagedLocation(context, query.locationId);
+      if (query.locationId)
+        await assertManagesLocations(context, [query.locationId]);
       return createSpreadsheetDownload(
         toDatedName(context, 'audit-trail'),
         query.format,

@@ -12,7 +12,7 @@ import { selectShiftSummaries } from '../booking/shiftSummaries';
 import { updateShifts } from '../shifts/updateShifts';
 
 // EXISTS would become a join that reads every shift when many locations are checked.
-export const hasShifts = sql<boolean>`((
+const HAS_SHIFTS = sql<boolean>`((
   select id from shifts
   where org_id = locations.org_id and location_id = locations.id and not cancelled
   order by start limit 1
@@ -74,6 +74,6 @@ export async function pinInheritedTimeZones(
     .set({ timeZone })
     .where('orgId', '=', orgId)
     .where('timeZone', 'is', null)
-    .where(hasShifts)
+    .where(HAS_SHIFTS)
     .execute();
 }

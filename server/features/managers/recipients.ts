@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import type {
   Actor,
+  MemberContext,
   OrganisationContext,
 } from '../../platform/actions/context';
+import type { NewNotification } from '../../platform/actions/notifications';
 import { selectLocationIds } from '../../platform/authentication';
 
 /** The organisation's active Admins and Managers. */
@@ -23,7 +25,7 @@ export function loadManagers({
  * The Managers of any of `locationIds`, or the Admins if there is none.
  * `excludedMemberId` is whoever caused the alert, who is never notified of it.
  */
-export function selectAlertRecipientIds(
+export function listAlertRecipientIds(
   managers: Actor[],
   locationIds: readonly string[],
   excludedMemberId?: string,
@@ -41,4 +43,20 @@ export function selectAlertRecipientIds(
       ? locationManagers
       : candidates.filter((manager) => manager.role === 'admin');
   return recipients.map((recipient) => recipient.id);
+}
+
+/** Notifies the managers of `locationIds` of what the actor did, in a text that names the actor. */
+export async function notifyManagers(
+  context: MemberContext,
+  locationIds: readonly string[],
+  notification: Pick<NewNotification, 'kind' | 'refId' | 'text'>,
+): Promise<void> {
+  const actorId = context.actor.id;
+  const managers = await loadManagers(context);
+  for (const memberId of listAlertRecipientIds(managers, locationIds, actorId))
+    context.notifyMember({
+      ...notification,
+      memberId,
+      mentionedMemberIds: [actorId],
+    });
 }

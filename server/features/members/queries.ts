@@ -13,7 +13,7 @@ import { lockMembersAndShifts } from '../booking/locks';
 import { selectMemberComplianceStatus } from '../compliance/status';
 
 export type MemberRow = Selectable<Members> &
-  Pick<Member, 'jobIds' | 'locationIds' | 'unavailable'>;
+  Pick<Member, 'jobIds' | 'locationIds'>;
 
 export function selectMemberRows({
   db,
@@ -28,8 +28,7 @@ export function selectMemberRows({
         select job_id from member_jobs where org_id = members.org_id and member_id = members.id
       )`.as('jobIds'),
     ])
-    .where('orgId', '=', orgId)
-    .$narrowType<Pick<Member, 'unavailable'>>();
+    .where('orgId', '=', orgId);
 }
 
 export function selectMembers(

@@ -5,7 +5,7 @@ import { selectActiveAssignments } from '../booking/assignmentRows';
 import { lockAssignments } from '../booking/locks';
 import { releaseAssignments } from '../booking/releaseAssignments';
 import { syncRequiredDocuments } from '../documents/sync';
-import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { loadManagers, listAlertRecipientIds } from '../managers/recipients';
 import { announceOpenShifts } from '../openShifts/announcements';
 import { withdrawMemberClaims } from '../openShifts/closeClaims';
 import { cancelMemberSwaps } from '../swaps/closeSwaps';
@@ -14,7 +14,7 @@ import { assertActiveAdminRemains } from './lastAdmin';
 import { loadMemberForUpdate, type MemberRow } from './queries';
 
 /** Each manager is notified of how many shifts were freed at their own locations. */
-async function notifyManagers(
+async function notifyManagersOfRemoval(
   context: MemberContext,
   member: MemberRow,
   releasedShifts: { locationId: string }[],
@@ -26,7 +26,7 @@ async function notifyManagers(
     ...releasedShifts.map((shift) => shift.locationId),
   ]);
   const alerts = locationIds.flatMap((locationId) =>
-    selectAlertRecipientIds(managers, [locationId], actor.id).map(
+    listAlertRecipientIds(managers, [locationId], actor.id).map(
       (managerId) => ({ managerId, locationId }),
     ),
   );
@@ -88,7 +88,7 @@ export async function removeMember(
     released.map(({ shiftId }) => shiftId),
   );
   if (member.status === 'active')
-    await notifyManagers(
+    await notifyManagersOfRemoval(
       context,
       member,
       released.map(({ shift }) => shift),

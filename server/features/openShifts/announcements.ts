@@ -1,4 +1,5 @@
 import { groupByKey, removeDuplicates } from '@rotaloom/core/collections';
+import { compareByStart } from '@rotaloom/core/rules/time';
 import { describeDate, describeList } from '@rotaloom/core/text/messageFormat';
 import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
@@ -112,9 +113,7 @@ export async function announceOpenShifts(
           !dropoutMemberIds.includes(memberId) &&
           isAssignable(evaluatePair(facts, { memberId, shiftId })),
       )
-      .sort(
-        (first, second) => Date.parse(first.start) - Date.parse(second.start),
-      );
+      .sort(compareByStart);
     const [firstShift] = assignableShifts;
     if (!firstShift) continue;
     context.notifyMember({

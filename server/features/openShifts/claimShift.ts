@@ -13,7 +13,7 @@ import {
   getShiftSummary,
   type ShiftSummary,
 } from '../booking/shiftSummaries';
-import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { loadManagers, listAlertRecipientIds } from '../managers/recipients';
 import { recordClaimAudit, rejectStaleClaims } from './closeClaims';
 import { assertShiftUpcoming } from './vacancies';
 
@@ -91,7 +91,7 @@ export async function claimShift(
     actor.id,
     shift,
   );
-  for (const memberId of selectAlertRecipientIds(
+  for (const memberId of listAlertRecipientIds(
     managers,
     [shift.locationId],
     actor.id,

@@ -11,10 +11,7 @@ import {
   describeWarnings,
 } from '@rotaloom/core/text/eligibilityText';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import {
-  assertManagesLocation,
-  matchManagedLocation,
-} from '../../platform/actions/authorisation';
+import { matchManagedLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { countRows, fetchPage } from '../../platform/database/pagination';
@@ -24,7 +21,7 @@ import {
   MAX_BOARD_SIZE,
 } from '../board/assignableShifts';
 import {
-  getShiftSummary,
+  getManagedShiftSummary,
   loadShiftSummaries,
   selectShiftSummaries,
   toVisiblePay,
@@ -104,8 +101,7 @@ export async function listPendingClaims(
 ): Promise<Page<PendingClaim>> {
   let query = selectPendingClaims(context);
   if (shiftId) {
-    const { locationId } = await getShiftSummary(context, shiftId);
-    assertManagesLocation(context, locationId);
+    await getManagedShiftSummary(context, shiftId);
     query = query.where('claims.shiftId', '=', shiftId);
   }
   const page = await fetchPage(context.db, query, {

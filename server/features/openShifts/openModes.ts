@@ -1,13 +1,13 @@
 import type { OpenResult } from '@rotaloom/core/contract/openShifts';
 import type { OpenMode } from '@rotaloom/core/contract/shiftRecords';
-import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import type { RotaStatus } from '../../platform/database/schema.generated';
-import { ConflictError, NotFoundError } from '../../platform/errors';
+import { ConflictError } from '../../platform/errors';
 import { createShiftFullError } from '../booking/errors';
 import { lockMembersAndShifts } from '../booking/locks';
-import { getShiftSummary } from '../booking/shiftSummaries';
+import { getManagedRota } from '../booking/rotaSummaries';
+import { getManagedShiftSummary } from '../booking/shiftSummaries';
 import { announceOpenShifts } from './announcements';
 import { rejectStaleClaims } from './closeClaims';
 import { assertShiftUpcoming, matchFillableShift } from './vacancies';
@@ -70,8 +70,7 @@ export async function setShiftOpenMode(
   shiftId: string,
   open: OpenMode,
 ): Promise<OpenResult> {
-  const shift = await getShiftSummary(context, shiftId);
-  assertManagesLocation(context, shift.locationId);
+  const shift = await getManagedShiftSummary(context, shiftId);
   assertPublished(shift.rotaStatus);
   assertShiftUpcoming(shift, context.now);
   const result = await setOpenMode(context, shift.locationId, [shiftId], open);
@@ -85,13 +84,7 @@ export async function setRotaOpenMode(
   open: OpenMode,
 ): Promise<OpenResult> {
   const { db, orgId } = context;
-  const rota = await db
-    .selectFrom('rotas')
-    .select(['locationId', 'status'])
-    .where('orgId', '=', orgId)
-    .where('id', '=', rotaId)
-    .executeTakeFirstOrThrow(() => new NotFoundError('rota'));
-  assertManagesLocation(context, rota.locationId);
+  const rota = await getManagedRota(context, rotaId);
   assertPublished(rota.status);
   const shifts = await db
     .selectFrom('shifts')

@@ -40,8 +40,7 @@ function selectRuns(
     .selectFrom('runs')
     .selectAll()
     .where('orgId', '=', orgId)
-    .where('kind', '=', kind)
-    .$narrowType<{ payCodes: PayCodes }>();
+    .where('kind', '=', kind);
 }
 
 export function listRuns(

@@ -3,7 +3,6 @@ import type {
   ReportFigures,
   ReportQuery,
 } from '@rotaloom/core/contract/reports';
-import type { PricingSnapshot } from '@rotaloom/core/rules/payTerms';
 import { getPaidMinutes } from '@rotaloom/core/rules/pricing';
 import { calculateCosting, sumCostings } from '@rotaloom/core/rules/shiftCost';
 import {
@@ -91,7 +90,6 @@ export async function loadWorkCells(
     .where(matchPeriod(query))
     .where(locationFilter)
     .groupBy(dimensions)
-    .$narrowType<{ pricingSnapshot: PricingSnapshot | null }>()
     .stream(STREAM_CHUNK_SIZE);
 
   const cells: ReportCell[] = [];

@@ -1,6 +1,7 @@
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import { describeDate } from '@rotaloom/core/text/messageFormat';
 import { sql } from 'kysely';
+import { assertManagesLocations } from '../../platform/actions/authorisation';
 import type {
   MemberContext,
   OrganisationContext,
@@ -11,7 +12,6 @@ import {
   selectRotaSummaries,
   type RotaSummary,
 } from '../booking/rotaSummaries';
-import { getManagedLocation } from '../shifts/queries';
 
 interface RotaKey {
   locationId: string;
@@ -62,7 +62,7 @@ export async function createRota(
   context: MemberContext,
   key: RotaKey,
 ): Promise<RotaSummary> {
-  await getManagedLocation(context, key.locationId);
+  await assertManagesLocations(context, [key.locationId]);
   const [rota] = await ensureRotas(context, [key]);
   if (!rota?.isNew)
     throw new ConflictError(

@@ -1,7 +1,10 @@
 import type { Page } from '@rotaloom/core/contract/pagination';
 import type { Rota, RotaDetail } from '@rotaloom/core/contract/rotas';
 import { estimateOvertime, sumCostings } from '@rotaloom/core/rules/shiftCost';
-import { matchManagedLocation } from '../../platform/actions/authorisation';
+import {
+  assertManagesLocations,
+  matchManagedLocation,
+} from '../../platform/actions/authorisation';
 import type {
   MemberContext,
   OrganisationContext,
@@ -11,7 +14,6 @@ import { PREPARED } from '../../platform/database/preparedStatements';
 import type { RotaSummary } from '../booking/rotaSummaries';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
 import { loadStaffing, addStaffing } from '../shifts/managedShifts';
-import { getManagedLocation } from '../shifts/queries';
 import { loadOvertimeBookings } from './overtime';
 
 export async function listRotas(
@@ -28,7 +30,7 @@ export async function listRotas(
     .where('orgId', '=', context.orgId)
     .where(matchManagedLocation(context, 'locationId'));
   if (locationId) {
-    await getManagedLocation(context, locationId);
+    await assertManagesLocations(context, [locationId]);
     query = query.where('locationId', '=', locationId);
   }
   if (weekStart) query = query.where('weekStart', '=', weekStart);

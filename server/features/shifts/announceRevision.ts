@@ -4,14 +4,14 @@ import {
 } from '@rotaloom/core/text/messageFormat';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { describeShift } from '../booking/shiftSummaries';
-import type { Revision } from './revisions';
+import type { ShiftRevision } from './revisions';
 
 /** The changes that an assignee is notified of. */
 function describeVisibleChanges({
   before,
   after,
   hasNewJob,
-}: Revision): string[] {
+}: ShiftRevision): string[] {
   const isRescheduled =
     after.start !== before.start || after.end !== before.end;
   return [
@@ -25,7 +25,7 @@ function describeVisibleChanges({
   ].filter((phrase) => phrase !== false);
 }
 
-export function describeAllChanges(revision: Revision): string[] {
+export function describeAllChanges(revision: ShiftRevision): string[] {
   const { before, after } = revision;
   const phrases = describeVisibleChanges(revision);
   if (after.open !== before.open)
@@ -37,7 +37,7 @@ export function describeAllChanges(revision: Revision): string[] {
 
 export function announceRevision(
   context: OrganisationContext,
-  revision: Revision,
+  revision: ShiftRevision,
 ): void {
   const { before, assignments, needsReconfirmation } = revision;
   const subject = { shiftId: before.id, locationId: before.locationId };

@@ -3,11 +3,12 @@ import { lockStructureShared } from '../../platform/actions/structureLock';
 import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
 import { getManagedRota } from '../booking/rotaSummaries';
+import { getManagedShiftSummary } from '../booking/shiftSummaries';
 import { refreshBoard } from './board';
 import { cancelShift } from './cancelShift';
 import { listCandidates } from './candidates';
 import { createShifts } from './insertShifts';
-import { authoriseShift, getManagedShift } from './managedShifts';
+import { getManagedShift } from './managedShifts';
 import { listRecentTimes, listShifts } from './queries';
 import { getShiftDetail } from './shiftDetail';
 import { updateShifts } from './updateShifts';
@@ -33,12 +34,12 @@ export const shiftsFeature: Feature = {
       return getManagedShift(context, shift.id);
     }),
     defineRoute(shiftEndpoints.update, async (context, { params, body }) => {
-      await authoriseShift(context, params.id);
+      await getManagedShiftSummary(context, params.id);
       await updateShifts(context, [{ shiftId: params.id, changes: body }]);
       return getManagedShift(context, params.id);
     }),
     defineRoute(shiftEndpoints.cancel, async (context, { params, body }) => {
-      await authoriseShift(context, params.id);
+      await getManagedShiftSummary(context, params.id);
       await cancelShift(context, params.id, body.reason);
       return getManagedShift(context, params.id);
     }),

@@ -13,11 +13,7 @@ import { getEffectiveRate } from '@rotaloom/core/rules/jobTree';
 import type { Pricing } from '@rotaloom/core/rules/payTerms';
 import { priceShift } from '@rotaloom/core/rules/shiftCost';
 import { sql } from 'kysely';
-import { assertManagesLocation } from '../../platform/actions/authorisation';
-import type {
-  MemberContext,
-  OrganisationContext,
-} from '../../platform/actions/context';
+import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import {
   ASSIGNMENT_RECORD_COLUMNS,
@@ -61,7 +57,6 @@ async function loadStaffedAssignments(
     .where(matchAnyId('shiftId', shiftIds))
     .orderBy('createdAt')
     .orderBy('id')
-    .$narrowType<Pick<AssignmentRecord, 'pricingSnapshot'>>()
     .execute();
   // Rows are extended in place here and below: copying thousands of them was the slowest part of a week.
   return rows.map((row) => Object.assign(row, { atRiskTypeNames: [] }));
@@ -138,13 +133,4 @@ export async function getManagedShift(
 ): Promise<ManagedShift> {
   const shift = await getShiftSummary(context, shiftId);
   return addStaffing(shift, await loadStaffing(context, [shift]));
-}
-
-export async function authoriseShift(
-  context: MemberContext,
-  shiftId: string,
-): Promise<ShiftSummary> {
-  const shift = await getShiftSummary(context, shiftId);
-  assertManagesLocation(context, shift.locationId);
-  return shift;
 }

@@ -3,10 +3,9 @@ import type { Page } from '@rotaloom/core/contract/pagination';
 import type { ManagedShift } from '@rotaloom/core/contract/shiftRecords';
 import type { RecentTime } from '@rotaloom/core/contract/shifts';
 import { getLocalClockTime } from '@rotaloom/core/rules/time';
-import { assertManagesLocation } from '../../platform/actions/authorisation';
+import { assertManagesLocations } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
-import { NotFoundError } from '../../platform/errors';
 import { getManagedRota } from '../booking/rotaSummaries';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
 import { loadStaffing, addStaffing } from './managedShifts';
@@ -14,19 +13,17 @@ import { loadStaffing, addStaffing } from './managedShifts';
 const RECENT_SHIFT_COUNT = 150;
 const MAX_RECENT_TIMES = 6;
 
-export async function getManagedLocation(
-  context: MemberContext,
+async function getLocationTimeZone(
+  { db, orgId, organisation }: MemberContext,
   locationId: string,
-): Promise<{ timeZone: string }> {
-  const { db, orgId, organisation } = context;
+): Promise<string> {
   const { timeZone } = await db
     .selectFrom('locations')
     .select('timeZone')
     .where('orgId', '=', orgId)
     .where('id', '=', locationId)
-    .executeTakeFirstOrThrow(() => new NotFoundError('location'));
-  assertManagesLocation(context, locationId);
-  return { timeZone: timeZone ?? organisation.timeZone };
+    .executeTakeFirstOrThrow();
+  return timeZone ?? organisation.timeZone;
 }
 
 export async function listShifts(
@@ -57,7 +54,8 @@ export async function listRecentTimes(
   context: MemberContext,
   locationId: string,
 ): Promise<{ times: RecentTime[] }> {
-  const { timeZone } = await getManagedLocation(context, locationId);
+  await assertManagesLocations(context, [locationId]);
+  const timeZone = await getLocationTimeZone(context, locationId);
   const shifts = await context.db
     .selectFrom('shifts')
     .select(['start', 'end', 'breakMinutes'])
@@ -80,7 +78,7 @@ export async function listRecentTimes(
   return {
     times: groups
       .slice(0, MAX_RECENT_TIMES)
-      .flatMap((group) => group.slice(0, 1))
+      .map(([time]) => time)
       .sort((first, second) => first.start.localeCompare(second.start)),
   };
 }

@@ -12,7 +12,7 @@ import type { ShiftSummary } from '../booking/shiftSummaries';
 import { resolveShiftDate, type ShiftJob } from './validation';
 
 /** One shift before and after an edit. */
-export interface Revision {
+export interface ShiftRevision {
   before: ShiftSummary;
   after: ShiftSummary;
   /** Its draft, offered and accepted assignments. */
@@ -23,7 +23,7 @@ export interface Revision {
   needsReconfirmation: boolean;
 }
 
-export function hasNewTerms({ hasNewJob, hasNewTime }: Revision): boolean {
+export function hasNewTerms({ hasNewJob, hasNewTime }: ShiftRevision): boolean {
   return hasNewJob || hasNewTime;
 }
 
@@ -32,7 +32,7 @@ export function createRevision(
   changes: ShiftChanges,
   job: ShiftJob,
   assignments: AssignmentRow[],
-): Revision {
+): ShiftRevision {
   if (before.cancelled) throw createShiftCancelledError();
   if (changes.version !== undefined && changes.version !== before.version) {
     throw new ConflictError(
@@ -87,7 +87,7 @@ export function attachShiftId(error: ApiError, shiftId: string): ApiError {
 }
 
 export function assertWorkedHoursUnchanged(
-  revision: Revision,
+  revision: ShiftRevision,
   now: Instant,
 ): void {
   if (

@@ -30,7 +30,7 @@ import {
   createHeadcountError,
   createRevision,
   hasNewTerms,
-  type Revision,
+  type ShiftRevision,
 } from './revisions';
 import { findJobError, loadShiftJobs } from './validation';
 
@@ -42,7 +42,7 @@ interface ShiftEdit {
 async function prepareRevisions(
   context: OrganisationContext,
   edits: readonly ShiftEdit[],
-): Promise<Revision[]> {
+): Promise<ShiftRevision[]> {
   const shiftIds = edits.map((edit) => edit.shiftId);
   const assignments = await lockAssignments(
     context,
@@ -92,7 +92,7 @@ async function prepareRevisions(
 /** Makes each edit count the others in its batch at their new times. */
 function moveBookings(
   facts: EligibilityFacts,
-  revisions: readonly Revision[],
+  revisions: readonly ShiftRevision[],
 ): void {
   const assignments = revisions.flatMap((revision) => revision.assignments);
   for (const { id, memberId, shiftId, status } of assignments) {
@@ -109,7 +109,7 @@ function moveBookings(
 
 async function assertAssigneesEligible(
   context: OrganisationContext,
-  revisions: readonly Revision[],
+  revisions: readonly ShiftRevision[],
 ): Promise<void> {
   const staffedRevisions = revisions.filter(
     (revision) => revision.assignments.length > 0,
@@ -149,7 +149,7 @@ async function assertAssigneesEligible(
 
 async function saveRevisions(
   { db, orgId }: OrganisationContext,
-  revisions: readonly Revision[],
+  revisions: readonly ShiftRevision[],
 ): Promise<void> {
   await sql`
     update shifts
@@ -165,7 +165,7 @@ async function saveRevisions(
 }
 
 function listAcceptedAssignments(
-  revisions: readonly Revision[],
+  revisions: readonly ShiftRevision[],
 ): AssignmentRow[] {
   return revisions.flatMap(({ assignments }) =>
     assignments.filter((assignment) => assignment.status === 'accepted'),
@@ -173,7 +173,7 @@ function listAcceptedAssignments(
 }
 
 /** Other members may be eligible on new terms, and a full shift may have gained a vacancy. */
-function needsNewAnnouncement(revision: Revision): boolean {
+function needsNewAnnouncement(revision: ShiftRevision): boolean {
   const { before, after, assignments } = revision;
   const wasFull = assignments.length === before.headcount;
   return (
@@ -185,7 +185,7 @@ function needsNewAnnouncement(revision: Revision): boolean {
 export async function planShiftEdits(
   context: OrganisationContext,
   edits: readonly ShiftEdit[],
-): Promise<Revision[]> {
+): Promise<ShiftRevision[]> {
   await lockStructureShared(context);
   const revisions = (await prepareRevisions(context, edits)).filter(
     (revision) => describeAllChanges(revision).length > 0,

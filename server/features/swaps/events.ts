@@ -1,8 +1,9 @@
 import type { AuditAction } from '@rotaloom/core/audit/actions';
 import { listSwapPartyIds } from '@rotaloom/core/rules/swaps';
+import { appendReason } from '@rotaloom/core/text/messageFormat';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { describeShift } from '../booking/shiftSummaries';
-import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { loadManagers, listAlertRecipientIds } from '../managers/recipients';
 import { canManageSwap, listSwapShifts, type SwapWithShifts } from './swapRows';
 
 type SwapEvent = Extract<AuditAction, `swap.${string}`>;
@@ -44,7 +45,10 @@ function composeMessages(
         target: `Swap confirmed. You now work ${shift}.${returnShift ? ` ${initiatorName} works ${returnShift}.` : ''}`,
       };
     case 'swap.rejected': {
-      const message = `${actor?.displayName} turned down the swap of ${shift}.${swap.reason ? ` Reason: ${swap.reason}` : ''}`;
+      const message = appendReason(
+        `${actor?.displayName} turned down the swap of ${shift}.`,
+        swap.reason,
+      );
       return {
         initiator: actor?.id === swap.fromMemberId ? undefined : message,
         target: actor?.id === swap.toMemberId ? undefined : message,
@@ -121,9 +125,7 @@ export async function notifyApprovers(
   const exchange = swap.returnShift
     ? `, in return for ${describeShift(swap.returnShift)}`
     : '';
-  for (const memberId of selectAlertRecipientIds(approvers, [
-    swap.locationId,
-  ])) {
+  for (const memberId of listAlertRecipientIds(approvers, [swap.locationId])) {
     context.notifyMember({
       memberId,
       kind: 'swap_pending_approval',
@@ -146,7 +148,7 @@ export async function notifyManagersOfTransfers(
       shift === swap.shift
         ? [swap.toDisplayName, swap.fromDisplayName]
         : [swap.fromDisplayName, swap.toDisplayName];
-    for (const memberId of selectAlertRecipientIds(managers, [
+    for (const memberId of listAlertRecipientIds(managers, [
       shift.locationId,
     ])) {
       if (partyIds.includes(memberId)) continue;

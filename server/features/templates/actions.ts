@@ -4,11 +4,11 @@ import {
   BREAK_TOO_LONG_MESSAGE,
   fitsBreak,
 } from '@rotaloom/core/rules/shiftTiming';
+import { assertManagesLocations } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { toJsonb } from '../../platform/database/bulk';
 import { ConflictError, InvalidInputError } from '../../platform/errors';
 import { getManagedRota } from '../booking/rotaSummaries';
-import { getManagedLocation } from '../shifts/queries';
 import { loadShiftJobs } from '../shifts/validation';
 import { getTemplate } from './queries';
 
@@ -33,7 +33,7 @@ export async function createTemplate(
   context: MemberContext,
   { locationId, name, slots }: TemplateFields & { locationId: string },
 ): Promise<Template> {
-  await getManagedLocation(context, locationId);
+  await assertManagesLocations(context, [locationId]);
   await validateSlots(context, slots);
   const { id } = await context.db
     .insertInto('templates')

@@ -1,15 +1,15 @@
 import type { Page } from '@rotaloom/core/contract/pagination';
-import type { Template, TemplateSlot } from '@rotaloom/core/contract/templates';
+import type { Template } from '@rotaloom/core/contract/templates';
 import type { SelectQueryBuilder } from 'kysely';
 import {
   assertManagesLocation,
+  assertManagesLocations,
   matchManagedLocation,
 } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
 import { NotFoundError } from '../../platform/errors';
-import { getManagedLocation } from '../shifts/queries';
 
 function selectTemplates({
   db,
@@ -24,8 +24,7 @@ function selectTemplates({
     )
     .selectAll('templates')
     .select('locations.name as locationName')
-    .where('templates.orgId', '=', orgId)
-    .$narrowType<{ slots: TemplateSlot[] }>();
+    .where('templates.orgId', '=', orgId);
 }
 
 export async function getTemplate(
@@ -47,7 +46,7 @@ export async function listTemplates(
     matchManagedLocation(context, 'locationId'),
   );
   if (locationId) {
-    await getManagedLocation(context, locationId);
+    await assertManagesLocations(context, [locationId]);
     query = query.where('locationId', '=', locationId);
   }
   return fetchPage(context.db, query, {

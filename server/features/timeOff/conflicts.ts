@@ -22,7 +22,7 @@ import {
   loadShiftSummaries,
   type ShiftSummary,
 } from '../booking/shiftSummaries';
-import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { loadManagers, listAlertRecipientIds } from '../managers/recipients';
 import { announceOpenShifts } from '../openShifts/announcements';
 
 /** The `reason` of an assignment that time off released. It omits the kind, which is private. */
@@ -87,7 +87,7 @@ async function alertOtherManagers(
   const alerts = released
     .filter(({ previousStatus }) => previousStatus !== 'draft')
     .flatMap(({ shift }) =>
-      selectAlertRecipientIds(managers, [shift.locationId], memberId).map(
+      listAlertRecipientIds(managers, [shift.locationId], memberId).map(
         (recipientId) => ({ recipientId, shift }),
       ),
     );
@@ -95,7 +95,7 @@ async function alertOtherManagers(
     alerts,
     (alert) => alert.recipientId,
   )) {
-    if (!first || recipientId === context.actor.id) continue;
+    if (recipientId === context.actor.id) continue;
     const remainder =
       others.length > 0
         ? `, and ${describeCount(others.length, 'more shift')}`

@@ -9,7 +9,7 @@ import type { MemberContext } from '../../platform/actions/context';
 import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { consumeRateLimit } from '../../platform/actions/rateLimit';
 import { ConflictError } from '../../platform/errors';
-import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { loadManagers, listAlertRecipientIds } from '../managers/recipients';
 import { loadMemberForUpdate, type MemberRow } from '../members/queries';
 import { grantTimeOff } from './decisions';
 import { assertTimeOffAccess, selectTimeOff } from './queries';
@@ -52,7 +52,7 @@ async function submitRequest(
   const approvers = (await loadManagers(context)).filter((manager) =>
     canManageMember(manager, member),
   );
-  for (const recipientId of selectAlertRecipientIds(
+  for (const recipientId of listAlertRecipientIds(
     approvers,
     member.locationIds,
     member.id,

@@ -14,7 +14,7 @@ import {
   InvalidInputError,
 } from '../../platform/errors';
 import { describeShift } from '../booking/shiftSummaries';
-import { loadManagers, selectAlertRecipientIds } from '../managers/recipients';
+import { notifyManagers } from '../managers/recipients';
 import { isInFuture } from './clock';
 import { assertNoOverlap } from './overlaps';
 import { getTimesheet } from './queries';
@@ -153,19 +153,10 @@ export async function raiseTimesheetQuery(
     ...toAuditSubject(row),
     reason,
   });
-  const managers = await loadManagers(context);
-  for (const memberId of selectAlertRecipientIds(
-    managers,
-    [row.locationId],
-    actor.id,
-  )) {
-    context.notifyMember({
-      memberId,
-      kind: 'timesheet_queried',
-      refId: id,
-      text: `${actor.displayName} queried their hours as ${describeShift(row)}: ${reason}`,
-      mentionedMemberIds: [actor.id],
-    });
-  }
+  await notifyManagers(context, [row.locationId], {
+    kind: 'timesheet_queried',
+    refId: id,
+    text: `${actor.displayName} queried their hours as ${describeShift(row)}: ${reason}`,
+  });
   return getTimesheet(context, id);
 }

@@ -3,7 +3,6 @@ import {
   getSnapshotTerms,
   type AssignmentSnapshot,
   type PayTerms,
-  type PricingSnapshot,
 } from '@rotaloom/core/rules/payTerms';
 import type { PricedWork } from '@rotaloom/core/rules/settlement';
 import {
@@ -119,49 +118,47 @@ export function selectTimesheetRows(
 ): TimesheetSelect<TimesheetRow> {
   const { orgId, organisation, now } = context;
   const ownLocation = sql`from locations where org_id = ${orgId} and id = shifts.location_id`;
-  return joinTimesheets(context)
-    .select([
-      'assignments.id',
-      'assignments.shiftId',
-      'assignments.memberId',
-      'assignments.weekStart',
-      'assignments.start as plannedStart',
-      'assignments.end as plannedEnd',
-      'assignments.breakMinutes as plannedBreakMinutes',
-      'assignments.rateSnapshot',
-      'assignments.unitSnapshot',
-      'assignments.pricingSnapshot',
-      'assignments.noShow',
-      'shifts.date',
-      'shifts.jobId',
-      'shifts.locationId',
-      'timesheets.clockedInAt',
-      'timesheets.clockedOutAt',
-      'timesheets.queryText',
-      'timesheets.managerNote',
-      'timesheets.approvedAt',
-      'timesheets.payRunId',
-      'timesheets.payDue',
-      'timesheets.chargeRunId',
-      WORKED_START.as('start'),
-      WORKED_END.as('end'),
-      WORKED_BREAK.as('breakMinutes'),
-      SOURCE.as('source'),
-      buildStatusExpression(now).as('status'),
-      sql<boolean>`timesheets.clock_delayed is true`.as('clockDelayed'),
-      sql<boolean>`timesheets.clock_ahead is true`.as('clockAhead'),
-      sql<string>`(select display_name from members where org_id = ${orgId} and id = assignments.member_id)`.as(
-        'displayName',
-      ),
-      sql<string>`(select name from jobs where org_id = ${orgId} and id = shifts.job_id)`.as(
-        'jobName',
-      ),
-      sql<string>`(select name ${ownLocation})`.as('locationName'),
-      sql<string>`(select coalesce(time_zone, ${organisation.timeZone}) ${ownLocation})`.as(
-        'timeZone',
-      ),
-    ])
-    .$narrowType<{ pricingSnapshot: PricingSnapshot | null }>();
+  return joinTimesheets(context).select([
+    'assignments.id',
+    'assignments.shiftId',
+    'assignments.memberId',
+    'assignments.weekStart',
+    'assignments.start as plannedStart',
+    'assignments.end as plannedEnd',
+    'assignments.breakMinutes as plannedBreakMinutes',
+    'assignments.rateSnapshot',
+    'assignments.unitSnapshot',
+    'assignments.pricingSnapshot',
+    'assignments.noShow',
+    'shifts.date',
+    'shifts.jobId',
+    'shifts.locationId',
+    'timesheets.clockedInAt',
+    'timesheets.clockedOutAt',
+    'timesheets.queryText',
+    'timesheets.managerNote',
+    'timesheets.approvedAt',
+    'timesheets.payRunId',
+    'timesheets.payDue',
+    'timesheets.chargeRunId',
+    WORKED_START.as('start'),
+    WORKED_END.as('end'),
+    WORKED_BREAK.as('breakMinutes'),
+    SOURCE.as('source'),
+    buildStatusExpression(now).as('status'),
+    sql<boolean>`timesheets.clock_delayed is true`.as('clockDelayed'),
+    sql<boolean>`timesheets.clock_ahead is true`.as('clockAhead'),
+    sql<string>`(select display_name from members where org_id = ${orgId} and id = assignments.member_id)`.as(
+      'displayName',
+    ),
+    sql<string>`(select name from jobs where org_id = ${orgId} and id = shifts.job_id)`.as(
+      'jobName',
+    ),
+    sql<string>`(select name ${ownLocation})`.as('locationName'),
+    sql<string>`(select coalesce(time_zone, ${organisation.timeZone}) ${ownLocation})`.as(
+      'timeZone',
+    ),
+  ]);
 }
 
 export function selectAcceptedRows(
