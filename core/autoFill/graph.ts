@@ -15,6 +15,8 @@ export interface WorkerNode {
   readonly recentLocationIndexes: readonly number[];
   readonly candidateShifts: ShiftNode[];
   readonly assignedShifts: ShiftNode[];
+  /** The least `countedMinutes` among `candidateShifts`. */
+  shortestShiftMinutes: number;
   /** Existing and proposed minutes this week. */
   totalMinutes: number;
   remainingMinutes: number;
@@ -46,6 +48,7 @@ function toWorkerNode(worker: AutoFillWorker, index: number): WorkerNode {
     recentLocationIndexes: worker.recentLocationIndexes,
     candidateShifts: [],
     assignedShifts: [],
+    shortestShiftMinutes: UNLIMITED_MINUTES,
     totalMinutes: Math.ceil(worker.existingMinutes),
     remainingMinutes: clampLimit(worker.remainingMinutes),
     remainingNextWeekMinutes: clampLimit(worker.remainingNextWeekMinutes),
@@ -92,6 +95,10 @@ export function buildGraph(problem: AutoFillProblem): ShiftNode[] {
       if (isBusy || !isWithinLimits(worker, shift)) continue;
       shift.candidates.push(worker);
       worker.candidateShifts.push(shift);
+      worker.shortestShiftMinutes = Math.min(
+        worker.shortestShiftMinutes,
+        shift.countedMinutes,
+      );
     }
     shift.vacancyCount = Math.min(shift.vacancyCount, shift.candidates.length);
     if (shift.vacancyCount > 0) shifts.push(shift);

@@ -14,14 +14,13 @@ interface MoveContext {
   minRestMinutes: number;
 }
 
-/** At most `MAX_SCAN_LENGTH` consecutive items from a random offset, wrapping around. */
-function sampleItems<Item>(items: Item[], random: Random): Item[] {
-  if (items.length <= MAX_SCAN_LENGTH) return items;
-  const offset = random.drawIndex(items.length);
-  const sample = items.slice(offset, offset + MAX_SCAN_LENGTH);
-  return sample.length === MAX_SCAN_LENGTH
-    ? sample
-    : sample.concat(items.slice(0, MAX_SCAN_LENGTH - sample.length));
+/** Where a scan of at most `MAX_SCAN_LENGTH` consecutive items starts. It wraps around. */
+function drawScanOffset(itemCount: number, random: Random): number {
+  return itemCount <= MAX_SCAN_LENGTH ? 0 : random.drawIndex(itemCount);
+}
+
+function getWrappedItem<Item>(items: Item[], index: number): Item | undefined {
+  return items[index < items.length ? index : index - items.length];
 }
 
 /** Unassigns shifts from `worker` until `shift` fits, and returns them. */
@@ -46,7 +45,12 @@ function findLeastLoadedCandidate(
   shift: ShiftNode,
 ): WorkerNode | undefined {
   let leastLoaded: WorkerNode | undefined;
-  for (const worker of sampleItems(shift.candidates, random)) {
+  const { candidates } = shift;
+  const offset = drawScanOffset(candidates.length, random);
+  const endIndex = offset + Math.min(candidates.length, MAX_SCAN_LENGTH);
+  for (let index = offset; index < endIndex; index += 1) {
+    const worker = getWrappedItem(candidates, index);
+    if (!worker) break;
     if (leastLoaded && leastLoaded.totalMinutes <= worker.totalMinutes)
       continue;
     if (canAssign(worker, shift, minRestMinutes)) leastLoaded = worker;
@@ -58,7 +62,12 @@ function assignVacantShifts(
   { transaction, random, minRestMinutes }: MoveContext,
   worker: WorkerNode,
 ): void {
-  for (const shift of sampleItems(worker.candidateShifts, random)) {
+  const { candidateShifts } = worker;
+  const offset = drawScanOffset(candidateShifts.length, random);
+  const endIndex = offset + Math.min(candidateShifts.length, MAX_SCAN_LENGTH);
+  for (let index = offset; index < endIndex; index += 1) {
+    const shift = getWrappedItem(candidateShifts, index);
+    if (!shift || worker.remainingMinutes < worker.shortestShiftMinutes) break;
     if (shift.vacancyCount > 0 && canAssign(worker, shift, minRestMinutes))
       transaction.assignShift(worker, shift);
   }

@@ -3,6 +3,7 @@ import type { ShiftNode } from './graph';
 /** A set of compatible shifts for one worker, as a linked list from the latest shift. */
 export interface Schedule {
   readonly minutes: number;
+  readonly bucketIndex: number;
   readonly profit: number;
   readonly lastShift: ShiftNode | undefined;
   readonly previous: Schedule | undefined;
@@ -13,6 +14,7 @@ export type Frontier = readonly Schedule[];
 
 export const EMPTY_SCHEDULE: Schedule = {
   minutes: 0,
+  bucketIndex: 0,
   profit: 0,
   lastShift: undefined,
   previous: undefined,
@@ -21,16 +23,15 @@ export const EMPTY_SCHEDULE: Schedule = {
 /** A frontier keeps one schedule for each bucket, which bounds its length when shift lengths are irregular. */
 const BUCKET_MINUTES = 120;
 
-function getBucketIndex(schedule: Schedule): number {
-  return Math.ceil(schedule.minutes / BUCKET_MINUTES);
+function getLastSchedule(frontier: Frontier): Schedule {
+  return frontier[frontier.length - 1] ?? EMPTY_SCHEDULE;
 }
 
 function appendUnlessDominated(frontier: Schedule[], schedule: Schedule): void {
-  const lastIndex = frontier.length - 1;
-  const last = frontier[lastIndex] ?? EMPTY_SCHEDULE;
+  const last = getLastSchedule(frontier);
   if (schedule.profit <= last.profit) return;
-  if (getBucketIndex(schedule) === getBucketIndex(last))
-    frontier[lastIndex] = schedule;
+  if (schedule.bucketIndex === last.bucketIndex)
+    frontier[frontier.length - 1] = schedule;
   else frontier.push(schedule);
 }
 
@@ -64,8 +65,11 @@ export function extendFrontier(
     if (minutes > maxMinutes) break;
     const profit = previous.profit + shiftProfit;
     index = appendUpToMinutes(merged, frontier, index, minutes);
+    // Most extensions are dominated, and this saves allocating them.
+    if (profit <= getLastSchedule(merged).profit) continue;
     appendUnlessDominated(merged, {
       minutes,
+      bucketIndex: Math.ceil(minutes / BUCKET_MINUTES),
       profit,
       lastShift: shift,
       previous,
