@@ -1,19 +1,22 @@
 import { idSchema } from '@rotaloom/core/contract/fields';
 import {
   addMilliseconds,
-  DAY_MS,
   MINUTE_MS,
   type Instant,
 } from '@rotaloom/core/rules/time';
 import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import type { Actor, Organisation } from './actions/context';
 import type { Database } from './database/connection';
-import { PREPARED } from './database/preparedStatements';
+import {
+  prepareQuery,
+  type Placeholders,
+  type SqlValue,
+} from './database/preparedQuery';
 import { ApiError, InvalidInputError } from './errors';
 import { computeHash } from './secrets';
 
-const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
-const SESSION_LIFETIME_MS = 90 * DAY_MS;
+const SESSION_IDLE_TIMEOUT = '30 days';
+const SESSION_LIFETIME = '90 days';
 // Recording every use would turn each read into a write.
 const LAST_USE_PRECISION_MS = 5 * MINUTE_MS;
 
@@ -28,9 +31,11 @@ export interface MemberIdentity {
   actor: Actor;
 }
 
-export function matchUnexpiredSession(now: Instant): RawBuilder<boolean> {
-  return sql<boolean>`(sessions.last_used_at > ${addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS)}
-    and sessions.created_at > ${addMilliseconds(now, -SESSION_LIFETIME_MS)})`;
+export function matchUnexpiredSession(
+  now: SqlValue<Instant>,
+): RawBuilder<boolean> {
+  return sql<boolean>`(sessions.last_used_at > ${now}::timestamptz - interval ${sql.lit(SESSION_IDLE_TIMEOUT)}
+    and sessions.created_at > ${now}::timestamptz - interval ${sql.lit(SESSION_LIFETIME)})`;
 }
 
 /** The `locationIds` column, for a query on `members`. */
@@ -74,32 +79,46 @@ export async function authenticateUser(
   return { sessionId: session.id, userId: session.userId };
 }
 
+const fetchMemberSession = prepareQuery(
+  (
+    db,
+    {
+      tokenHash,
+      orgId,
+      now,
+    }: Placeholders<{ tokenHash: Buffer; orgId: string; now: Instant }>,
+  ) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('members', 'members.userId', 'sessions.userId')
+      .innerJoin('organisations', 'organisations.id', 'members.orgId')
+      .selectAll('organisations')
+      .select([
+        'sessions.id as sessionId',
+        'sessions.lastUsedAt',
+        'members.id as memberId',
+        'members.role',
+        'members.displayName',
+        selectLocationIds(),
+      ])
+      .where('sessions.tokenHash', '=', tokenHash)
+      .where(matchUnexpiredSession(now))
+      .where('members.orgId', '=', orgId)
+      .where('members.status', '=', sql.lit('active'))
+      .where('organisations.closedAt', 'is', null),
+);
+
 async function findMemberIdentity(
   db: Database,
   now: Instant,
   token: string,
   orgId: string,
 ): Promise<MemberIdentity | undefined> {
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('members', 'members.userId', 'sessions.userId')
-    .innerJoin('organisations', 'organisations.id', 'members.orgId')
-    .selectAll('organisations')
-    .select([
-      'sessions.id as sessionId',
-      'sessions.lastUsedAt',
-      'members.id as memberId',
-      'members.role',
-      'members.displayName',
-      selectLocationIds(),
-    ])
-    .where('sessions.tokenHash', '=', computeHash(token))
-    .where(matchUnexpiredSession(now))
-    .where('members.orgId', '=', orgId)
-    .where('members.status', '=', 'active')
-    .where('organisations.closedAt', 'is', null)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  const [row] = await fetchMemberSession(db, {
+    tokenHash: computeHash(token),
+    orgId,
+    now,
+  });
   if (!row) return undefined;
 
   const {

@@ -1,17 +1,26 @@
 import type { AssignmentQuery } from '@rotaloom/core/contract/assignments';
 import type { Page } from '@rotaloom/core/contract/pagination';
 import type { LocatedShift } from '@rotaloom/core/contract/shiftRecords';
-import { ACTIVE_ASSIGNMENT_STATUSES } from '@rotaloom/core/rules/assignments';
 import {
-  addMilliseconds,
-  DAY_MS,
-  type Instant,
-} from '@rotaloom/core/rules/time';
-import { sql, type RawBuilder } from 'kysely';
+  ACTIVE_ASSIGNMENT_STATUSES,
+  ASSIGNMENT_STATUSES,
+} from '@rotaloom/core/rules/assignments';
+import type { Instant } from '@rotaloom/core/rules/time';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { matchManagedLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
-import { fetchPage } from '../../platform/database/pagination';
-import { PREPARED } from '../../platform/database/preparedStatements';
+import type { Database } from '../../platform/database/connection';
+import {
+  fetchPage,
+  preparePageQuery,
+  type PageOrder,
+  type PreparedPageQuery,
+} from '../../platform/database/pagination';
+import type {
+  SqlValue,
+  SqlValues,
+} from '../../platform/database/preparedQuery';
+import type { DB } from '../../platform/database/schema.generated';
 import {
   ASSIGNMENT_RECORD_COLUMNS,
   matchVisibleToAssignee,
@@ -21,24 +30,33 @@ import {
 /** An assignment with its shift's columns beside its own. */
 export type ListRow = AssignmentRecord & Omit<LocatedShift, 'id'>;
 
+type Period = AssignmentQuery['when'];
+
+interface ListValues {
+  orgId: string;
+  defaultTimeZone: string;
+  memberId: string;
+  statuses: readonly string[];
+  now: Instant;
+}
+
 /** A shift is upcoming until it ends. The bounds on start let the index narrow the scan. */
 function matchPeriod(
-  when: AssignmentQuery['when'],
-  now: Instant,
+  period: Period,
+  now: SqlValue<Instant>,
 ): RawBuilder<boolean> {
-  return when === 'upcoming'
-    ? sql`assignments."end" > ${now} and assignments.start > ${addMilliseconds(now, -DAY_MS)}`
+  return period === 'upcoming'
+    ? sql`assignments."end" > ${now} and assignments.start > ${now}::timestamptz - interval '1 day'`
     : sql`assignments."end" <= ${now} and assignments.start < ${now}`;
 }
 
-export function fetchListRows(
-  context: MemberContext,
-  memberId: string,
-  { when, activeOnly = false, cursor }: AssignmentQuery,
-): Promise<Page<ListRow>> {
-  const { db, orgId, organisation, now, actor } = context;
+function selectListRows(
+  db: Database,
+  period: Period,
+  { orgId, defaultTimeZone, memberId, statuses, now }: SqlValues<ListValues>,
+): SelectQueryBuilder<DB, 'assignments', ListRow> {
   // Every join matches. They are left joins so that PostgreSQL drops them when it counts the total.
-  const query = db
+  return db
     .selectFrom('assignments')
     .leftJoin('shifts', (join) =>
       join.on('shifts.orgId', '=', orgId).onRef('shifts.id', '=', 'shiftId'),
@@ -66,7 +84,7 @@ export function fetchListRows(
       'shifts.breakMinutes',
       'jobs.name as jobName',
       'locations.name as locationName',
-      sql<string>`coalesce(locations.time_zone, ${organisation.timeZone})`.as(
+      sql<string>`coalesce(locations.time_zone, ${defaultTimeZone})`.as(
         'timeZone',
       ),
     ])
@@ -74,20 +92,50 @@ export function fetchListRows(
     .where('assignments.orgId', '=', orgId)
     .where('memberId', '=', memberId)
     .where(matchVisibleToAssignee())
-    .where(matchPeriod(when, now))
-    .modifyEnd(PREPARED)
-    .$if(activeOnly, (builder) =>
-      builder.where('status', 'in', ACTIVE_ASSIGNMENT_STATUSES),
-    )
-    .$if(memberId !== actor.id, (builder) =>
-      builder.where(matchManagedLocation(context, 'locationId')),
-    );
-  return fetchPage(db, query, {
-    cursor,
+    .where(matchPeriod(period, now))
+    .where(sql<boolean>`assignments.status = any(${statuses})`);
+}
+
+function getOrder(period: Period): PageOrder {
+  return {
     sortKeys: [
       ['assignments.start', 'timestamptz'],
       ['assignments.id', 'uuid'],
     ],
-    direction: when === 'past' ? 'desc' : 'asc',
-  });
+    direction: period === 'past' ? 'desc' : 'asc',
+  };
+}
+
+function prepareOwnList(
+  period: Period,
+): PreparedPageQuery<ListValues, ListRow> {
+  return preparePageQuery(
+    (db, placeholders) => selectListRows(db, period, placeholders),
+    getOrder(period),
+  );
+}
+
+const OWN_LIST_QUERIES = {
+  upcoming: prepareOwnList('upcoming'),
+  past: prepareOwnList('past'),
+};
+
+export function fetchListRows(
+  context: MemberContext,
+  memberId: string,
+  { when, activeOnly, cursor }: AssignmentQuery,
+): Promise<Page<ListRow>> {
+  const { db, orgId, organisation, now, actor } = context;
+  const values = {
+    orgId,
+    defaultTimeZone: organisation.timeZone,
+    memberId,
+    statuses: activeOnly ? ACTIVE_ASSIGNMENT_STATUSES : ASSIGNMENT_STATUSES,
+    now,
+  };
+  if (memberId === actor.id) return OWN_LIST_QUERIES[when](db, values, cursor);
+  const query = selectListRows(db, when, values).where(
+    matchManagedLocation(context, 'locationId'),
+  );
+  return fetchPage(db, query, { ...getOrder(when), cursor });
 }

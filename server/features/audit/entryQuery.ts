@@ -25,8 +25,8 @@ function selectName(
 function selectShift(defaultTimeZone: string): RawBuilder<AuditRow['shift']> {
   return sql`(
     select json_build_object(
-      'start', start, 'end', "end", 'job_name', jobs.name, 'location_name', locations.name,
-      'time_zone', coalesce(locations.time_zone, ${defaultTimeZone})
+      'start', start, 'end', "end", 'jobName', jobs.name, 'locationName', locations.name,
+      'timeZone', coalesce(locations.time_zone, ${defaultTimeZone})
     )
     from shifts
     join jobs on jobs.org_id = shifts.org_id and jobs.id = shifts.job_id

@@ -1,4 +1,5 @@
 import { ACTIVE_ASSIGNMENT_STATUSES } from '@rotaloom/core/rules/assignments';
+import type { Money } from '@rotaloom/core/rules/money';
 import type { Instant } from '@rotaloom/core/rules/time';
 import {
   sql,
@@ -6,7 +7,7 @@ import {
   type Selectable,
   type SelectQueryBuilder,
 } from 'kysely';
-import type { QueryContext } from '../../platform/actions/context';
+import type { QueryScope } from '../../platform/actions/organisationQuery';
 import type { Assignments, DB } from '../../platform/database/schema.generated';
 
 export interface AssignmentRow extends Selectable<Assignments> {
@@ -20,10 +21,7 @@ export type AssignmentSelect = SelectQueryBuilder<
   AssignmentRow
 >;
 
-export function selectAssignments({
-  db,
-  orgId,
-}: QueryContext): AssignmentSelect {
+export function selectAssignments({ db, orgId }: QueryScope): AssignmentSelect {
   return db
     .selectFrom('assignments')
     .selectAll('assignments')
@@ -36,9 +34,7 @@ export function selectAssignments({
     .where('assignments.orgId', '=', orgId);
 }
 
-export function selectActiveAssignments(
-  context: QueryContext,
-): AssignmentSelect {
+export function selectActiveAssignments(context: QueryScope): AssignmentSelect {
   return selectAssignments(context).where(
     'assignments.status',
     'in',
@@ -67,18 +63,19 @@ const RECORD_FIELDS = [
   'shiftId',
   'memberId',
   'status',
-  'rateSnapshot',
   'unitSnapshot',
   'pricingSnapshot',
   'reason',
   'noShow',
 ] as const;
 
-export const ASSIGNMENT_RECORD_COLUMNS = RECORD_FIELDS.map(
-  (field) => `assignments.${field}` as const,
-);
+export const ASSIGNMENT_RECORD_COLUMNS = [
+  ...RECORD_FIELDS.map((field) => `assignments.${field}` as const),
+  // Text, so that it stays exact inside JSON.
+  sql<Money | null>`assignments.rate_snapshot::text`.as('rateSnapshot'),
+];
 
 export type AssignmentRecord = Pick<
   AssignmentRow,
-  (typeof RECORD_FIELDS)[number]
+  (typeof RECORD_FIELDS)[number] | 'rateSnapshot'
 >;

@@ -5,7 +5,11 @@ import type {
   OrganisationContext,
 } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
-import { PREPARED } from '../../platform/database/preparedStatements';
+import {
+  prepareOrganisationQuery,
+  type QueryScope,
+} from '../../platform/actions/organisationQuery';
+import type { Placeholders } from '../../platform/database/preparedQuery';
 import type { DB, Rotas } from '../../platform/database/schema.generated';
 import { NotFoundError } from '../../platform/errors';
 
@@ -18,11 +22,7 @@ export function selectRotaSummaries({
   db,
   orgId,
   organisation,
-}: OrganisationContext): SelectQueryBuilder<
-  DB,
-  'rotas' | 'locations',
-  RotaSummary
-> {
+}: QueryScope): SelectQueryBuilder<DB, 'rotas' | 'locations', RotaSummary> {
   return db
     .selectFrom('rotas')
     .innerJoin('locations', (join) =>
@@ -40,14 +40,17 @@ export function selectRotaSummaries({
     .where('rotas.orgId', '=', orgId);
 }
 
+const fetchRotaSummary = prepareOrganisationQuery(
+  (scope, { rotaId }: Placeholders<{ rotaId: string }>) =>
+    selectRotaSummaries(scope).where('rotas.id', '=', rotaId),
+);
+
 export async function getManagedRota(
   context: MemberContext,
   rotaId: string,
 ): Promise<RotaSummary> {
-  const rota = await selectRotaSummaries(context)
-    .where('rotas.id', '=', rotaId)
-    .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow(() => new NotFoundError('rota'));
+  const [rota] = await fetchRotaSummary(context, { rotaId });
+  if (!rota) throw new NotFoundError('rota');
   assertManagesLocation(context, rota.locationId);
   return rota;
 }

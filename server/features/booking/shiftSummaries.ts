@@ -10,7 +10,11 @@ import type {
   QueryContext,
 } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
-import { PREPARED } from '../../platform/database/preparedStatements';
+import {
+  prepareOrganisationQuery,
+  type QueryScope,
+} from '../../platform/actions/organisationQuery';
+import type { Placeholders } from '../../platform/database/preparedQuery';
 import type {
   DB,
   RotaStatus,
@@ -31,7 +35,7 @@ export function selectShiftSummaries({
   db,
   orgId,
   organisation,
-}: QueryContext): SelectQueryBuilder<
+}: QueryScope): SelectQueryBuilder<
   DB,
   'shifts' | 'rotas' | 'jobs' | 'locations',
   ShiftSummary
@@ -76,14 +80,18 @@ export async function loadShiftSummaries(
   );
 }
 
-export function getShiftSummary(
+const fetchShiftSummary = prepareOrganisationQuery(
+  (scope, { shiftId }: Placeholders<{ shiftId: string }>) =>
+    selectShiftSummaries(scope).where('shifts.id', '=', shiftId),
+);
+
+export async function getShiftSummary(
   context: QueryContext,
   shiftId: string,
 ): Promise<ShiftSummary> {
-  return selectShiftSummaries(context)
-    .where('shifts.id', '=', shiftId)
-    .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow(() => new NotFoundError('shift'));
+  const [shift] = await fetchShiftSummary(context, { shiftId });
+  if (!shift) throw new NotFoundError('shift');
+  return shift;
 }
 
 export async function getManagedShiftSummary(

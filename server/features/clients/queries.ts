@@ -1,9 +1,9 @@
 import type { Client, ClientQuery } from '@rotaloom/core/contract/clients';
 import type { Page } from '@rotaloom/core/contract/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { matchManagedLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
+import { selectJsonArray } from '../../platform/database/json';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
 import { matchSearchText } from '../../platform/database/search';
@@ -28,8 +28,8 @@ function selectClients(
     .selectFrom('clients')
     .selectAll()
     .select((eb) => [
-      jsonArrayFrom(selectManagedLocations(context)).as('locations'),
-      jsonArrayFrom(
+      selectJsonArray(selectManagedLocations(context)).as('locations'),
+      selectJsonArray(
         eb
           .selectFrom('chargeRates')
           .select(['jobId', 'unit', sql<string>`rate::text`.as('rate')])

@@ -1,4 +1,3 @@
-import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import type {
   MemberFacts,
   ShiftFacts,
@@ -11,19 +10,59 @@ import {
 } from '@rotaloom/core/rules/workingTime';
 import { sql, type RawBuilder } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
+import { prepareOrganisationQuery } from '../../platform/actions/organisationQuery';
 import { matchAnyId } from '../../platform/database/bulk';
-import { loadCoverage } from './coverage';
-import { listRequiredTypeIds } from './requirements';
+import { selectJsonArray } from '../../platform/database/json';
+import type { Placeholders } from '../../platform/database/preparedQuery';
+import { selectCoverage } from './coverage';
 import { loadBookings, loadWeekTotals } from './workload';
 
 function selectLinkedIds(
-  table: 'memberJobs' | 'memberLocations',
+  table: 'memberJobs' | 'memberLocations' | 'locationBars',
   column: string,
 ): RawBuilder<string[]> {
-  return sql<string[]>`array(
+  // pg parses JSON much faster than a PostgreSQL array.
+  return sql<string[]>`to_json(array(
     select ${sql.ref(column)} from ${sql.table(table)} where org_id = members.org_id and member_id = members.id
-  )`;
+  ))`;
 }
+
+const fetchMembers = prepareOrganisationQuery(
+  (
+    { db, orgId },
+    {
+      memberIds,
+      firstDate,
+    }: Placeholders<{ memberIds: readonly string[]; firstDate: PlainDate }>,
+  ) =>
+    db
+      .selectFrom('members')
+      .select((eb) => [
+        'id',
+        'displayName',
+        'status',
+        'maxWeeklyHours',
+        'optedOut',
+        'unavailable',
+        sql<PlainDate>`coalesce(joined_at, created_at)::date`.as('joinedOn'),
+        selectLinkedIds('memberJobs', 'jobId').as('jobIds'),
+        selectLinkedIds('memberLocations', 'locationId').as('locationIds'),
+        selectLinkedIds('locationBars', 'locationId').as('barredLocationIds'),
+        selectCoverage(),
+        selectJsonArray(
+          eb
+            .selectFrom('timeOff')
+            .select(['from', 'to'])
+            .whereRef('timeOff.orgId', '=', 'members.orgId')
+            .whereRef('timeOff.memberId', '=', 'members.id')
+            // The cast rules out the index by status, which reads everyone's time off.
+            .where(sql`time_off.status::text`, '=', 'approved')
+            .where('to', '>=', firstDate),
+        ).as('timeOff'),
+      ])
+      .where('orgId', '=', orgId)
+      .where(matchAnyId('id', memberIds)),
+);
 
 /** `shifts` must not be empty. The facts hold only what can affect those shifts. */
 export async function loadMemberFacts(
@@ -32,51 +71,17 @@ export async function loadMemberFacts(
   shifts: readonly ShiftFacts[],
   averagingWeekStart: PlainDate | undefined,
 ): Promise<MemberFacts[]> {
-  const { db, orgId } = context;
   const firstDate = shifts
     .map((shift) => shift.date)
     .reduce((earliest, date) => (date < earliest ? date : earliest));
 
-  const [members, bars, timeOff, coverage, bookings, weekTotals] =
-    await Promise.all([
-      db
-        .selectFrom('members')
-        .select([
-          'id',
-          'displayName',
-          'status',
-          'maxWeeklyHours',
-          'optedOut',
-          'unavailable',
-          sql<PlainDate>`coalesce(joined_at, created_at)::date`.as('joinedOn'),
-          selectLinkedIds('memberJobs', 'jobId').as('jobIds'),
-          selectLinkedIds('memberLocations', 'locationId').as('locationIds'),
-        ])
-        .where('orgId', '=', orgId)
-        .where(matchAnyId('id', memberIds))
-        .execute(),
-      db
-        .selectFrom('locationBars')
-        .select(['memberId', 'locationId'])
-        .where('orgId', '=', orgId)
-        .where(matchAnyId('memberId', memberIds))
-        .execute(),
-      db
-        .selectFrom('timeOff')
-        .select(['memberId', 'from', 'to'])
-        .where('orgId', '=', orgId)
-        .where(matchAnyId('memberId', memberIds))
-        .where('status', '=', 'approved')
-        .where('to', '>=', firstDate)
-        .execute(),
-      loadCoverage(context, memberIds, listRequiredTypeIds(shifts)),
-      loadBookings(context, memberIds, shifts),
-      averagingWeekStart
-        ? loadWeekTotals(context, memberIds, averagingWeekStart)
-        : undefined,
-    ]);
-  const barsByMemberId = groupByKey(bars, (bar) => bar.memberId);
-  const timeOffByMemberId = groupByKey(timeOff, (period) => period.memberId);
+  const [members, bookings, weekTotals] = await Promise.all([
+    fetchMembers(context, { memberIds, firstDate }),
+    loadBookings(context, memberIds, shifts),
+    averagingWeekStart
+      ? loadWeekTotals(context, memberIds, averagingWeekStart)
+      : undefined,
+  ]);
 
   return members.map((member) => ({
     id: member.id,
@@ -84,10 +89,9 @@ export async function loadMemberFacts(
     isActive: member.status === 'active',
     jobIds: new Set(member.jobIds),
     locationIds: new Set(member.locationIds),
-    barredLocationIds:
-      barsByMemberId.get(member.id)?.map((bar) => bar.locationId) ?? [],
-    coveredUntilByTypeId: getRequired(coverage, member.id),
-    timeOff: timeOffByMemberId.get(member.id) ?? [],
+    barredLocationIds: member.barredLocationIds,
+    coveredUntilByTypeId: new Map(member.coverage),
+    timeOff: member.timeOff,
     unavailable: member.unavailable.map(toWeeklyRange),
     maxWeeklyMinutes: Math.round((member.maxWeeklyHours ?? Infinity) * 60),
     averageLimitMinutes:

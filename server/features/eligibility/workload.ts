@@ -22,6 +22,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
+import type { SqlValue } from '../../platform/database/preparedQuery';
 
 /** Holds the start of every assignment that shares a capped week with a shift, or is within its rest. */
 function getBookingWindow(shifts: readonly ShiftFacts[]): Interval {
@@ -99,11 +100,12 @@ export async function loadBookings(
 
 /** The assignments of these weeks, in a query that also filters by member. */
 export function matchMemberWeeks(
-  firstWeekStart: PlainDate,
-  lastWeekStart: PlainDate,
+  firstWeekStart: SqlValue<PlainDate>,
+  lastWeekStart: SqlValue<PlainDate>,
 ): RawBuilder<boolean> {
   // The bounds on start serve the index by member. `+ 0` rules out the index by week, which reads everyone.
-  return sql`(assignments.start >= ${addDays(firstWeekStart, -1)} and assignments.start < ${addDays(lastWeekStart, 8)}
+  return sql`(assignments.start >= (${firstWeekStart}::date - 1)::timestamptz
+    and assignments.start < (${lastWeekStart}::date + 8)::timestamptz
     and assignments.week_start + 0 between ${firstWeekStart} and ${lastWeekStart})`;
 }
 

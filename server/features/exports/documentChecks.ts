@@ -21,9 +21,9 @@ export function selectApprovals(
   return query.select(
     sql<DocumentCheck['approval']>`(
       select json_build_object(
-        'reviewer_name', reviewer.display_name,
-        'reviewed_at', uploads.reviewed_at,
-        'has_file', uploads.file_id is not null
+        'reviewerName', reviewer.display_name,
+        'reviewedAt', uploads.reviewed_at,
+        'hasFile', uploads.file_id is not null
       )
       from uploads
       left join members as reviewer on reviewer.org_id = uploads.org_id and reviewer.id = uploads.reviewer_id

@@ -1,6 +1,8 @@
 import type { Page } from '@rotaloom/core/contract/pagination';
 import type { Rota, RotaDetail } from '@rotaloom/core/contract/rotas';
 import { estimateOvertime, sumCostings } from '@rotaloom/core/rules/shiftCost';
+import type { PlainDate } from '@rotaloom/core/rules/time';
+import { sql } from 'kysely';
 import {
   assertManagesLocations,
   matchManagedLocation,
@@ -9,12 +11,17 @@ import type {
   MemberContext,
   OrganisationContext,
 } from '../../platform/actions/context';
+import { prepareOrganisationQuery } from '../../platform/actions/organisationQuery';
+import { formatInstant, selectJsonArray } from '../../platform/database/json';
 import { fetchPage } from '../../platform/database/pagination';
-import { PREPARED } from '../../platform/database/preparedStatements';
+import {
+  getOnlyRow,
+  type Placeholders,
+} from '../../platform/database/preparedQuery';
 import type { RotaSummary } from '../booking/rotaSummaries';
-import { selectShiftSummaries } from '../booking/shiftSummaries';
-import { loadStaffing, addStaffing } from '../shifts/managedShifts';
-import { loadOvertimeBookings } from './overtime';
+import { addStaffing, toStaffing } from '../shifts/managedShifts';
+import { selectIds, selectStaffing } from '../shifts/staffingQuery';
+import { selectOvertimeBookings } from './overtime';
 
 export async function listRotas(
   context: MemberContext,
@@ -44,30 +51,63 @@ export async function listRotas(
   });
 }
 
+const fetchWeek = prepareOrganisationQuery(
+  (
+    scope,
+    {
+      rotaId,
+      weekStart,
+    }: Placeholders<{ rotaId: string; weekStart: PlainDate }>,
+  ) =>
+    selectStaffing(scope, sql`rota_id = ${rotaId}`).select((eb) => [
+      selectJsonArray(
+        eb
+          .selectFrom('scopedShifts')
+          .select([
+            'id',
+            'orgId',
+            'rotaId',
+            'locationId',
+            'jobId',
+            sql<string>`(select name from jobs where org_id = ${scope.orgId} and id = job_id)`.as(
+              'jobName',
+            ),
+            'date',
+            formatInstant('start').as('start'),
+            formatInstant('end').as('end'),
+            'breakMinutes',
+            'headcount',
+            'notes',
+            'open',
+            'cancelled',
+            'version',
+          ])
+          .orderBy('scopedShifts.start')
+          .orderBy('id'),
+      ).as('shifts'),
+      selectOvertimeBookings(
+        scope,
+        selectIds('scopedAssignments', 'memberId'),
+        weekStart,
+      ).as('overtimeBookings'),
+    ]),
+);
+
 export async function loadRotaDetail(
   context: OrganisationContext,
   rota: RotaSummary,
 ): Promise<RotaDetail> {
-  const summaries = await selectShiftSummaries(context)
-    .where('shifts.rotaId', '=', rota.id)
-    .orderBy('shifts.start')
-    .orderBy('shifts.id')
-    .modifyEnd(PREPARED)
-    .execute();
-  const staffing = await loadStaffing(context, summaries);
-  const { pricing, memberIds } = staffing;
-  const overtimeBookings = await loadOvertimeBookings(
-    context,
-    memberIds,
-    rota.weekStart,
+  const week = getOnlyRow(
+    await fetchWeek(context, { rotaId: rota.id, weekStart: rota.weekStart }),
   );
-  const shifts = summaries.map((shift) => addStaffing(shift, staffing));
+  const staffing = toStaffing(context, week);
+  const shifts = week.shifts.map((shift) => addStaffing(shift, staffing));
   return {
     ...rota,
     ...sumCostings(shifts),
     overtimeEstimate: estimateOvertime(
-      pricing,
-      overtimeBookings,
+      staffing.pricing,
+      week.overtimeBookings,
       (booking) => booking.locationId === rota.locationId,
     ),
     shifts,

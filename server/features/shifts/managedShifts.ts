@@ -1,8 +1,4 @@
-import {
-  getRequired,
-  groupByKey,
-  removeDuplicates,
-} from '@rotaloom/core/collections';
+import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import type {
   ManagedAssignment,
   ManagedShift,
@@ -12,107 +8,104 @@ import { listMissingTypes } from '@rotaloom/core/rules/eligibility';
 import { getEffectiveRate } from '@rotaloom/core/rules/jobTree';
 import type { Pricing } from '@rotaloom/core/rules/payTerms';
 import { priceShift } from '@rotaloom/core/rules/shiftCost';
-import { sql } from 'kysely';
+import type { Instant, PlainDate } from '@rotaloom/core/rules/time';
 import type { OrganisationContext } from '../../platform/actions/context';
+import { prepareOrganisationQuery } from '../../platform/actions/organisationQuery';
 import { matchAnyId } from '../../platform/database/bulk';
 import {
-  ASSIGNMENT_RECORD_COLUMNS,
-  type AssignmentRecord,
-} from '../booking/assignmentRows';
-import { getShiftSummary, type ShiftSummary } from '../booking/shiftSummaries';
-import { loadCoverage } from '../eligibility/coverage';
+  getOnlyRow,
+  type Placeholders,
+} from '../../platform/database/preparedQuery';
+import { getShiftSummary } from '../booking/shiftSummaries';
 import {
-  listRequiredTypeIds,
-  loadRequirements,
+  createRequirementLookup,
+  type RequirementLookup,
 } from '../eligibility/requirements';
-import { loadPricing } from '../pricing/loadPricing';
+import { toPricing } from '../pricing/loadPricing';
+import { selectStaffing, type StaffingRow } from './staffingQuery';
 
-type StaffedAssignment = AssignmentRecord &
-  ManagedAssignment & { overrideTypeIds: string[] | null };
+type UnstaffedShift = Omit<
+  ManagedShift,
+  'jobRate' | 'cost' | 'charge' | 'margin' | 'assignments'
+> & { locationId: string };
 
 /** What a manager sees of some shifts beyond their own rows. */
 interface Staffing {
+  now: Instant;
   pricing: Pricing;
-  memberIds: string[];
-  assignmentsByShiftId: ReadonlyMap<string, StaffedAssignment[]>;
+  getRequirements: RequirementLookup;
+  assignmentsByShiftId: ReadonlyMap<string, StaffingRow['assignments']>;
+  assigneesById: ReadonlyMap<
+    string,
+    { displayName: string; coverage: ReadonlyMap<string, PlainDate> }
+  >;
 }
 
-async function loadStaffedAssignments(
-  { db, orgId }: OrganisationContext,
-  shiftIds: readonly string[],
-): Promise<StaffedAssignment[]> {
-  const rows = await db
-    .selectFrom('assignments')
-    .select([
-      ...ASSIGNMENT_RECORD_COLUMNS,
-      'overrideReason',
-      sql<string[] | null>`nullif(override_type_ids, '{}')`.as(
-        'overrideTypeIds',
-      ),
-      sql<string>`(select display_name from members where org_id = ${orgId} and id = member_id)`.as(
-        'displayName',
-      ),
-    ])
-    .where('orgId', '=', orgId)
-    .where(matchAnyId('shiftId', shiftIds))
-    .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
-  // Rows are extended in place here and below: copying thousands of them was the slowest part of a week.
-  return rows.map((row) => Object.assign(row, { atRiskTypeNames: [] }));
+export function toStaffing(
+  context: OrganisationContext,
+  { pricing, requirements, assignments, assignees }: StaffingRow,
+): Staffing {
+  return {
+    now: context.now,
+    pricing: toPricing(pricing),
+    getRequirements: createRequirementLookup(context, requirements),
+    assignmentsByShiftId: groupByKey(assignments, ({ shiftId }) => shiftId),
+    assigneesById: new Map(
+      assignees.map(({ id, displayName, coverage }) => [
+        id,
+        { displayName, coverage: new Map(coverage) },
+      ]),
+    ),
+  };
 }
+
+const fetchStaffing = prepareOrganisationQuery(
+  (scope, { shiftIds }: Placeholders<{ shiftIds: string[] }>) =>
+    selectStaffing(scope, matchAnyId('id', shiftIds)),
+);
 
 export async function loadStaffing(
   context: OrganisationContext,
-  shifts: readonly ShiftSummary[],
+  shifts: readonly { id: string }[],
 ): Promise<Staffing> {
-  const [pricing, assignments, getRequirements] = await Promise.all([
-    loadPricing(context, shifts),
-    loadStaffedAssignments(
-      context,
-      shifts.map((shift) => shift.id),
-    ),
-    loadRequirements(context, shifts),
-  ]);
-  const assignmentsByShiftId = groupByKey(
-    assignments,
-    (assignment) => assignment.shiftId,
-  );
-  const memberIds = removeDuplicates(
-    assignments.map((assignment) => assignment.memberId),
-  );
-
-  const upcomingShifts = shifts.filter((shift) => shift.end > context.now);
-  const coverage = await loadCoverage(
+  const shiftIds = shifts.map((shift) => shift.id);
+  return toStaffing(
     context,
-    memberIds,
-    listRequiredTypeIds(upcomingShifts.map(getRequirements)),
+    getOnlyRow(await fetchStaffing(context, { shiftIds })),
   );
-  for (const shift of upcomingShifts) {
-    const requirements = {
-      date: shift.date,
-      requiredTypes: getRequirements(shift).requiredTypes,
-    };
-    for (const assignment of assignmentsByShiftId
-      .get(shift.id)
-      ?.filter(isActiveAssignment) ?? []) {
-      const missingTypes = listMissingTypes(
-        getRequired(coverage, assignment.memberId),
-        requirements,
-        assignment.overrideTypeIds ?? [],
-      );
-      assignment.atRiskTypeNames = missingTypes.map((type) => type.name);
-    }
-  }
-  return { pricing, memberIds, assignmentsByShiftId };
+}
+
+function listManagedAssignments(
+  shift: UnstaffedShift,
+  { now, getRequirements, assignmentsByShiftId, assigneesById }: Staffing,
+): (StaffingRow['assignments'][number] & ManagedAssignment)[] {
+  const requirements = {
+    date: shift.date,
+    requiredTypes: shift.end > now ? getRequirements(shift).requiredTypes : [],
+  };
+  return (assignmentsByShiftId.get(shift.id) ?? []).map((assignment) => {
+    const { displayName, coverage } = getRequired(
+      assigneesById,
+      assignment.memberId,
+    );
+    const missingTypes = isActiveAssignment(assignment)
+      ? listMissingTypes(coverage, requirements, assignment.overrideTypeIds)
+      : [];
+    // Rows are extended in place here and below: copying thousands of them is slow.
+    return Object.assign(assignment, {
+      displayName,
+      atRiskTypeNames: missingTypes.map((type) => type.name),
+    });
+  });
 }
 
 /** Adds the cost and the assignments to `shift`. */
 export function addStaffing(
-  shift: ShiftSummary,
-  { pricing, assignmentsByShiftId }: Staffing,
+  shift: UnstaffedShift,
+  staffing: Staffing,
 ): ManagedShift {
-  const assignments = assignmentsByShiftId.get(shift.id) ?? [];
+  const { pricing } = staffing;
+  const assignments = listManagedAssignments(shift, staffing);
   const effectiveRate = getEffectiveRate(
     pricing.jobTree,
     shift.jobId,

@@ -7,6 +7,7 @@ import {
 } from 'kysely';
 import { toSnakeCase } from './columnNames';
 import type { Database } from './connection';
+import type { SqlValue } from './preparedQuery';
 import type { DB } from './schema.generated';
 
 // A statement takes at most 65,535 parameters, so these send any number of values as one.
@@ -14,7 +15,7 @@ import type { DB } from './schema.generated';
 /** `column in (ids)` for a uuid column. An empty list matches nothing. */
 export function matchAnyId(
   column: string,
-  ids: readonly string[],
+  ids: SqlValue<readonly string[]>,
 ): RawBuilder<boolean> {
   return sql<boolean>`${sql.ref(column)} = any(${ids}::uuid[])`;
 }

@@ -12,7 +12,7 @@ import {
 } from 'kysely';
 
 // Names are camelCase in code and snake_case in SQL. CamelCasePlugin alone would copy the whole
-// syntax tree of each query and convert each key of each row, which was a tenth of a request.
+// syntax tree of each query and convert each key of each row, even inside JSON values.
 
 export const toSnakeCase = memoize(
   (name: string) =>
@@ -51,11 +51,7 @@ export class CamelCaseResultPlugin extends CamelCasePlugin {
     );
     const rows = result.rows.map((sqlRow) => {
       const row = { ...emptyRow };
-      for (const { sqlName, name } of columns) {
-        const value = sqlRow[sqlName];
-        const isNested = typeof value === 'object' && value !== null;
-        row[name] = isNested ? this.mapRow({ value }).value : value;
-      }
+      for (const { sqlName, name } of columns) row[name] = sqlRow[sqlName];
       return row;
     });
     return { ...result, rows };

@@ -5,10 +5,17 @@ import {
   instantSchema,
 } from '@rotaloom/core/contract/fields';
 import { PAGE_SIZE, type Page } from '@rotaloom/core/contract/pagination';
-import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type RawBuilder,
+  type SelectQueryBuilder,
+} from 'kysely';
 import { z } from 'zod';
 import { InvalidInputError } from '../errors';
 import type { Database } from './connection';
+import { getOnlyRow, prepareQuery, type Placeholders } from './preparedQuery';
+import type { DB } from './schema.generated';
 
 const KEY_SCHEMAS = {
   text: createTextSchema(1000),
@@ -24,11 +31,17 @@ export type SortKey = [
   type: keyof typeof KEY_SCHEMAS,
 ];
 
-interface PageOptions {
-  cursor: string | undefined;
+export interface PageOrder {
   /** Together the keys must be unique, so end with an id. */
   sortKeys: SortKey[];
   direction?: 'asc' | 'desc';
+}
+
+/** The values of a row's sort keys, by alias. */
+type SortValues = Record<string, unknown>;
+
+function getSortAlias(index: number): string {
+  return `sort${index}`;
 }
 
 export function encodeCursor(value: unknown): string {
@@ -50,6 +63,67 @@ export function decodeCursor<Value>(
   }
 }
 
+function decodeSortValues(cursor: string, { sortKeys }: PageOrder): SortValues {
+  const shape = Object.fromEntries(
+    sortKeys.map(([, type], index) => [getSortAlias(index), KEY_SCHEMAS[type]]),
+  );
+  return decodeCursor(cursor, z.object(shape));
+}
+
+/** Selects one row more than a page, which shows whether another page follows. */
+function selectPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  { sortKeys, direction = 'asc' }: PageOrder,
+  lastSeen?: SortValues,
+): SelectQueryBuilder<Schema, Table, Row & SortValues> {
+  const keys = sortKeys.map(([column, type], index) => ({
+    alias: getSortAlias(index),
+    expression: typeof column === 'string' ? sql.ref(column) : sql`${column}`,
+    type,
+  }));
+
+  let pageQuery = query
+    .select(keys.map((key) => key.expression.as(key.alias)))
+    .limit(sql.lit(PAGE_SIZE + 1))
+    .$castTo<Row & SortValues>();
+  for (const key of keys)
+    pageQuery = pageQuery.orderBy(key.expression, direction);
+  if (!lastSeen) return pageQuery;
+
+  const columns = sql.join(keys.map((key) => key.expression));
+  const values = sql.join(
+    keys.map((key) => sql`${lastSeen[key.alias]}::${sql.raw(key.type)}`),
+  );
+  return pageQuery.where(
+    sql`(${columns})`,
+    direction === 'asc' ? '>' : '<',
+    sql`(${values})`,
+  );
+}
+
+function toPage<Row>(
+  rows: (Row & SortValues)[],
+  { sortKeys }: PageOrder,
+): Page<Row> {
+  const items = rows.slice(0, PAGE_SIZE);
+  const lastRow = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+  if (!lastRow) return { items, nextCursor: null };
+  const aliases = sortKeys.map((_key, index) => getSortAlias(index));
+  const lastSeen = Object.fromEntries(
+    aliases.map((alias) => [alias, lastRow[alias]]),
+  );
+  return { items, nextCursor: encodeCursor(lastSeen) };
+}
+
+/** Only the first page has a total, and a list of one page needs no count. */
+async function addTotal<Row>(
+  { items, nextCursor }: Page<Row>,
+  countAllRows: () => Promise<number>,
+): Promise<Page<Row>> {
+  const total = nextCursor ? await countAllRows() : items.length;
+  return { items, nextCursor, total };
+}
+
 /** Sorts `query` and reads one page of it by keyset, so pages stay stable while rows change. */
 export async function fetchPage<
   Schema,
@@ -58,60 +132,70 @@ export async function fetchPage<
 >(
   db: Database,
   query: SelectQueryBuilder<Schema, Table, Row>,
-  { cursor, sortKeys, direction = 'asc' }: PageOptions,
+  { cursor, ...order }: PageOrder & { cursor: string | undefined },
 ): Promise<Page<Row>> {
-  const keys = sortKeys.map(([column, type], index) => ({
-    alias: `sort${index}`,
-    expression: typeof column === 'string' ? sql.ref(column) : sql`${column}`,
-    type,
-  }));
+  const lastSeen =
+    cursor === undefined ? undefined : decodeSortValues(cursor, order);
+  const { rows } = await db.executeQuery(selectPage(query, order, lastSeen));
+  const page = toPage<Row>(rows, order);
+  return lastSeen ? page : addTotal(page, () => countRows(db, query));
+}
 
-  let pageQuery = query
-    .select(keys.map((key) => key.expression.as(key.alias)))
-    .$castTo<Row & Record<string, unknown>>();
-  for (const key of keys)
-    pageQuery = pageQuery.orderBy(key.expression, direction);
+export type PreparedPageQuery<Values, Row> = (
+  db: Database,
+  values: Values,
+  cursor?: string,
+) => Promise<Page<Row>>;
 
-  if (cursor !== undefined) {
-    const schema = z.object(
-      Object.fromEntries(keys.map((key) => [key.alias, KEY_SCHEMAS[key.type]])),
+/** `fetchPage` for a list that suits `prepareQuery`. */
+export function preparePageQuery<
+  Values extends object,
+  Table extends keyof DB,
+  Row,
+>(
+  buildQuery: (
+    db: Database,
+    placeholders: Placeholders<Values>,
+  ) => SelectQueryBuilder<DB, Table, Row>,
+  order: PageOrder,
+): PreparedPageQuery<Values, Row> {
+  const fetchFirstRows = prepareQuery<Values, Row & SortValues>(
+    (db, placeholders) => selectPage(buildQuery(db, placeholders), order),
+  );
+  const fetchNextRows = prepareQuery<Values & SortValues, Row & SortValues>(
+    (db, placeholders) =>
+      selectPage(buildQuery(db, placeholders), order, placeholders),
+  );
+  const fetchCount = prepareQuery((db, placeholders: Placeholders<Values>) =>
+    selectRowCount(buildQuery(db, placeholders)),
+  );
+
+  return async (db, values, cursor) => {
+    if (cursor === undefined) {
+      const page = toPage<Row>(await fetchFirstRows(db, values), order);
+      return addTotal(
+        page,
+        async () => getOnlyRow(await fetchCount(db, values)).rowCount,
+      );
+    }
+    const lastSeen = decodeSortValues(cursor, order);
+    return toPage<Row>(
+      await fetchNextRows(db, { ...values, ...lastSeen }),
+      order,
     );
-    const lastSeen = decodeCursor(cursor, schema);
-    const columns = sql.join(keys.map((key) => key.expression));
-    const values = sql.join(
-      keys.map((key) => sql`${lastSeen[key.alias]}::${sql.raw(key.type)}`),
-    );
-    pageQuery = pageQuery.where(
-      sql`(${columns})`,
-      direction === 'asc' ? '>' : '<',
-      sql`(${values})`,
-    );
-  }
-
-  const { rows } = await db.executeQuery(pageQuery.limit(PAGE_SIZE + 1));
-  const items = rows.slice(0, PAGE_SIZE);
-  const lastRow = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
-  const nextCursor = lastRow
-    ? encodeCursor(
-        Object.fromEntries(keys.map(({ alias }) => [alias, lastRow[alias]])),
-      )
-    : null;
-
-  if (cursor !== undefined) return { items, nextCursor };
-  return {
-    items,
-    nextCursor,
-    total: lastRow ? await countRows(db, query) : items.length,
   };
+}
+
+function selectRowCount(
+  query: Expression<unknown>,
+): RawBuilder<{ rowCount: number }> {
+  return sql`select count(*) as row_count from ${query} as matches`;
 }
 
 export async function countRows(
   db: Database,
   query: Expression<unknown>,
 ): Promise<number> {
-  const { rowCount } = await db
-    .selectFrom(sql`${query}`.as('matches'))
-    .select(sql<number>`count(*)`.as('rowCount'))
-    .executeTakeFirstOrThrow();
-  return rowCount;
+  const { rows } = await selectRowCount(query).execute(db);
+  return getOnlyRow(rows).rowCount;
 }

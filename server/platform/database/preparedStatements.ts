@@ -1,28 +1,17 @@
-import {
-  sql,
-  type PostgresCursor,
-  type PostgresPool,
-  type PostgresPoolClient,
-  type PostgresQueryResult,
+import type {
+  PostgresCursor,
+  PostgresPool,
+  PostgresPoolClient,
+  PostgresQueryResult,
 } from 'kysely';
 import type pg from 'pg';
 
-const MARKER = '/* prepared */';
-
-/**
- * Add this anywhere in a statement to prepare it once per connection, so that PostgreSQL
- * may reuse its plan. A reused plan assumes an average organisation, so it suits only
- * frequent statements that reach every row by key and whose text has few variants.
- */
-export const PREPARED = sql.raw(MARKER);
-
 const namesByText = new Map<string, string>();
 
-function getStatementName(text: string): string | undefined {
-  if (!text.includes(MARKER)) return undefined;
+/** From now on, each connection prepares this statement the first time that it runs it. */
+export function registerStatement(text: string): void {
   if (!namesByText.has(text))
     namesByText.set(text, `rotaloom_${namesByText.size}`);
-  return namesByText.get(text);
 }
 
 class PreparingClient implements PostgresPoolClient {
@@ -39,7 +28,7 @@ class PreparingClient implements PostgresPoolClient {
   ): unknown {
     const client: PostgresPoolClient = this.client;
     if (typeof query !== 'string') return client.query(query);
-    const name = getStatementName(query);
+    const name = namesByText.get(query);
     return name
       ? this.client.query({ name, text: query, values: [...values] })
       : client.query(query, values);

@@ -16,7 +16,7 @@ export function selectStoredMembers(
 ): SelectQueryBuilder<DB, 'members', StoredMember> {
   return selectMemberRows(context).select(
     sql<StoredMember['documents']>`(
-      select coalesce(json_agg(json_build_object('type_id', type_id, 'covered_until', covered_until)), '[]')
+      select coalesce(json_agg(json_build_object('typeId', type_id, 'coveredUntil', covered_until)), '[]')
       from documents
       where org_id = members.org_id and member_id = members.id and current_upload_id is not null
     )`.as('documents'),
