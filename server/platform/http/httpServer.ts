@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import {
   fastify,
@@ -16,8 +15,9 @@ import { dispatchRequest } from './dispatch';
 import { handleError, MAX_BODY_BYTES } from './errorHandler';
 import { buildOpenApiDocument } from './openApi';
 import { registerRequestRateLimit } from './requestRate';
-import { sendResponse } from './response';
+import { sendResponse, type HttpResponse } from './response';
 import type { Route } from './route';
+import { registerSecurityHeaders } from './securityHeaders';
 
 // Long enough for a 10 MB upload over a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
@@ -25,18 +25,7 @@ const REQUEST_TIMEOUT_MS = 10 * 60_000;
 const IDLE_SOCKET_TIMEOUT_MS = 150_000;
 
 async function registerPlugins(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        // Documents are fetched with the session header, then shown from blob URLs.
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        frameSrc: ['blob:'],
-        // It would break a server reached over plain HTTP.
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  registerSecurityHeaders(app);
   // Any origin is safe here: sessions are bearer tokens, which browsers never attach by themselves.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
@@ -60,6 +49,32 @@ function acceptEmptyJsonBody(app: FastifyInstance): void {
     { parseAs: 'string' },
     (request, body, done) => parseJson(request, body || '{}', done),
   );
+}
+
+function registerRoutes(
+  app: FastifyInstance,
+  services: Services,
+  routes: Route[],
+): void {
+  const pendingResponses = new Set<Promise<HttpResponse>>();
+  // Fastify waits only for open connections, but a handler outlives a client that disconnects.
+  app.addHook('onClose', () => Promise.allSettled(pendingResponses));
+
+  for (const route of routes) {
+    app.route({
+      method: route.endpoint.method,
+      url: route.endpoint.path,
+      handler: async (request, reply) => {
+        const response = dispatchRequest(services, route, request);
+        pendingResponses.add(response);
+        try {
+          return sendResponse(reply, await response);
+        } finally {
+          pendingResponses.delete(response);
+        }
+      },
+    });
+  }
 }
 
 export async function createHttpServer(
@@ -112,15 +127,7 @@ export async function createHttpServer(
     app.server.keepAliveTimeout = 1;
   });
 
-  for (const route of routes) {
-    app.route({
-      method: route.endpoint.method,
-      url: route.endpoint.path,
-      handler: async (request, reply) =>
-        sendResponse(reply, await dispatchRequest(services, route, request)),
-    });
-  }
-
+  registerRoutes(app, services, routes);
   const openApiDocument = buildOpenApiDocument(
     routes.map((route) => route.endpoint),
     services.settings.PUBLIC_URL,
