@@ -12,7 +12,7 @@ import { selectShiftSummaries } from '../booking/shiftSummaries';
 import { updateShifts } from '../shifts/updateShifts';
 
 // EXISTS would become a join that reads every shift when many locations are checked.
-const HAS_SHIFTS = sql<boolean>`((
+export const HAS_SHIFTS = sql<boolean>`((
   select id from shifts
   where org_id = locations.org_id and location_id = locations.id and not cancelled
   order by start limit 1

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { NewLocation } from '@rotaloom/core/contract/locations';
 import type { MemberContext } from '../../../platform/actions/context';
 import { createLocations, updateLocations } from '../../locations/actions';
-import { hasShifts } from '../../locations/timeZones';
+import { HAS_SHIFTS } from '../../locations/timeZones';
 import { describeDifferences, pickDifferences } from '../differences';
 import { describeAmbiguity, loadNameIndexes } from '../nameIndex';
 import { quoteText, toNameKey } from '../parsing/text';
@@ -17,7 +17,7 @@ async function loadLocationIdsWithShifts({
     .selectFrom('locations')
     .select('id')
     .where('orgId', '=', orgId)
-    .where(hasShifts)
+    .where(HAS_SHIFTS)
     .execute();
   return new Set(locations.map((location) => location.id));
 }
