@@ -8,12 +8,7 @@ let storageKey: string;
 let storageKeyCount = 0;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   storageKey = `queue-${++storageKeyCount}`;
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
 
 async function startQueue(

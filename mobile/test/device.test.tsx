@@ -32,7 +32,6 @@ import { createSampleApi } from './sampleData';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://rota.example.com';
 
-jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 
 async function openSignedIn(path: string, auth = new FakeAuthClient()) {

@@ -27,8 +27,6 @@ import {
 
 // The cases come from the registry and the source tree, so a new screen or sheet cannot be left out.
 
-jest.useFakeTimers();
-
 const COMPONENTS_DIRECTORY = join(__dirname, '../components');
 
 const location = createSample(locationEndpoints.get);

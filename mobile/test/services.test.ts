@@ -50,14 +50,6 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 describe('HTTP client', () => {
   const input = { params: { id: 'a' } };
   const file = {

@@ -22,9 +22,6 @@ import {
   TEST_SESSION,
 } from './renderScreen';
 
-// The tab navigator updates its state from a timer, which must fire inside `act`.
-jest.useFakeTimers();
-
 const membership = createMembership({ role: 'worker' });
 const notification: Notification = {
   id: 'n1',
