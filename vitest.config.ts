@@ -14,6 +14,7 @@ export default defineConfig({
           name: `core ${timeZone}`,
           include: ['core/**/*.test.ts'],
           env: { TZ: timeZone },
+          isolate: false,
           testTimeout: 60_000,
         },
       })),
@@ -23,6 +24,9 @@ export default defineConfig({
           include: ['{server,dev,test,bench}/**/*.test.ts'],
           exclude: ['**/node_modules/**', 'dev/mobile/**'],
           env: { TZ: 'America/Los_Angeles' },
+          // Files share a worker's imported modules. Each still has its own server and database.
+          isolate: false,
+          restoreMocks: true,
           execArgv: ['--import', './dev/registerThreadLoader.js'],
           testTimeout: 60_000,
           hookTimeout: 60_000,

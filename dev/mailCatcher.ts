@@ -4,11 +4,17 @@ import type { MailMessage } from '@rotaloom/server/platform/mail/mailer';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+function createSmtpError(responseCode: number, message: string): Error {
+  return Object.assign(new Error(message), { responseCode });
+}
+
 /** A real SMTP server on loopback that keeps what it receives. */
 export class MailCatcher extends EventEmitter<{ message: [MailMessage] }> {
   readonly messages: MailMessage[] = [];
   /** Recipients to reject, each with its SMTP status. */
   readonly rejections = new Map<string, number>();
+  /** While false, every connection and message gets status 421. The port stays bound. */
+  isAvailable = true;
   private server: SMTPServer | undefined;
   private port = 0;
 
@@ -22,13 +28,11 @@ export class MailCatcher extends EventEmitter<{ message: [MailMessage] }> {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
+      onConnect: (_session, done) => done(this.getOutageError()),
+      onMailFrom: (_address, _session, done) => done(this.getOutageError()),
       onRcptTo: ({ address }, _session, done) => {
-        const responseCode = this.rejections.get(address);
-        done(
-          responseCode
-            ? Object.assign(new Error('Recipient rejected'), { responseCode })
-            : null,
-        );
+        const status = this.rejections.get(address);
+        done(status ? createSmtpError(status, 'Recipient rejected') : null);
       },
       onData: (stream, { envelope }, done) => {
         simpleParser(stream).then(({ subject = '', text = '', html }) => {
@@ -65,6 +69,12 @@ export class MailCatcher extends EventEmitter<{ message: [MailMessage] }> {
     return this.listMessagesTo(recipient)
       .flatMap((message) => /^\d{8}$/m.exec(message.text) ?? [])
       .at(-1);
+  }
+
+  private getOutageError(): Error | null {
+    return this.isAvailable
+      ? null
+      : createSmtpError(421, 'Service unavailable');
   }
 
   private storeMessage(message: MailMessage): void {

@@ -48,6 +48,7 @@ async function expectIneligibleOnAssign(page: Page) {
   );
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('tab', { name: 'Assign' }).click();
+  await expect(sheet.getByText('Ada Admin')).toBeVisible();
   await sheet.getByLabel('Search people').fill('Wen');
   await expect(sheet.getByText('Ada Admin')).toBeHidden();
   await expect(sheet.getByText('Not eligible')).toBeVisible();

@@ -27,14 +27,14 @@ async function openDisconnectableOffer(page: Page, server: BuiltServer) {
   const connection = await controlConnection(page);
   const scenario = await openOffer(page, server);
   await expect(getVisibleText(page, 'Offered')).toBeVisible();
+  await expect
+    .poll(() => readStorage(page, 'cache'))
+    .toContain(scenario.offer.id);
   return { ...connection, ...scenario };
 }
 
 async function acceptOffline(page: Page, server: BuiltServer) {
   const scenario = await openDisconnectableOffer(page, server);
-  await expect
-    .poll(() => readStorage(page, 'cache'))
-    .toContain(scenario.offer.id);
   scenario.disconnect();
   await page.getByRole('button', { name: /^Accept/ }).click();
   await expect(getVisibleText(page, 'Accept pending')).toBeVisible();

@@ -146,8 +146,10 @@ describe('codes', () => {
   });
 
   test('a mail outage gives 503', async () => {
-    await server.mail.stop();
-    onTestFinished(() => server.mail.start());
+    server.mail.isAvailable = false;
+    onTestFinished(() => {
+      server.mail.isAvailable = true;
+    });
     expect(await requestCode(generateEmail())).toMatchObject({
       status: 503,
       body: { code: 'mail_unavailable' },

@@ -45,10 +45,10 @@ test('publishing three shifts sends a worker one mail, which links to the rota',
 test('a publish during a mail outage succeeds, and its mail arrives once afterwards', async () => {
   const shift = await createShift(agency);
   await assignMember(agency, shift, worker);
-  await server.mail.stop();
+  server.mail.isAvailable = false;
   expect((await publishRota(agency, shift.rotaId)).status).toBe('published');
   expect(await deliverMail()).toHaveLength(0);
-  await server.mail.start();
+  server.mail.isAvailable = true;
   await deliverMail();
   expect(await deliverMail()).toHaveLength(1);
 });
