@@ -26,6 +26,16 @@ const SHEETS = [
   { path: 'settings/organisation', trigger: 'Time zone' },
 ];
 
+/** A picker above a sheet, and a confirmation above a sheet. */
+const STACKED_SHEETS = [
+  { path: 'locations', trigger: 'Add location', innerTrigger: /^Time zone/ },
+  {
+    path: 'compliance-types',
+    trigger: /^Food hygiene/,
+    innerTrigger: /^Delete/,
+  },
+];
+
 async function waitUntilLoaded(page: Page): Promise<void> {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(
@@ -46,15 +56,11 @@ async function showScreen(page: Page, path: string): Promise<void> {
   ).toHaveCount(0);
 }
 
-async function listSeriousViolations(
-  page: Page,
-  selector = 'html',
-): Promise<string[]> {
+async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     // The default mode opens a second page for each scan, to support frames. The app has none.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    .include(selector)
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -101,10 +107,25 @@ for (const display of DISPLAYS) {
         await expect(page.getByRole('dialog')).toBeVisible();
         await waitUntilLoaded(page);
         expect
-          .soft(
-            await listSeriousViolations(page, '[role=dialog]'),
-            `/app/${path}`,
-          )
+          .soft(await listSeriousViolations(page), `/app/${path}`)
+          .toEqual([]);
+      }
+    });
+
+    test('finds nothing serious in stacked sheets', async ({ page, demo }) => {
+      await openApp(page, await demo.signIn('admin'));
+      await waitUntilLoaded(page);
+      for (const { path, trigger, innerTrigger } of STACKED_SHEETS) {
+        await showScreen(page, path);
+        await page.getByRole('button', { name: trigger }).first().click();
+        await page
+          .getByRole('dialog')
+          .getByRole('button', { name: innerTrigger })
+          .click();
+        await expect(page.locator('[aria-modal][aria-hidden]')).toHaveCount(1);
+        await expect(page.getByRole('dialog')).toBeVisible();
+        expect
+          .soft(await listSeriousViolations(page), `/app/${path}`)
           .toEqual([]);
       }
     });
