@@ -1,18 +1,7 @@
-import { PayCodesScreen } from '@/app/forms/pay-codes';
-import { RepriceScreen } from '@/app/forms/reprice';
-import { ClientScreen, ClientsScreen } from '@/app/pages/clients';
 import { MyPayScreen } from '@/app/pages/my-pay';
-import { ReportsScreen } from '@/app/pages/reports';
-import {
-  ChargeRunScreen,
-  ChargeRunsScreen,
-  PayRunScreen,
-  PayRunsScreen,
-} from '@/app/pages/runs';
 import { TimesheetScreen } from '@/app/pages/timesheet';
-import { TimesheetsScreen } from '@/app/pages/timesheets';
-import { UpliftsScreen } from '@/app/pages/uplifts';
 import type { Area } from '../area';
+import { getOfficeScreen } from '../getOfficeScreen';
 
 export type PayRoutes = {
   MyPay: undefined;
@@ -39,7 +28,7 @@ export const payArea: Area<PayRoutes> = {
       access: 'member',
     },
     Timesheets: {
-      component: TimesheetsScreen,
+      component: getOfficeScreen('TimesheetsScreen'),
       path: 'timesheets',
       title: 'Timesheets',
       access: 'manager',
@@ -51,61 +40,61 @@ export const payArea: Area<PayRoutes> = {
       access: 'member',
     },
     PayRuns: {
-      component: PayRunsScreen,
+      component: getOfficeScreen('PayRunsScreen'),
       path: 'pay-runs',
       title: 'Pay runs',
       access: 'admin',
     },
     PayRun: {
-      component: PayRunScreen,
+      component: getOfficeScreen('PayRunScreen'),
       path: 'pay-runs/:runId',
       title: 'Pay run',
       access: 'admin',
     },
     ChargeRuns: {
-      component: ChargeRunsScreen,
+      component: getOfficeScreen('ChargeRunsScreen'),
       path: 'charges',
       title: 'Client charges',
       access: 'admin',
     },
     ChargeRun: {
-      component: ChargeRunScreen,
+      component: getOfficeScreen('ChargeRunScreen'),
       path: 'charges/:runId',
       title: 'Charge run',
       access: 'admin',
     },
     Reports: {
-      component: ReportsScreen,
+      component: getOfficeScreen('ReportsScreen'),
       path: 'reports',
       title: 'Reports',
       access: 'manager',
     },
     Clients: {
-      component: ClientsScreen,
+      component: getOfficeScreen('ClientsScreen'),
       path: 'clients',
       title: 'Clients',
       access: 'admin',
     },
     Client: {
-      component: ClientScreen,
+      component: getOfficeScreen('ClientScreen'),
       path: 'clients/:clientId',
       title: 'Client',
       access: 'admin',
     },
     Uplifts: {
-      component: UpliftsScreen,
+      component: getOfficeScreen('UpliftsScreen'),
       path: 'uplifts',
       title: 'Uplifts',
       access: 'admin',
     },
     Reprice: {
-      component: RepriceScreen,
+      component: getOfficeScreen('RepriceScreen'),
       path: 'reprice',
       title: 'Reprice shifts',
       access: 'admin',
     },
     PayCodes: {
-      component: PayCodesScreen,
+      component: getOfficeScreen('PayCodesScreen'),
       path: 'pay-codes',
       title: 'Pay codes',
       access: 'admin',

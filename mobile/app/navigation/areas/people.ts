@@ -1,14 +1,7 @@
-import { CloseOrganisationScreen } from '@/app/forms/close-organisation';
-import { InvitePersonScreen } from '@/app/forms/invite-person';
-import { OrganisationSettingsScreen } from '@/app/forms/organisation-settings';
 import { ProfileScreen } from '@/app/forms/profile';
 import { DeleteAccountScreen } from '@/app/pages/delete-account';
-import { JobsScreen } from '@/app/pages/jobs';
-import { LocationsScreen } from '@/app/pages/locations';
-import { PersonDetailScreen } from '@/app/pages/person-detail';
-import { SetupScreen } from '@/app/pages/setup';
-import { PeopleScreen } from '@/app/tabs/people';
 import type { Area } from '../area';
+import { getOfficeScreen } from '../getOfficeScreen';
 
 export type PeopleRoutes = {
   /** `memberId` is the person shown beside the list in a wide window. */
@@ -25,28 +18,28 @@ export type PeopleRoutes = {
 };
 
 export const peopleArea: Area<PeopleRoutes> = {
-  tabs: { People: { component: PeopleScreen } },
+  tabs: { People: { component: getOfficeScreen('PeopleScreen') } },
   pages: {
     PersonDetail: {
-      component: PersonDetailScreen,
+      component: getOfficeScreen('PersonDetailScreen'),
       path: 'people/:memberId',
       title: 'Person',
       access: 'manager',
     },
     InvitePerson: {
-      component: InvitePersonScreen,
+      component: getOfficeScreen('InvitePersonScreen'),
       path: 'invite',
       title: 'Invite',
       access: 'admin',
     },
     Locations: {
-      component: LocationsScreen,
+      component: getOfficeScreen('LocationsScreen'),
       path: 'locations',
       title: 'Locations',
       access: 'admin',
     },
     Jobs: {
-      component: JobsScreen,
+      component: getOfficeScreen('JobsScreen'),
       path: 'jobs',
       title: 'Job structure',
       access: 'admin',
@@ -58,19 +51,19 @@ export const peopleArea: Area<PeopleRoutes> = {
       access: 'member',
     },
     Setup: {
-      component: SetupScreen,
+      component: getOfficeScreen('SetupScreen'),
       path: 'setup',
       title: 'Setup',
       access: 'admin',
     },
     OrganisationSettings: {
-      component: OrganisationSettingsScreen,
+      component: getOfficeScreen('OrganisationSettingsScreen'),
       path: 'settings/organisation',
       title: 'Organisation settings',
       access: 'admin',
     },
     CloseOrganisation: {
-      component: CloseOrganisationScreen,
+      component: getOfficeScreen('CloseOrganisationScreen'),
       path: 'settings/close-organisation',
       title: 'Close organisation',
       access: 'admin',

@@ -1,7 +1,5 @@
-import { TemplateDetailScreen } from '@/app/pages/template-detail';
-import { TemplatesScreen } from '@/app/pages/templates';
-import { RotaScreen } from '@/app/tabs/rota';
 import type { Area } from '../area';
+import { getOfficeScreen } from '../getOfficeScreen';
 import type { Destination } from '../routes';
 
 export type SchedulingRoutes = {
@@ -16,16 +14,16 @@ function toShiftDetail(shiftId: string): Destination {
 }
 
 export const schedulingArea: Area<SchedulingRoutes> = {
-  tabs: { Rota: { component: RotaScreen } },
+  tabs: { Rota: { component: getOfficeScreen('RotaScreen') } },
   pages: {
     Templates: {
-      component: TemplatesScreen,
+      component: getOfficeScreen('TemplatesScreen'),
       path: 'templates',
       title: 'Templates',
       access: 'manager',
     },
     TemplateDetail: {
-      component: TemplateDetailScreen,
+      component: getOfficeScreen('TemplateDetailScreen'),
       path: 'templates/:templateId',
       title: 'Template',
       access: 'manager',

@@ -1,9 +1,8 @@
 import type { ImportKind } from '@rotaloom/core/contract/imports';
-import { ImportScreen } from '@/app/forms/import';
 import { CalendarFeedScreen } from '@/app/pages/calendar-feed';
-import { ExportScreen } from '@/app/pages/export';
 import { PersonalDataScreen } from '@/app/pages/personal-data';
 import type { Area } from '../area';
+import { getOfficeScreen } from '../getOfficeScreen';
 
 export type TransferRoutes = {
   Import: { kind?: ImportKind } | undefined;
@@ -15,13 +14,13 @@ export type TransferRoutes = {
 export const transferArea: Area<TransferRoutes> = {
   pages: {
     Import: {
-      component: ImportScreen,
+      component: getOfficeScreen('ImportScreen'),
       path: 'import',
       title: 'Import',
       access: 'admin',
     },
     Export: {
-      component: ExportScreen,
+      component: getOfficeScreen('ExportScreen'),
       path: 'export',
       title: 'Export',
       access: 'manager',

@@ -1,0 +1,26 @@
+// The screens that only Managers and Admins open. Register them through `getOfficeScreen`.
+export { CloseOrganisationScreen } from '@/app/forms/close-organisation';
+export { ImportScreen } from '@/app/forms/import';
+export { InvitePersonScreen } from '@/app/forms/invite-person';
+export { OrganisationSettingsScreen } from '@/app/forms/organisation-settings';
+export { PayCodesScreen } from '@/app/forms/pay-codes';
+export { RepriceScreen } from '@/app/forms/reprice';
+export { ClientScreen, ClientsScreen } from '@/app/pages/clients';
+export { ExportScreen } from '@/app/pages/export';
+export { JobsScreen } from '@/app/pages/jobs';
+export { LocationsScreen } from '@/app/pages/locations';
+export { PersonDetailScreen } from '@/app/pages/person-detail';
+export { ReportsScreen } from '@/app/pages/reports';
+export {
+  ChargeRunScreen,
+  ChargeRunsScreen,
+  PayRunScreen,
+  PayRunsScreen,
+} from '@/app/pages/runs';
+export { SetupScreen } from '@/app/pages/setup';
+export { TemplateDetailScreen } from '@/app/pages/template-detail';
+export { TemplatesScreen } from '@/app/pages/templates';
+export { TimesheetsScreen } from '@/app/pages/timesheets';
+export { UpliftsScreen } from '@/app/pages/uplifts';
+export { PeopleScreen } from '@/app/tabs/people';
+export { RotaScreen } from '@/app/tabs/rota';
