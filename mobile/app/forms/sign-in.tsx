@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Checkbox, Notice, Text } from '@/components/common';
+import { InputScrollView } from '@/components/common/InputScrollView';
 import { Logo } from '@/components/shell/Logo';
 import { CodeForm } from '@/components/signIn/CodeForm';
 import { EmailForm } from '@/components/signIn/EmailForm';
@@ -18,9 +19,8 @@ export function SignInScreen(): ReactNode {
 
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
-      <ScrollView
+      <InputScrollView
         role="main"
-        keyboardShouldPersistTaps="handled"
         style={{ marginTop: insets.top, marginBottom: insets.bottom }}
         contentContainerClassName="grow items-center justify-center p-6"
       >
@@ -68,7 +68,7 @@ export function SignInScreen(): ReactNode {
             </EmailForm>
           )}
         </View>
-      </ScrollView>
+      </InputScrollView>
     </KeyboardAvoidingView>
   );
 }

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Pill, Screen } from '@/components/common';
+import { PillTabs, Screen } from '@/components/common';
 import { DocumentApprovals } from '@/components/documents/DocumentApprovals';
 import { ClaimApprovals } from '@/components/openShifts/ClaimApprovals';
 import { SwapApprovals } from '@/components/swaps/SwapApprovals';
@@ -39,19 +38,16 @@ export function ApprovalsScreen(): ReactNode {
       width="full"
       scroll={false}
       toolbar={
-        // These wrap instead of scrolling, so that no waiting count is off screen on a phone.
-        <View role="tablist" className="flex-row flex-wrap gap-x-2">
-          {TABS.map(({ value, label }) => (
-            <Pill
-              key={value}
-              role="tab"
-              label={label}
-              count={counts?.[value]}
-              selected={value === activeTab.value}
-              onPress={() => setParams<'Approvals'>({ tab: value })}
-            />
-          ))}
-        </View>
+        <PillTabs
+          wrap
+          options={TABS.map(({ value, label }) => ({
+            value,
+            label,
+            count: counts?.[value],
+          }))}
+          value={activeTab.value}
+          onChange={(tab) => setParams<'Approvals'>({ tab })}
+        />
       }
     >
       <activeTab.List />

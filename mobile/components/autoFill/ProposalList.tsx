@@ -10,6 +10,7 @@ import {
   PagedList,
   SearchBox,
   Text,
+  TrailingRow,
 } from '@/components/common';
 import {
   useApiMutation,
@@ -37,37 +38,43 @@ function ProposalRow({
       className="flex-row items-center gap-3 border-b border-border py-2"
     >
       <Avatar name={displayName} />
-      <View className="flex-1 wide:flex-row wide:items-center wide:gap-3">
-        <Text
-          variant="label"
-          color={dropped ? 'muted' : 'foreground'}
-          className={joinClasses('wide:w-56', dropped && 'line-through')}
-        >
-          {displayName}
-        </Text>
-        <Text
-          variant={detailVariant}
-          color="muted"
-          className="wide:flex-1"
-        >{`${formatTimeRange(proposal, timeZone)} · ${proposal.jobName}`}</Text>
-        <Text variant={detailVariant} color="muted" className="wide:w-56">
-          {proposal.locationName}
-        </Text>
-      </View>
-      <Button
-        label={actionLabel}
-        accessibilityLabel={`${actionLabel} ${displayName}, ${formatInterval(proposal, timeZone)}`}
-        variant={dropped ? 'tinted' : 'secondary'}
-        size="small"
-        className="wide:w-24"
-        disabled={update.isPending}
-        onPress={() =>
-          update.mutate({
-            params: { id: runId },
-            body: { shiftId, memberId, dropped: !dropped },
-          })
+      <TrailingRow
+        className="flex-1"
+        trailing={
+          <Button
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel} ${displayName}, ${formatInterval(proposal, timeZone)}`}
+            variant={dropped ? 'tinted' : 'secondary'}
+            size="small"
+            className="wide:w-24"
+            disabled={update.isPending}
+            onPress={() =>
+              update.mutate({
+                params: { id: runId },
+                body: { shiftId, memberId, dropped: !dropped },
+              })
+            }
+          />
         }
-      />
+      >
+        <View className="wide:flex-row wide:items-center wide:gap-3">
+          <Text
+            variant="label"
+            color={dropped ? 'muted' : 'foreground'}
+            className={joinClasses('wide:w-56', dropped && 'line-through')}
+          >
+            {displayName}
+          </Text>
+          <Text
+            variant={detailVariant}
+            color="muted"
+            className="wide:flex-1"
+          >{`${formatTimeRange(proposal, timeZone)} · ${proposal.jobName}`}</Text>
+          <Text variant={detailVariant} color="muted" className="wide:w-56">
+            {proposal.locationName}
+          </Text>
+        </View>
+      </TrailingRow>
     </View>
   );
 }

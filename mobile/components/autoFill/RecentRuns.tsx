@@ -41,7 +41,7 @@ export function RecentRuns({ weekStart }: { weekStart: PlainDate }): ReactNode {
             key={id}
             title={describeCount(locationIds.length, 'location')}
             subtitle={formatDateTime(createdAt, timeZone)}
-            trailing={<Badge {...STATUS_BADGES[status]} />}
+            value={<Badge {...STATUS_BADGES[status]} />}
             onPress={() => navigate('AutoFillRun', { autoFillId: id })}
           />
         ))}

@@ -36,7 +36,7 @@ export function AvailabilityEditor({ member }: { member: Member }): ReactNode {
               subtitle={
                 mode === 'partial' ? describePeriods(periods) : undefined
               }
-              trailing={<Badge {...MODE_BADGES[mode]} />}
+              value={<Badge {...MODE_BADGES[mode]} />}
               onPress={() => setEditedWeekday(weekday)}
             />
           );

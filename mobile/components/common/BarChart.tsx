@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONE_CLASSES, type Tone } from '@/theme/tones';
 import { joinClasses } from '@/utils/classNames';
-import { Text } from './Text';
+import { ValueRow } from './DetailRow';
 
 interface Bar {
   label: string;
@@ -27,12 +27,7 @@ export function BarChart({
     <View className="gap-3">
       {bars.map(({ label, value, valueLabel, tone = 'info' }, index) => (
         <View key={index} accessible className="gap-1">
-          <View className="flex-row justify-between gap-3">
-            <Text color="muted" className="shrink">
-              {label}
-            </Text>
-            <Text variant="label">{valueLabel}</Text>
-          </View>
+          <ValueRow label={label} value={valueLabel} />
           <View className="h-3 overflow-hidden rounded bg-inset">
             <View
               className={joinClasses(

@@ -28,6 +28,8 @@ const VARIANTS = {
   { background: string; text: TextColor; icon: ColorToken }
 >;
 
+const MAX_ICON_SCALE = 1.4;
+
 export interface Action {
   label: string;
   onPress: () => void;
@@ -58,6 +60,8 @@ export function Button({
   const { colors } = useTheme();
   const style = VARIANTS[variant];
   const isSmall = size === 'small';
+  const iconSize =
+    (isSmall ? 16 : 18) * Math.min(useFontScale(), MAX_ICON_SCALE);
   return (
     <Touchable
       onPress={() => onPress()}
@@ -80,7 +84,7 @@ export function Button({
         />
       )}
       {!loading && icon && (
-        <Icon name={icon} size={isSmall ? 16 : 18} color={style.icon} />
+        <Icon name={icon} size={iconSize} color={style.icon} />
       )}
       <Text
         variant={isSmall ? 'label' : 'title'}

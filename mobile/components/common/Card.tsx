@@ -5,6 +5,7 @@ import { joinClasses } from '@/utils/classNames';
 import { Badge, type BadgeProps } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { TrailingRow } from './TrailingRow';
 
 export interface CardProps extends PropsWithChildren {
   /** The colour of the left edge. Without it the card has none. */
@@ -15,7 +16,7 @@ export interface CardProps extends PropsWithChildren {
   badge?: BadgeProps;
   /** Shown to the left of the title and children, such as an avatar. */
   leading?: ReactNode;
-  /** Shown to the right of the title. */
+  /** Shown after the title when there is no `badge`. */
   trailing?: ReactNode;
   /** Controls go here, outside the area that `onPress` makes a button. */
   actions?: ReactNode;
@@ -32,7 +33,7 @@ export function CardTitle({
   titleNote,
 }: Pick<CardProps, 'title' | 'titleNote'>): ReactNode {
   return (
-    <Text variant="title" className="flex-1">
+    <Text variant="title">
       {titleNote ? `${title} ` : title}
       {titleNote ? (
         <Text variant="caption" color="muted">
@@ -67,15 +68,12 @@ export function Card({
       {leading}
       <View className={joinClasses('flex-1 gap-1.5', !leading && 'self-start')}>
         {title !== undefined && (
-          <View className="flex-row items-start gap-2">
+          <TrailingRow
+            alignTop
+            trailing={badge ? <Badge {...badge} /> : trailing}
+          >
             <CardTitle title={title} titleNote={titleNote} />
-            {badge && (
-              <View className="max-w-[55%]">
-                <Badge {...badge} />
-              </View>
-            )}
-            {trailing}
-          </View>
+          </TrailingRow>
         )}
         {children}
       </View>

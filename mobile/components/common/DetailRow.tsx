@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale, useIsLargeText } from '@/hooks/useFontScale';
 import type { Tone } from '@/theme/tones';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { TrailingRow } from './TrailingRow';
 
 interface DetailRowProps {
   icon: IconName;
@@ -37,22 +38,26 @@ interface ValueRowProps {
 }
 
 export function ValueRow({ label, value, strong }: ValueRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row justify-between gap-4">
+    <TrailingRow
+      alignTop
+      trailing={
+        <Text
+          variant={strong ? 'title' : 'label'}
+          className={isLargeText ? undefined : 'text-right'}
+        >
+          {value}
+        </Text>
+      }
+    >
       <Text
         variant={strong ? 'title' : 'body'}
         color={strong ? 'foreground' : 'muted'}
-        className="shrink"
       >
         {label}
       </Text>
-      <Text
-        variant={strong ? 'title' : 'label'}
-        className="max-w-[65%] text-right"
-      >
-        {value}
-      </Text>
-    </View>
+    </TrailingRow>
   );
 }
 

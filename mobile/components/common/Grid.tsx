@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFontScale } from '@/hooks/useFontScale';
+import { joinClasses } from '@/utils/classNames';
 
 /** Lays its children out in equal columns, 12 points apart. Large text gets fewer columns. */
 export function Grid({
@@ -16,7 +17,10 @@ export function Grid({
         children,
         (child) =>
           child && (
-            <View className="p-1.5" style={{ width: `${widthPercent}%` }}>
+            <View
+              className={joinClasses('p-1.5', columnCount < columns && 'grow')}
+              style={{ width: `${widthPercent}%` }}
+            >
               {child}
             </View>
           ),

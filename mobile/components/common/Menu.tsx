@@ -4,6 +4,7 @@ import type { Tone } from '@/theme/tones';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { TrailingRow } from './TrailingRow';
 
 /** A rounded group of rows with hairlines between them. */
 export function MenuGroup({
@@ -43,7 +44,9 @@ interface MenuRowProps {
   tone?: Tone;
   /** Replaces the icon, for example with an avatar. */
   leading?: ReactNode;
-  /** A badge or value. It can be a control only when the row has no `onPress`. */
+  /** A badge or an amount, which moves below the title for large text. */
+  value?: ReactNode;
+  /** Stays at the right. It can be a control only when the row has no `onPress`. */
   trailing?: ReactNode;
   /** Shows what `onPress` does, for a row that does not open a screen. */
   actionIcon?: IconName;
@@ -56,6 +59,7 @@ export function MenuRow({
   icon,
   tone = 'info',
   leading,
+  value,
   trailing,
   actionIcon = 'chevron-right',
   onPress,
@@ -69,7 +73,7 @@ export function MenuRow({
           <Icon name={icon} color={`${tone}-text`} />
         </View>
       )}
-      <View className="flex-1">
+      <TrailingRow className="flex-1" trailing={value}>
         <Text variant="title" weight="medium">
           {title}
         </Text>
@@ -78,7 +82,7 @@ export function MenuRow({
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </TrailingRow>
       {trailing}
       {onPress && <Icon name={actionIcon} color="muted" />}
     </>

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '@/hooks/useFontScale';
 import { TONE_CLASSES, type Tone } from '@/theme/tones';
 import { joinClasses } from '@/utils/classNames';
 import { Icon, type IconName } from './Icon';
@@ -29,6 +30,7 @@ export function Notice({
   icon = TONE_ICONS[tone],
   children,
 }: NoticeProps): ReactNode {
+  const iconSize = 16 * useFontScale();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -39,7 +41,7 @@ export function Notice({
     >
       <View className="flex-row gap-2">
         <View className="pt-0.5">
-          <Icon name={icon} size={16} color={`${tone}-text`} />
+          <Icon name={icon} size={iconSize} color={`${tone}-text`} />
         </View>
         <View className="flex-1">
           {title ? (

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { joinClasses } from '@/utils/classNames';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -84,27 +85,33 @@ interface PillTabsProps<Value> {
   options: readonly PillOption<Value>[];
   value: Value;
   onChange: (value: NoInfer<Value>) => void;
+  /** Wraps instead of scrolling, so that no count is off screen. Ignored for large text. */
+  wrap?: boolean;
 }
 
 export function PillTabs<Value extends string | number>({
   options,
   value,
   onChange,
+  wrap,
 }: PillTabsProps<Value>): ReactNode {
-  return (
-    <PillRow>
-      <View role="tablist" className="flex-row gap-2">
-        {options.map((option) => (
-          <Pill
-            key={option.value}
-            role="tab"
-            label={option.label}
-            count={option.count}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
-    </PillRow>
+  const isWrapped = !useIsLargeText() && wrap;
+  const tabs = (
+    <View
+      role="tablist"
+      className={joinClasses('flex-row gap-x-2', isWrapped && 'flex-wrap')}
+    >
+      {options.map((option) => (
+        <Pill
+          key={option.value}
+          role="tab"
+          label={option.label}
+          count={option.count}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
   );
+  return isWrapped ? tabs : <PillRow>{tabs}</PillRow>;
 }

@@ -18,7 +18,7 @@ export function RowCard(props: RowCardProps): ReactNode {
   return (
     <Card {...cardProps}>
       <View className="flex-row items-center gap-4">
-        <View className="w-1/5 flex-row">
+        <View className="w-1/5">
           <CardTitle title={title} titleNote={titleNote} />
         </View>
         {Children.map(children, (child) => (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenKindContext } from '@/contexts/ScreenKindContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { joinClasses } from '@/utils/classNames';
 import { WIDTH_CLASSES, type ContentWidth } from './contentLayout';
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ export function ScreenHeader({
   const kind = use(ScreenKindContext);
   const insets = useSafeAreaInsets();
   const { goBack } = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const isRoot = kind === 'root';
   const rootVariant = onTitlePress ? 'figure' : 'display';
   const heading = (
@@ -40,7 +42,7 @@ export function ScreenHeader({
       variant={isRoot ? rootVariant : 'header'}
       role="heading"
       aria-level={1}
-      numberOfLines={onTitlePress ? 1 : 2}
+      numberOfLines={onTitlePress ? 1 : 3}
       className="shrink"
     >
       {title}
@@ -63,7 +65,12 @@ export function ScreenHeader({
           <IconButton icon="arrow-left" label="Back" filled onPress={goBack} />
         )}
         {leading}
-        <View className="min-h-12 min-w-28 flex-1 justify-center">
+        <View
+          className={joinClasses(
+            'min-h-12 flex-1 justify-center',
+            isLargeText && !isRoot ? 'min-w-44' : 'min-w-28',
+          )}
+        >
           {onTitlePress ? (
             <Touchable
               onPress={() => onTitlePress()}
@@ -80,6 +87,7 @@ export function ScreenHeader({
               variant={isRoot ? 'lead' : 'body'}
               color="muted"
               numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
             >
               {subtitle}
             </Text>

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { MAX_FONT_SCALE } from '@/hooks/useFontScale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -43,6 +44,7 @@ export function SearchBox({
       <TextInput
         role="searchbox"
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder={label}
         placeholderTextColor={colors['muted-inset']}
         value={draft.text}

@@ -45,4 +45,5 @@ export { Text } from './Text';
 export { Tile } from './Tile';
 export { Checkbox, Switch } from './Toggles';
 export { Touchable } from './Touchable';
+export { TrailingRow } from './TrailingRow';
 export { WeekSwitcher } from './WeekSwitcher';

@@ -6,19 +6,19 @@ import type { DocumentSummary } from '@rotaloom/core/contract/documents';
 import { isUploadDue } from '@rotaloom/core/rules/documents';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import {
   Card,
   DetailRow,
   PagedList,
   Text,
+  TrailingRow,
   type EmptyStateProps,
 } from '@/components/common';
 import {
   describeCoverage,
   getDocumentBadge,
 } from '@/components/documents/documentText';
-import { useMembership, usePagedQuery } from '@/hooks';
+import { useDefaultSelection, useMembership, usePagedQuery } from '@/hooks';
 import { RemindAllButton } from './RemindAllButton';
 
 interface ComplianceDocumentListProps {
@@ -49,6 +49,7 @@ export function ComplianceDocumentList({
   const documents = usePagedQuery(complianceEndpoints.listDocuments, {
     query: filter,
   });
+  useDefaultSelection(selectedId, documents.items[0]?.id, onSelect);
 
   function renderDocument(document: DocumentSummary): ReactNode {
     const badge = getDocumentBadge(document, timeZone);
@@ -77,19 +78,18 @@ export function ComplianceDocumentList({
         <>
           {header}
           {documents.total ? (
-            <View className="min-h-11 flex-row items-center gap-3">
-              <Text
-                variant="section"
-                role="heading"
-                aria-level={2}
-                className="flex-1"
-              >
+            <TrailingRow
+              className="min-h-11"
+              trailing={
+                documents.items.some(isUploadDue) && (
+                  <RemindAllButton filter={filter} />
+                )
+              }
+            >
+              <Text variant="section" role="heading" aria-level={2}>
                 {describeCount(documents.total, 'document')}
               </Text>
-              {documents.items.some(isUploadDue) && (
-                <RemindAllButton filter={filter} />
-              )}
-            </View>
+            </TrailingRow>
           ) : null}
         </>
       }

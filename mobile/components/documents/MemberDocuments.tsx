@@ -51,7 +51,7 @@ export function MemberDocuments({ memberId }: { memberId: string }): ReactNode {
         subtitle={[describeCoverage(document, timeZone), fileNote]
           .filter(Boolean)
           .join(' · ')}
-        trailing={<Badge {...getDocumentBadge(document, timeZone)} />}
+        value={<Badge {...getDocumentBadge(document, timeZone)} />}
         onPress={() => navigate('DocumentDetail', { documentId: document.id })}
       />
     );

@@ -31,10 +31,11 @@ function JobRate({ job, tree }: JobProps): ReactNode {
   const isInherited = rateSource?.id !== job.id;
   const upcoming = getUpcomingRate(tree, job.id, getToday(timeZone));
   return (
-    <View className="gap-0.5 wide:items-end">
+    <View className="gap-0.5 wide:max-w-[55%] wide:items-end">
       <Text
         color={isInherited ? 'muted' : 'foreground'}
         weight={isInherited ? 'regular' : 'semibold'}
+        className="wide:text-right"
       >
         {formatRate(rate, unit, currency)}
         {isInherited && ` from ${rateSource?.name}`}

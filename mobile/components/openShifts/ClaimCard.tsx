@@ -4,7 +4,7 @@ import {
 } from '@rotaloom/core/contract/openShifts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, Card, Text } from '@/components/common';
+import { Avatar, Button, ButtonRow, Card, Text } from '@/components/common';
 import { EligibilityNotes } from '@/components/swaps/EligibilityNotes';
 import { useApiMutation } from '@/hooks';
 import { formatHours } from '@/utils/format';
@@ -40,25 +40,27 @@ export function ClaimCard({
             <EligibilityNotes reasons={reasons} warnings={warnings} />
           </View>
         </View>
-        <View className="min-w-[240px] flex-1 flex-row gap-2">
-          <Button
-            label="Reject"
-            accessibilityLabel={`Reject ${displayName}`}
-            variant="secondary"
-            size="small"
-            className="flex-1"
-            loading={rejectClaim.isPending}
-            onPress={() => rejectClaim.mutate({ params: { id } })}
-          />
-          <Button
-            label="Give shift"
-            accessibilityLabel={`Give shift to ${displayName}`}
-            size="small"
-            className="flex-1"
-            disabled={reasons.length > 0}
-            loading={approveClaim.isPending}
-            onPress={() => approveClaim.mutate({ params: { id } })}
-          />
+        <View className="min-w-[248px] flex-1">
+          <ButtonRow>
+            <Button
+              label="Reject"
+              accessibilityLabel={`Reject ${displayName}`}
+              variant="secondary"
+              size="small"
+
+              loading={rejectClaim.isPending}
+              onPress={() => rejectClaim.mutate({ params: { id } })}
+            />
+            <Button
+              label="Give shift"
+              accessibilityLabel={`Give shift to ${displayName}`}
+              size="small"
+
+              disabled={reasons.length > 0}
+              loading={approveClaim.isPending}
+              onPress={() => approveClaim.mutate({ params: { id } })}
+            />
+          </ButtonRow>
         </View>
       </View>
     </Card>

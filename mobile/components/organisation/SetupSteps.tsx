@@ -67,7 +67,7 @@ export function SetupSteps({ setup }: { setup: Setup }): ReactNode {
           subtitle={setup[key] ? undefined : subtitle}
           icon={setup[key] ? 'check' : icon}
           tone={setup[key] ? 'success' : 'info'}
-          trailing={setup[key] && <Badge label="Done" tone="success" />}
+          value={setup[key] && <Badge label="Done" tone="success" />}
           onPress={() => navigate(route)}
         />
       ))}

@@ -10,6 +10,7 @@ import {
   DetailRow,
   Divider,
   Text,
+  TrailingRow,
   ValueRow,
   type BadgeProps,
 } from '@/components/common';
@@ -74,15 +75,14 @@ export function EarningsWeekSection({
   const formatAmount = useFormatMoney();
   return (
     <View className="gap-3 pt-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="section" role="heading" aria-level={2}>
-            {formatWeek(week.weekStart)}
-          </Text>
-          <Text color="muted">{formatDuration(week.paidMinutes)}</Text>
-        </View>
-        <Text variant="section">{formatAmount(week.gross)}</Text>
-      </View>
+      <TrailingRow
+        trailing={<Text variant="section">{formatAmount(week.gross)}</Text>}
+      >
+        <Text variant="section" role="heading" aria-level={2}>
+          {formatWeek(week.weekStart)}
+        </Text>
+        <Text color="muted">{formatDuration(week.paidMinutes)}</Text>
+      </TrailingRow>
       {week.entries.map((entry) => (
         <EntryCard key={entry.timesheetId} entry={entry} />
       ))}

@@ -8,12 +8,13 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Avatar,
+  Icon,
   PagedList,
   QueryView,
   Screen,
   Text,
   Touchable,
-  Icon,
+  TrailingRow,
 } from '@/components/common';
 import { useApiQuery, useMembership, usePagedQuery } from '@/hooks';
 import {
@@ -52,14 +53,20 @@ export function RunDetails({ kind, runId }: RunDetailsProps): ReactNode {
           className="flex-1 flex-row items-center gap-3 py-2.5"
         >
           {kind === 'pay' && <Avatar name={account.name} />}
-          <View className="flex-1">
+          <TrailingRow
+            className="flex-1"
+            trailing={
+              <Text variant="label">
+                {formatMoney(account.total, currency)}
+              </Text>
+            }
+          >
             <Text variant="label">{account.name}</Text>
             <Text
               variant="caption"
               color="muted"
             >{`${reference} · ${formatHours(account.paidMinutes / 60)}`}</Text>
-          </View>
-          <Text variant="label">{formatMoney(account.total, currency)}</Text>
+          </TrailingRow>
           <Icon name="chevron-right" size={16} color="muted" />
         </Touchable>
         {kind === 'charge' && (

@@ -16,6 +16,7 @@ import { TransferButton } from '@/components/exports/TransferButton';
 import {
   useAppNavigation,
   useDebouncedValue,
+  useDefaultSelection,
   useMembership,
   usePagedQuery,
 } from '@/hooks';
@@ -48,6 +49,7 @@ export function PeopleList({
     { query },
     { keepPrevious: true },
   );
+  useDefaultSelection(openMemberId, members.items[0]?.id, onOpenMember);
 
   function clearFilters(): void {
     setSearch('');

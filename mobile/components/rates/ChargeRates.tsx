@@ -111,7 +111,7 @@ export function ChargeRates({ client }: { client: Client }): ReactNode {
       job.effectiveRate !== null &&
       compareMoney(charge.rate, job.effectiveRate) < 0;
     return (
-      <View className="items-end">
+      <>
         <Text
           variant={isInherited ? 'body' : 'label'}
           color={isInherited ? 'muted' : 'foreground'}
@@ -128,7 +128,7 @@ export function ChargeRates({ client }: { client: Client }): ReactNode {
             Less than pay
           </Text>
         )}
-      </View>
+      </>
     );
   }
 
@@ -153,7 +153,7 @@ export function ChargeRates({ client }: { client: Client }): ReactNode {
                   <MenuRow
                     title={job.name}
                     subtitle={describePayRate(job, currency)}
-                    trailing={renderCharge(job)}
+                    value={renderCharge(job)}
                     onPress={() => setEditedJob(job)}
                   />
                 </View>

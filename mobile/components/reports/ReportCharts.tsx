@@ -12,10 +12,12 @@ import {
   TONE_CLASSES,
   Touchable,
 } from '@/components/common';
-import { useMembership, usePreference } from '@/hooks';
+import { useFontScale, useMembership, usePreference } from '@/hooks';
 import { joinClasses } from '@/utils/classNames';
 import { formatNumber, formatWeek } from '@/utils/format';
 import { FILL_RATE, METRICS, type Metric } from './metrics';
+
+const MIN_TAB_WIDTH = 140;
 
 function formatMetric(
   metric: Metric,
@@ -54,6 +56,7 @@ export function ReportCharts({ report }: { report: Report }): ReactNode {
     'reportMetric',
     'Cost',
   );
+  const minTabWidth = MIN_TAB_WIDTH * useFontScale();
   const { totals } = report;
   const metrics = METRICS.filter((option) => option.getValue(totals) !== null);
   const metric =
@@ -72,8 +75,9 @@ export function ReportCharts({ report }: { report: Report }): ReactNode {
             role="tab"
             aria-selected={option === metric}
             onPress={() => setMetricLabel(option.label)}
+            style={{ minWidth: minTabWidth }}
             className={joinClasses(
-              'min-w-[140px] flex-1 rounded-xl border border-l-4 border-border p-3',
+              'flex-1 rounded-xl border border-l-4 border-border p-3',
               TONE_CLASSES[option.tone].edge,
               option === metric ? TONE_CLASSES[option.tone].tint : 'bg-card',
             )}

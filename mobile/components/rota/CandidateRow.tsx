@@ -7,6 +7,7 @@ import {
   Badge,
   Button,
   Text,
+  TrailingRow,
   type BadgeProps,
 } from '@/components/common';
 import { CallButton } from '@/components/people/CallButton';
@@ -62,6 +63,22 @@ export function CandidateRow({
   const reasonBadges = reasons.map((reason) => (
     <Badge key={reason} {...REASON_BADGES[reason]} />
   ));
+  const trailing = actionLabel ? (
+    <View className="flex-row items-center gap-1">
+      <CallButton displayName={displayName} phone={phone} />
+      <Button
+        size="small"
+        variant={eligible ? 'tinted' : 'secondary'}
+        label={actionLabel}
+        accessibilityLabel={`${actionLabel} ${displayName}`}
+        loading={isPending}
+        disabled={disabled}
+        onPress={onSelect}
+      />
+    </View>
+  ) : (
+    <View className="gap-1">{reasonBadges}</View>
+  );
 
   return (
     <View
@@ -69,7 +86,7 @@ export function CandidateRow({
       className="min-h-[60px] flex-row items-center gap-3 py-2"
     >
       <Avatar name={displayName} />
-      <View className="flex-1">
+      <TrailingRow className="flex-1" trailing={trailing}>
         <Text variant="label">{displayName}</Text>
         {eligible && (
           <Text variant="caption" color="muted">
@@ -93,22 +110,7 @@ export function CandidateRow({
         {!eligible && actionLabel && (
           <View className="pt-1">{reasonBadges}</View>
         )}
-      </View>
-      {!actionLabel && <View className="items-end gap-1">{reasonBadges}</View>}
-      {actionLabel && (
-        <View className="flex-row items-center gap-1">
-          <CallButton displayName={displayName} phone={phone} />
-          <Button
-            size="small"
-            variant={eligible ? 'tinted' : 'secondary'}
-            label={actionLabel}
-            accessibilityLabel={`${actionLabel} ${displayName}`}
-            loading={isPending}
-            disabled={disabled}
-            onPress={onSelect}
-          />
-        </View>
-      )}
+      </TrailingRow>
     </View>
   );
 }

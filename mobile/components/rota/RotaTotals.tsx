@@ -3,14 +3,16 @@ import type { RotaDetail } from '@rotaloom/core/contract/rotas';
 import { ZERO_MONEY } from '@rotaloom/core/rules/money';
 import { getPaidMinutes } from '@rotaloom/core/rules/pricing';
 import type { ReactNode } from 'react';
-import { Figure, Grid } from '@/components/common';
-import { useIsWide, useMembership } from '@/hooks';
+import { View } from 'react-native';
+import { Figure, Grid, PillRow } from '@/components/common';
+import { useIsLargeText, useIsWide, useMembership } from '@/hooks';
 import { formatHours, formatMoney } from '@/utils/format';
 import { countVacancies } from './shiftStatus';
 
 export function RotaTotals({ rota }: { rota: RotaDetail }): ReactNode {
   const { currency } = useMembership();
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const { cost, overtimeEstimate, charge, margin } = rota;
   const shifts = rota.shifts.filter((shift) => !shift.cancelled);
   const headcount = sumBy(shifts, (shift) => shift.headcount);
@@ -20,31 +22,32 @@ export function RotaTotals({ rota }: { rota: RotaDetail }): ReactNode {
     (shift) => shift.headcount * getPaidMinutes(shift),
   );
   const overtimeLabel = `${isWide ? 'Cost, plus about' : '+'} ${formatMoney(overtimeEstimate, currency)} overtime`;
-  const showsMargin = isWide && charge !== null && margin !== null;
+  const totals = [
+    {
+      value: `${headcount - vacancyCount}/${headcount}`,
+      label: 'Places filled',
+    },
+    { value: formatHours(paidMinutes / 60), label: 'Hours' },
+    {
+      value: formatMoney(cost, currency),
+      label: overtimeEstimate === ZERO_MONEY ? 'Cost' : overtimeLabel,
+    },
+  ];
+  if (isWide && charge !== null && margin !== null)
+    totals.push({
+      value: formatMoney(margin, currency),
+      label: `Margin, on ${formatMoney(charge, currency)} charged`,
+    });
+  const figures = totals.map((total) => (
+    <Figure key={total.label} compact={!isWide} {...total} />
+  ));
 
-  return (
-    <Grid columns={showsMargin ? 4 : 3}>
-      <Figure
-        compact={!isWide}
-        value={`${headcount - vacancyCount}/${headcount}`}
-        label="Places filled"
-      />
-      <Figure
-        compact={!isWide}
-        value={formatHours(paidMinutes / 60)}
-        label="Hours"
-      />
-      <Figure
-        compact={!isWide}
-        value={formatMoney(cost, currency)}
-        label={overtimeEstimate === ZERO_MONEY ? 'Cost' : overtimeLabel}
-      />
-      {showsMargin && (
-        <Figure
-          value={formatMoney(margin, currency)}
-          label={`Margin, on ${formatMoney(charge, currency)} charged`}
-        />
-      )}
-    </Grid>
-  );
+  // A second row of large figures would leave little height for the grid.
+  if (isLargeText)
+    return (
+      <PillRow>
+        <View className="flex-row gap-5">{figures}</View>
+      </PillRow>
+    );
+  return <Grid columns={figures.length}>{figures}</Grid>;
 }

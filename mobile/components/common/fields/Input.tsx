@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { MAX_FONT_SCALE } from '@/hooks/useFontScale';
 import { joinClasses } from '@/utils/classNames';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
@@ -62,6 +63,7 @@ export function Input({
         ) : null}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           aria-invalid={error !== undefined}
           placeholderTextColor={colors.muted}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { useField, type FieldProps } from '@/hooks/useField';
+import { MAX_FONT_SCALE } from '@/hooks/useFontScale';
 import { IconButton } from '../IconButton';
 import { FieldFrame, getInputBoxClasses } from './FieldFrame';
 
@@ -43,6 +44,7 @@ export function StepperField<Values extends FieldValues, Output>({
         <TextInput
           ref={ref}
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           inputMode="numeric"
           selectTextOnFocus
           maxLength={6}

@@ -2,6 +2,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { useGridSettings } from './GridContext';
 
+/** Limits the label column's growth under large text, so that a whole day fits beside it. */
+export const MAX_LABEL_SCALE = 1.5;
+
 /** A row's first cell, which stays in view while the days scroll beneath it. */
 export function PinnedCell({ children }: PropsWithChildren): ReactNode {
   const { labelWidth, scrollX } = useGridSettings();

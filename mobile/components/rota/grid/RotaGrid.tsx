@@ -5,26 +5,27 @@ import {
   ActivityIndicator,
   Animated,
   Platform,
-  useWindowDimensions,
   View,
   type ScrollView,
 } from 'react-native';
 import { Divider } from '@/components/common';
 import { ContentLayoutContext } from '@/components/common/contentLayout';
 import { useRefreshControl } from '@/components/common/useRefreshControl';
-import { useIsWide } from '@/hooks';
+import { useFontScale, useIsWide } from '@/hooks';
 import { getToday } from '@/utils/format';
 import { DayHeaderRow } from './DayHeaderRow';
 import { DragPreview } from './DragPreview';
 import { GridContext, type GridSettings } from './GridContext';
 import type { GridRow } from './gridRows';
+import { MAX_LABEL_SCALE } from './PinnedCell';
 import { RotaGridRow } from './RotaGridRow';
 import { useShiftDrag, type ShiftDrop } from './useShiftDrag';
 
 const MIN_DAY_WIDTH = 98;
 const NARROW_LABEL_WIDTH = 92;
 const WIDE_LABEL_WIDTH = 112;
-const MAX_FONT_SCALE = 1.6;
+/** Points rendered beyond each end of the viewport. The default is 500 in a browser, for rows far cheaper than these. */
+const DRAW_DISTANCE = 60;
 
 interface RotaGridProps extends Pick<
   GridSettings,
@@ -56,9 +57,10 @@ export function RotaGrid({
   const [scrollX] = useState(() => new Animated.Value(0));
   const [viewportWidth, setViewportWidth] = useState(0);
 
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const labelWidth =
-    (isWide ? WIDE_LABEL_WIDTH : NARROW_LABEL_WIDTH) * fontScale;
+    (isWide ? WIDE_LABEL_WIDTH : NARROW_LABEL_WIDTH) *
+    Math.min(fontScale, MAX_LABEL_SCALE);
   const dayWidth = Math.max(
     MIN_DAY_WIDTH * fontScale,
     (viewportWidth - labelWidth) / 7,
@@ -111,6 +113,7 @@ export function RotaGrid({
             <DayHeaderRow weekStart={weekStart} today={today} />
             <FlashList
               data={rows}
+              drawDistance={DRAW_DISTANCE}
               keyExtractor={(row) => row.key}
               renderItem={({ item }) => <RotaGridRow row={item} />}
               contentContainerStyle={{

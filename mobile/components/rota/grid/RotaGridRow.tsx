@@ -5,7 +5,7 @@ import { joinClasses } from '@/utils/classNames';
 import { formatDate } from '@/utils/format';
 import { useGridSettings } from './GridContext';
 import type { GridCell, GridRow } from './gridRows';
-import { PinnedCell } from './PinnedCell';
+import { MAX_LABEL_SCALE, PinnedCell } from './PinnedCell';
 import { ShiftBlock } from './ShiftBlock';
 
 function DayCell({
@@ -74,11 +74,16 @@ export function RotaGridRow({
               variant="label"
               color={group.caption ? 'foreground' : 'muted'}
               numberOfLines={3}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
             >
               {group.title}
             </Text>
             {group.caption ? (
-              <Text variant="caption" color="muted">
+              <Text
+                variant="caption"
+                color="muted"
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
                 {group.caption}
               </Text>
             ) : null}
