@@ -15,6 +15,8 @@ export class MailCatcher extends EventEmitter<{ message: [MailMessage] }> {
   readonly rejections = new Map<string, number>();
   /** While false, every connection and message gets status 421. The port stays bound. */
   isAvailable = true;
+  /** While true, messages are accepted unread. Parsing them would slow a benchmark's clients. */
+  isDiscarding = false;
   private server: SMTPServer | undefined;
   private port = 0;
 
@@ -35,6 +37,7 @@ export class MailCatcher extends EventEmitter<{ message: [MailMessage] }> {
         done(status ? createSmtpError(status, 'Recipient rejected') : null);
       },
       onData: (stream, { envelope }, done) => {
+        if (this.isDiscarding) return void stream.on('end', done).resume();
         simpleParser(stream).then(({ subject = '', text = '', html }) => {
           for (const { address } of envelope.rcptTo)
             this.storeMessage({
