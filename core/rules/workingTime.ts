@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { sumBy } from '../collections';
 import { getPaidMinutes, type WorkPeriod } from './pricing';
 import {
@@ -42,6 +43,10 @@ export function getWeekIndex(date: PlainDate): number {
   return Math.floor((Date.parse(date) - FIRST_MONDAY_MS) / WEEK_MS);
 }
 
+const getWeekEndMs = memoize((weekStart: PlainDate, timeZone: string) =>
+  Date.parse(resolveLocalTime(addDays(weekStart, 7), '00:00', timeZone)),
+);
+
 function countMinutesPastWeekEnd(
   endMs: number,
   weekStart: PlainDate,
@@ -49,8 +54,7 @@ function countMinutesPastWeekEnd(
 ): number {
   // Zone look-ups are slow, and most shifts end before the week does in any zone.
   if (endMs <= Date.parse(weekStart) + WEEK_MS - MAX_ZONE_OFFSET_MS) return 0;
-  const weekEnd = resolveLocalTime(addDays(weekStart, 7), '00:00', timeZone);
-  return Math.max(0, endMs - Date.parse(weekEnd)) / MINUTE_MS;
+  return Math.max(0, endMs - getWeekEndMs(weekStart, timeZone)) / MINUTE_MS;
 }
 
 export function createBookedPeriod(

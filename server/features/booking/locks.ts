@@ -1,28 +1,40 @@
+import { sql, type RawBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
+import {
+  prepareOrganisationQuery,
+  type QueryScope,
+} from '../../platform/actions/organisationQuery';
 import { matchAnyId } from '../../platform/database/bulk';
-import type { AssignmentRow, AssignmentSelect } from './assignmentRows';
+import type {
+  Placeholders,
+  SqlValue,
+} from '../../platform/database/preparedQuery';
+import type { AssignmentRow } from './assignmentRows';
 
 interface LockTargets {
   memberIds?: readonly string[];
   shiftIds?: readonly string[];
 }
 
-async function lockRows(
-  { db, orgId }: OrganisationContext,
+function selectLockedIds(
+  { orgId }: QueryScope,
   table: 'members' | 'shifts',
-  ids: readonly string[],
-): Promise<void> {
-  if (ids.length === 0) return;
+  ids: SqlValue<readonly string[]>,
+): RawBuilder<string> {
   // NO KEY UPDATE lets other transactions insert rows that reference these, such as notifications.
-  await db
-    .selectFrom(table)
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where(matchAnyId('id', ids))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  return sql`(
+    select id from ${sql.table(table)} where org_id = ${orgId} and ${matchAnyId('id', ids)}
+    order by id for no key update
+  )`;
 }
+
+const lockRows = prepareOrganisationQuery(
+  (scope, { memberIds, shiftIds }: Placeholders<Required<LockTargets>>) => sql`
+    select count(*) from ${selectLockedIds(scope, 'members', memberIds)} as locked_members
+    union all
+    select count(*) from ${selectLockedIds(scope, 'shifts', shiftIds)} as locked_shifts
+  `,
+);
 
 /**
  * Serialises everything that changes who works what: members, then shifts, each in id
@@ -32,8 +44,8 @@ export async function lockMembersAndShifts(
   context: OrganisationContext,
   { memberIds = [], shiftIds = [] }: LockTargets,
 ): Promise<void> {
-  await lockRows(context, 'members', memberIds);
-  await lockRows(context, 'shifts', shiftIds);
+  if (memberIds.length + shiftIds.length > 0)
+    await lockRows(context, { memberIds, shiftIds });
 }
 
 /**
@@ -42,7 +54,7 @@ export async function lockMembersAndShifts(
  */
 export async function lockAssignments(
   context: OrganisationContext,
-  query: AssignmentSelect,
+  query: { execute(): Promise<AssignmentRow[]> },
   extraTargets: LockTargets = {},
 ): Promise<AssignmentRow[]> {
   const unlockedRows = await query.execute();

@@ -31,7 +31,7 @@ interface FactsQuery {
   averagingWeekStart?: PlainDate;
 }
 
-/** All that `evaluateEligibility` needs for any pair of these members and shifts, in at most seven statements. */
+/** All that `evaluateEligibility` needs for any pair of these members and shifts, in at most three statements. */
 export async function loadEligibilityFacts(
   context: QueryContext,
   { memberIds, shifts, averagingWeekStart }: FactsQuery,

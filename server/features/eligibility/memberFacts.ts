@@ -2,7 +2,7 @@ import type {
   MemberFacts,
   ShiftFacts,
 } from '@rotaloom/core/rules/eligibilityFacts';
-import type { PlainDate } from '@rotaloom/core/rules/time';
+import type { Interval, PlainDate } from '@rotaloom/core/rules/time';
 import {
   getAverageLimitMinutes,
   getWeekIndex,
@@ -14,8 +14,9 @@ import { prepareOrganisationQuery } from '../../platform/actions/organisationQue
 import { matchAnyId } from '../../platform/database/bulk';
 import { selectJsonArray } from '../../platform/database/json';
 import type { Placeholders } from '../../platform/database/preparedQuery';
+import { getBookingWindow, selectBookings, toBooking } from './bookings';
 import { selectCoverage } from './coverage';
-import { loadBookings, loadWeekTotals } from './workload';
+import { loadWeekTotals } from './workload';
 
 function selectLinkedIds(
   table: 'memberJobs' | 'memberLocations' | 'locationBars',
@@ -27,15 +28,15 @@ function selectLinkedIds(
   ))`;
 }
 
+/** The interval is the window of the bookings. */
+interface MemberValues extends Interval {
+  memberIds: readonly string[];
+  firstDate: PlainDate;
+}
+
 const fetchMembers = prepareOrganisationQuery(
-  (
-    { db, orgId },
-    {
-      memberIds,
-      firstDate,
-    }: Placeholders<{ memberIds: readonly string[]; firstDate: PlainDate }>,
-  ) =>
-    db
+  (scope, { memberIds, firstDate, start, end }: Placeholders<MemberValues>) =>
+    scope.db
       .selectFrom('members')
       .select((eb) => [
         'id',
@@ -49,6 +50,7 @@ const fetchMembers = prepareOrganisationQuery(
         selectLinkedIds('memberLocations', 'locationId').as('locationIds'),
         selectLinkedIds('locationBars', 'locationId').as('barredLocationIds'),
         selectCoverage(),
+        selectBookings(scope, { start, end }).as('bookings'),
         selectJsonArray(
           eb
             .selectFrom('timeOff')
@@ -60,7 +62,7 @@ const fetchMembers = prepareOrganisationQuery(
             .where('to', '>=', firstDate),
         ).as('timeOff'),
       ])
-      .where('orgId', '=', orgId)
+      .where('orgId', '=', scope.orgId)
       .where(matchAnyId('id', memberIds)),
 );
 
@@ -75,9 +77,12 @@ export async function loadMemberFacts(
     .map((shift) => shift.date)
     .reduce((earliest, date) => (date < earliest ? date : earliest));
 
-  const [members, bookings, weekTotals] = await Promise.all([
-    fetchMembers(context, { memberIds, firstDate }),
-    loadBookings(context, memberIds, shifts),
+  const [members, weekTotals] = await Promise.all([
+    fetchMembers(context, {
+      memberIds,
+      firstDate,
+      ...getBookingWindow(shifts),
+    }),
     averagingWeekStart
       ? loadWeekTotals(context, memberIds, averagingWeekStart)
       : undefined,
@@ -102,6 +107,6 @@ export async function loadMemberFacts(
             otherWeeks: weekTotals?.get(member.id) ?? [],
           })
         : Infinity,
-    bookings: bookings.get(member.id) ?? [],
+    bookings: member.bookings.map(toBooking),
   }));
 }

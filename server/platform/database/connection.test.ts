@@ -6,30 +6,49 @@ import { prepareQuery } from './preparedQuery';
 
 const { db } = await startTestServer();
 
-const fetchInteger = prepareQuery(
-  (_db, { value }) => sql`select ${value}::integer as prepared`,
+const LENGTH_SQL = 'select cardinality($1::integer[]) as length';
+const fetchLength = prepareQuery(
+  (_db, { values }) => sql`select cardinality(${values}::integer[]) as length`,
 );
 
 test('a prepared query binds the values of each call', async () => {
-  expect([
-    await fetchInteger(db, { value: 1 }),
-    await fetchInteger(db, { value: 2 }),
-  ]).toEqual([[{ prepared: 1 }], [{ prepared: 2 }]]);
+  expect(await fetchLength(db, { values: [1] })).toEqual([{ length: 1 }]);
+  expect(await fetchLength(db, { values: [1, 2] })).toEqual([{ length: 2 }]);
 });
 
-test('a connection prepares only a prepared query, and only once', async () => {
-  const statements = await db.connection().execute(async (connection) => {
-    for (const value of [1, 2]) {
-      await fetchInteger(connection, { value });
-      await sql`select ${value}::integer as unprepared`.execute(connection);
-    }
-    const { rows } =
-      await sql`select statement from pg_prepared_statements`.execute(
-        connection,
-      );
-    return rows;
+/** How often one connection runs the prepared statement `text` during `action`. */
+function countPreparedRuns(text, action) {
+  const query = sql`
+    select coalesce(sum(generic_plans + custom_plans), 0)::integer as run_count
+    from pg_prepared_statements where statement = ${text}`;
+  return db.connection().execute(async (connection) => {
+    const before = await query.execute(connection);
+    await action(connection);
+    const after = await query.execute(connection);
+    return after.rows[0].runCount - before.rows[0].runCount;
   });
-  expect(statements).toEqual([{ statement: 'select $1::integer as prepared' }]);
+}
+
+test('a connection reuses a prepared query', async () => {
+  const runCount = await countPreparedRuns(LENGTH_SQL, async (connection) => {
+    await fetchLength(connection, { values: [1] });
+    await fetchLength(connection, { values: [1, 2] });
+  });
+  expect(runCount).toBe(2);
+});
+
+test('a prepared query with a long array is planned afresh', async () => {
+  const runCount = await countPreparedRuns(LENGTH_SQL, (connection) =>
+    fetchLength(connection, { values: Array(101).fill(1) }),
+  );
+  expect(runCount).toBe(0);
+});
+
+test('an ordinary query is not prepared', async () => {
+  const runCount = await countPreparedRuns('select $1::integer', (connection) =>
+    sql`select ${1}::integer`.execute(connection),
+  );
+  expect(runCount).toBe(0);
 });
 
 test.each([

@@ -10,6 +10,8 @@ import type { DB } from './schema.generated';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+// A new connection must plan its statements again, so connections outlast the gaps between bursts.
+const IDLE_TIMEOUT_MS = 30 * 60_000;
 // Both ends probe, so that a dead peer does not hold locks or connections for hours.
 const KEEPALIVE_IDLE_SECONDS = 30;
 const SESSION_SETTINGS = [
@@ -32,6 +34,7 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEPALIVE_IDLE_SECONDS * 1000,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),

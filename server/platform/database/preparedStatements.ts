@@ -6,12 +6,19 @@ import type {
 } from 'kysely';
 import type pg from 'pg';
 
+// A reused plan assumes that an array has 10 elements.
+const MAX_ARRAY_LENGTH = 100;
+
 const namesByText = new Map<string, string>();
 
 /** From now on, each connection prepares this statement the first time that it runs it. */
 export function registerStatement(text: string): void {
   if (!namesByText.has(text))
     namesByText.set(text, `rotaloom_${namesByText.size}`);
+}
+
+function isLongArray(value: unknown): boolean {
+  return Array.isArray(value) && value.length > MAX_ARRAY_LENGTH;
 }
 
 class PreparingClient implements PostgresPoolClient {
@@ -29,7 +36,7 @@ class PreparingClient implements PostgresPoolClient {
     const client: PostgresPoolClient = this.client;
     if (typeof query !== 'string') return client.query(query);
     const name = namesByText.get(query);
-    return name
+    return name && !values.some(isLongArray)
       ? this.client.query({ name, text: query, values: [...values] })
       : client.query(query, values);
   }

@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Endpoint } from '@rotaloom/core/contract/endpoint';
+import type { Instant } from '@rotaloom/core/rules/time';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import type { Context } from '../actions/context';
 import type { MemberIdentity } from '../authentication';
+import { prepareQuery, type Placeholders } from '../database/preparedQuery';
 import { ApiError, ConflictError, InvalidInputError } from '../errors';
 import type { RequestInput } from './input';
 import {
@@ -20,6 +22,11 @@ interface IdempotentRequest {
   memberId: string;
   key: string;
   requestHash: Buffer;
+}
+
+interface StoredResponse extends Omit<IdempotentRequest, 'requestHash'> {
+  responseStatus: number;
+  responseBody: string | null;
 }
 
 export async function readIdempotentRequest(
@@ -68,6 +75,41 @@ async function captureConflict(
   }
 }
 
+const insertKey = prepareQuery(
+  (
+    db,
+    {
+      orgId,
+      memberId,
+      key,
+      requestHash,
+      createdAt,
+    }: Placeholders<IdempotentRequest & { createdAt: Instant }>,
+  ) =>
+    db
+      .insertInto('idempotencyKeys')
+      .values({ orgId, memberId, key, requestHash, createdAt })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('key'),
+);
+
+const storeResponse = prepareQuery(
+  (
+    db,
+    {
+      orgId,
+      memberId,
+      key,
+      responseStatus,
+      responseBody,
+    }: Placeholders<StoredResponse>,
+  ) =>
+    db
+      .updateTable('idempotencyKeys')
+      .set({ responseStatus, responseBody })
+      .where((eb) => eb.and({ orgId, memberId, key })),
+);
+
 /** Stores the response with the key in the action's own transaction, or replays the stored one. */
 export async function runIdempotently(
   context: Context,
@@ -76,14 +118,13 @@ export async function runIdempotently(
 ): Promise<HttpResponse> {
   const { db, now } = context;
   // A concurrent repeat blocks on this insert until the first request's transaction ends.
-  const isFirst = await db
-    .insertInto('idempotencyKeys')
-    .values({ ...primaryKey, requestHash, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('key')
-    .executeTakeFirst();
+  const [insertedKey] = await insertKey(db, {
+    ...primaryKey,
+    requestHash,
+    createdAt: now,
+  });
 
-  if (!isFirst) {
+  if (!insertedKey) {
     const stored = await db
       .selectFrom('idempotencyKeys')
       .selectAll()
@@ -102,13 +143,10 @@ export async function runIdempotently(
   }
 
   const response = await captureConflict(context, action);
-  await db
-    .updateTable('idempotencyKeys')
-    .set({
-      responseStatus: response.status,
-      responseBody: response.body?.toString() ?? null,
-    })
-    .where((eb) => eb.and(primaryKey))
-    .execute();
+  await storeResponse(db, {
+    ...primaryKey,
+    responseStatus: response.status,
+    responseBody: response.body?.toString() ?? null,
+  });
   return response;
 }
