@@ -90,7 +90,7 @@ export function getEffectiveRate(
     const rate = getOwnRate(job, date);
     if (rate !== null) source ??= { rate, sourceJobId: job.id };
     // A job that has only an upcoming rate keeps the unit that it inherits.
-    if (source && job.payUnit) return { ...source, unit: job.payUnit };
+    if (source && job.payUnit) return { unit: job.payUnit, ...source };
   }
   return null;
 }

@@ -1,3 +1,4 @@
+import { groupByKey } from '../collections';
 import { multiplyMoney, subtractMoney, sumMoney, type Money } from './money';
 import { allocateOvertime, priceOvertime, type MemberWork } from './overtime';
 import {
@@ -68,12 +69,16 @@ export function priceShift(
   assignments: readonly PricedAssignment[],
 ): Costing {
   if (shift.cancelled) return sumCostings([]);
-  const costings = assignments
+  const acceptedTerms = assignments
     .filter((assignment) => assignment.status === 'accepted')
     .map(getSnapshotTerms)
-    .filter((terms) => terms !== null)
-    .map((terms) => calculateCosting(terms, shift));
-  const remainingCount = shift.headcount - costings.length;
+    .filter((terms) => terms !== null);
+  // Most of a shift's workers accepted the same terms, which are then priced once.
+  const costings = Array.from(
+    groupByKey(acceptedTerms, (terms) => JSON.stringify(terms)).values(),
+    (group) => calculateCosting(group[0], shift, group.length),
+  );
+  const remainingCount = shift.headcount - acceptedTerms.length;
   const terms = remainingCount > 0 ? getCurrentTerms(pricing, shift) : null;
   if (terms) costings.push(calculateCosting(terms, shift, remainingCount));
   return sumCostings(costings);

@@ -7,6 +7,7 @@ import {
 } from '@rotaloom/core/rules/assignments';
 import type { Instant } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { matchManagedLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import type { Database } from '../../platform/database/connection';
@@ -27,8 +28,7 @@ import {
   type AssignmentRecord,
 } from '../booking/assignmentRows';
 
-/** An assignment with its shift's columns beside its own. */
-export type ListRow = AssignmentRecord & Omit<LocatedShift, 'id'>;
+export type ListRow = AssignmentRecord & { shift: LocatedShift };
 
 type Period = AssignmentQuery['when'];
 
@@ -70,24 +70,26 @@ function selectListRows(
         .onRef('locations.id', '=', 'locationId'),
     )
     .select(ASSIGNMENT_RECORD_COLUMNS)
-    .select([
-      'rotaId',
-      'jobId',
-      'locationId',
-      'date',
-      'headcount',
-      'notes',
-      'open',
-      'cancelled',
-      'shifts.start',
-      'shifts.end',
-      'shifts.breakMinutes',
-      'jobs.name as jobName',
-      'locations.name as locationName',
-      sql<string>`coalesce(locations.time_zone, ${defaultTimeZone})`.as(
-        'timeZone',
-      ),
-    ])
+    .select((eb) =>
+      jsonBuildObject({
+        id: eb.ref('shiftId'),
+        orgId: eb.ref('assignments.orgId'),
+        rotaId: eb.ref('rotaId'),
+        jobId: eb.ref('jobId'),
+        jobName: eb.ref('jobs.name'),
+        date: eb.ref('date'),
+        start: formatInstant('shifts.start'),
+        end: formatInstant('shifts.end'),
+        breakMinutes: eb.ref('shifts.breakMinutes'),
+        headcount: eb.ref('headcount'),
+        notes: eb.ref('notes'),
+        open: eb.ref('open'),
+        cancelled: eb.ref('cancelled'),
+        locationId: eb.ref('locationId'),
+        locationName: eb.ref('locations.name'),
+        timeZone: sql<string>`coalesce(locations.time_zone, ${defaultTimeZone})`,
+      }).as('shift'),
+    )
     .$narrowType<ListRow>()
     .where('assignments.orgId', '=', orgId)
     .where('memberId', '=', memberId)

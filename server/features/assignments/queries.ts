@@ -37,7 +37,7 @@ function getVisibleTerms(
 ): PayTerms | null {
   if (row.status === 'accepted') return getSnapshotTerms(row);
   return row.status === 'offered' && pricing
-    ? getCurrentTerms(pricing, row)
+    ? getCurrentTerms(pricing, row.shift)
     : null;
 }
 
@@ -49,14 +49,14 @@ export async function listAssignments(
   if (memberId !== context.actor.id)
     await assertCanViewMember(context, memberId);
   const page = await fetchListRows(context, memberId, query);
-  const offers = page.items.filter(({ status }) => status === 'offered');
-  const pricing = offers.length > 0 ? await loadPricing(context, offers) : null;
+  const offeredShifts = page.items
+    .filter(({ status }) => status === 'offered')
+    .map(({ shift }) => shift);
+  const pricing =
+    offeredShifts.length > 0 ? await loadPricing(context, offeredShifts) : null;
 
-  // The response schema keeps only the fields that belong at each level.
-  const items = page.items.map((row) => ({
-    shift: { ...row, id: row.shiftId },
-    ...row,
-    ...toVisiblePay(getVisibleTerms(row, pricing), row),
-  }));
+  const items = page.items.map((row) =>
+    Object.assign(row, toVisiblePay(getVisibleTerms(row, pricing), row.shift)),
+  );
   return { ...page, items };
 }

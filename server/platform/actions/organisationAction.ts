@@ -28,12 +28,12 @@ export function createOrganisationReadContext<ActorType extends Actor | null>(
   scope: Scope<ActorType>,
 ): ScopedContext<ActorType> {
   return {
-    ...createReadContext(services),
-    ...scope,
     orgId: scope.organisation.id,
     recordAudit: rejectEffect,
     notifyMember: rejectEffect,
     announceChange: rejectEffect,
+    ...createReadContext(services),
+    ...scope,
   };
 }
 
@@ -50,11 +50,11 @@ export async function runInOrganisation<ActorType extends Actor | null, Result>(
   const { effects, buffer } = createEffects();
   const rowCountsByTable = new Map<string, number>();
   const scopedContext = {
+    orgId: scope.organisation.id,
     ...context,
     ...scope,
     ...effects,
     db: context.db.withPlugin(createWriteCounter(rowCountsByTable)),
-    orgId: scope.organisation.id,
   };
   const result = await action(scopedContext);
   await flushEffects(scopedContext, buffer, changedTopics);
