@@ -11,6 +11,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { matchManagedLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import type { Database } from '../../platform/database/connection';
+import { formatInstant } from '../../platform/database/json';
 import {
   fetchPage,
   preparePageQuery,
