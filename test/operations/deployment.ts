@@ -87,6 +87,11 @@ export async function waitUntilMailSent(services: Services): Promise<void> {
   await expect
     .poll(async () => {
       await advanceJobs(services);
+      // Ends the lease of a sender that was killed.
+      await services.db
+        .updateTable('mailOutbox')
+        .set({ retryAt: null })
+        .execute();
       const { rowCount } = await services.pool.query(
         'select from mail_outbox union all select from notifications where mail_pending',
       );

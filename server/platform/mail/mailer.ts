@@ -3,6 +3,7 @@ import type { Settings } from '../settings';
 
 const LOOPBACK_HOST = /^(localhost|127\.\d+\.\d+\.\d+|\[::1\])$/i;
 const SMTP_TIMEOUT_MS = 10_000;
+export const SMTP_CONNECTION_COUNT = 5;
 
 export interface MailMessage {
   recipient: string;
@@ -35,15 +36,20 @@ export function createMailer({
     socketTimeout: 6 * SMTP_TIMEOUT_MS,
   };
   const pooledTransport = createTransport(
-    { ...options, pool: true, maxRequeues: 0 },
+    {
+      ...options,
+      pool: true,
+      maxConnections: SMTP_CONNECTION_COUNT,
+      maxRequeues: 0,
+    },
     { from: MAIL_FROM },
   );
   const directTransport = createTransport(options, { from: MAIL_FROM });
+  const { hostname } = new URL(PUBLIC_URL);
   return {
     async sendPooled({ id, recipient, subject, text, html }) {
-      const messageId = `<${id}@${new URL(PUBLIC_URL).hostname}>`;
       await pooledTransport.sendMail({
-        messageId,
+        messageId: `<${id}@${hostname}>`,
         to: recipient,
         subject,
         text,
