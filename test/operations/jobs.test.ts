@@ -1,12 +1,14 @@
 import { addMilliseconds, MINUTE_MS } from '@rotaloom/core/rules/time';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import {
+  advanceJobs,
   lockTable,
   createDeployment,
   switchServer,
   waitUntilMailSent,
 } from './deployment';
 import { createAgency } from '../support/agency';
+import { assignDocument, submitUpload } from '../support/documents';
 import { createDraftRota } from './draftRota';
 
 const deployment = await createDeployment(afterAll);
@@ -81,4 +83,20 @@ test('mail whose job stays locked by a killed process arrives once', async () =>
   await startJobServer();
   await waitUntilMailSent(services);
   expect(mail.listMessagesTo(email)).toHaveLength(1);
+});
+
+test('a jobs process deletes the files of a deleted account', async () => {
+  const agency = await createAgency(handle);
+  const worker = await agency.addMember();
+  const document = await assignDocument(agency, worker);
+  const { fileId } = await submitUpload(worker, document.id);
+  await worker.delete('/me');
+
+  await startJobServer();
+  await expect
+    .poll(async () => {
+      await advanceJobs(services);
+      return services.files.exists(`${agency.id}/${fileId}`);
+    })
+    .toBe(false);
 });

@@ -1,6 +1,8 @@
+import { MAX_IMPORT_BYTES } from '@rotaloom/core/contract/imports';
 import { ScriptClient } from '@rotaloom/dev/scriptClient';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createAgency } from '../support/agency';
+import { createPdfFile } from '../support/documents';
 import { connectLiveClient } from '../support/live';
 import { createDeployment } from './deployment';
 
@@ -44,6 +46,14 @@ test('a server error is logged with its request id and without row values', asyn
     { statusCode: 500 },
   ]);
   expect(server.readLog()).not.toContain('Private Name');
+});
+
+test('an oversized upload logs no error', async () => {
+  const formData = new FormData();
+  formData.append('file', createPdfFile(MAX_IMPORT_BYTES + 1));
+  expect(
+    await readEntries(await admin.post('/imports/members', formData)),
+  ).toMatchObject([{ msg: 'Request completed', statusCode: 413 }]);
 });
 
 test('the log holds no code, token, calendar link, address or key', async () => {

@@ -1,14 +1,15 @@
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { refreshDocuments } from './refresh';
-import { deleteOrphanFiles } from './storage';
+
+// A trigger lists the file of each deleted upload for `deleteOrphanFiles`, so no erasure waits for the file store.
 
 /** Erases the uploads of `memberIds` that were never approved, with their files. */
 export async function eraseUnapprovedUploads(
   context: OrganisationContext,
   memberIds: readonly string[],
 ): Promise<void> {
-  const { db, orgId, services } = context;
+  const { db, orgId } = context;
   const documents = await db
     .selectFrom('documents')
     .select('id')
@@ -24,19 +25,16 @@ export async function eraseUnapprovedUploads(
     .where('status', 'not in', ['approved', 'revoked'])
     .execute();
   await refreshDocuments(context, documentIds);
-  context.runAfterCommit(() => deleteOrphanFiles(services));
 }
 
 /** Erases every document, upload and file of `memberIds`. */
 export async function eraseDocuments(
-  context: OrganisationContext,
+  { db, orgId }: OrganisationContext,
   memberIds: readonly string[],
 ): Promise<void> {
-  const { db, orgId, services } = context;
   await db
     .deleteFrom('documents')
     .where('orgId', '=', orgId)
     .where(matchAnyId('memberId', memberIds))
     .execute();
-  context.runAfterCommit(() => deleteOrphanFiles(services));
 }

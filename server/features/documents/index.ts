@@ -15,7 +15,7 @@ import {
 } from './documentQueries';
 import { processDocumentExpiry } from './expiry';
 import { approveUpload, rejectUpload, revokeUpload } from './review';
-import { deleteOrphanFiles } from './storage';
+import { deleteOrphanFilesHandler } from './storage';
 import { createUploadRoute } from './submission';
 import { downloadUploadFile, getUpload, listUploads } from './uploadQueries';
 
@@ -59,12 +59,7 @@ export const documentsFeature: Feature = {
       revokeUpload(context, params.id, body.reason),
     ),
   ],
-  async runNightlyStep(services) {
-    await runInEveryOrganisation(
-      services,
-      ['documents'],
-      processDocumentExpiry,
-    );
-    await deleteOrphanFiles(services);
-  },
+  taskHandlers: [deleteOrphanFilesHandler],
+  runNightlyStep: (services) =>
+    runInEveryOrganisation(services, ['documents'], processDocumentExpiry),
 };

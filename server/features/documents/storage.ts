@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { addMilliseconds, HOUR_MS } from '@rotaloom/core/rules/time';
+import { sql } from 'kysely';
+import { z } from 'zod';
 import type { OrganisationContext } from '../../platform/actions/context';
+import { defineTask, defineTaskHandler } from '../../platform/jobs/task';
 import type { Services } from '../../platform/services';
 
 // The file store has no transactions. A file is listed in orphan_files before it is written, and
@@ -64,11 +67,11 @@ export async function retainFile(
     );
 }
 
-/** Does nothing to a retained file. If the store fails, the file stays listed for the next sweep. */
+/** Does nothing to a retained file. Returns false on a failure, which leaves the file listed for the next sweep. */
 export async function deleteFileIfOrphaned(
   { db, files, logger }: Services,
   { orgId, fileId }: FileReference,
-): Promise<void> {
+): Promise<boolean> {
   // No transaction, so that a stalled store holds no database connection.
   try {
     const orphan = await db
@@ -77,22 +80,35 @@ export async function deleteFileIfOrphaned(
       .where((eb) => eb.and({ orgId, fileId }))
       .returning('fileId')
       .executeTakeFirst();
-    if (!orphan) return;
+    if (!orphan) return true;
     await files.delete(getFileKey(orgId, fileId));
     await db
       .deleteFrom('orphanFiles')
       .where((eb) => eb.and({ orgId, fileId }))
       .execute();
+    return true;
   } catch (error) {
     logger.warn({ err: error, fileId }, 'Could not delete an orphan file');
+    return false;
   }
 }
 
+/** Stops at the first failure, because a stalled store would cost a timeout for every file. */
 export async function deleteOrphanFiles(services: Services): Promise<void> {
   const orphans = await services.db
     .selectFrom('orphanFiles')
     .select(['orgId', 'fileId'])
     .where('deleteAfter', '<=', services.clock.getNow())
+    // A file that can never be deleted must not always precede the others.
+    .orderBy(sql`random()`)
     .execute();
-  for (const orphan of orphans) await deleteFileIfOrphaned(services, orphan);
+  for (const orphan of orphans) {
+    if (!(await deleteFileIfOrphaned(services, orphan))) return;
+  }
 }
+
+export const deleteOrphanFilesHandler = defineTaskHandler(
+  defineTask('delete_orphan_files', z.object({})),
+  deleteOrphanFiles,
+  { intervalMinutes: 1 },
+);

@@ -136,8 +136,9 @@ export const createUploadRoute = defineStagedRoute(
     );
     if (expiryError) throw new InvalidInputError({ expiresOn: expiryError });
 
+    // If the store fails, the sweep deletes the remains, so the response does not wait for the store twice.
+    await storeFile(readContext, verifiedFile);
     try {
-      await storeFile(readContext, verifiedFile);
       return await runAction((context) =>
         recordUpload(context, document, verifiedFile, expiresOn),
       );

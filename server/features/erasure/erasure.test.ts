@@ -17,8 +17,8 @@ import {
 } from '@rotaloom/test/scheduling';
 import { runNightlyJobAt, startTestServer } from '@rotaloom/test/testServer';
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
-import { getFileKey } from '../documents/storage';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { deleteOrphanFiles, getFileKey } from '../documents/storage';
 
 const server = await startTestServer();
 
@@ -118,9 +118,20 @@ describe('deleting an account', () => {
       await createWorkerWithHistory();
 
     await worker.delete('/me');
+    await deleteOrphanFiles(server.services);
 
     expect(await hasFile(agency, approvedUpload)).toBe(true);
     expect(await hasFile(agency, pendingUpload)).toBe(false);
+  });
+
+  test('a stalled file store does not delay the response', async () => {
+    const { worker } = await createWorkerWithHistory();
+    const deleteFile = vi
+      .spyOn(server.services.files, 'delete')
+      .mockReturnValue(new Promise(() => {}));
+    onTestFinished(() => deleteFile.mockRestore());
+
+    expect((await worker.delete('/me')).status).toBe(204);
   });
 });
 

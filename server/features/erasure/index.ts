@@ -1,6 +1,7 @@
 import { runInEveryOrganisation } from '../../platform/actions/organisationAction';
 import { runTransaction } from '../../platform/actions/transaction';
 import type { Feature } from '../../platform/feature';
+import { deleteOrphanFiles } from '../documents/storage';
 import {
   eraseClosedOrganisations,
   eraseExpiredMemberData,
@@ -16,5 +17,6 @@ export const erasureFeature: Feature = {
       eraseExpiredMemberData,
     );
     await runTransaction(services, eraseUnreferencedUsers);
+    await deleteOrphanFiles(services);
   },
 };

@@ -8,7 +8,6 @@ import type {
 import { matchAnyId } from '../../platform/database/bulk';
 import type { DB } from '../../platform/database/schema.generated';
 import { eraseDocuments } from '../documents/erasure';
-import { deleteOrphanFiles } from '../documents/storage';
 import { getReopenCutoff } from '../organisations/memberships';
 import { eraseIdentities } from './personalData';
 
@@ -65,14 +64,11 @@ export async function eraseExpiredMemberData(
 export async function eraseClosedOrganisations({
   db,
   now,
-  services,
-  runAfterCommit,
 }: Context): Promise<void> {
   await db
     .deleteFrom('organisations')
     .where('closedAt', '<=', getReopenCutoff(now))
     .execute();
-  runAfterCommit(() => deleteOrphanFiles(services));
 }
 
 /** A user with no membership and no session is only an e-mail address. */

@@ -74,11 +74,17 @@ async function receiveUpload(
   if (Number(request.headers['content-length']) > maxBodyBytes)
     throw createFileSizeError(maxBytes);
 
+  // The parser logs a client's bad upload as an error. It also throws it, so `handleError` can decide.
+  const { log } = request;
+  request.log = log.child({}, { level: 'silent' });
   const { files, values } = await request
     .saveRequestFiles({ limits: { ...MULTIPART_LIMITS, fileSize: maxBytes } })
     .catch((error: NodeJS.ErrnoException) => {
+      // The parser has deleted these, and would log an error for each when it tries again.
+      request.tmpUploads = null;
       throw toUploadError(error, maxBytes);
-    });
+    })
+    .finally(() => (request.log = log));
   const [part] = files;
   if (part?.fieldname !== 'file')
     throw new InvalidInputError({ file: 'Choose a file' });
