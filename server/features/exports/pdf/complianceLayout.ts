@@ -125,8 +125,14 @@ function drawPageTop(pdf: Pdf, sheet: ComplianceSheet): number {
   );
 }
 
-export function renderComplianceSheet(sheet: ComplianceSheet): Promise<Buffer> {
-  const pdf = createPdf(`Compliance sheet for ${sheet.memberName}`, 'portrait');
+export async function renderComplianceSheet(
+  sheet: ComplianceSheet,
+): Promise<Buffer> {
+  const pdf = await createPdf(
+    `Compliance sheet for ${sheet.memberName}`,
+    'portrait',
+    sheet,
+  );
   let y = drawPageTop(pdf, sheet);
   for (const check of sheet.checks) {
     const cells = describeCheck(check, sheet.timeZone);

@@ -1,9 +1,30 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import anyAscii from 'any-ascii';
+import { sumBy } from '@rotaloom/core/collections';
+import { memoize } from '@rotaloom/core/memoize';
 import PDFDocument from 'pdfkit';
+import {
+  loadFallbackTypefaces,
+  REGULAR_FONT_PATH,
+  type Typeface,
+} from './fonts';
+import { splitIntoLines } from './textLines';
+import {
+  drawRun,
+  measureRun,
+  splitIntoRuns,
+  type FontStyle,
+  type TextRun,
+} from './textRuns';
 
-export type Pdf = PDFKit.PDFDocument;
+interface Line {
+  runs: (TextRun & { width: number })[];
+  height: number;
+}
+
+export interface Pdf extends PDFKit.PDFDocument {
+  addPage(): Pdf;
+  layOutLines(text: string, style: FontStyle, width: number): Line[];
+}
 
 export const MARGIN = 32;
 const FOOTER_HEIGHT = 22;
@@ -20,14 +41,11 @@ export const COLOURS = {
   accent: '#6d28d9',
 };
 
-// PDFKit's built-in fonts lack letters such as Ł and Ș.
-const { resolve } = createRequire(import.meta.url);
-const REGULAR_FONT = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
-const BOLD_FONT = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
-const UNSUPPORTED_SCRIPTS =
-  /(?:[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Armenian}\p{sc=Georgian}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Common}\p{sc=Inherited}]|[\u3000-\u30ff])+/gu;
-const RIGHT_TO_LEFT_WORDS =
-  /[\p{scx=Arabic}\p{scx=Hebrew}]+(?: [\p{scx=Arabic}\p{scx=Hebrew}]+)+/gu;
+// As multiples of the font size. Indic scripts stack marks above and below their letters.
+const LINE_HEIGHT = 1.164;
+const FALLBACK_LINE_HEIGHT = 1.4;
+/** The part of a line's height that is above its baseline. */
+const BASELINE_FRACTION = 0.78;
 
 export interface TextBlock {
   text: string;
@@ -43,19 +61,54 @@ interface Box {
   width: number;
 }
 
-export function createPdf(
+function layOutLines(
+  pdf: PDFKit.PDFDocument,
+  fallbacks: Typeface[],
+  text: string,
+  style: FontStyle,
+  width: number,
+): Line[] {
+  const measureRuns = (line: string): Line['runs'] =>
+    splitIntoRuns(line, fallbacks).map((run) => ({
+      ...run,
+      width: measureRun(pdf, run, style),
+    }));
+  const isFitting = (line: string): boolean =>
+    sumBy(measureRuns(line), (run) => run.width) <= width;
+  return splitIntoLines(text, isFitting).map((line) => {
+    const runs = measureRuns(line);
+    const hasFallback = runs.some((run) => run.fallback);
+    return {
+      runs,
+      height: style.size * (hasFallback ? FALLBACK_LINE_HEIGHT : LINE_HEIGHT),
+    };
+  });
+}
+
+/** `content` holds every name that the document will print, and decides which fonts are loaded. */
+export async function createPdf(
   title: string,
   layout: 'portrait' | 'landscape',
-): Pdf {
+  content: object,
+): Promise<Pdf> {
+  const fallbacks = await loadFallbackTypefaces(JSON.stringify(content));
   // With no margin of its own, PDFKit adds no page by itself: the layouts paginate.
-  return new PDFDocument({
+  const pdf = new PDFDocument({
     size: 'A4',
     layout,
     margin: 0,
-    font: REGULAR_FONT,
+    font: REGULAR_FONT_PATH,
     lang: 'en-GB',
+    // The first version in which marked content has ActualText.
+    pdfVersion: '1.5',
     bufferPages: true,
     info: { Title: title, Creator: 'Rotaloom' },
+  });
+  return Object.assign(pdf, {
+    // Pagination measures each text many times.
+    layOutLines: memoize((text: string, style: FontStyle, width: number) =>
+      layOutLines(pdf, fallbacks, text, style, width),
+    ),
   });
 }
 
@@ -67,24 +120,8 @@ export function getContentBottom(pdf: Pdf): number {
   return pdf.page.height - MARGIN - FOOTER_HEIGHT;
 }
 
-function applyStyle(
-  pdf: Pdf,
-  { size = 9, isBold, colour = COLOURS.text }: TextBlock,
-): Pdf {
-  return pdf
-    .font(isBold ? BOLD_FONT : REGULAR_FONT)
-    .fontSize(size)
-    .fillColor(colour);
-}
-
-/** Letters that the font lacks would print as boxes, and PDFKit lays out right to left only within a word. */
-function toPrintableText({ text }: TextBlock): string {
-  return text
-    .replace(/[\p{Cc}\s]+/gu, ' ')
-    .replace(UNSUPPORTED_SCRIPTS, (word) =>
-      anyAscii(word).replace(/^./, (letter) => letter.toUpperCase()),
-    )
-    .replace(RIGHT_TO_LEFT_WORDS, (words) => words.replaceAll(' ', '\u00a0'));
+function getFontStyle({ size = 9, isBold = false }: TextBlock): FontStyle {
+  return { size, isBold };
 }
 
 export function measureBlocks(
@@ -92,30 +129,37 @@ export function measureBlocks(
   blocks: TextBlock[],
   width: number,
 ): number {
-  let height = 0;
-  for (const block of blocks)
-    height +=
-      (block.spaceAbove ?? 0) +
-      applyStyle(pdf, block).heightOfString(toPrintableText(block), { width });
-  return height;
+  return sumBy(blocks, (block) => {
+    const lines = pdf.layOutLines(block.text, getFontStyle(block), width);
+    return (block.spaceAbove ?? 0) + sumBy(lines, (line) => line.height);
+  });
 }
 
 /** Stacks `blocks` from the top of `box`, and returns the y below the last. */
 export function drawBlocks(
   pdf: Pdf,
   blocks: TextBlock[],
-  { x, y, width }: Box,
+  box: Box,
   align: 'left' | 'right' = 'left',
 ): number {
-  let top = y;
+  let top = box.y;
   for (const block of blocks) {
-    applyStyle(pdf, block).text(
-      toPrintableText(block),
-      x,
-      top + (block.spaceAbove ?? 0),
-      { width, align },
-    );
-    top = pdf.y;
+    const style = getFontStyle(block);
+    pdf.fillColor(block.colour ?? COLOURS.text);
+    top += block.spaceAbove ?? 0;
+    for (const { runs, height } of pdf.layOutLines(
+      block.text,
+      style,
+      box.width,
+    )) {
+      const spareWidth = box.width - sumBy(runs, (run) => run.width);
+      let x = align === 'right' ? box.x + spareWidth : box.x;
+      for (const run of runs) {
+        drawRun(pdf, run, style, { x, y: top + height * BASELINE_FRACTION });
+        x += run.width;
+      }
+      top += height;
+    }
   }
   return top;
 }

@@ -170,10 +170,11 @@ function extractFittingBlocks(
   return firstPart;
 }
 
-export function renderWallRota(rota: WallRota): Promise<Buffer> {
-  const pdf = createPdf(
+export async function renderWallRota(rota: WallRota): Promise<Buffer> {
+  const pdf = await createPdf(
     `${rota.locationName}, week of ${describeDate(rota.weekStart)}`,
     'landscape',
+    rota,
   );
   const bottom = getContentBottom(pdf);
   const top = drawPageTop(pdf, rota);
