@@ -1,8 +1,9 @@
+import { setMaxListeners } from 'node:events';
 import { PassThrough, type Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 
-/** Resolves once the archive has consumed `content`, so entries are produced no faster than they are read. */
+/** Entries are written in the order of the calls. Each resolves once the archive has consumed its `content`. */
 export type AddZipEntry = (
   path: string,
   content: string | Readable,
@@ -15,22 +16,26 @@ const TIMESTAMP_OPTIONS = {
   forceDosTimestamp: true,
 };
 
-/** If the stream is destroyed, `addEntry` rejects. If `addEntries` rejects, the stream is destroyed. */
+/** If the stream is destroyed, `addEntry` rejects. If `addEntry` or `addEntries` rejects, the stream is destroyed. */
 export function createZipStream(
   addEntries: (addEntry: AddZipEntry) => Promise<void>,
 ): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream.pipe(new PassThrough());
   const abortController = new AbortController();
+  const { signal } = abortController;
+  setMaxListeners(Infinity, signal);
   output.on('close', () => abortController.abort());
   zip.on('error', (error: Error) => output.destroy(error));
 
-  const addEntry: AddZipEntry = (path, content, options) => {
+  const addEntry: AddZipEntry = async (path, content, options) => {
     const entry = new PassThrough();
+    // yazl does not listen for the errors of an entry's stream.
+    entry.on('error', (error) => output.destroy(error));
     zip.addReadStream(entry, path, { ...TIMESTAMP_OPTIONS, ...options });
-    return pipeline(typeof content === 'string' ? [content] : content, entry, {
-      signal: abortController.signal,
-    });
+    const source = typeof content === 'string' ? [content] : content;
+    await pipeline(source, entry, { signal });
+    await finished(entry, { signal });
   };
   addEntries(addEntry).then(
     () => zip.end(),

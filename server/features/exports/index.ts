@@ -26,6 +26,7 @@ export const exportsFeature: Feature = {
   routes: [
     defineRoute(exportEndpoints.members, async (context, { query }) =>
       createSpreadsheetDownload(
+        context,
         toDatedName(context, 'people'),
         query.format,
         await createMemberTable(context),
@@ -33,6 +34,7 @@ export const exportsFeature: Feature = {
     ),
     defineRoute(exportEndpoints.locations, async (context, { query }) =>
       createSpreadsheetDownload(
+        context,
         toDatedName(context, 'locations'),
         query.format,
         createLocationTable(context),
@@ -40,6 +42,7 @@ export const exportsFeature: Feature = {
     ),
     defineRoute(exportEndpoints.jobs, async (context, { query }) =>
       createSpreadsheetDownload(
+        context,
         toDatedName(context, 'jobs'),
         query.format,
         await createJobTable(context),
@@ -49,6 +52,7 @@ export const exportsFeature: Feature = {
       if (query.locationId)
         await assertManagesLocations(context, [query.locationId]);
       return createSpreadsheetDownload(
+        context,
         `shifts-${query.from}-to-${query.to}`,
         query.format,
         await createShiftTable(context, query),
@@ -57,6 +61,7 @@ export const exportsFeature: Feature = {
     defineRoute(exportEndpoints.compliance, async (context, { query }) => {
       await assertScopeAccess(context, query);
       return createSpreadsheetDownload(
+        context,
         toDatedName(context, 'compliance'),
         query.format,
         createComplianceTable(context, query),
@@ -71,6 +76,7 @@ export const exportsFeature: Feature = {
       if (query.locationId)
         await assertManagesLocations(context, [query.locationId]);
       return createSpreadsheetDownload(
+        context,
         toDatedName(context, 'audit-trail'),
         query.format,
         createAuditTable(context, query),

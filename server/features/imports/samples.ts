@@ -122,6 +122,7 @@ export async function createSampleFile(
 ): Promise<Download> {
   const columns = SAMPLE_BUILDERS[kind](await loadSampleData(context));
   return createSpreadsheetDownload(
+    context,
     `sample-${IMPORT_KIND_NAMES[kind]}`,
     format,
     {

@@ -134,6 +134,7 @@ export async function exportPayRun(
   const rows = streamLines(context, runId);
   if (format === 'sage') {
     return createSpreadsheetDownload(
+      context,
       buildFileName('sage-pay-run', run),
       'csv',
       {
@@ -143,10 +144,15 @@ export async function exportPayRun(
       },
     );
   }
-  return createSpreadsheetDownload(buildFileName('pay-run', run), format, {
-    columns: listPayrollColumns(run.payCodes),
-    rows,
-  });
+  return createSpreadsheetDownload(
+    context,
+    buildFileName('pay-run', run),
+    format,
+    {
+      columns: listPayrollColumns(run.payCodes),
+      rows,
+    },
+  );
 }
 
 export async function exportChargeRun(
@@ -160,8 +166,13 @@ export async function exportChargeRun(
     const { name } = await getRunAccount(context, runId, clientId);
     prefix = `${name.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '-')}-charges`;
   }
-  return createSpreadsheetDownload(buildFileName(prefix, run), format, {
-    columns: CHARGE_COLUMNS,
-    rows: streamLines(context, runId, clientId),
-  });
+  return createSpreadsheetDownload(
+    context,
+    buildFileName(prefix, run),
+    format,
+    {
+      columns: CHARGE_COLUMNS,
+      rows: streamLines(context, runId, clientId),
+    },
+  );
 }

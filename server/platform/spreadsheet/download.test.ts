@@ -1,7 +1,8 @@
 import { EventEmitter, once } from 'node:events';
+import type { Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
 import { readSheet } from 'read-excel-file/node';
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createCsvStream } from './csvWriter';
 import { createSpreadsheetDownload } from './download';
 import { escapeFormula, unescapeFormula } from './formulaEscape';
@@ -73,22 +74,42 @@ describe.each([
   });
 });
 
-test('a fifth download reads no row until one of four stalled downloads closes', async () => {
-  let startedCount = 0;
-  async function* generateInfiniteRows() {
-    startedCount++;
-    while (true) yield rows[0];
+describe('downloads that nobody reads', () => {
+  const manyRows = Array.from({ length: 20_000 }, () => rows).flat();
+
+  function startDownload(
+    memberId: string,
+    tableRows: Iterable<CellValue[]> = manyRows,
+  ): Readable {
+    const { body } = createSpreadsheetDownload(
+      { actor: { id: memberId } },
+      'rows',
+      'csv',
+      { columns, rows: tableRows },
+    );
+    onTestFinished(() => void body.destroy());
+    return body;
   }
-  const bodies = Array.from(
-    { length: 5 },
-    () =>
-      createSpreadsheetDownload('rows', 'csv', {
-        columns,
-        rows: generateInfiniteRows(),
-      }).body,
-  );
-  await expect.poll(() => startedCount).toBe(4);
-  bodies[0].destroy();
-  await expect.poll(() => startedCount).toBe(5);
-  for (const body of bodies) body.destroy();
+
+  test("do not block another member's download", async () => {
+    for (const memberId of ['a', 'a', 'a', 'a', 'b', 'c', 'd', 'e'])
+      startDownload(memberId);
+    expect(await text(startDownload('other', rows))).toContain('-12.50');
+  });
+
+  test("make the same member's third download wait until one closes", async () => {
+    let hasStarted = false;
+    function* generateRows() {
+      hasStarted = true;
+      yield* rows;
+    }
+    const firstBody = startDownload('member');
+    startDownload('member');
+    const thirdBody = startDownload('member', generateRows());
+    await once(firstBody, 'finish');
+    expect(hasStarted).toBe(false);
+
+    firstBody.destroy();
+    expect(await text(thirdBody)).toContain('-12.50');
+  });
 });

@@ -1,12 +1,17 @@
+import { pipeline } from 'node:stream/promises';
 import {
   getOrganisationDate,
   type MemberContext,
 } from '../../../platform/actions/context';
 import { runInOrganisation } from '../../../platform/actions/organisationAction';
 import { runTransaction } from '../../../platform/actions/transaction';
+import {
+  limitCursorCount,
+  limitMemberDownloads,
+} from '../../../platform/exportLimits';
 import type { Download } from '../../../platform/http/route';
+import { Spool } from '../../../platform/spool';
 import { createCsvStream } from '../../../platform/spreadsheet/csvWriter';
-import { limitExportCount } from '../../../platform/spreadsheet/download';
 import { createZipStream, type AddZipEntry } from '../../../platform/zip';
 import { createAuditTable } from '../datasets/audit';
 import { createComplianceTable } from '../datasets/compliance';
@@ -55,6 +60,29 @@ async function addRecords(
   await addDatabaseTables(context, addEntry);
 }
 
+/** Reads one snapshot, so that the tables agree. Its transaction ends without waiting for the client. */
+async function addSnapshot(
+  context: MemberContext,
+  addEntry: AddZipEntry,
+): Promise<void> {
+  const queuedEntries: Promise<void>[] = [];
+  const addSpooledEntry: AddZipEntry = (path, content) => {
+    const spool = new Spool();
+    const queuedEntry = addEntry(path, spool);
+    // Awaited below. Until then, a rejection must not count as unhandled.
+    queuedEntry.catch(() => {});
+    queuedEntries.push(queuedEntry);
+    return pipeline(content, spool);
+  };
+  await limitCursorCount(() =>
+    context.db
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .execute((db) => addRecords({ ...context, db }, addSpooledEntry)),
+  );
+  await Promise.all(queuedEntries);
+}
+
 /** A GET request has no transaction of its own. */
 function recordExport({
   services,
@@ -79,12 +107,8 @@ export async function exportOrganisation(
   await recordExport(context);
   const body = createZipStream(async (addEntry) => {
     await addEntry('README.txt', README);
-    // One snapshot, so that the tables agree with each other.
-    const snapshot = context.db
-      .transaction()
-      .setIsolationLevel('repeatable read');
-    await limitExportCount(() =>
-      snapshot.execute((db) => addRecords({ ...context, db }, addEntry)),
+    await limitMemberDownloads(context.actor.id, () =>
+      addSnapshot(context, addEntry),
     );
     await addUploadedFiles(context, addEntry, 'files');
   });
