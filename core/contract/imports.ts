@@ -25,6 +25,12 @@ export function toExpiryKey(complianceType: { id: string }): ExpiryKey {
   return `expiry:${complianceType.id}`;
 }
 
+/** With a name after it, the key of the expiry date of a compliance type that the import adds. */
+export const NEW_EXPIRY_KEY_PREFIX = 'expiry:new:';
+
+/** The `id` of a replacement that makes the import add a job or location of that name. */
+export const NEW_RECORD_ID = 'new';
+
 /** A multipart field that holds JSON. */
 function createJsonFieldSchema<Output>(
   schema: z.ZodType<Output>,
@@ -53,7 +59,7 @@ const mappingSchema = z.record(z.string(), z.string().nullable());
 const replacementSchema = z.object({
   type: referenceTypeSchema,
   name: z.string(),
-  id: idSchema.nullable(),
+  id: z.union([idSchema, z.literal(NEW_RECORD_ID)]).nullable(),
 });
 
 const importOptionsSchema = z.object({
@@ -142,7 +148,7 @@ export const importEndpoints = {
     path: '/imports/members',
     summary:
       'Import people, matched by e-mail. With any problem nothing is written.',
-    topics: ['members', 'documents', 'account'],
+    topics: ['members', 'documents', 'account', 'jobs', 'locations'],
   }),
   locations: defineEndpoint({
     ...importEndpointBase,
@@ -160,7 +166,7 @@ export const importEndpoints = {
     ...importEndpointBase,
     path: '/imports/shifts',
     summary: 'Import shifts, matched by location, job, start and end',
-    topics: ['shifts'],
+    topics: ['shifts', 'locations'],
   }),
   getSample: defineEndpoint({
     method: 'GET',

@@ -16,11 +16,13 @@ import {
 } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
 
+export const MAX_JOB_CODE_LENGTH = 40;
+
 const payUnitSchema = z.enum(PAY_UNITS, 'Choose per hour or per shift');
 
 const newJobSchema = z.object({
   name: nameSchema,
-  code: createTextSchema(40, 'Enter a code'),
+  code: createTextSchema(MAX_JOB_CODE_LENGTH, 'Enter a code'),
   parentId: allowBlank(idSchema),
   payRate: allowBlank(moneySchema),
   payUnit: allowBlank(z.string().pipe(payUnitSchema)),

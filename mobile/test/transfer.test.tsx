@@ -95,6 +95,34 @@ describe('Import', () => {
     });
   });
 
+  test('leaves adding an unknown name to the confirmed import', async () => {
+    const api = await chooseFile({
+      unknownNames: [{ type: 'job', name: 'Cook', rowCount: 2 }],
+    });
+    await pressButton('Add it as new');
+    await screen.findByText('“Cook” will be added as a new job');
+    await pressButton('Import 2 people');
+    expect(api.listRequests(importEndpoints.members).at(-1)).toMatchObject({
+      query: { dryRun: false },
+      body: { replacements: '[{"type":"job","name":"Cook","id":"new"}]' },
+    });
+  });
+
+  test('leaves adding a compliance type to the confirmed import', async () => {
+    const api = await chooseFile({
+      columns: [{ header: 'DBS expiry', field: null, example: '2028-01-31' }],
+    });
+    await pressButton('Column DBS expiry: left out');
+    fireEvent.press(
+      await screen.findByRole('radio', { name: /a new document/ }),
+    );
+    await pressButton('Import 2 people');
+    expect(api.listRequests(importEndpoints.members).at(-1)).toMatchObject({
+      query: { dryRun: false },
+      body: { mapping: '{"DBS expiry":"expiry:new:DBS"}' },
+    });
+  });
+
   test('rejects a file over 10 MB without sending it', async () => {
     const api = await chooseFile({}, MAX_IMPORT_BYTES + 1);
     expect(await screen.findByText(/The limit is 10 MB/)).toBeOnTheScreen();

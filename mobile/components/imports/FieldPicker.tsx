@@ -1,11 +1,11 @@
-import { complianceTypeEndpoints } from '@rotaloom/core/contract/complianceTypes';
-import { toExpiryKey, type FileLayout } from '@rotaloom/core/contract/imports';
+import {
+  NEW_EXPIRY_KEY_PREFIX,
+  type FileLayout,
+} from '@rotaloom/core/contract/imports';
 import type { ReactNode } from 'react';
 import { OptionPicker, type Option } from '@/components/modals';
-import { useApiMutation } from '@/hooks';
 
 const OMIT = 'omit';
-const CREATE_TYPE = 'createType';
 
 interface FieldPickerProps {
   column: FileLayout['columns'][number];
@@ -23,36 +23,28 @@ export function FieldPicker({
   onSelect,
   onClose,
 }: FieldPickerProps): ReactNode {
-  const createType = useApiMutation(complianceTypeEndpoints.create);
   const typeName = column.header.replace(/ (expiry date|expiry|expires)$/i, '');
   const createOption = {
-    value: CREATE_TYPE,
+    value: NEW_EXPIRY_KEY_PREFIX + typeName,
     label: 'The expiry date of a new document',
-    description: `Adds the compliance type “${typeName}”`,
+    description: `The import adds the compliance type “${typeName}”`,
   };
+  const canCreate =
+    canCreateComplianceType &&
+    !column.field &&
+    !fields.some(({ key }) => key === createOption.value);
   const options: Option[] = [
     { value: OMIT, label: 'Leave out' },
-    ...(canCreateComplianceType && !column.field ? [createOption] : []),
+    ...(canCreate ? [createOption] : []),
     ...fields.map(({ key, label }) => ({ value: key, label })),
   ];
-
-  function selectOption({ value }: Option): void {
-    if (value === CREATE_TYPE) {
-      createType.mutate(
-        { body: { name: typeName, expiryRequired: true } },
-        { onSuccess: (type) => onSelect(toExpiryKey(type)) },
-      );
-    } else {
-      onSelect(value === OMIT ? null : value);
-    }
-  }
 
   return (
     <OptionPicker
       title={`What is in “${column.header}”?`}
       options={options}
       selectedValues={[column.field ?? OMIT]}
-      onSelect={selectOption}
+      onSelect={({ value }) => onSelect(value === OMIT ? null : value)}
       onClose={onClose}
     />
   );

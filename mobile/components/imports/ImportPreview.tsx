@@ -39,12 +39,11 @@ export function ImportPreview({
       )}
       {unknownNames.length > 0 && (
         <UnknownNamesCard
+          kind={kind}
           unknownNames={unknownNames}
-          canOmit={kind === 'members'}
-          onReplace={(replacement) =>
-            updatePreview({ replacements: [...replacements, replacement] })
+          onReplace={(added) =>
+            updatePreview({ replacements: [...replacements, ...added] })
           }
-          onCreated={updatePreview}
         />
       )}
       {replacements.length > 0 && (

@@ -1,4 +1,7 @@
-import type { Replacement } from '@rotaloom/core/contract/imports';
+import {
+  NEW_RECORD_ID,
+  type Replacement,
+} from '@rotaloom/core/contract/imports';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Text } from '@/components/common';
@@ -17,6 +20,7 @@ export function ReplacementsCard({
 
   function describeReplacement({ type, name, id }: Replacement): string {
     if (id === null) return `“${name}” is left out`;
+    if (id === NEW_RECORD_ID) return `“${name}” will be added as a new ${type}`;
     const option = pickers[type].options.find(({ value }) => value === id);
     return `“${name}” is ${option?.label ?? `another ${type}`}`;
   }

@@ -1,16 +1,21 @@
-import type { UnknownName } from '@rotaloom/core/contract/imports';
+import {
+  NEW_RECORD_ID,
+  type UnknownName,
+} from '@rotaloom/core/contract/imports';
 import type { ReactNode } from 'react';
 import { OptionPicker, type Option } from '@/components/modals';
 import { useJobPicker, useLocationPicker } from '@/hooks/usePickers';
 
-const CREATE = 'create';
-const OMIT = 'omit';
+const OMIT_OPTION: Option = {
+  value: 'omit',
+  label: 'Leave it out',
+  description: 'Import these people without it',
+};
 
 interface UnknownNamePickerProps {
   unknownName: UnknownName;
-  /** A person can do without a job or location, but a shift cannot. */
+  canAdd: boolean;
   canOmit: boolean;
-  onCreate: () => void;
   /** Receives null to leave the name out. */
   onReplace: (id: string | null) => void;
   onClose: () => void;
@@ -18,44 +23,34 @@ interface UnknownNamePickerProps {
 
 export function UnknownNamePicker({
   unknownName: { type, name },
+  canAdd,
   canOmit,
-  onCreate,
   onReplace,
   onClose,
 }: UnknownNamePickerProps): ReactNode {
   const pickers = { job: useJobPicker(), location: useLocationPicker() };
+  const addOption = {
+    value: NEW_RECORD_ID,
+    label: `Add it as a new ${type}`,
+    description:
+      type === 'job'
+        ? 'After the import, give it a pay rate in Job structure'
+        : 'After the import, give it an address in Locations',
+  };
   const options: Option[] = [
-    {
-      value: CREATE,
-      label: `Add it as a new ${type}`,
-      description:
-        type === 'job'
-          ? 'Give it a pay rate in Job structure'
-          : 'Give it an address in Locations',
-    },
-    ...(canOmit
-      ? [
-          {
-            value: OMIT,
-            label: 'Leave it out',
-            description: 'Import these people without it',
-          },
-        ]
-      : []),
+    ...(canAdd ? [addOption] : []),
+    ...(canOmit ? [OMIT_OPTION] : []),
     ...pickers[type].options,
   ];
-
-  function selectOption({ value }: Option): void {
-    if (value === CREATE) onCreate();
-    else onReplace(value === OMIT ? null : value);
-  }
 
   return (
     <OptionPicker
       title={`Which ${type} is “${name}”?`}
       options={options}
       selectedValues={[]}
-      onSelect={selectOption}
+      onSelect={({ value }) =>
+        onReplace(value === OMIT_OPTION.value ? null : value)
+      }
       onClose={onClose}
     />
   );

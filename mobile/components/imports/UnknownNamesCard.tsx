@@ -1,68 +1,66 @@
-import type { Replacement, UnknownName } from '@rotaloom/core/contract/imports';
-import { jobEndpoints } from '@rotaloom/core/contract/jobs';
-import { locationEndpoints } from '@rotaloom/core/contract/locations';
+import {
+  NEW_RECORD_ID,
+  type ImportKind,
+  type Replacement,
+  type UnknownName,
+} from '@rotaloom/core/contract/imports';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Icon, Text } from '@/components/common';
-import { useApiMutation, useToast } from '@/hooks';
 import { UnknownNamePicker } from './UnknownNamePicker';
 
-const MAX_JOB_CODE_LENGTH = 40;
-
 interface UnknownNamesCardProps {
+  kind: ImportKind;
   unknownNames: UnknownName[];
-  canOmit: boolean;
-  onReplace: (replacement: Replacement) => void;
-  onCreated: () => Promise<void>;
+  onReplace: (replacements: Replacement[]) => void;
+}
+
+function describeAddAction(addableCount: number, unknownCount: number): string {
+  if (addableCount < unknownCount)
+    return addableCount === 1
+      ? 'Add the location as new'
+      : 'Add the locations as new';
+  return addableCount === 1 ? 'Add it as new' : 'Add them as new';
 }
 
 export function UnknownNamesCard({
+  kind,
   unknownNames,
-  canOmit,
   onReplace,
-  onCreated,
 }: UnknownNamesCardProps): ReactNode {
-  const { showError } = useToast();
   const [editedName, setEditedName] = useState<UnknownName | null>(null);
-  const createJob = useApiMutation(jobEndpoints.create);
-  const createLocation = useApiMutation(locationEndpoints.create);
-  const createRecords = useMutation({
-    async mutationFn(names: UnknownName[]) {
-      for (const { type, name } of names) {
-        if (type === 'location')
-          await createLocation.mutateAsync({ body: { name } });
-        else
-          await createJob.mutateAsync({
-            body: {
-              name,
-              code: name.toUpperCase().slice(0, MAX_JOB_CODE_LENGTH),
-            },
-          });
-      }
-    },
-    onError: (error) => showError(error),
-    onSettled: () => onCreated(),
-  });
+  // A shift needs a job that has a rate, and a new job has none.
+  const addableNames = unknownNames.filter(
+    ({ type }) => kind === 'members' || type === 'location',
+  );
+
+  function replaceNames(names: UnknownName[], id: string | null): void {
+    onReplace(names.map(({ type, name }) => ({ type, name, id })));
+  }
 
   return (
     <Card
       tone="warning"
       title="Names we do not know"
       actions={
-        <Button
-          label={
-            unknownNames.length === 1 ? 'Add it as new' : 'Add them as new'
-          }
-          icon="plus"
-          variant="secondary"
-          size="small"
-          loading={createRecords.isPending}
-          onPress={() => createRecords.mutate(unknownNames)}
-        />
+        addableNames.length > 0 && (
+          <Button
+            label={describeAddAction(addableNames.length, unknownNames.length)}
+            icon="plus"
+            variant="secondary"
+            size="small"
+            onPress={() => replaceNames(addableNames, NEW_RECORD_ID)}
+          />
+        )
       }
     >
+      {addableNames.length < unknownNames.length && (
+        <Text color="muted">
+          A shift needs a job with a pay rate. Choose one of yours, or add the
+          job in Job structure first.
+        </Text>
+      )}
       {unknownNames.map((unknownName) => {
         const { type, name, rowCount } = unknownName;
         return (
@@ -86,7 +84,6 @@ export function UnknownNamesCard({
               accessibilityLabel={`Fix ${name}`}
               variant="tinted"
               size="small"
-              disabled={createRecords.isPending}
               onPress={() => setEditedName(unknownName)}
             />
           </View>
@@ -95,11 +92,9 @@ export function UnknownNamesCard({
       {editedName && (
         <UnknownNamePicker
           unknownName={editedName}
-          canOmit={canOmit}
-          onCreate={() => createRecords.mutate([editedName])}
-          onReplace={(id) =>
-            onReplace({ type: editedName.type, name: editedName.name, id })
-          }
+          canAdd={addableNames.some(({ type }) => type === editedName.type)}
+          canOmit={kind === 'members'}
+          onReplace={(id) => replaceNames([editedName], id)}
           onClose={() => setEditedName(null)}
         />
       )}

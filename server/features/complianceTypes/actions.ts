@@ -24,7 +24,10 @@ function lockComplianceType(
 
 export async function createComplianceType(
   context: MemberContext,
-  { warnDays = DEFAULT_WARN_DAYS, ...fields }: ComplianceTypeFields,
+  {
+    warnDays = DEFAULT_WARN_DAYS,
+    ...fields
+  }: ComplianceTypeFields & { id?: string },
 ): Promise<ComplianceType> {
   const { db, orgId } = context;
   const typeCount = await countRows(

@@ -2,7 +2,7 @@ import { JOB_FIELDS } from './jobs/fields';
 import { LOCATION_FIELDS } from './locations/fields';
 import {
   createMemberFields,
-  type ComplianceTypeSummary,
+  type ExpiryType,
   type MemberFields,
 } from './members/fields';
 import { SHIFT_FIELDS } from './shifts/fields';
@@ -14,9 +14,7 @@ export interface FieldSets {
   shifts: typeof SHIFT_FIELDS;
 }
 
-export function createFieldSets(
-  complianceTypes: ComplianceTypeSummary[],
-): FieldSets {
+export function createFieldSets(complianceTypes: ExpiryType[]): FieldSets {
   return {
     members: createMemberFields(complianceTypes),
     locations: LOCATION_FIELDS,

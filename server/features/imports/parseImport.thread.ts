@@ -5,14 +5,14 @@ import type {
 } from '@rotaloom/core/contract/imports';
 import { serveThread } from '../../platform/threads';
 import { createFieldSets } from './fieldSets';
-import type { ComplianceTypeSummary } from './members/fields';
+import type { ExpiryType } from './members/fields';
 import { parseFile } from './parsing/parseFile';
 
 export interface ParseRequest {
   kind: ImportKind;
   filePath: string;
   options: ImportOptions;
-  complianceTypes: ComplianceTypeSummary[];
+  complianceTypes: ExpiryType[];
 }
 
 await serveThread(

@@ -10,8 +10,8 @@ import { resolveThreadUrl, runThread } from '../../platform/threads';
 import type { FieldSets } from './fieldSets';
 import { planJobImport } from './jobs/plan';
 import { planLocationImport } from './locations/plan';
+import { loadExpiryTypes } from './members/expiryTypes';
 import { planMemberImport } from './members/plan';
-import { loadComplianceTypes } from './members/queries';
 import type { ParseRequest } from './parseImport.thread';
 import { createUnreadableFileError } from './parsing/fileErrors';
 import type { ParsedFile } from './parsing/parseFile';
@@ -40,7 +40,7 @@ export async function parseUpload<Kind extends ImportKind>(
     kind,
     filePath,
     options,
-    complianceTypes: await loadComplianceTypes(context),
+    complianceTypes: await loadExpiryTypes(context, options.mapping),
   };
   const signal = AbortSignal.timeout(PARSE_TIMEOUT_MS);
   try {

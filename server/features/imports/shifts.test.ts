@@ -1,3 +1,4 @@
+import { MAX_HEADCOUNT } from '@rotaloom/core/contract/shifts';
 import { createAgency, type Agency } from '@rotaloom/test/agency';
 import {
   assignMember,
@@ -8,7 +9,7 @@ import {
 } from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { importFile } from '@rotaloom/test/transfer';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 const server = await startTestServer();
 let agency: Agency;
@@ -38,6 +39,66 @@ test('a night across the spring clock change lasts 7 hours, in the week that it 
       headcount: 1,
       cost: '84.00',
     },
+  ]);
+});
+
+describe('a time that a clock change skips', () => {
+  const note =
+    'The clocks go forward on 28 March 2027, so 01:30 becomes 02:30.';
+
+  test.each([
+    ['start', '2027-03-28,01:30,09:00'],
+    ['end', '2027-03-27,20:00,01:30'],
+  ])('moves the %s forward and says so', async (field, row) => {
+    expect((await importShifts(row)).warnings).toEqual([
+      { row: 2, message: note },
+    ]);
+    expect(await listShifts('2027-03-22')).toMatchObject([
+      { [field]: '2027-03-28T01:30:00.000Z' },
+    ]);
+  });
+
+  test.each([
+    ['with', ',Places'],
+    ['without', ''],
+  ])(
+    'is a problem if it makes two rows equal, %s a Places column',
+    async (_name, header) => {
+      const { problems } = await importFile(agency, 'shifts', [
+        `Location,Job,Date,Start,End${header}`,
+        'Elm House,Carer,2027-03-28,01:30,09:00',
+        'Elm House,Carer,2027-03-28,02:30,09:00',
+      ]);
+      expect(problems).toEqual([
+        {
+          row: 3,
+          message: `${note} That makes this the same shift as row 2. Correct the time on one of the two rows.`,
+        },
+      ]);
+    },
+  );
+
+  test('is a problem if it moves the start past the end', async () => {
+    expect((await importShifts('2027-03-28,01:30,02:15')).problems).toEqual([
+      { row: 2, message: `${note} The end must be after the start.` },
+    ]);
+  });
+
+  test('changes nothing the second time', async () => {
+    await importShifts('2027-03-28,01:30,09:00');
+    expect(await importShifts('2027-03-28,01:30,09:00')).toMatchObject({
+      created: 0,
+      unchanged: 1,
+    });
+  });
+});
+
+test('a time that a clock change repeats takes the first and says so', async () => {
+  expect((await importShifts('2027-10-31,01:30,09:00')).warnings).toEqual([
+    { row: 2, message: expect.stringContaining('01:30 happens twice') },
+  ]);
+  expect(await listShifts('2027-10-25')).toMatchObject([
+    { start: '2027-10-31T00:30:00.000Z' },
   ]);
 });
 
@@ -112,13 +173,42 @@ test('a headcount below the number of assignees is a problem', async () => {
   ]);
 });
 
-test('without a Places column, one row for each person gives the headcount', async () => {
-  await importFile(agency, 'shifts', [
-    'Location,Area,Team Member,Start Date,Start Time,End Time',
-    'Elm House,Carer,Ann Lee,2027-01-12,09:00,17:00',
-    'Elm House,Carer,Bo Reid,2027-01-12,09:00,17:00',
-  ]);
-  expect(await listShifts('2027-01-11')).toMatchObject([{ headcount: 2 }]);
+describe('one row for each person, and no Places column', () => {
+  function importPeopleRows(rowCount: number) {
+    return importFile(agency, 'shifts', [
+      'Location,Area,Team Member,Start Date,Start Time,End Time',
+      ...Array.from(
+        { length: rowCount },
+        (_, index) => `Elm House,Carer,Worker ${index},2027-01-12,09:00,17:00`,
+      ),
+    ]);
+  }
+
+  test('the rows give the headcount', async () => {
+    await importPeopleRows(2);
+    expect(await listShifts('2027-01-11')).toMatchObject([{ headcount: 2 }]);
+  });
+
+  test.each([
+    [3, 3],
+    [1, 2],
+  ])(
+    '%i rows leave a stored shift of 2 places with %i',
+    async (rowCount, headcount) => {
+      await createShift(agency, { headcount: 2 });
+      await importPeopleRows(rowCount);
+      expect(await listShifts('2027-01-11')).toMatchObject([{ headcount }]);
+    },
+  );
+
+  test('more rows than a shift can have places is a problem', async () => {
+    expect((await importPeopleRows(MAX_HEADCOUNT + 1)).problems).toEqual([
+      {
+        row: 2,
+        message: expect.stringContaining(`at most ${MAX_HEADCOUNT} places`),
+      },
+    ]);
+  });
 });
 
 test('the preview reports a break that would take an assignee past their cap', async () => {

@@ -1,9 +1,8 @@
-import { toExpiryKey } from '@rotaloom/core/contract/imports';
 import { describeDate } from '@rotaloom/core/text/messageFormat';
 import type { ImportedCheck } from '../../documents/importedChecks';
 import type { ParsedRow } from '../parsing/field';
 import type { ImportReport } from '../report';
-import { type ComplianceTypeSummary, type MemberFields } from './fields';
+import { type ExpiryType, type MemberFields } from './fields';
 import type { StoredMember } from './queries';
 
 export interface PlannedCheck extends Omit<ImportedCheck, 'memberId'> {
@@ -11,7 +10,7 @@ export interface PlannedCheck extends Omit<ImportedCheck, 'memberId'> {
 }
 
 export interface CheckContext {
-  types: ComplianceTypeSummary[];
+  types: ExpiryType[];
   importerId: string;
   today: string;
   report: ImportReport;
@@ -29,7 +28,7 @@ export function planChecks(
   member?: StoredMember,
 ): PlannedCheck[] {
   return types.flatMap((type) => {
-    const expiresOn = values[toExpiryKey(type)];
+    const expiresOn = values[type.key];
     if (expiresOn === undefined) return [];
     const document = member?.documents.find(({ typeId }) => typeId === type.id);
     if (member && document) {

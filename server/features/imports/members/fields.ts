@@ -3,7 +3,7 @@ import {
   emailSchema,
   nameSchema,
 } from '@rotaloom/core/contract/fields';
-import { toExpiryKey, type ExpiryKey } from '@rotaloom/core/contract/imports';
+import type { ExpiryKey } from '@rotaloom/core/contract/imports';
 import { memberEndpoints } from '@rotaloom/core/contract/members';
 import type { Role } from '@rotaloom/core/rules/permissions';
 import type { PlainDate } from '@rotaloom/core/rules/time';
@@ -28,6 +28,14 @@ export interface ComplianceTypeSummary {
   id: string;
   name: string;
   expiryRequired: boolean;
+}
+
+/** A compliance type as an import sees it. */
+export interface ExpiryType extends ComplianceTypeSummary {
+  /** The key of the field that holds its expiry date. */
+  key: ExpiryKey;
+  /** It is not stored yet, and the import adds it. */
+  isNew: boolean;
 }
 
 const memberShape = memberEndpoints.invite.body.shape;
@@ -177,10 +185,8 @@ function createExpiryField(type: ComplianceTypeSummary): ExpiryField {
   };
 }
 
-export function createMemberFields(
-  types: ComplianceTypeSummary[],
-): MemberFields {
+export function createMemberFields(types: ExpiryType[]): MemberFields {
   const fields: MemberFields = { ...MEMBER_FIELDS };
-  for (const type of types) fields[toExpiryKey(type)] = createExpiryField(type);
+  for (const type of types) fields[type.key] = createExpiryField(type);
   return fields;
 }

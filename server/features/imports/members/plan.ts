@@ -1,16 +1,19 @@
-import { getRequired } from '@rotaloom/core/collections';
+import { getRequired, indexById } from '@rotaloom/core/collections';
 import { sql } from 'kysely';
 import {
   getOrganisationDate,
   type MemberContext,
 } from '../../../platform/actions/context';
+import { createComplianceType } from '../../complianceTypes/actions';
 import { recordImportedChecks } from '../../documents/importedChecks';
 import { activateWorkers } from '../../members/activation';
 import { createMembers } from '../../members/creation';
 import { updateMembers } from '../../members/updates';
 import { saveInBatches } from '../batches';
+import { saveNewRecords } from '../newRecords';
 import { visitRows, type ImportPlan, type PlanInput } from '../planner';
 import { loadResolvers } from '../references';
+import { loadExpiryTypes } from './expiryTypes';
 import type { MemberFields } from './fields';
 import {
   planCreation,
@@ -19,7 +22,16 @@ import {
   type PlannedUpdate,
   type RowContext,
 } from './planRow';
-import { loadComplianceTypes, selectStoredMembers } from './queries';
+import { selectStoredMembers } from './queries';
+
+async function saveNewTypes(
+  context: MemberContext,
+  { types }: RowContext,
+): Promise<void> {
+  const newTypesById = indexById(types.filter((type) => type.isNew));
+  for (const { id, name, expiryRequired } of newTypesById.values())
+    await createComplianceType(context, { id, name, expiryRequired });
+}
 
 async function saveMembers(
   context: MemberContext,
@@ -54,10 +66,11 @@ export async function planMemberImport(
   context: MemberContext,
   { rows, options, report }: PlanInput<MemberFields>,
 ): Promise<ImportPlan> {
+  const types = await loadExpiryTypes(context, options.mapping);
   const rowContext: RowContext = {
     report,
     resolvers: await loadResolvers(context, report, options.replacements),
-    types: await loadComplianceTypes(context),
+    types: types.filter((type) => report.hasColumn(type.key)),
     importerId: context.actor.id,
     today: getOrganisationDate(context),
   };
@@ -84,9 +97,12 @@ export async function planMemberImport(
   });
 
   return {
-    applyChanges: () =>
-      saveInBatches(context, changes, (batch) =>
+    async applyChanges() {
+      await saveNewRecords(context, rowContext.resolvers);
+      await saveNewTypes(context, rowContext);
+      await saveInBatches(context, changes, (batch) =>
         saveMembers(context, batch, options.activate ?? false),
-      ),
+      );
+    },
   };
 }

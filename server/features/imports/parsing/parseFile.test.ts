@@ -9,7 +9,13 @@ import { SHIFT_FIELDS } from '../shifts/fields';
 import { parseFile } from './parseFile';
 
 const MEMBER_FIELDS = createMemberFields([
-  { id: 'dbs', name: 'DBS', expiryRequired: true },
+  {
+    id: 'dbs',
+    name: 'DBS',
+    expiryRequired: true,
+    key: 'expiry:dbs',
+    isNew: false,
+  },
 ]);
 const HEADER = 'Name,Email,Jobs,Max hours';
 const ROW = 'Zoë Lam,zoe@example.test,"Cook, Carer",37.5';

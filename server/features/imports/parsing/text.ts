@@ -41,3 +41,7 @@ export function truncateText(text: string): string {
 export function quoteText(text: string): string {
   return `“${truncateText(text)}”`;
 }
+
+export function joinSentences(...sentences: (string | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}

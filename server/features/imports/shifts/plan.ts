@@ -1,8 +1,10 @@
 import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import { MAX_SHIFTS_PER_ROTA } from '@rotaloom/core/contract/rotas';
-import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
+import {
+  MAX_HEADCOUNT,
+  type ShiftChanges,
+} from '@rotaloom/core/contract/shifts';
 import type { Pricing } from '@rotaloom/core/rules/payTerms';
-import { findTimingError } from '@rotaloom/core/rules/shiftTiming';
 import { getWeekStart, type Instant } from '@rotaloom/core/rules/time';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../../platform/actions/context';
@@ -15,6 +17,7 @@ import { planShiftEdits, updateShifts } from '../../shifts/updateShifts';
 import { findJobError } from '../../shifts/validation';
 import { saveInBatches } from '../batches';
 import { describeDifferences, pickDifferences } from '../differences';
+import { saveNewRecords } from '../newRecords';
 import { visitRows, type ImportPlan, type PlanInput } from '../planner';
 import { loadResolvers } from '../references';
 import type { ImportReport } from '../report';
@@ -28,6 +31,7 @@ import {
   toShiftKey,
   type StoredShift,
 } from './storedShifts';
+import { validateTimings } from './validateTimings';
 
 interface PlanState {
   report: ImportReport;
@@ -45,10 +49,10 @@ function describeRow({ job, location, timing }: ResolvedRow): string {
 function planCreation(
   { report, pricing, shiftCountsByRota, newShifts }: PlanState,
   row: ResolvedRow,
-  defaultHeadcount: number,
+  headcount: number,
 ): void {
   const { rowNumber, job, location, timing } = row;
-  const { headcount = defaultHeadcount, breakMinutes = 0, notes } = row.values;
+  const { breakMinutes = 0, notes } = row.values;
   const shift = {
     ...toShiftIdentity(row),
     date: timing.date,
@@ -88,9 +92,10 @@ function planEdit(
   { report, now, edits }: PlanState,
   row: ResolvedRow,
   shift: StoredShift,
+  headcount: number,
 ): void {
   const { rowNumber } = row;
-  const { headcount, breakMinutes, notes } = row.values;
+  const { breakMinutes, notes } = row.values;
   const differences = pickDifferences(shift, {
     headcount,
     breakMinutes,
@@ -159,6 +164,21 @@ function groupRowsByShift(
   return [...groups.values()];
 }
 
+/** Without a value in the file, every equal row has a place and a stored shift loses none. */
+function resolveHeadcount(
+  report: ImportReport,
+  { rowNumber, values }: ResolvedRow,
+  equalRowCount: number,
+  shift: StoredShift | undefined,
+): number {
+  if (equalRowCount > MAX_HEADCOUNT)
+    report.addProblem(
+      rowNumber,
+      `This shift is on ${equalRowCount} rows, and a shift can have at most ${MAX_HEADCOUNT} places.`,
+    );
+  return values.headcount ?? Math.max(equalRowCount, shift?.headcount ?? 0);
+}
+
 async function saveShifts(
   context: MemberContext,
   { newShifts, edits }: PlanState,
@@ -185,9 +205,10 @@ export async function planShiftImport(
   { rows, options, report }: PlanInput<typeof SHIFT_FIELDS>,
 ): Promise<ImportPlan> {
   await lockStructureShared(context);
-  const resolvedRows = await resolveRows(
-    { rows, report },
-    await loadResolvers(context, report, options.replacements),
+  const resolvers = await loadResolvers(context, report, options.replacements);
+  const resolvedRows = await validateTimings(
+    await resolveRows({ rows, report }, resolvers),
+    report,
   );
   const unmatchedShiftsByKey = await loadMatchingShifts(context, resolvedRows);
   const state: PlanState = {
@@ -202,13 +223,6 @@ export async function planShiftImport(
   await visitRows(groupRowsByShift(resolvedRows, report), (equalRows) => {
     const [row] = equalRows;
     if (!row) return;
-    const timingError = findTimingError({
-      ...row.timing,
-      breakMinutes: row.values.breakMinutes ?? 0,
-    });
-    if (timingError)
-      report.addProblem(row.rowNumber, `${timingError.message}.`);
-
     const key = toShiftKey(toShiftIdentity(row));
     const unmatchedShifts = unmatchedShiftsByKey.get(key) ?? [];
     const shift = unmatchedShifts.shift();
@@ -218,10 +232,16 @@ export async function planShiftImport(
       !report.registerUniqueKey(row.rowNumber, key, 'This shift')
     )
       return;
-    if (shift) planEdit(state, row, shift);
-    else planCreation(state, row, equalRows.length);
+    const headcount = resolveHeadcount(report, row, equalRows.length, shift);
+    if (shift) planEdit(state, row, shift, headcount);
+    else planCreation(state, row, headcount);
   });
   await validateEdits(context, state);
 
-  return { applyChanges: () => saveShifts(context, state) };
+  return {
+    async applyChanges() {
+      await saveNewRecords(context, resolvers);
+      await saveShifts(context, state);
+    },
+  };
 }
