@@ -14,6 +14,7 @@ const notificationSchema = z.object({
   kind: z.enum(Object.keys(NOTIFICATION_KINDS) as NotificationKind[]),
   refId: z.string(),
   text: z.string(),
+  /** Also true once the action that it asks for is no longer needed. */
   read: z.boolean(),
   /** Whether the member's settings allowed a push message when it was written. */
   push: z.boolean(),
@@ -34,13 +35,23 @@ const unreadCountSchema = z.object({ unreadCount: z.number() });
 export type Notification = z.output<typeof notificationSchema>;
 export type NotificationPreference = z.output<typeof preferenceSchema>;
 
+/** A change to its subject can make a notification read. */
+const INBOX_TOPICS = [
+  'notifications',
+  'shifts',
+  'swaps',
+  'documents',
+  'timeOff',
+  'timesheets',
+] as const;
+
 export const notificationEndpoints = {
   list: defineEndpoint({
     method: 'GET',
     path: '/notifications',
     summary: "List one's notifications, newest first",
     access: 'member',
-    topics: ['notifications'],
+    topics: INBOX_TOPICS,
     query: pageQuerySchema.extend({ unread: queryFlagSchema.optional() }),
     response: createPageSchema(notificationSchema),
   }),
@@ -49,7 +60,7 @@ export const notificationEndpoints = {
     path: '/notifications/unread-count',
     summary: "Count one's unread notifications",
     access: 'member',
-    topics: ['notifications'],
+    topics: INBOX_TOPICS,
     response: unreadCountSchema,
   }),
   markRead: defineEndpoint({

@@ -12,13 +12,13 @@ beforeEach(async () => {
   agency = await createAgency(server);
   worker = await agency.addMember();
   const { shift } = await createOfferedAssignment(agency, worker);
-  await agency.admin.post(`/shifts/${shift.id}/cancel`);
+  await agency.admin.patch(`/shifts/${shift.id}`, { notes: 'Side door' });
   notifications = (await worker.get('/notifications')).body.items;
 });
 
 test('notifications of the same millisecond are listed newest first', () => {
   expect(notifications.map((notification) => notification.kind)).toEqual([
-    'shift_cancelled',
+    'shift_changed',
     'shift_offered',
   ]);
 });

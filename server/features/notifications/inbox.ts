@@ -1,9 +1,16 @@
 import type { Notification } from '@rotaloom/core/contract/notifications';
 import type { Page } from '@rotaloom/core/contract/pagination';
+import type { Instant } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
-import { countRows, fetchPage } from '../../platform/database/pagination';
+import { fetchPage } from '../../platform/database/pagination';
+import {
+  getOnlyRow,
+  prepareQuery,
+  type Placeholders,
+} from '../../platform/database/preparedQuery';
 import { NotFoundError } from '../../platform/errors';
+import { matchUnread } from './resolution';
 
 const NOTIFICATION_COLUMNS = [
   'id',
@@ -11,7 +18,6 @@ const NOTIFICATION_COLUMNS = [
   'kind',
   'refId',
   'text',
-  'read',
   'push',
   'createdAt',
 ] as const;
@@ -30,8 +36,9 @@ export function listNotifications(
   const query = context.db
     .selectFrom('notifications')
     .select(NOTIFICATION_COLUMNS)
+    .select(sql<boolean>`not ${matchUnread(context.now)}`.as('read'))
     .where(matchOwnNotification(context))
-    .$if(unread, (builder) => builder.where('read', '=', false));
+    .$if(unread, (builder) => builder.where(matchUnread(context.now)));
   return fetchPage(context.db, query, {
     cursor,
     sortKeys: [
@@ -42,15 +49,32 @@ export function listNotifications(
   });
 }
 
-export async function countUnreadNotifications(
-  context: MemberContext,
-): Promise<{ unreadCount: number }> {
-  const query = context.db
-    .selectFrom('notifications')
-    .select('memberId')
-    .where(matchOwnNotification(context))
-    .where('read', '=', false);
-  return { unreadCount: await countRows(context.db, query) };
+const fetchUnreadCount = prepareQuery(
+  (
+    db,
+    {
+      orgId,
+      memberId,
+      now,
+    }: Placeholders<{ orgId: string; memberId: string; now: Instant }>,
+  ) =>
+    db
+      .selectFrom('notifications')
+      .select(sql<number>`count(*)`.as('unreadCount'))
+      .where('orgId', '=', orgId)
+      .where('memberId', '=', memberId)
+      .where(matchUnread(now)),
+);
+
+export async function countUnreadNotifications({
+  db,
+  orgId,
+  actor,
+  now,
+}: MemberContext): Promise<{ unreadCount: number }> {
+  return getOnlyRow(
+    await fetchUnreadCount(db, { orgId, memberId: actor.id, now }),
+  );
 }
 
 export function markNotificationRead(
@@ -62,7 +86,7 @@ export function markNotificationRead(
     .set({ read: true })
     .where(matchOwnNotification(context))
     .where('id', '=', notificationId)
-    .returning(NOTIFICATION_COLUMNS)
+    .returning([...NOTIFICATION_COLUMNS, 'read'])
     .executeTakeFirstOrThrow(() => new NotFoundError('notification'));
 }
 

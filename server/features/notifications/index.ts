@@ -1,4 +1,5 @@
 import { notificationEndpoints } from '@rotaloom/core/contract/notifications';
+import { runInEveryOrganisation } from '../../platform/actions/organisationAction';
 import type { Feature } from '../../platform/feature';
 import { defineRoute } from '../../platform/http/route';
 import {
@@ -10,6 +11,7 @@ import {
 import { composeMailHandler, sweepPendingMailHandler } from './mail';
 import { getPreferences, updatePreference } from './preferences';
 import { shiftReminderHandler } from './reminders';
+import { markResolvedNotificationsRead } from './resolution';
 
 export const notificationsFeature: Feature = {
   routes: [
@@ -31,4 +33,6 @@ export const notificationsFeature: Feature = {
     sweepPendingMailHandler,
     shiftReminderHandler,
   ],
+  runNightlyStep: (services) =>
+    runInEveryOrganisation(services, [], markResolvedNotificationsRead),
 };
