@@ -48,6 +48,7 @@ export const NOTIFICATION_KINDS = {
   shift_cancelled: defineKind('Shift cancelled', 'changes', 'shift'),
   shift_reminder: defineKind('Shift reminder', 'reminders', 'shift'),
   shifts_opened: defineKind('Open shifts', 'openShifts', 'rota'),
+  swap_posted: defineKind('Swap on the board', 'openShifts', 'swap'),
   claim_rejected: defineKind('Shift not given', 'openShifts', 'shift'),
   swap_offered: defineKind('Swap offered', 'swaps', 'swap'),
   swap_updated: defineKind('Swap update', 'swaps', 'swap'),

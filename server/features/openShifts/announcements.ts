@@ -4,13 +4,13 @@ import { describeDate, describeList } from '@rotaloom/core/text/messageFormat';
 import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
-import { isAssignable } from '../board/assignableShifts';
+import { isAssignable, loadAudienceFacts } from '../board/assignableShifts';
 import {
   describeShift,
   selectShiftSummaries,
   type ShiftSummary,
 } from '../booking/shiftSummaries';
-import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
+import { evaluatePair } from '../eligibility/facts';
 import { matchOpenShift } from './vacancies';
 
 interface OpenShiftSummary extends ShiftSummary {
@@ -91,18 +91,7 @@ export async function announceOpenShifts(
   const shifts = await registerAnnouncements(context, shiftIds);
   if (shifts.length === 0) return 0;
   const shiftsByLocationId = groupByKey(shifts, (shift) => shift.locationId);
-  const locationMembers = await context.db
-    .selectFrom('memberLocations')
-    .select('memberId')
-    .where('orgId', '=', context.orgId)
-    .where(matchAnyId('locationId', [...shiftsByLocationId.keys()]))
-    .execute();
-  const facts = await loadEligibilityFacts(context, {
-    memberIds: locationMembers
-      .map((row) => row.memberId)
-      .filter((id) => id !== context.actor?.id),
-    shifts,
-  });
+  const facts = await loadAudienceFacts(context, shifts);
 
   let notifiedCount = 0;
   for (const { id: memberId, locationIds } of facts.members.values()) {

@@ -2,7 +2,9 @@ import type { AuditAction } from '@rotaloom/core/audit/actions';
 import { listSwapPartyIds } from '@rotaloom/core/rules/swaps';
 import { appendReason } from '@rotaloom/core/text/messageFormat';
 import type { OrganisationContext } from '../../platform/actions/context';
+import { isAssignable, loadAudienceFacts } from '../board/assignableShifts';
 import { describeShift } from '../booking/shiftSummaries';
+import { evaluatePair } from '../eligibility/facts';
 import { loadManagers, listAlertRecipientIds } from '../managers/recipients';
 import { canManageSwap, listSwapShifts, type SwapWithShifts } from './swapRows';
 
@@ -105,6 +107,33 @@ export function recordSwapEvent(
       refId: swap.id,
       text,
       mentionedMemberIds: namedIds.filter((id) => id !== memberId),
+    });
+  }
+}
+
+/** Only an assignment's first posting notifies, so cancelling and posting again cannot flood colleagues. */
+export async function notifyEligibleColleagues(
+  context: OrganisationContext,
+  swap: SwapWithShifts,
+): Promise<void> {
+  const { id, orgId, assignmentId, shift, shiftId } = swap;
+  const earlierPosting = await context.db
+    .selectFrom('swaps')
+    .select('id')
+    .where((eb) => eb.and({ orgId, assignmentId, postedToBoard: true }))
+    .where('id', '<>', id)
+    .executeTakeFirst();
+  if (earlierPosting) return;
+
+  const facts = await loadAudienceFacts(context, [shift]);
+  for (const memberId of facts.members.keys()) {
+    if (!isAssignable(evaluatePair(facts, { memberId, shiftId }))) continue;
+    context.notifyMember({
+      memberId,
+      kind: 'swap_posted',
+      refId: id,
+      text: `${swap.fromDisplayName} has put a shift you can work on the board: ${describeShift(shift)}.`,
+      mentionedMemberIds: [swap.fromMemberId],
     });
   }
 }

@@ -34,6 +34,29 @@ describe('offering a shift', () => {
     });
   });
 
+  it('notifies an eligible colleague of a board offer', async () => {
+    const { initiator, target, assignment } = await createSwapFixture(server);
+    await offerSwap(initiator, assignment);
+    expect(await listNotificationTexts(target, 'swap_posted')).toEqual([
+      `Ann Reid has put a shift you can work on the board: ${SHIFT_TEXT}.`,
+    ]);
+  });
+
+  it('does not notify an ineligible colleague of a board offer', async () => {
+    const { agency, initiator, assignment } = await createSwapFixture(server);
+    const colleague = await agency.addMember({ jobIds: [] });
+    await offerSwap(initiator, assignment);
+    expect(await listNotificationTexts(colleague, 'swap_posted')).toEqual([]);
+  });
+
+  it('does not notify again when a shift is posted a second time', async () => {
+    const { initiator, target, assignment } = await createSwapFixture(server);
+    const { id } = await offerSwap(initiator, assignment);
+    await initiator.post(`/swaps/${id}/cancel`);
+    await offerSwap(initiator, assignment);
+    expect(await listNotificationTexts(target, 'swap_posted')).toHaveLength(1);
+  });
+
   it('starts a directed offer as pending_target and notifies the target', async () => {
     const { initiator, target, assignment } = await createSwapFixture(server);
     expect(await offerSwap(initiator, assignment, target)).toMatchObject({

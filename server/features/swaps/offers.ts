@@ -8,7 +8,7 @@ import {
 } from '../booking/assignmentRows';
 import { lockAssignments } from '../booking/locks';
 import { expireSwaps } from './closeSwaps';
-import { recordSwapEvent } from './events';
+import { notifyEligibleColleagues, recordSwapEvent } from './events';
 import { assertActionAllowed, assertAssignmentSwappable } from './guards';
 import {
   getSwapForUpdate,
@@ -77,6 +77,7 @@ export async function createSwap(
   const swap = await getSwapForUpdate(context, id);
   await assertRecipientsEligible(context, swap);
   recordSwapEvent(context, swap, toMemberId ? 'swap.offered' : 'swap.posted');
+  if (!toMemberId) await notifyEligibleColleagues(context, swap);
   return swap;
 }
 

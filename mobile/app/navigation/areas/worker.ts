@@ -35,6 +35,7 @@ export const workerArea: Area<WorkerRoutes> = {
   },
   notifications: {
     shifts_opened: () => ({ name: 'Board', params: { tab: 'available' } }),
+    swap_posted: () => ({ name: 'Board', params: { tab: 'available' } }),
     claim_rejected: () => ({ name: 'Board', params: { tab: 'available' } }),
     swap_offered: () => ({ name: 'Board', params: { tab: 'mine' } }),
     swap_updated: () => ({ name: 'Board', params: { tab: 'mine' } }),
