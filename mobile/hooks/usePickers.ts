@@ -78,6 +78,7 @@ export function useJobPicker(isDisabled?: (job: Job) => boolean): LoadedPicker {
 /** The people whom the manager can see, searched on the server. */
 export function useMemberPicker(
   filters: Pick<MemberQuery, 'role' | 'status' | 'locationId'> = {},
+  getDisabledReason?: (memberId: string) => string | undefined,
 ): SelectOptions {
   const options = usePagedOptions(
     memberEndpoints.list,
@@ -85,9 +86,10 @@ export function useMemberPicker(
     ({ id, displayName, role, jobs }) => ({
       value: id,
       label: displayName,
-      description: [ROLE_LABELS[role], ...jobs.map((job) => job.name)].join(
-        ' · ',
-      ),
+      disabled: getDisabledReason?.(id) !== undefined,
+      description:
+        getDisabledReason?.(id) ??
+        [ROLE_LABELS[role], ...jobs.map((job) => job.name)].join(' · '),
     }),
   );
   return {

@@ -3,6 +3,7 @@ import { complianceEndpoints } from '@rotaloom/core/contract/compliance';
 import { complianceTypeEndpoints } from '@rotaloom/core/contract/complianceTypes';
 import { documentEndpoints } from '@rotaloom/core/contract/documents';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
+import { memberEndpoints } from '@rotaloom/core/contract/members';
 import { siteRuleEndpoints } from '@rotaloom/core/contract/siteRules';
 import { uploadEndpoints } from '@rotaloom/core/contract/uploads';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -25,6 +26,7 @@ import {
   PHOTO,
 } from './documentFixtures';
 import { createPage, FakeApiClient } from './fakeApiClient';
+import { TOM } from './peopleFixtures';
 import { pressButton, renderScreen } from './renderScreen';
 
 describe('My documents', () => {
@@ -257,26 +259,40 @@ test('Compliance types rejects a repeated name', async () => {
   ).toBeOnTheScreen();
 });
 
-test('Site rules lists a barred worker', async () => {
+describe('Site rules with a barred worker', () => {
   const locationId = 'location-1';
   const bar = {
     id: 'bar-1',
     locationId,
-    memberId: 'member-1',
-    memberName: 'Wen Worker',
+    memberId: TOM.id,
+    memberName: TOM.displayName,
     reason: 'Late',
     createdAt: '2027-01-04T09:00:00.000Z',
   };
-  const api = new FakeApiClient()
-    .stubResponse(locationEndpoints.list, createPage([]))
-    .stubResponse(siteRuleEndpoints.get, {
-      locationId,
-      locationName: 'Elm House',
-      requiredComplianceTypeIds: [],
-    })
-    .stubResponse(siteRuleEndpoints.listBars, createPage([bar]));
-  await renderScreen(<SiteRulesScreen />, { api, params: { locationId } });
-  expect(await screen.findByText('Wen Worker')).toBeOnTheScreen();
+
+  beforeEach(async () => {
+    const api = new FakeApiClient()
+      .stubResponse(locationEndpoints.list, createPage([]))
+      .stubResponse(memberEndpoints.list, createPage([TOM]))
+      .stubResponse(siteRuleEndpoints.get, {
+        locationId,
+        locationName: 'Elm House',
+        requiredComplianceTypeIds: [],
+      })
+      .stubResponse(siteRuleEndpoints.listBars, createPage([bar]));
+    await renderScreen(<SiteRulesScreen />, { api, params: { locationId } });
+  });
+
+  test('lists them', async () => {
+    expect(await screen.findByText(TOM.displayName)).toBeOnTheScreen();
+  });
+
+  test('disables them in the picker', async () => {
+    await screen.findByText(TOM.displayName);
+    await pressButton('Bar a worker');
+    await pressButton(/^Worker/);
+    expect(await screen.findByText('Already barred')).toBeDisabled();
+  });
 });
 
 test.each([

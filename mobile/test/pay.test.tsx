@@ -282,6 +282,16 @@ test('a new pay run reaches back to approved hours that no run has', async () =>
   );
 });
 
+test('Lock hours is disabled when there is nothing to pay', async () => {
+  const api = new FakeApiClient()
+    .stubResponse(payRunEndpoints.list, createPage([RUN]))
+    .stubResponse(payRunEndpoints.preview, { ...RUN_PREVIEW, accountCount: 0 });
+  await renderScreen(<PayRunsScreen />, { api });
+  await pressButton('New pay run');
+  await screen.findByText(/no approved hours left/);
+  expect(screen.getByRole('button', { name: 'Lock hours' })).toBeDisabled();
+});
+
 test('a pay run downloads its Sage file', async () => {
   const api = new FakeApiClient().stubResponse(payRunEndpoints.get, RUN);
   await renderScreen(<PayRunScreen />, { api, params: { runId: RUN.id } });

@@ -60,6 +60,20 @@ test('a shortcut in the side rail replaces the open page', async ({
   await expect(page).toHaveURL('/app/people');
 });
 
+test('a link to a page with no rail entry selects More', async ({
+  page,
+  server,
+}) => {
+  const { admin } = await createAgency(server);
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await openApp(page, admin, '/app/locations');
+  await expect(
+    page
+      .getByRole('tablist', { name: 'Main' })
+      .getByRole('tab', { selected: true }),
+  ).toHaveAccessibleName('More');
+});
+
 test('Escape closes only the topmost sheet and returns focus to its trigger', async ({
   page,
   server,

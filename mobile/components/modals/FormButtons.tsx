@@ -8,6 +8,7 @@ interface FormButtonsProps {
   submitLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  submitDisabled?: boolean;
   onCancel: () => void;
 }
 
@@ -16,6 +17,7 @@ export function FormButtons({
   submitLabel,
   cancelLabel = 'Cancel',
   destructive,
+  submitDisabled,
   onCancel,
 }: FormButtonsProps): ReactNode {
   return (
@@ -26,6 +28,7 @@ export function FormButtons({
         <Button
           label={submitLabel}
           variant={destructive ? 'danger' : 'primary'}
+          disabled={submitDisabled}
           loading={form.isSubmitting}
           onPress={form.submit}
         />

@@ -8,6 +8,8 @@ interface FormSheetProps extends Omit<SheetProps, 'footer'> {
   form: FormStatus;
   submitLabel: string;
   destructive?: boolean;
+  /** Only where the sheet already says why. Invalid input is reported on submit instead. */
+  submitDisabled?: boolean;
 }
 
 /** A sheet with Cancel and submit buttons. Closing it with unsaved changes asks first. */
@@ -15,6 +17,7 @@ export function FormSheet({
   form,
   submitLabel,
   destructive,
+  submitDisabled,
   onClose,
   children,
   ...sheetProps
@@ -32,6 +35,7 @@ export function FormSheet({
           form={form}
           submitLabel={submitLabel}
           destructive={destructive}
+          submitDisabled={submitDisabled}
           onCancel={requestClose}
         />
       }

@@ -134,6 +134,7 @@ export function NewRunSheet({
       title={RUN_TEXT[kind].newTitle}
       form={form}
       submitLabel="Lock hours"
+      submitDisabled={period && !previewQuery.data?.accountCount}
       onClose={onClose}
     >
       <PillRow>

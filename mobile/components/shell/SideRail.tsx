@@ -76,9 +76,10 @@ export function SideRail({ state }: { state: NavigationState }): ReactNode {
   const { menu } = useRegistry();
   const { navigate } = useAppNavigation();
   const navigation = useNavigation();
-  const tabs = useTabItems(
-    tabsRoute && getFocusedRouteNameFromRoute(tabsRoute),
-  );
+  const tabName =
+    (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home';
+  // A link or a shortcut opens a page over Home, although the page is listed under More.
+  const tabs = useTabItems(pageRoute && tabName === 'Home' ? 'More' : tabName);
   const shortcuts = SHORTCUT_NAMES.flatMap((name) =>
     menu.filter(({ destination }) => destination.name === name),
   ).map(({ title, icon, destination }): TabItem => ({

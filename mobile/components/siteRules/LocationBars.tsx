@@ -31,13 +31,19 @@ import { formatDate } from '@/utils/format';
 
 function NewBarSheet({
   rules,
+  bars,
   onClose,
 }: {
   rules: SiteRules;
+  bars: readonly LocationBar[];
   onClose: () => void;
 }): ReactNode {
   const memberPicker = useMemberPicker(
     useHasAccess('admin') ? {} : { role: 'worker' },
+    (memberId) =>
+      bars.some((bar) => bar.memberId === memberId)
+        ? 'Already barred'
+        : undefined,
   );
   const createBar = useApiMutation(siteRuleEndpoints.createBar, {
     successMessage: 'Worker barred',
@@ -137,7 +143,13 @@ export function LocationBars({ rules }: { rules: SiteRules }): ReactNode {
         variant="dangerTinted"
         onPress={sheet.open}
       />
-      {sheet.isOpen && <NewBarSheet rules={rules} onClose={sheet.close} />}
+      {sheet.isOpen && (
+        <NewBarSheet
+          rules={rules}
+          bars={bars.data ?? []}
+          onClose={sheet.close}
+        />
+      )}
     </Section>
   );
 }

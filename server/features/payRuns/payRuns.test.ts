@@ -477,3 +477,29 @@ describe('the preview of an unanswered offer that ends at 17:00 on 12 January', 
     },
   );
 });
+
+describe("a charge run's preview of an unanswered offer and an unapproved timesheet", () => {
+  async function previewChargeRun() {
+    await createOfferedAssignment(agency, worker);
+    await createTimesheet(agency, worker);
+    await server.setTime('2027-01-13T00:00:00Z');
+    return admin.call(chargeRunEndpoints.preview, {
+      query: { from: PAST_WEEK.from, to: '2027-01-12' },
+    });
+  }
+
+  test("counts both at a client's location", async () => {
+    await createClient(agency);
+    expect(await previewChargeRun()).toMatchObject({
+      expiredOfferShiftCount: 1,
+      unapprovedCount: 1,
+    });
+  });
+
+  test('counts neither at a location with no client', async () => {
+    expect(await previewChargeRun()).toMatchObject({
+      expiredOfferShiftCount: 0,
+      unapprovedCount: 0,
+    });
+  });
+});

@@ -144,24 +144,27 @@ export async function previewRun(
     addToBalances(balances, settlement);
   const accounts = await finaliseBalances(context, kind, balances);
 
-  const timesheets = selectAcceptedRows(context)
-    .where(matchPeriod(period))
-    .where(matchStarted(now));
   const clientLocationIds = db
     .selectFrom('locations')
     .select('id')
     .where('orgId', '=', orgId)
     .where('clientId', 'is not', null);
+  // Work at a location with no client is never charged.
+  const isInRun = sql<boolean>`(${kind === 'pay'} or shifts.location_id in ${clientLocationIds})`;
+  const timesheets = selectAcceptedRows(context)
+    .where(matchPeriod(period))
+    .where(matchStarted(now))
+    .where(isInRun);
   const unrated = timesheets
     .where('approvedAt', 'is not', null)
-    .where('shifts.locationId', 'in', clientLocationIds)
     .where(sql<boolean>`not ${HAS_CHARGE_RATE}`);
   const expiredOfferShifts = db
     .selectFrom('shifts')
     .select('id')
     .where('orgId', '=', orgId)
     .where((eb) => eb.between('date', period.from, period.to))
-    .where(matchExpiredOffer(context));
+    .where(matchExpiredOffer(context))
+    .where(isInRun);
   const missingReferenceNames = accounts
     .filter((account) => !account.reference)
     .map((account) => account.name)
