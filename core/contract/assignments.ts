@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import {
   allowBlank,
+  createIdListSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -10,11 +11,14 @@ import {
   reasonSchema,
 } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
+import { skippedItemSchema } from './rotas';
 import {
   assignmentSchema,
   locatedShiftSchema,
   payTermsShape,
 } from './shiftRecords';
+
+const MAX_BULK_ACCEPTANCE_COUNT = 10_000;
 
 /** The terms on the worker's screen when they accepted or claimed. */
 export const seenTermsSchema = z.object({
@@ -48,6 +52,32 @@ const assignmentQuerySchema = pageQuerySchema.extend({
   memberId: idSchema.optional(),
 });
 
+const memberOffersSchema = z.object({
+  memberId: z.string(),
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  /** Whether the member has a session on any device. */
+  isSignedIn: z.boolean(),
+  /** In order of their start. */
+  offers: z.array(z.object({ id: z.string(), date: z.string() })),
+});
+
+const bulkAcceptanceRequestSchema = z.object({
+  assignmentIds: createIdListSchema(MAX_BULK_ACCEPTANCE_COUNT),
+  /** Without it, offers whose shift has ended are skipped. */
+  reason: allowBlank(reasonSchema),
+});
+
+const bulkAcceptanceSchema = z.object({
+  acceptedCount: z.number(),
+  skipped: z.array(skippedItemSchema),
+});
+
+export type MemberOffers = z.output<typeof memberOffersSchema>;
+export type BulkAcceptanceRequest = z.output<
+  typeof bulkAcceptanceRequestSchema
+>;
+export type BulkAcceptance = z.output<typeof bulkAcceptanceSchema>;
 export type SeenTerms = z.output<typeof seenTermsSchema>;
 export type NewAssignment = z.output<typeof newAssignmentSchema>;
 export type AssignmentWithShift = z.output<typeof assignmentWithShiftSchema>;
@@ -85,6 +115,27 @@ export const assignmentEndpoints = {
       reason: allowBlank(reasonSchema),
     }),
     response: assignmentSchema,
+  }),
+  listUnanswered: defineEndpoint({
+    method: 'GET',
+    path: '/rotas/:id/unanswered-offers',
+    summary:
+      "List by person the unanswered offers of a rota's coming shifts, those who are not signed in first",
+    access: 'manager',
+    topics: ['shifts', 'members'],
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(memberOffersSchema),
+  }),
+  acceptMany: defineEndpoint({
+    method: 'POST',
+    path: '/assignments/accept',
+    summary:
+      'Accept many offers for their workers, as far as they are eligible',
+    access: 'manager',
+    topics: ['shifts', 'timesheets'],
+    body: bulkAcceptanceRequestSchema,
+    response: bulkAcceptanceSchema,
   }),
   decline: defineEndpoint({
     method: 'POST',

@@ -3,7 +3,11 @@ import { defineEndpoint } from './endpoint';
 import { dateSchema, idParamsSchema, idSchema } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import { weekStartSchema } from './rotas';
-import { locatedShiftSchema, ROTA_STATUSES } from './shiftRecords';
+import {
+  locatedShiftSchema,
+  ROTA_STATUSES,
+  unqualifiedReasonSchema,
+} from './shiftRecords';
 
 const ASSIGNMENT_ISSUES = ['dropout', 'overdue', 'at_risk'] as const;
 export const COVER_ISSUES = ['vacancy', ...ASSIGNMENT_ISSUES] as const;
@@ -34,6 +38,7 @@ const flaggedAssignmentSchema = z.object({
   reason: z.string().nullable(),
   /** Required documents that will not be valid on the shift's date. */
   missingTypeNames: z.array(z.string()),
+  unqualifiedReason: unqualifiedReasonSchema.nullable(),
   nudgedAt: z.string().nullable(),
 });
 
@@ -55,17 +60,29 @@ const expiredOfferQuerySchema = pageQuerySchema.extend({
 const expiredOfferShiftSchema = locatedShiftSchema.extend({
   /** The members who never responded. */
   displayNames: z.array(z.string()),
+  assignmentIds: z.array(z.string()),
+});
+
+const unqualifiedShiftSchema = locatedShiftSchema.extend({
+  unqualifiedReason: unqualifiedReasonSchema,
 });
 
 export type ExpiredOfferQuery = z.output<typeof expiredOfferQuerySchema>;
 export type ExpiredOfferShift = z.output<typeof expiredOfferShiftSchema>;
+export type UnqualifiedShift = z.output<typeof unqualifiedShiftSchema>;
 export type CoverScope = z.output<typeof coverScopeSchema>;
 export type CoverQuery = z.output<typeof coverQuerySchema>;
 export type FlaggedAssignment = z.output<typeof flaggedAssignmentSchema>;
 export type CoverShift = z.output<typeof coverShiftSchema>;
 export type CoverCounts = z.output<typeof coverCountsSchema>;
 
-const COVER_TOPICS = ['shifts', 'documents', 'jobs', 'locations'] as const;
+const COVER_TOPICS = [
+  'shifts',
+  'documents',
+  'jobs',
+  'locations',
+  'members',
+] as const;
 
 export const coverEndpoints = {
   list: defineEndpoint({
@@ -95,6 +112,27 @@ export const coverEndpoints = {
     topics: ['shifts'],
     query: expiredOfferQuerySchema,
     response: createPageSchema(expiredOfferShiftSchema),
+  }),
+  listUnqualifiedShifts: defineEndpoint({
+    method: 'GET',
+    path: '/members/:id/unqualified-shifts',
+    summary:
+      "List a person's coming shifts, at one's locations, whose job or location they no longer have",
+    access: 'manager',
+    topics: ['shifts', 'members', 'jobs'],
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(unqualifiedShiftSchema),
+  }),
+  releaseUnqualifiedShifts: defineEndpoint({
+    method: 'POST',
+    path: '/members/:id/unqualified-shifts/release',
+    summary:
+      "Take a person off the coming shifts, at one's locations, whose job or location they no longer have",
+    access: 'manager',
+    topics: ['shifts', 'swaps'],
+    params: idParamsSchema,
+    response: z.object({ releasedCount: z.number() }),
   }),
   nudge: defineEndpoint({
     method: 'POST',

@@ -11,6 +11,10 @@ export const ROTA_STATUSES = ['draft', 'published'] as const;
 
 const payUnitSchema = z.enum(PAY_UNITS);
 
+/** Which of the shift's job and location its assignee no longer has. */
+export const unqualifiedReasonSchema = z.enum(['job', 'location']);
+export type UnqualifiedReason = z.output<typeof unqualifiedReasonSchema>;
+
 const shiftSchema = z.object({
   id: z.string(),
   orgId: z.string(),
@@ -60,6 +64,7 @@ const managedAssignmentSchema = assignmentSchema.extend({
   overrideReason: z.string().nullable(),
   /** Required documents that will not be valid on the shift's date. */
   atRiskTypeNames: z.array(z.string()),
+  unqualifiedReason: unqualifiedReasonSchema.nullable(),
 });
 
 export const managedShiftShape = {

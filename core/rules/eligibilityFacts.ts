@@ -110,6 +110,15 @@ export function addBooking(
   member.bookings.push({ ...shift, ...assignment, shiftId: shift.id });
 }
 
+/** Makes later evaluations in the same batch count this offer as accepted. */
+export function markBookingAccepted(
+  member: MemberFacts,
+  assignmentId: string,
+): void {
+  for (const booking of member.bookings)
+    if (booking.assignmentId === assignmentId) booking.isAccepted = true;
+}
+
 /** Eligibility ignores the member's own assignment to the shift, so this is a separate check. */
 export function isAssigned(member: MemberFacts, shiftId: string): boolean {
   return member.bookings.some((booking) => booking.shiftId === shiftId);

@@ -19,6 +19,7 @@ export const OVERDUE_OFFER: FlaggedAssignment = {
   issue: 'overdue',
   reason: null,
   missingTypeNames: [],
+  unqualifiedReason: null,
   nudgedAt: null,
 };
 

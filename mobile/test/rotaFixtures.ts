@@ -72,6 +72,7 @@ export const TEST_SHIFT: ManagedShiftDetail = {
       displayName: 'Ann Reid',
       overrideReason: null,
       atRiskTypeNames: ['First aid'],
+      unqualifiedReason: null,
       phone: '07700 900123',
       clockedInAt: null,
       clockedOutAt: null,

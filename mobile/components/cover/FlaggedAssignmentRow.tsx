@@ -1,3 +1,4 @@
+import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
 import {
   coverEndpoints,
   MIN_NUDGE_INTERVAL_MINUTES,
@@ -8,11 +9,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Button, Text } from '@/components/common';
 import { CallButton } from '@/components/people/CallButton';
-import { useApiMutation, useNow } from '@/hooks';
+import { UnassignDialog } from '@/components/rota/AssigneeActions';
+import { useApiMutation, useDisclosure, useNow } from '@/hooks';
 import { describeAssignmentIssue } from './coverText';
 
-function ContactButtons({
-  assignment: { id, displayName, phone, nudgedAt },
+function NudgeButton({
+  assignment: { id, displayName, nudgedAt },
 }: {
   assignment: FlaggedAssignment;
 }): ReactNode {
@@ -26,18 +28,42 @@ function ContactButtons({
       MIN_NUDGE_INTERVAL_MINUTES;
   const label = wasRecentlyNudged ? 'Nudged' : 'Nudge';
   return (
-    <View className="flex-row">
-      <CallButton displayName={displayName} phone={phone} />
+    <Button
+      label={label}
+      accessibilityLabel={`${label} ${displayName}`}
+      variant="tinted"
+      size="small"
+      disabled={wasRecentlyNudged}
+      loading={nudge.isPending}
+      onPress={() => nudge.mutate({ params: { id } })}
+    />
+  );
+}
+
+function ReleaseButton({
+  assignment: { id, displayName },
+}: {
+  assignment: FlaggedAssignment;
+}): ReactNode {
+  const dialog = useDisclosure();
+  const cancel = useApiMutation(assignmentEndpoints.cancel);
+  return (
+    <>
       <Button
-        label={label}
-        accessibilityLabel={`${label} ${displayName}`}
-        variant="tinted"
+        label="Take off"
+        accessibilityLabel={`Take off ${displayName}`}
+        variant="dangerTinted"
         size="small"
-        disabled={wasRecentlyNudged}
-        loading={nudge.isPending}
-        onPress={() => nudge.mutate({ params: { id } })}
+        onPress={dialog.open}
       />
-    </View>
+      {dialog.isOpen && (
+        <UnassignDialog
+          displayName={displayName}
+          onConfirm={() => cancel.mutateAsync({ params: { id }, body: {} })}
+          onClose={dialog.close}
+        />
+      )}
+    </>
   );
 }
 
@@ -56,7 +82,16 @@ export function FlaggedAssignmentRow({
           {describeAssignmentIssue(assignment)}
         </Text>
       </View>
-      {!isDropout && <ContactButtons assignment={assignment} />}
+      {!isDropout && (
+        <View className="flex-row">
+          <CallButton {...assignment} />
+          {assignment.unqualifiedReason ? (
+            <ReleaseButton assignment={assignment} />
+          ) : (
+            <NudgeButton assignment={assignment} />
+          )}
+        </View>
+      )}
     </View>
   );
 }

@@ -8,8 +8,9 @@ import {
   getLocalDate,
   type Instant,
 } from '@rotaloom/core/rules/time';
-import { describeCount, describeList } from '@rotaloom/core/text/messageFormat';
+import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { BadgeProps } from '@/components/common';
+import { describeRisk } from '@/components/rota/shiftStatus';
 import { formatDate } from '@/utils/format';
 
 function hasIssue(
@@ -59,6 +60,7 @@ export function describeAssignmentIssue({
   issue,
   reason,
   missingTypeNames,
+  unqualifiedReason,
 }: FlaggedAssignment): string {
   switch (issue) {
     case 'dropout':
@@ -66,6 +68,6 @@ export function describeAssignmentIssue({
     case 'overdue':
       return 'Has not answered';
     case 'at_risk':
-      return `No valid ${describeList(missingTypeNames)}`;
+      return describeRisk(unqualifiedReason, missingTypeNames);
   }
 }

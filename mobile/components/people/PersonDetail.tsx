@@ -21,6 +21,7 @@ import { CallButton } from './CallButton';
 import { EditMemberSheet } from './EditMemberSheet';
 import { MemberShifts } from './MemberShifts';
 import { PersonOverview } from './PersonOverview';
+import { UnqualifiedShiftsCard } from './UnqualifiedShiftsCard';
 
 const TABS = [
   { value: 'details', label: 'Details' },
@@ -110,6 +111,7 @@ function PersonScreen({
         />
       }
     >
+      <UnqualifiedShiftsCard member={member} />
       <TabContent tab={tab} member={member} />
       {editSheet.isOpen && (
         <EditMemberSheet

@@ -71,6 +71,25 @@ export function RecordWorkDialog({
   );
 }
 
+export function UnassignDialog({
+  displayName,
+  ...dialogProps
+}: {
+  displayName: string;
+  onConfirm: () => unknown;
+  onClose: () => void;
+}): ReactNode {
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      destructive
+      title={`Take ${displayName} off this shift?`}
+      message="They are told, and the place becomes open."
+      confirmLabel="Take off"
+    />
+  );
+}
+
 export function UnassignButton({
   shift,
   assignment,
@@ -112,11 +131,8 @@ export function UnassignButton({
         />
       )}
       {dialog.isOpen && !isNoShow && (
-        <ConfirmDialog
-          destructive
-          title={`Take ${displayName} off this shift?`}
-          message="They are told, and the place becomes open."
-          confirmLabel="Take off"
+        <UnassignDialog
+          displayName={displayName}
           onConfirm={unassignMember}
           onClose={dialog.close}
         />

@@ -4,7 +4,6 @@ import type {
 } from '@rotaloom/core/contract/shifts';
 import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
 import { getLocalClockTime } from '@rotaloom/core/rules/time';
-import { describeList } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Badge, Text, Touchable } from '@/components/common';
@@ -16,7 +15,7 @@ import {
   UnassignButton,
   type AssigneeProps,
 } from './AssigneeActions';
-import { getAssignmentBadge, isAtRisk } from './shiftStatus';
+import { describeRisk, getAssignmentBadge, isAtRisk } from './shiftStatus';
 
 function ClockStatus({
   shift: { start, end, timeZone },
@@ -50,6 +49,7 @@ function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
     reason,
     overrideReason,
     atRiskTypeNames,
+    unqualifiedReason,
   } = assignment;
   const { navigate } = useAppNavigation();
   const isActive = isActiveAssignment(assignment);
@@ -79,7 +79,7 @@ function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
           )}
           {isAtRisk(assignment) && (
             <Text variant="caption" color="danger">
-              No valid {describeList(atRiskTypeNames)} on this day
+              {describeRisk(unqualifiedReason, atRiskTypeNames)}
             </Text>
           )}
           {overrideReason ? (

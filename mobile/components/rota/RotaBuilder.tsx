@@ -172,7 +172,7 @@ export function RotaBuilder({
           modal={modal}
           week={week}
           fill={fill}
-          onPublished={reportOutcome}
+          onOutcome={reportOutcome}
           onClose={closeModal}
         />
       )}

@@ -5,6 +5,7 @@ import { ApplyTemplateSheet } from '@/components/templates/ApplyTemplateSheet';
 import { SaveTemplateSheet } from '@/components/templates/TemplateNameSheet';
 import type { RotaFill } from '@/hooks/useRotaFill';
 import type { RotaWeek } from '@/hooks/useRotaQuery';
+import { AcceptOffersSheet } from './AcceptOffersSheet';
 import { AddShiftSheet } from './AddShiftSheet';
 import { CopyWeekDialog } from './CopyWeekDialog';
 import type { GridCell } from './grid/gridRows';
@@ -21,7 +22,7 @@ interface RotaModalProps {
   modal: OpenRotaModal;
   week: RotaWeek;
   fill: RotaFill;
-  onPublished: (outcome: Outcome) => void;
+  onOutcome: (outcome: Outcome) => void;
   onClose: () => void;
 }
 
@@ -30,7 +31,7 @@ export function RotaModal({
   modal,
   week,
   fill,
-  onPublished,
+  onOutcome,
   onClose,
 }: RotaModalProps): ReactNode {
   const { location, weekStart, rota } = week;
@@ -64,6 +65,16 @@ export function RotaModal({
       return rota && <SaveTemplateSheet rotaId={rota.id} onClose={onClose} />;
     case 'openWeek':
       return rota && <OpenWeekSheet rotaId={rota.id} onClose={onClose} />;
+    case 'acceptOffers':
+      return (
+        rota && (
+          <AcceptOffersSheet
+            rotaId={rota.id}
+            onAccepted={onOutcome}
+            onClose={onClose}
+          />
+        )
+      );
     case 'export':
       return (
         <RotaTransferSheet
@@ -78,7 +89,7 @@ export function RotaModal({
         rota && (
           <PublishDialog
             rota={rota}
-            onPublished={onPublished}
+            onPublished={onOutcome}
             onClose={onClose}
           />
         )

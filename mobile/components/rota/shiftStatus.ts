@@ -1,11 +1,13 @@
 import type {
   ManagedAssignment,
   ManagedShift,
+  UnqualifiedReason,
 } from '@rotaloom/core/contract/shiftRecords';
 import {
   isActiveAssignment,
   type AssignmentStatus,
 } from '@rotaloom/core/rules/assignments';
+import { describeList } from '@rotaloom/core/text/messageFormat';
 import type { BadgeProps } from '@/components/common';
 
 export type StaffedShift = Pick<
@@ -25,8 +27,25 @@ const ASSIGNMENT_BADGES: Record<AssignmentStatus, BadgeProps> = {
 /** A full shift shows the first of these that any of its assignments has. */
 const STATUS_PRECEDENCE = ['draft', 'offered'] as const;
 
-export function isAtRisk({ atRiskTypeNames }: ManagedAssignment): boolean {
-  return atRiskTypeNames.length > 0;
+const UNQUALIFIED_TEXTS: Record<UnqualifiedReason, string> = {
+  job: 'No longer has this job',
+  location: 'No longer based at this location',
+};
+
+export function isAtRisk({
+  atRiskTypeNames,
+  unqualifiedReason,
+}: ManagedAssignment): boolean {
+  return atRiskTypeNames.length > 0 || unqualifiedReason !== null;
+}
+
+export function describeRisk(
+  unqualifiedReason: UnqualifiedReason | null,
+  missingTypeNames: readonly string[] = [],
+): string {
+  return unqualifiedReason
+    ? UNQUALIFIED_TEXTS[unqualifiedReason]
+    : `No valid ${describeList(missingTypeNames)} on this day`;
 }
 
 export function getAssignmentBadge({

@@ -1,5 +1,5 @@
 import type { SheetAction } from '@/components/modals/ActionSheet';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, useNow } from '@/hooks';
 import type { RotaWeek } from '@/hooks/useRotaQuery';
 import { countVacancies } from './shiftStatus';
 
@@ -11,6 +11,7 @@ export type RotaModalName =
   | 'applyTemplate'
   | 'saveTemplate'
   | 'openWeek'
+  | 'acceptOffers'
   | 'export'
   | 'publish';
 
@@ -27,6 +28,12 @@ export function useRotaActions(
   const hasShifts = rota?.shifts.some((shift) => !shift.cancelled) ?? false;
   const hasVacancies =
     rota?.shifts.some((shift) => countVacancies(shift) > 0) ?? false;
+  const now = useNow();
+  const hasOffers =
+    rota?.shifts.some(
+      ({ end, assignments }) =>
+        end > now && assignments.some(({ status }) => status === 'offered'),
+    ) ?? false;
   const actions: (RotaAction | false)[] = [
     {
       title: 'Add shift',
@@ -65,6 +72,13 @@ export function useRotaActions(
         tone: 'accent',
         onPress: () => openModal('openWeek'),
       },
+    hasOffers && {
+      title: 'Accept for workers',
+      subtitle: 'Those who agreed by phone',
+      icon: 'check-square',
+      tone: 'success',
+      onPress: () => openModal('acceptOffers'),
+    },
     hasShifts && {
       title: 'Save as template',
       subtitle: 'Reuse this week’s shifts',

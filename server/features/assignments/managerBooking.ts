@@ -1,4 +1,6 @@
+import { groupByKey, removeDuplicates } from '@rotaloom/core/collections';
 import { canManageLocation } from '@rotaloom/core/rules/permissions';
+import { describeDate, describeList } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../platform/actions/context';
 import { ConflictError, InvalidInputError } from '../../platform/errors';
 import { describeShift, type ShiftSummary } from '../booking/shiftSummaries';
@@ -22,39 +24,71 @@ export function enforceNoSelfApproval(
   });
 }
 
+function describeBookedShifts(
+  firstShift: ShiftSummary,
+  bookings: readonly ManagerBooking[],
+): string {
+  if (bookings.length === 1) return `as ${describeShift(firstShift)}`;
+  const locationNames = removeDuplicates(
+    bookings.map(({ shift }) => shift.locationName),
+  );
+  return `for ${bookings.length} shifts at ${describeList(locationNames)}, from ${describeDate(firstShift.date)}`;
+}
+
+/** Audits each booking, and notifies each member once of their coming shifts and once of their past ones. `bookings` is sorted by start. */
+export function announceManagerBookings(
+  context: MemberContext,
+  bookings: readonly ManagerBooking[],
+): void {
+  const hasEnded = (shift: ShiftSummary): boolean => shift.end <= context.now;
+  for (const { shift, memberId, reason } of bookings) {
+    context.recordAudit({
+      action: hasEnded(shift)
+        ? 'assignment.recorded'
+        : 'assignment.accepted_by_manager',
+      memberId,
+      shiftId: shift.id,
+      locationId: shift.locationId,
+      reason,
+    });
+  }
+
+  const groups = groupByKey(
+    bookings,
+    ({ memberId, shift }) => `${memberId} ${hasEnded(shift)}`,
+  );
+  for (const group of groups.values()) {
+    if (!group[0]) continue;
+    const { memberId, shift } = group[0];
+    const shiftsText = describeBookedShifts(shift, group);
+    context.notifyMember({
+      memberId,
+      kind: 'shift_booked',
+      refId: shift.id,
+      text: hasEnded(shift)
+        ? `Your manager recorded that you worked ${shiftsText}.`
+        : `Your manager has booked you ${shiftsText}.`,
+    });
+  }
+}
+
 /** Checks, audits and notifies a manager's acceptance for a member. After the shift's end it records who worked. */
 export async function recordManagerBooking(
   context: MemberContext,
   booking: ManagerBooking,
 ): Promise<void> {
-  const { shift, memberId, reason } = booking;
+  const { shift, reason } = booking;
   if (shift.rotaStatus === 'draft')
     throw new ConflictError(
       'rota_not_published',
       'Publish the rota before accepting a shift for someone.',
     );
-  const hasEnded = shift.end <= context.now;
-  if (hasEnded) {
+  if (shift.end <= context.now) {
     if (!reason)
       throw new InvalidInputError({
         reason: 'Give a reason for recording a shift that has ended',
       });
     await enforceNoSelfApproval(context, booking, 'hours');
   }
-
-  context.recordAudit({
-    action: hasEnded ? 'assignment.recorded' : 'assignment.accepted_by_manager',
-    memberId,
-    shiftId: shift.id,
-    locationId: shift.locationId,
-    reason,
-  });
-  context.notifyMember({
-    memberId,
-    kind: 'shift_booked',
-    refId: shift.id,
-    text: hasEnded
-      ? `Your manager recorded that you worked as ${describeShift(shift)}.`
-      : `Your manager has booked you as ${describeShift(shift)}.`,
-  });
+  announceManagerBookings(context, [booking]);
 }

@@ -45,6 +45,7 @@ function toAssignmentRow(
       (overriddenTypes.length > 0 && request.overrideReason) || null,
     overrideTypeIds: overriddenTypes.map((type) => type.id),
     reason: null,
+    unqualifiedReason: null,
     noShow: false,
     createdAt: now,
     offeredAt: status === 'draft' ? null : now,

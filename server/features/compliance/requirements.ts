@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 /** A table expression that pairs each job with itself and with each of its ancestors. */
-function selectJobLineage(
+export function selectJobLineage(
   orgId: string,
 ): RawBuilder<{ jobId: string; ancestorId: string; archived: boolean }> {
   // These joins reach MAX_JOB_DEPTH levels. A recursive CTE is overestimated a hundredfold, which distorts the whole plan.

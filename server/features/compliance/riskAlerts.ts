@@ -41,27 +41,30 @@ async function recordNewRisks(
   return rows;
 }
 
-function describeRisks(
-  firstRisk: BookingRiskRow,
-  laterRisks: BookingRiskRow[],
-): string {
+export type Risk = Pick<
+  BookingRiskRow,
+  | 'memberId'
+  | 'memberName'
+  | 'locationId'
+  | 'locationName'
+  | 'timeZone'
+  | 'start'
+  | 'end'
+>;
+
+function describeBookings(firstRisk: Risk, laterCount: number): string {
   const { memberName, locationName, timeZone } = firstRisk;
-  const typeNames = removeDuplicates(
-    [firstRisk, ...laterRisks].flatMap((risk) => risk.typeNames),
-  );
   const laterShifts =
-    laterRisks.length > 0
-      ? ` and ${describeCount(laterRisks.length, 'later shift')}`
-      : '';
-  return `${memberName} is booked for ${describeInterval(firstRisk, timeZone)} at ${locationName}${laterShifts} without valid ${describeList(typeNames)}.`;
+    laterCount > 0 ? ` and ${describeCount(laterCount, 'later shift')}` : '';
+  return `${memberName} is booked for ${describeInterval(firstRisk, timeZone)} at ${locationName}${laterShifts}`;
 }
 
-/** Notifies each location's managers once of every booking at risk, in one notification per worker. */
-export async function alertBookingRisks(
+/** Sends each location's managers one notification per worker. `risks` is sorted by start. */
+export async function notifyManagersOfRisks<RiskType extends Risk>(
   context: OrganisationContext,
-  memberId?: string,
+  risks: readonly RiskType[],
+  describeCause: (memberRisks: readonly RiskType[]) => string,
 ): Promise<void> {
-  const risks = await recordNewRisks(context, memberId);
   if (risks.length === 0) return;
   const managers = await loadManagers(context);
   const alerts = risks.flatMap((risk) =>
@@ -73,13 +76,28 @@ export async function alertBookingRisks(
     alerts,
     (alert) => `${alert.recipientId} ${alert.memberId}`,
   );
-  for (const [firstAlert, ...laterAlerts] of alertGroups.values()) {
+  for (const memberAlerts of alertGroups.values()) {
+    const [firstAlert, ...laterAlerts] = memberAlerts;
     context.notifyMember({
       memberId: firstAlert.recipientId,
       kind: 'booking_at_risk',
       refId: firstAlert.memberId,
-      text: describeRisks(firstAlert, laterAlerts),
+      text: `${describeBookings(firstAlert, laterAlerts.length)} ${describeCause(memberAlerts)}.`,
       mentionedMemberIds: [firstAlert.memberId],
     });
   }
+}
+
+function describeMissingTypes(risks: readonly BookingRiskRow[]): string {
+  const typeNames = removeDuplicates(risks.flatMap((risk) => risk.typeNames));
+  return `without valid ${describeList(typeNames)}`;
+}
+
+/** Notifies managers once of every booking whose member lacks a required document. */
+export async function alertBookingRisks(
+  context: OrganisationContext,
+  memberId?: string,
+): Promise<void> {
+  const risks = await recordNewRisks(context, memberId);
+  await notifyManagersOfRisks(context, risks, describeMissingTypes);
 }

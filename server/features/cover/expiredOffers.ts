@@ -16,15 +16,14 @@ export async function listExpiredOfferShifts(
   { weekStart, locationId, cursor }: ExpiredOfferQuery,
 ): Promise<Page<ExpiredOfferShift>> {
   const { db, orgId } = context;
-  const offeredMemberIds = sql`(
-    select member_id from assignments where org_id = ${orgId} and shift_id = shifts.id and status = 'offered'
-  )`;
+  const offers = sql`assignments where org_id = ${orgId} and shift_id = shifts.id and status = 'offered'`;
   const query = selectShiftSummaries(context)
     .select(
       sql<string[]>`array(
-        select display_name from members where org_id = ${orgId} and id in ${offeredMemberIds} order by display_name
+        select display_name from members where org_id = ${orgId} and id in (select member_id from ${offers}) order by display_name
       )`.as('displayNames'),
     )
+    .select(sql<string[]>`array(select id from ${offers})`.as('assignmentIds'))
     .where(await buildLocationFilter(context, locationId, 'rotas.locationId'))
     .where('rotas.weekStart', '=', weekStart)
     .where(matchExpiredOffer(context));

@@ -5,6 +5,10 @@ import { defineRoute } from '../../platform/http/route';
 import { countCoverIssues, listCoverShifts } from './board';
 import { listExpiredOfferShifts } from './expiredOffers';
 import { nudgeAssignee } from './nudges';
+import {
+  listUnqualifiedShifts,
+  releaseUnqualifiedShifts,
+} from './unqualifiedShifts';
 import { copyWeek, publishWeek } from './weekActions';
 import { listLocationWeeks, listUpcomingWeeks } from './weekOverview';
 
@@ -18,6 +22,15 @@ export const coverFeature: Feature = {
     ),
     defineRoute(coverEndpoints.listExpiredOffers, (context, { query }) =>
       listExpiredOfferShifts(context, query),
+    ),
+    defineRoute(
+      coverEndpoints.listUnqualifiedShifts,
+      (context, { params, query }) =>
+        listUnqualifiedShifts(context, params.id, query.cursor),
+    ),
+    defineRoute(
+      coverEndpoints.releaseUnqualifiedShifts,
+      (context, { params }) => releaseUnqualifiedShifts(context, params.id),
     ),
     defineRoute(coverEndpoints.nudge, async (context, { params }) => {
       await nudgeAssignee(context, params.id);

@@ -13,6 +13,10 @@ import { matchVisibleMember } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import {
+  matchUnqualified,
+  selectUnqualifiedReason,
+} from '../compliance/qualifications';
+import {
   selectBookingRisks,
   selectManagedBookingRisks,
 } from '../compliance/risks';
@@ -52,11 +56,12 @@ export function matchIssue(
       return matchAnyAssignment(matchOverdueOffer(context.now));
     case 'at_risk':
       // OFFSET 0 keeps this a look-up for each shift, so a page does not evaluate every booking.
-      return sql`exists (select from ${selectBookingRisks(context)} risks where shift_id = shifts.id offset 0)`;
+      return sql`(shifts.id in (select shift_id from assignments where org_id = ${context.orgId} and ${matchUnqualified(context.now)})
+        or exists (select from ${selectBookingRisks(context)} risks where shift_id = shifts.id offset 0))`;
   }
 }
 
-/** By shift id, the assignments that have an issue. A missing document outranks a missing response. */
+/** By shift id, the assignments that have an issue. A risk outranks a missing response. */
 export async function loadFlaggedAssignments(
   context: MemberContext,
   shiftIds: readonly string[],
@@ -82,6 +87,7 @@ export async function loadFlaggedAssignments(
         'memberId',
         'displayName',
         'reason',
+        selectUnqualifiedReason(now).as('unqualifiedReason'),
         sql<
           string | null
         >`case when ${matchVisibleMember(context, 'members.id')} then phone end`.as(
@@ -108,7 +114,9 @@ export async function loadFlaggedAssignments(
   const flagged = assignments.flatMap((assignment) => {
     const missingTypeNames = typeNamesByAssignmentId.get(assignment.id) ?? [];
     const issue: FlaggedAssignment['issue'] | null =
-      missingTypeNames.length > 0 ? 'at_risk' : assignment.issue;
+      missingTypeNames.length > 0 || assignment.unqualifiedReason
+        ? 'at_risk'
+        : assignment.issue;
     return issue ? [{ ...assignment, issue, missingTypeNames }] : [];
   });
   return groupByKey(flagged, (assignment) => assignment.shiftId);

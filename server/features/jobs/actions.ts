@@ -18,6 +18,7 @@ import {
 import { lockStructure } from '../../platform/actions/structureLock';
 import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
 import { NotFoundError } from '../../platform/errors';
+import { refreshQualifications } from '../compliance/qualifications';
 import { syncRequiredDocuments } from '../documents/sync';
 import { recordJobRevision } from './audit';
 import { applyJobChanges } from './edits';
@@ -189,6 +190,8 @@ export async function saveJobs(
       ]),
     );
   if (changesRequirements) await syncRequiredDocuments(context);
+  if (revisions.some((revision) => hasChanged(revision, ['parentId'])))
+    await refreshQualifications(context);
 
   for (const { id } of newJobs)
     context.recordAudit({ action: 'job.created', jobId: id });

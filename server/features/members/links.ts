@@ -1,6 +1,7 @@
 import type { OrganisationContext } from '../../platform/actions/context';
 import { assertRecordsExist } from '../../platform/actions/records';
 import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
+import { refreshQualifications } from '../compliance/qualifications';
 import { syncRequiredDocuments } from '../documents/sync';
 
 interface Links {
@@ -24,7 +25,7 @@ export async function assertLinksExist(
   );
 }
 
-/** Sets each member's jobs and locations, and assigns the documents that those require. */
+/** Sets each member's jobs and locations, and updates the documents and assignment flags that depend on them. */
 export async function replaceLinks(
   context: OrganisationContext,
   members: (Links & { id: string })[],
@@ -51,4 +52,5 @@ export async function replaceLinks(
     await buildBulkInsert(db, 'memberLocations', locationRows).execute();
 
   await syncRequiredDocuments(context, memberIds);
+  await refreshQualifications(context, memberIds);
 }

@@ -79,22 +79,25 @@ function listManagedAssignments(
   shift: UnstaffedShift,
   { now, getRequirements, assignmentsByShiftId, assigneesById }: Staffing,
 ): (StaffingRow['assignments'][number] & ManagedAssignment)[] {
+  const isUpcoming = shift.end > now;
   const requirements = {
     date: shift.date,
-    requiredTypes: shift.end > now ? getRequirements(shift).requiredTypes : [],
+    requiredTypes: isUpcoming ? getRequirements(shift).requiredTypes : [],
   };
   return (assignmentsByShiftId.get(shift.id) ?? []).map((assignment) => {
     const { displayName, coverage } = getRequired(
       assigneesById,
       assignment.memberId,
     );
-    const missingTypes = isActiveAssignment(assignment)
+    const canBeAtRisk = isUpcoming && isActiveAssignment(assignment);
+    const missingTypes = canBeAtRisk
       ? listMissingTypes(coverage, requirements, assignment.overrideTypeIds)
       : [];
     // Rows are extended in place here and below: copying thousands of them is slow.
     return Object.assign(assignment, {
       displayName,
       atRiskTypeNames: missingTypes.map((type) => type.name),
+      unqualifiedReason: canBeAtRisk ? assignment.unqualifiedReason : null,
     });
   });
 }

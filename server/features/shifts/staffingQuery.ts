@@ -29,7 +29,10 @@ export interface StaffingRow {
   pricing: PricingRow;
   requirements: RequirementRow[];
   assignments: (AssignmentRecord &
-    Pick<Selectable<Assignments>, 'overrideReason' | 'overrideTypeIds'>)[];
+    Pick<
+      Selectable<Assignments>,
+      'overrideReason' | 'overrideTypeIds' | 'unqualifiedReason'
+    >)[];
   assignees: {
     id: string;
     displayName: string;
@@ -83,7 +86,7 @@ export function selectStaffing(
         eb
           .selectFrom('scopedAssignments as assignments')
           .select(ASSIGNMENT_RECORD_COLUMNS)
-          .select(['overrideReason', 'overrideTypeIds'])
+          .select(['overrideReason', 'overrideTypeIds', 'unqualifiedReason'])
           .orderBy('createdAt')
           .orderBy('id'),
       ).as('assignments'),

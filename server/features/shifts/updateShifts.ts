@@ -20,6 +20,7 @@ import {
   loadEligibilityFacts,
   type EligibilityFacts,
 } from '../eligibility/facts';
+import { refreshQualifications } from '../compliance/qualifications';
 import { resetAnnouncements } from '../openShifts/announcements';
 import { loadPricing } from '../pricing/loadPricing';
 import { announceRevision, describeAllChanges } from './announceRevision';
@@ -223,6 +224,13 @@ export async function updateShifts(
     },
   );
   await saveRevisions(context, revisions);
+  await refreshQualifications(
+    context,
+    revisions
+      .flatMap((revision) => revision.assignments)
+      .filter((assignment) => assignment.unqualifiedReason !== null)
+      .map((assignment) => assignment.memberId),
+  );
   for (const revision of revisions) announceRevision(context, revision);
   await resetAnnouncements(
     context,

@@ -34,7 +34,7 @@ export async function assertRecordsExist(
 }
 
 /** Writes `columns` of any number of rows in one statement. */
-export async function updateRecords<Table extends RecordTable>(
+export async function updateRecords<Table extends RecordTable | 'assignments'>(
   { db, orgId }: OrganisationContext,
   table: Table,
   columns: readonly (keyof DB[Table] & string)[],

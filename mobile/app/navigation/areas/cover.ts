@@ -116,6 +116,10 @@ export const coverArea: Area<CoverRoutes> = {
   ],
   notifications: {
     offer_reminder: (shiftId) => ({ name: 'ShiftDetail', params: { shiftId } }),
+    booking_at_risk: () => ({
+      name: 'CoverBoard',
+      params: { issue: 'at_risk' },
+    }),
     time_off_requested: () => ({
       name: 'Approvals',
       params: { tab: 'timeOff' },

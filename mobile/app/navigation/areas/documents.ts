@@ -121,6 +121,5 @@ export const documentsArea: Area<DocumentsRoutes> = {
       name: 'ReviewUpload',
       params: { uploadId, origin: 'queue' },
     }),
-    booking_at_risk: () => ({ name: 'Compliance', params: { tab: 'risks' } }),
   },
 };

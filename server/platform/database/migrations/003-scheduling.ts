@@ -8,6 +8,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create type open_mode as enum ('no', 'first_come', 'manager_picks');
     create type assignment_status as enum
       ('draft', 'offered', 'accepted', 'declined', 'swapped_out', 'cancelled');
+    create type unqualified_reason as enum ('job', 'location');
 
     create table rotas (
       org_id uuid not null,
@@ -52,6 +53,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     -- week_start, start, "end" and break_minutes follow the shift through the foreign key.
     -- offered_at stays null on a draft that is cancelled, which its member never sees.
+    -- unqualified_reason is derived from the member's jobs and locations by refreshQualifications.
     create table assignments (
       org_id uuid not null,
       id uuid not null default gen_random_uuid(),
@@ -68,6 +70,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       override_reason text,
       override_type_ids uuid[] not null default '{}',
       reason text,
+      unqualified_reason unqualified_reason,
       no_show boolean not null default false,
       created_at timestamptz not null,
       offered_at timestamptz,
@@ -84,6 +87,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index assignments_by_shift on assignments (org_id, shift_id);
     create index assignments_by_member on assignments (org_id, member_id, start, id);
     create index assignments_by_start on assignments (org_id, start);
+    create index assignments_unqualified on assignments (org_id) where unqualified_reason is not null;
     create unique index assignments_one_per_member on assignments (org_id, shift_id, member_id)
       where status in ('draft', 'offered', 'accepted');
 
