@@ -24,7 +24,10 @@ import {
   type DocumentQuery,
 } from './documentQuery';
 import { selectManagedBookingRisks } from './risks';
-import { selectDocumentComplianceStatus } from './status';
+import {
+  matchNonCompliantDocument,
+  selectDocumentComplianceStatus,
+} from './status';
 
 export async function assertScopeAccess(
   context: MemberContext,
@@ -48,6 +51,8 @@ export function selectManagedDocuments(
     query = query.where(matchMemberAtLocations(context.orgId, [locationId]));
   if (status)
     query = query.where(selectDocumentComplianceStatus(context), '=', status);
+  if (status && status !== 'compliant')
+    query = query.where(matchNonCompliantDocument(context));
   return query;
 }
 
@@ -59,11 +64,13 @@ export async function listComplianceDocuments(
   const query = selectManagedDocuments(context, filter).$if(
     !filter.status,
     (builder) =>
-      builder.where(
-        selectDocumentComplianceStatus(context),
-        'in',
-        ACTIONABLE_COMPLIANCE_STATUSES,
-      ),
+      builder
+        .where(matchNonCompliantDocument(context))
+        .where(
+          selectDocumentComplianceStatus(context),
+          'in',
+          ACTIONABLE_COMPLIANCE_STATUSES,
+        ),
   );
   // A document without a date sorts as today, which puts missing between expired and expiring.
   return fetchPage(context.db, query, {

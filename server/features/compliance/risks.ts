@@ -30,26 +30,19 @@ function lookUpTypeIds(
 }
 
 /**
- * A table expression of the offered and accepted assignments, not yet started, whose member lacks a
- * required document on the shift's date. It is the SQL form of `listMissingTypes`, for paging and counting.
+ * A table expression of the offered and accepted assignments of a row of `shifts`, not yet started, whose
+ * member lacks a required document on its date. It is the SQL form of `listMissingTypes`.
  */
-export function selectBookingRisks({
+export function selectShiftRisks({
   orgId,
   now,
-  organisation,
-}: OrganisationContext): RawBuilder<BookingRiskRow> {
+}: OrganisationContext): RawBuilder<unknown> {
   const locationRequirements = sql`(select * from location_compliance_types where org_id = ${orgId})`;
   // Each booking takes one look-up by key. As an anti-join it was quadratic whenever the planner
   // underestimated the bookings. OFFSET 0 keeps a look-up from being inlined and repeated.
   return sql`(
-    select assignments.id as assignment_id, member_id, shift_id, job_id, location_id, date, shifts.start, shifts."end",
-      gaps.type_ids, gaps.type_names,
-      (select display_name from members where org_id = ${orgId} and id = member_id) as member_name,
-      (select name from jobs where org_id = ${orgId} and id = job_id) as job_name,
-      (select name from locations where org_id = ${orgId} and id = location_id) as location_name,
-      (select coalesce(time_zone, ${organisation.timeZone}) from locations where org_id = ${orgId} and id = location_id) as time_zone
-    from shifts
-    cross join lateral (
+    select assignments.id as assignment_id, member_id, required_type_ids, satisfied_type_ids
+    from (
       select ${lookUpTypeIds(selectShiftJobRequirements(orgId), 'jobId')}
         || ${lookUpTypeIds(locationRequirements, 'locationId')} as required_type_ids
       offset 0
@@ -60,18 +53,34 @@ export function selectBookingRisks({
         select type_id from documents
         where org_id = ${orgId} and member_id = assignments.member_id
           and covering_upload_id is not null and coalesce(covered_until, 'infinity') >= shifts.date
-      ) as covered_type_ids
+      ) || case when cardinality(override_type_ids) > 0 then array(
+        select id from compliance_types where org_id = ${orgId} and id = any (override_type_ids) and not cannot_be_overridden
+      ) end as satisfied_type_ids
       offset 0
     ) coverage
-    cross join lateral (
-      select array_agg(id order by id) as type_ids, array_agg(distinct name) as type_names
-      from compliance_types
-      where not required_type_ids <@ covered_type_ids
-        and org_id = ${orgId} and id = any (required_type_ids) and id <> all (covered_type_ids)
-        and (cannot_be_overridden or id <> all (override_type_ids))
-    ) gaps
-    where shifts.org_id = ${orgId} and shifts.start > ${now} and required_type_ids is not null
-      and status in ('offered', 'accepted') and gaps.type_ids is not null
+    where shifts.start > ${now} and assignments.status in ('offered', 'accepted')
+      and required_type_ids is not null and not required_type_ids <@ satisfied_type_ids
+  )`;
+}
+
+/** A table expression of the organisation's bookings at risk, for paging and counting. */
+export function selectBookingRisks(
+  context: OrganisationContext,
+): RawBuilder<BookingRiskRow> {
+  const { orgId, now, organisation } = context;
+  const missingTypes = sql`from compliance_types
+    where org_id = ${orgId} and id = any (required_type_ids) and id <> all (satisfied_type_ids)`;
+  return sql`(
+    select assignment_id, member_id, shifts.id as shift_id, job_id, location_id, date, start, "end",
+      array(select id ${missingTypes} order by id) as type_ids,
+      array(select distinct name ${missingTypes} order by name) as type_names,
+      (select display_name from members where org_id = ${orgId} and id = member_id) as member_name,
+      (select name from jobs where org_id = ${orgId} and id = job_id) as job_name,
+      (select name from locations where org_id = ${orgId} and id = location_id) as location_name,
+      (select coalesce(time_zone, ${organisation.timeZone}) from locations where org_id = ${orgId} and id = location_id) as time_zone
+    from shifts
+    cross join lateral ${selectShiftRisks(context)} risks
+    where org_id = ${orgId} and start > ${now}
   )`;
 }
 

@@ -23,6 +23,14 @@ export function selectDocumentComplianceStatus(
   end)`;
 }
 
+/** Every status but `compliant`, in the form that the index documents_by_type serves. */
+export function matchNonCompliantDocument(
+  context: OrganisationContext,
+): RawBuilder<boolean> {
+  return sql`case when documents.covering_upload_id is null then '-infinity' else documents.covered_until end
+    <= ${getOrganisationDate(context)}::date + compliance_types.warn_days`;
+}
+
 /** The worst status among the member's required documents. */
 export function selectMemberComplianceStatus(
   context: OrganisationContext,

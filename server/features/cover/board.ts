@@ -8,8 +8,13 @@ import {
 } from '@rotaloom/core/contract/cover';
 import type { Page } from '@rotaloom/core/contract/pagination';
 import { listJobAndDescendants } from '@rotaloom/core/rules/jobTree';
-import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
-import { sql, type RawBuilder } from 'kysely';
+import {
+  addMilliseconds,
+  DAY_MS,
+  getLocalDate,
+  getWeekStart,
+} from '@rotaloom/core/rules/time';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import {
   assertManagesLocations,
   matchManagedLocation,
@@ -18,7 +23,8 @@ import type { MemberContext } from '../../platform/actions/context';
 import { assertRecordsExist } from '../../platform/actions/records';
 import { matchAnyId } from '../../platform/database/bulk';
 import { fetchPage } from '../../platform/database/pagination';
-import { selectShiftSummaries } from '../booking/shiftSummaries';
+import type { DB } from '../../platform/database/schema.generated';
+import { loadShiftSummaries } from '../booking/shiftSummaries';
 import { selectVacancyCount } from '../openShifts/vacancies';
 import { loadPricing } from '../pricing/loadPricing';
 import { loadFlaggedAssignments, matchIssue } from './issues';
@@ -26,23 +32,33 @@ import { loadFlaggedAssignments, matchIssue } from './issues';
 /** Further ahead than this, a draft's vacancies are unfinished planning and would dominate the list. */
 const DRAFT_HORIZON_MS = 7 * DAY_MS;
 
-type ShiftSelect = ReturnType<typeof selectShiftSummaries>;
-
 /** A shift that has started stays until it ends, since it can still be filled. */
-function selectUpcomingShifts(context: MemberContext): ShiftSelect {
-  const { now } = context;
+function selectUpcomingShifts(
+  context: MemberContext,
+): SelectQueryBuilder<DB, 'shifts', object> {
+  const { db, orgId, now } = context;
+  // No shift that has yet to end is dated earlier than this, in any zone.
+  const earliestDate = getLocalDate(addMilliseconds(now, -2 * DAY_MS), 'UTC');
+  const publishedRotaIds = db
+    .selectFrom('rotas')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('weekStart', '>=', getWeekStart(earliestDate))
+    .where('status', '=', 'published');
   return (
-    selectShiftSummaries(context)
+    db
+      .selectFrom('shifts')
+      .where('orgId', '=', orgId)
       .where(matchManagedLocation(context, 'shifts.locationId'))
-      .where('shifts.cancelled', '=', false)
+      .where('cancelled', '=', false)
       // start is the indexed column. Adding 0 to end stops the planner from multiplying
       // two small estimates, after which it would sort every shift for one page.
       .where(sql<boolean>`shifts."end" + interval '0' > ${now}`)
-      .where('shifts.start', '>', addMilliseconds(now, -DAY_MS))
+      .where('start', '>', addMilliseconds(now, -DAY_MS))
       .where((eb) =>
         eb.or([
-          eb('rotas.status', '=', 'published'),
-          eb('shifts.start', '<', addMilliseconds(now, DRAFT_HORIZON_MS)),
+          eb('start', '<', addMilliseconds(now, DRAFT_HORIZON_MS)),
+          eb('rotaId', 'in', publishedRotaIds),
         ]),
       )
   );
@@ -82,7 +98,7 @@ export async function listCoverShifts(
     ? [issue]
     : COVER_ISSUES.filter((kind) => kind !== 'dropout');
   const query = selectUpcomingShifts(context)
-    .select(selectVacancyCount().as('vacancyCount'))
+    .select(['id', selectVacancyCount().as('vacancyCount')])
     .where(await buildScopeCondition(context, scope))
     .where((eb) => eb.or(issues.map((kind) => matchIssue(context, kind))));
   const page = await fetchPage(context.db, query, {
@@ -92,17 +108,18 @@ export async function listCoverShifts(
       ['shifts.id', 'uuid'],
     ],
   });
-  const flaggedByShiftId = await loadFlaggedAssignments(
-    context,
-    page.items.map((shift) => shift.id),
-  );
-  return {
-    ...page,
-    items: page.items.map((shift) => ({
-      ...shift,
-      flaggedAssignments: flaggedByShiftId.get(shift.id) ?? [],
-    })),
-  };
+  const shiftIds = page.items.map((shift) => shift.id);
+  const [shiftsById, flaggedByShiftId] = await Promise.all([
+    loadShiftSummaries(context, shiftIds),
+    loadFlaggedAssignments(context, shiftIds),
+  ]);
+  const items = page.items.flatMap(({ id, vacancyCount }) => {
+    // A draft shift can be deleted between the two statements.
+    const shift = shiftsById.get(id);
+    const flaggedAssignments = flaggedByShiftId.get(id) ?? [];
+    return shift ? [{ ...shift, vacancyCount, flaggedAssignments }] : [];
+  });
+  return { ...page, items };
 }
 
 function sumVacancies(): RawBuilder<number> {
@@ -111,7 +128,6 @@ function sumVacancies(): RawBuilder<number> {
 
 export async function countVacancies(context: MemberContext): Promise<number> {
   const { vacancyCount } = await selectUpcomingShifts(context)
-    .clearSelect()
     .select(sumVacancies().as('vacancyCount'))
     .executeTakeFirstOrThrow();
   return vacancyCount;
@@ -125,7 +141,6 @@ export async function countCoverIssues(
     sql`count(*) filter (where ${matchIssue(context, issue)})`;
   const { atRisk, ...counts } = await selectUpcomingShifts(context)
     .where(await buildScopeCondition(context, scope))
-    .clearSelect()
     .select([
       sumVacancies().as('vacancy'),
       countShifts('dropout').as('dropout'),

@@ -1,4 +1,5 @@
 import { groupByKey, removeDuplicates } from '@rotaloom/core/collections';
+import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../platform/actions/context';
 import { selectActiveAssignments } from '../booking/assignmentRows';
@@ -78,6 +79,7 @@ export async function removeMember(
     context,
     selectActiveAssignments(context)
       .where('memberId', '=', memberId)
+      .where('start', '>', addMilliseconds(context.now, -DAY_MS))
       .where('end', '>', context.now),
   );
   const released = await releaseAssignments(context, assignments, {

@@ -3,6 +3,7 @@ import type {
   LocationBar,
   NewLocationBar,
 } from '@rotaloom/core/contract/siteRules';
+import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import { canManageMember } from '@rotaloom/core/rules/permissions';
 import type { SelectQueryBuilder } from 'kysely';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
@@ -79,6 +80,7 @@ async function releaseBarredAssignments(
     .select('id')
     .where('orgId', '=', orgId)
     .where('locationId', '=', locationId)
+    .where('start', '>', addMilliseconds(now, -DAY_MS))
     .where('end', '>', now);
   const assignments = await lockAssignments(
     context,

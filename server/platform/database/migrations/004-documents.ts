@@ -68,6 +68,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index documents_coverage on documents (org_id, member_id) include (type_id, covered_until)
       where covering_upload_id is not null;
+    create index documents_by_type on documents
+      (type_id, (case when covering_upload_id is null then '-infinity' else covered_until end));
 
     -- file_id, mime and size_bytes are null for an imported check, which has no file.
     create table uploads (
