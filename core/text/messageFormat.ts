@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { memoize } from '../memoize';
 import {
   getLocalClockTime,
   getLocalDate,
@@ -11,11 +12,10 @@ import {
 
 const countFormat = new Intl.NumberFormat('en-GB');
 
-function formatDate(date: PlainDate, pattern: string): string {
-  return DateTime.fromISO(date, { zone: 'utc', locale: 'en' }).toFormat(
-    pattern,
-  );
-}
+// An export formats the same few dates many times. The contract's range of years bounds the cache.
+const formatDate = memoize((date: PlainDate, pattern: string): string =>
+  DateTime.fromISO(date, { zone: 'utc', locale: 'en' }).toFormat(pattern),
+);
 
 /** "15 January 2027" */
 export function describeDate(date: PlainDate): string {

@@ -1,9 +1,15 @@
 import { Readable } from 'node:stream';
-import Papa from 'papaparse';
 import { escapeFormula } from './formulaEscape';
 import { splitIntoBatches, type Column, type Table } from './table';
 
 const LINE_ENDING = '\r\n';
+const BYTE_ORDER_MARK = '\uFEFF';
+const NEEDS_QUOTES = /[",\r\n\uFEFF]|^ | $/;
+
+/** RFC 4180 quoting. Papa.unparse gives the same text, but took a sixth of a full export's time. */
+function quoteField(text: string): string {
+  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
 
 function formatCell<Row>(column: Column<Row>, row: Row): string {
   const { type = 'text' } = column;
@@ -12,7 +18,9 @@ function formatCell<Row>(column: Column<Row>, row: Row): string {
 }
 
 function formatLines(lines: string[][]): string {
-  return Papa.unparse(lines, { newline: LINE_ENDING }) + LINE_ENDING;
+  return lines
+    .map((fields) => fields.map(quoteField).join(',') + LINE_ENDING)
+    .join('');
 }
 
 async function* generateCsv<Row>({
@@ -21,7 +29,7 @@ async function* generateCsv<Row>({
   hasByteOrderMark = true,
 }: Table<Row>): AsyncGenerator<string> {
   const headers = columns.map((column) => escapeFormula(column.header));
-  yield (hasByteOrderMark ? Papa.BYTE_ORDER_MARK : '') + formatLines([headers]);
+  yield (hasByteOrderMark ? BYTE_ORDER_MARK : '') + formatLines([headers]);
   for await (const batch of splitIntoBatches(rows)) {
     yield formatLines(
       batch.map((row) => columns.map((column) => formatCell(column, row))),
