@@ -1,13 +1,9 @@
 import type { AuditAction, AuditDetails } from '@rotaloom/core/audit/actions';
-import { splitIntoChunks } from '@rotaloom/core/collections';
 import type { Topic } from '@rotaloom/core/contract/topics';
-import { buildBulkInsert } from '../database/bulk';
+import { insertRows } from '../database/bulkWriter';
 import type { LiveAudience } from '../live';
 import type { OrganisationContext } from './context';
 import { insertNotifications, type NewNotification } from './notifications';
-
-// Building one statement for all the entries of a large import would block the event loop.
-const AUDIT_CHUNK_SIZE = 5000;
 
 export interface NewAuditEntry {
   action: AuditAction;
@@ -61,18 +57,16 @@ export async function flushEffects(
   changedTopics: readonly Topic[],
 ): Promise<void> {
   const { db, orgId, actor, now } = context;
-  for (const entries of splitIntoChunks(
-    buffer.auditEntries,
-    AUDIT_CHUNK_SIZE,
-  )) {
-    const rows = entries.map((entry) => ({
-      ...entry,
+  await insertRows(
+    db,
+    'auditEntries',
+    buffer.auditEntries.map((entry) => ({
       orgId,
       actorId: actor?.id,
       createdAt: now,
-    }));
-    await buildBulkInsert(db, 'auditEntries', rows).execute();
-  }
+      ...entry,
+    })),
+  );
   if (buffer.notifications.length > 0)
     await insertNotifications(context, buffer.notifications);
 

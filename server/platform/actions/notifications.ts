@@ -3,7 +3,8 @@ import {
   type NotificationKind,
 } from '@rotaloom/core/contract/notificationKinds';
 import { z } from 'zod';
-import { buildBulkInsert, matchAnyId } from '../database/bulk';
+import { matchAnyId } from '../database/bulk';
+import { insertRows } from '../database/bulkWriter';
 import { defineTask, enqueueJob } from '../jobs/task';
 import type { OrganisationContext } from './context';
 
@@ -57,7 +58,7 @@ export async function insertNotifications(
       mailPending: mail && (preference?.mail ?? true),
     };
   });
-  await buildBulkInsert(db, 'notifications', rows).execute();
+  await insertRows(db, 'notifications', rows);
 
   const kindsToMail = rows
     .filter((row) => row.mailPending)
