@@ -24,7 +24,6 @@ export class MailCatcher extends EventEmitter<{ message: [MailMessage] }> {
     return `smtp://127.0.0.1:${this.port}`;
   }
 
-  /** After `stop`, it listens on the same port again. */
   async start(): Promise<void> {
     this.server = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
@@ -52,7 +51,7 @@ export class MailCatcher extends EventEmitter<{ message: [MailMessage] }> {
     });
     // A client that is killed in mid-message resets its socket, which is not the catcher's failure.
     this.server.on('error', () => {});
-    const listener = this.server.listen(this.port, '127.0.0.1');
+    const listener = this.server.listen(0, '127.0.0.1');
     await once(listener, 'listening');
     this.port = (listener.address() as AddressInfo).port;
   }

@@ -10,8 +10,11 @@ import { readSnapshot, type Snapshot } from './snapshot';
 // For a longer search: MODEL_SEED=2 MODEL_RUNS=20 npx vitest run test/model
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const RUN_COUNT = Number(process.env.MODEL_RUNS ?? 1);
+/** A run is one sequence with swap approval and one without. */
+const MIN_SEQUENCE_COUNT = 2 * RUN_COUNT;
+const MAX_SEQUENCE_COUNT = MIN_SEQUENCE_COUNT + 8;
 const STEP_COUNT = 160;
-const RUN_TIMEOUT_MS = 240_000;
+const SEQUENCE_TIMEOUT_MS = 120_000;
 /** The clock moves from Monday into Saturday, so documents expire and the first shifts start. */
 const STEP_DURATION_MS = (5.25 * DAY_MS) / STEP_COUNT;
 
@@ -110,7 +113,7 @@ async function runSequence(steps: Step[], swapNeedsApproval: boolean) {
 
 test(
   'no random sequence of commands breaks a booking invariant',
-  { timeout: RUN_COUNT * RUN_TIMEOUT_MS },
+  { timeout: MAX_SEQUENCE_COUNT * SEQUENCE_TIMEOUT_MS },
   async () => {
     // Sampled instead of asserted as a property, because a concurrent failure does not shrink reliably.
     const sequences = fc.sample(
@@ -122,16 +125,17 @@ test(
       ),
       {
         seed: SEED,
-        numRuns: 2 * RUN_COUNT,
+        numRuns: MAX_SEQUENCE_COUNT,
       },
     );
-    const appliedNames: CommandName[] = [];
-    for (const [index, steps] of sequences.entries())
-      appliedNames.push(...(await runSequence(steps, index % 2 === 0)));
+    const unappliedNames = new Set(COMMAND_NAMES);
+    for (const [index, steps] of sequences.entries()) {
+      // Which commands apply depends on their interleaving, so a rare one can need more sequences.
+      if (index >= MIN_SEQUENCE_COUNT && unappliedNames.size === 0) break;
+      for (const name of await runSequence(steps, index % 2 === 0))
+        unappliedNames.delete(name);
+    }
 
-    expect(
-      COMMAND_NAMES.filter((name) => !appliedNames.includes(name)),
-      'commands that never applied',
-    ).toEqual([]);
+    expect([...unappliedNames], 'commands that never applied').toEqual([]);
   },
 );

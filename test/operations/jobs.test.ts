@@ -55,11 +55,11 @@ test('an api process leaves its mail to a jobs process', async () => {
 
 test('mail written while the mail server is down arrives once afterwards', async () => {
   const jobServer = await startJobServer();
-  await mail.stop();
+  mail.isAvailable = false;
   const email = await publishRota();
   await expect.poll(jobServer.readLog).toContain('Mail server is unavailable');
 
-  await mail.start();
+  mail.isAvailable = true;
   await waitUntilMailSent(services);
   expect(mail.listMessagesTo(email)).toHaveLength(1);
 });

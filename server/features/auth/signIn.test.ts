@@ -4,7 +4,8 @@ import { createUser, generateEmail } from '@rotaloom/test/agency';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-const server = await startTestServer();
+// Some tests cause failures that the server logs.
+const server = await startTestServer({ LOG_LEVEL: 'silent' });
 const client = new ScriptClient(server.url);
 
 // These addresses only appear in a header. Every request goes to loopback.
