@@ -9,6 +9,7 @@ import { NumberField, SwitchField, TextField } from '@/components/common';
 import { DeleteButton, FormSheet } from '@/components/modals';
 import { useApiForm, useApiMutation } from '@/hooks';
 import { useComplianceTypeOptions } from '@/hooks/useDocuments';
+import { useEditBaseline } from '@/hooks/useEditBaseline';
 
 interface ComplianceTypeSheetProps {
   /** Omitted for a new type. */
@@ -39,6 +40,8 @@ export function ComplianceTypeSheet({
   const otherNames = useComplianceTypeOptions()
     .filter((option) => option.value !== type?.id)
     .map((option) => option.label.toLowerCase());
+  const defaultValues = type ?? NEW_TYPE;
+  const pickChanges = useEditBaseline(defaultValues);
   const form = useApiForm({
     schema: complianceTypeFieldsSchema.refine(
       ({ name }) => !otherNames.includes(name.toLowerCase()),
@@ -47,9 +50,13 @@ export function ComplianceTypeSheet({
         error: 'You already have a type with this name',
       },
     ),
-    defaultValues: type ?? NEW_TYPE,
+    defaultValues,
     async onSubmit(body) {
-      if (type) await updateType.mutateAsync({ params: { id: type.id }, body });
+      if (type)
+        await updateType.mutateAsync({
+          params: { id: type.id },
+          body: pickChanges(body),
+        });
       else await createType.mutateAsync({ body });
       onClose();
     },

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { TextField } from '@/components/common';
 import { FormSheet } from '@/components/modals';
 import { useApiForm, useApiMutation } from '@/hooks';
+import { useEditBaseline } from '@/hooks/useEditBaseline';
+
+const BLANK_CLIENT = { name: '', accountCode: null };
 
 interface ClientSheetProps {
   /** Omitted to add one. */
@@ -18,15 +21,17 @@ export function ClientSheet({
 }: ClientSheetProps): ReactNode {
   const createClient = useApiMutation(clientEndpoints.create);
   const updateClient = useApiMutation(clientEndpoints.update);
+  const defaultValues = client ?? BLANK_CLIENT;
+  const pickChanges = useEditBaseline(defaultValues);
   const form = useApiForm({
     schema: clientEndpoints.create.body,
-    defaultValues: {
-      name: client?.name ?? '',
-      accountCode: client?.accountCode ?? '',
-    },
+    defaultValues,
     async onSubmit(body) {
       const { id } = client
-        ? await updateClient.mutateAsync({ params: { id: client.id }, body })
+        ? await updateClient.mutateAsync({
+            params: { id: client.id },
+            body: pickChanges(body),
+          })
         : await createClient.mutateAsync({ body });
       onClose();
       onSaved?.(id);

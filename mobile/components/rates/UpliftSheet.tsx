@@ -6,7 +6,6 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
-  Button,
   Grid,
   SelectField,
   Switch,
@@ -15,8 +14,9 @@ import {
   TimeField,
   WeekdaysField,
 } from '@/components/common';
-import { ConfirmDialog, FormSheet } from '@/components/modals';
-import { useApiForm, useApiMutation, useDisclosure } from '@/hooks';
+import { DeleteButton, FormSheet } from '@/components/modals';
+import { useApiForm, useApiMutation } from '@/hooks';
+import { useEditBaseline } from '@/hooks/useEditBaseline';
 import { useJobPicker } from '@/hooks/usePickers';
 import { ClientField } from './ClientField';
 import { DateListField } from './DateListField';
@@ -40,49 +40,24 @@ interface UpliftSheetProps {
   onClose: () => void;
 }
 
-function DeleteUpliftButton({
-  uplift,
-  onClose,
-}: Required<UpliftSheetProps>): ReactNode {
-  const dialog = useDisclosure();
-  const deleteUplift = useApiMutation(upliftEndpoints.delete, {
-    successMessage: 'Uplift deleted',
-  });
-  return (
-    <>
-      <Button
-        label="Delete uplift"
-        variant="dangerTinted"
-        onPress={dialog.open}
-      />
-      {dialog.isOpen && (
-        <ConfirmDialog
-          title={`Delete ${uplift.name}?`}
-          message="Shifts already accepted keep it."
-          confirmLabel="Delete"
-          destructive
-          onConfirm={() =>
-            deleteUplift
-              .mutateAsync({ params: { id: uplift.id } })
-              .then(onClose)
-          }
-          onClose={dialog.close}
-        />
-      )}
-    </>
-  );
-}
-
 export function UpliftSheet({ uplift, onClose }: UpliftSheetProps): ReactNode {
   const jobPicker = useJobPicker();
   const createUplift = useApiMutation(upliftEndpoints.create);
   const updateUplift = useApiMutation(upliftEndpoints.update);
+  const deleteUplift = useApiMutation(upliftEndpoints.delete, {
+    successMessage: 'Uplift deleted',
+  });
+  const defaultValues = uplift ?? BLANK_UPLIFT;
+  const pickChanges = useEditBaseline(defaultValues);
   const form = useApiForm({
     schema: newUpliftSchema,
-    defaultValues: uplift ?? BLANK_UPLIFT,
+    defaultValues,
     async onSubmit(body) {
       if (uplift)
-        await updateUplift.mutateAsync({ params: { id: uplift.id }, body });
+        await updateUplift.mutateAsync({
+          params: { id: uplift.id },
+          body: pickChanges(body),
+        });
       else await createUplift.mutateAsync({ body });
       onClose();
     },
@@ -160,7 +135,18 @@ export function UpliftSheet({ uplift, onClose }: UpliftSheetProps): ReactNode {
         name="chargeable"
         label="Raise the client’s charge too"
       />
-      {uplift && <DeleteUpliftButton uplift={uplift} onClose={onClose} />}
+      {uplift && (
+        <DeleteButton
+          label="Delete uplift"
+          recordName={uplift.name}
+          message="Shifts already accepted keep it."
+          onDelete={() =>
+            deleteUplift
+              .mutateAsync({ params: { id: uplift.id } })
+              .then(onClose)
+          }
+        />
+      )}
     </FormSheet>
   );
 }
