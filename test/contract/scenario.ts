@@ -139,8 +139,6 @@ export async function createScenario(server: TestServer) {
   };
 }
 
-export type Scenario = Awaited<ReturnType<typeof createScenario>>;
-
 /** One hash per table of the organisation's rows, or of only those that mention one of `ids`. */
 export async function fingerprintTables(
   { services }: TestServer,

@@ -7,8 +7,7 @@ import type { ReactNode } from 'react';
 import {
   FormCard,
   FormScreen,
-  QueryView,
-  Screen,
+  QueryScreen,
   Text,
   TextField,
 } from '@/components/common';
@@ -56,10 +55,9 @@ function PayCodesForm({ payCodes }: { payCodes: PayCodes }): ReactNode {
 
 export function PayCodesScreen(): ReactNode {
   const query = useApiQuery(payCodeEndpoints.get, {});
-  if (query.data) return <PayCodesForm payCodes={query.data} />;
   return (
-    <Screen title={TITLE} width="narrow">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title={TITLE} query={query}>
+      {(payCodes) => <PayCodesForm payCodes={payCodes} />}
+    </QueryScreen>
   );
 }

@@ -11,8 +11,7 @@ import {
   FormScreen,
   Notice,
   ProgressBar,
-  QueryView,
-  Screen,
+  QueryScreen,
 } from '@/components/common';
 import { FileInput } from '@/components/documents/FileInput';
 import {
@@ -130,10 +129,9 @@ export function UploadScreen(): ReactNode {
   const query = useApiQuery(documentEndpoints.get, {
     params: { id: documentId },
   });
-  if (query.data) return <UploadForm key={documentId} document={query.data} />;
   return (
-    <Screen title="Upload" width="narrow">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Upload" query={query}>
+      {(document) => <UploadForm key={documentId} document={document} />}
+    </QueryScreen>
   );
 }

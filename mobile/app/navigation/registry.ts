@@ -46,7 +46,7 @@ const TAB_DEFINITIONS: Record<TabName, TabDefinition> = {
 /** Managers open these from More. */
 const WORKER_TAB_NAMES: TabName[] = ['Shifts', 'Board', 'Documents'];
 
-export interface Tab extends TabDefinition, TabScreen {
+interface Tab extends TabDefinition, TabScreen {
   name: TabName;
   isInTabBar: boolean;
 }

@@ -17,8 +17,9 @@ import { AuditEntryRow } from '@/components/audit/AuditEntryRow';
 import { CATEGORY_STYLES } from '@/components/audit/categories';
 import { DateRangePill } from '@/components/audit/DateRangePill';
 import { ExportButton } from '@/components/exports/ExportButton';
+import { LocationFilter } from '@/components/locations/LocationFilter';
 import { useMembership, usePagedQuery } from '@/hooks';
-import { useLocationPicker, useMemberPicker } from '@/hooks/usePickers';
+import { useMemberPicker } from '@/hooks/usePickers';
 import { formatDate } from '@/utils/format';
 
 const CATEGORY_OPTIONS = AUDIT_CATEGORIES.map((value) => ({
@@ -31,7 +32,6 @@ export function AuditTrailScreen(): ReactNode {
   const [filter, setFilter] = useState<AuditFilter>({});
   const entries = usePagedQuery(auditEndpoints.list, { query: filter });
   const memberOptions = useMemberPicker().options;
-  const locationOptions = useLocationPicker().options;
 
   function updateFilter(change: AuditFilter): void {
     setFilter({ ...filter, ...change });
@@ -77,11 +77,8 @@ export function AuditTrailScreen(): ReactNode {
             value={filter.memberId}
             onChange={(memberId) => updateFilter({ memberId })}
           />
-          <FilterPill
-            label="Location"
-            allLabel="All locations"
-            options={locationOptions}
-            value={filter.locationId}
+          <LocationFilter
+            locationId={filter.locationId}
             onChange={(locationId) => updateFilter({ locationId })}
           />
           <DateRangePill

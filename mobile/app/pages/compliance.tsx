@@ -26,6 +26,7 @@ import {
   COMPLIANCE_STATUS_OPTIONS,
 } from '@/components/documents/documentText';
 import { ExportButton } from '@/components/exports/ExportButton';
+import { LocationFilter } from '@/components/locations/LocationFilter';
 import {
   useApiQuery,
   useAppNavigation,
@@ -34,7 +35,6 @@ import {
   useRouteParams,
 } from '@/hooks';
 import { useComplianceTypeOptions } from '@/hooks/useDocuments';
-import { useLocationPicker } from '@/hooks/usePickers';
 
 export function ComplianceScreen(): ReactNode {
   const params = useRouteParams<'Compliance'>();
@@ -42,7 +42,6 @@ export function ComplianceScreen(): ReactNode {
   const isWide = useIsWide();
   const requestSheet = useDisclosure();
   const typeOptions = useComplianceTypeOptions();
-  const locationOptions = useLocationPicker().options;
   const [scope, setScope] = useState<ComplianceScope>({});
   const [selectedId, setSelectedId] = useState<string>();
   const { data: summary } = useApiQuery(
@@ -71,11 +70,8 @@ export function ComplianceScreen(): ReactNode {
         value={scope.typeId}
         onChange={(typeId) => setScope({ ...scope, typeId })}
       />
-      <FilterPill
-        label="Location"
-        allLabel="All locations"
-        options={locationOptions}
-        value={scope.locationId}
+      <LocationFilter
+        locationId={scope.locationId}
         onChange={(locationId) => setScope({ ...scope, locationId })}
       />
     </PillRow>

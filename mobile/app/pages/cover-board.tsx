@@ -15,6 +15,7 @@ import {
   Screen,
 } from '@/components/common';
 import { CoverCard, CoverRow } from '@/components/cover/CoverCard';
+import { LocationFilter } from '@/components/locations/LocationFilter';
 import { ShiftSheet } from '@/components/rota/ShiftSheet';
 import { TimeOffSheet } from '@/components/timeOff/TimeOffSheet';
 import {
@@ -25,7 +26,7 @@ import {
   usePagedQuery,
   useRouteParams,
 } from '@/hooks';
-import { useJobPicker, useLocationPicker } from '@/hooks/usePickers';
+import { useJobPicker } from '@/hooks/usePickers';
 import { formatDayHeading } from '@/utils/format';
 
 const ISSUE_LABELS: Record<CoverIssue, string> = {
@@ -42,7 +43,6 @@ export function CoverBoardScreen(): ReactNode {
   const [scope, setScope] = useState<CoverScope>({});
   const [selectedShiftId, setSelectedShiftId] = useState<string>();
   const sickCallSheet = useDisclosure();
-  const locationPicker = useLocationPicker();
   const jobPicker = useJobPicker();
   const shifts = usePagedQuery(coverEndpoints.list, {
     query: { ...scope, issue },
@@ -97,11 +97,8 @@ export function CoverBoardScreen(): ReactNode {
               to={scope.to}
               onChange={(dates) => setScope({ ...scope, ...dates })}
             />
-            <FilterPill
-              label="Location"
-              allLabel="All locations"
-              options={locationPicker.options}
-              value={scope.locationId}
+            <LocationFilter
+              locationId={scope.locationId}
               onChange={(locationId) => setScope({ ...scope, locationId })}
             />
             <FilterPill

@@ -7,8 +7,8 @@ import {
   QueryView,
   Screen,
 } from '@/components/common';
+import { LocationFilter } from '@/components/locations/LocationFilter';
 import { ReportCharts } from '@/components/reports/ReportCharts';
-import { LocationFilter } from '@/components/timesheets/LocationFilter';
 import { useApiQuery, useMembership } from '@/hooks';
 import { formatDateRange, getToday } from '@/utils/format';
 import {

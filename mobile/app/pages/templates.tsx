@@ -2,12 +2,12 @@ import { templateEndpoints } from '@rotaloom/core/contract/templates';
 import { useState, type ReactNode } from 'react';
 import {
   DetailRow,
-  FilterPill,
   PagedList,
   PillRow,
   RowCard,
   Screen,
 } from '@/components/common';
+import { LocationFilter } from '@/components/locations/LocationFilter';
 import { NewTemplateSheet } from '@/components/templates/NewTemplateSheet';
 import { describeSlots } from '@/components/templates/slotPatterns';
 import { useAppNavigation, useDisclosure, usePagedQuery } from '@/hooks';
@@ -29,13 +29,7 @@ export function TemplatesScreen(): ReactNode {
       toolbar={
         locationOptions.length > 1 && (
           <PillRow>
-            <FilterPill
-              label="Location"
-              allLabel="All locations"
-              options={locationOptions}
-              value={locationId}
-              onChange={setLocationId}
-            />
+            <LocationFilter locationId={locationId} onChange={setLocationId} />
           </PillRow>
         )
       }

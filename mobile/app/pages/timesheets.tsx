@@ -1,10 +1,5 @@
 import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
-import { weekStartSchema } from '@rotaloom/core/contract/rotas';
-import {
-  addDays,
-  getWeekStart,
-  type PlainDate,
-} from '@rotaloom/core/rules/time';
+import { addDays, type PlainDate } from '@rotaloom/core/rules/time';
 import type { TimesheetStatus } from '@rotaloom/core/rules/timesheets';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,6 +12,7 @@ import {
   WeekSwitcher,
   type EmptyStateProps,
 } from '@/components/common';
+import { LocationFilter } from '@/components/locations/LocationFilter';
 import { PayWeekButton } from '@/components/payRuns/PayWeekButton';
 import { ShiftSheet } from '@/components/rota/ShiftSheet';
 import {
@@ -25,7 +21,6 @@ import {
 } from '@/components/timesheets/counts';
 import { ExpiredOffers } from '@/components/timesheets/ExpiredOffers';
 import { STATUS_BADGES } from '@/components/timesheets/labels';
-import { LocationFilter } from '@/components/timesheets/LocationFilter';
 import { TimesheetSheet } from '@/components/timesheets/TimesheetDetails';
 import { TimesheetListItem } from '@/components/timesheets/TimesheetListItem';
 import { WeekApproval } from '@/components/timesheets/WeekApproval';
@@ -35,11 +30,11 @@ import {
   useDebouncedValue,
   useHasAccess,
   useIsWide,
-  useMembership,
   usePagedQuery,
   useRouteParams,
 } from '@/hooks';
-import { formatDate, getToday } from '@/utils/format';
+import { useWeekParam } from '@/hooks/useWeekParam';
+import { formatDate } from '@/utils/format';
 
 /** Those that need the most attention come first. */
 const STATUS_ORDER: TimesheetStatus[] = [
@@ -63,7 +58,6 @@ const NO_MATCHES: EmptyStateProps = {
 };
 
 export function TimesheetsScreen(): ReactNode {
-  const { timeZone } = useMembership();
   const { setParams } = useAppNavigation();
   const params = useRouteParams<'Timesheets'>();
   const isWide = useIsWide();
@@ -74,9 +68,7 @@ export function TimesheetsScreen(): ReactNode {
   const [openId, setOpenId] = useState<string>();
   const [selectedShiftId, setSelectedShiftId] = useState<string>();
   const q = useDebouncedValue(search);
-  const weekStart =
-    weekStartSchema.safeParse(params?.weekStart).data ??
-    getWeekStart(getToday(timeZone));
+  const weekStart = useWeekParam(params?.weekStart);
   const scope = { weekStart, locationId };
   const { data: totals } = useApiQuery(timesheetEndpoints.getTotals, {
     query: scope,

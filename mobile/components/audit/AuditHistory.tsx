@@ -1,21 +1,11 @@
 import { auditEndpoints, type AuditEntry } from '@rotaloom/core/contract/audit';
 import { getLocalClockTime, getLocalDate } from '@rotaloom/core/rules/time';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  Button,
-  ErrorState,
-  LoadingState,
-  MenuGroup,
-  Section,
-  Text,
-} from '@/components/common';
+import { ExpandableList, MenuGroup, Section } from '@/components/common';
 import { useMembership, usePagedQuery } from '@/hooks';
 import { formatDate } from '@/utils/format';
 import { AuditEntryRow } from './AuditEntryRow';
-
-const INITIAL_ENTRY_COUNT = 5;
-const ENTRY_COUNT_STEP = 20;
 
 type AuditHistoryProps = { shiftId: string } | { memberId: string };
 
@@ -29,13 +19,6 @@ export function AuditHistory(subject: AuditHistoryProps): ReactNode {
       params: { id: isShift ? subject.shiftId : subject.memberId },
     },
   );
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ENTRY_COUNT);
-
-  function showMoreEntries(): void {
-    const nextCount = visibleCount + ENTRY_COUNT_STEP;
-    setVisibleCount(nextCount);
-    if (nextCount > entries.items.length) entries.loadMore();
-  }
 
   function renderEntry(entry: AuditEntry): ReactNode {
     const date = formatDate(getLocalDate(entry.createdAt, timeZone), 'medium');
@@ -49,30 +32,15 @@ export function AuditHistory(subject: AuditHistoryProps): ReactNode {
     );
   }
 
-  function renderContent(): ReactNode {
-    if (entries.isPending) return <LoadingState />;
-    if (!entries.hasData)
-      return <ErrorState error={entries.error} onRetry={entries.refetch} />;
-    if (entries.items.length === 0)
-      return <Text color="muted">Nothing has been recorded yet.</Text>;
-    return (
-      <MenuGroup>
-        {entries.items.slice(0, visibleCount).map(renderEntry)}
-      </MenuGroup>
-    );
-  }
-
   return (
     <Section title="History">
-      {renderContent()}
-      {(entries.hasMore || entries.items.length > visibleCount) && (
-        <Button
-          label="Show earlier"
-          variant="plain"
-          loading={entries.isLoadingMore}
-          onPress={showMoreEntries}
-        />
-      )}
+      <ExpandableList
+        query={entries}
+        emptyMessage="Nothing has been recorded yet."
+        expandLabel="Show earlier"
+      >
+        {(items) => <MenuGroup>{items.map(renderEntry)}</MenuGroup>}
+      </ExpandableList>
     </Section>
   );
 }

@@ -17,6 +17,7 @@ export {
 } from './fields/SelectField';
 export { StepperField } from './fields/StepperField';
 export { MoneyField, NumberField, TextField } from './fields/TextField';
+export { ExpandableList } from './ExpandableList';
 export { Figure } from './Figure';
 export { FilterPill } from './FilterPill';
 export { FormScreen } from './FormScreen';

@@ -3,10 +3,10 @@ import {
   type ComplianceFilter,
   type ReminderResult,
 } from '@rotaloom/core/contract/compliance';
-import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
+import { describePeople } from '@/components/people/peopleText';
 import { useApiMutation, useDisclosure, useToast } from '@/hooks';
 
 function describeResult({
@@ -21,7 +21,7 @@ function describeResult({
     skippedCount > 0
       ? `. ${skippedCount} had a reminder in the last 24 hours.`
       : '';
-  return `Reminded ${describeCount(remindedCount, 'person', 'people')}${skipped}`;
+  return `Reminded ${describePeople(remindedCount)}${skipped}`;
 }
 
 export function RemindAllButton({

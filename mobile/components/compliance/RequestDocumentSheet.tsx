@@ -2,10 +2,10 @@ import {
   bulkAssignmentSchema,
   documentEndpoints,
 } from '@rotaloom/core/contract/documents';
-import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { MultiSelectField, SelectField } from '@/components/common';
 import { FormSheet } from '@/components/modals';
+import { describePeople } from '@/components/people/peopleText';
 import { useApiForm, useApiMutation, useHasAccess, useToast } from '@/hooks';
 import { useComplianceTypeOptions } from '@/hooks/useDocuments';
 import { useLocationPicker, useMemberPicker } from '@/hooks/usePickers';
@@ -34,7 +34,7 @@ export function RequestDocumentSheet({
       const { assignedCount } = await assignDocuments.mutateAsync({ body });
       showToast(
         assignedCount > 0
-          ? `Asked ${describeCount(assignedCount, 'person', 'people')}`
+          ? `Asked ${describePeople(assignedCount)}`
           : 'Nobody new to ask',
       );
       onClose();

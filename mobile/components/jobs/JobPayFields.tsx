@@ -19,7 +19,7 @@ import {
 import { useMembership } from '@/hooks';
 import { formatMoney, formatRate } from '@/utils/format';
 
-export type JobFormValues = z.input<typeof jobEndpoints.create.body>;
+type JobFormValues = z.input<typeof jobEndpoints.create.body>;
 
 export const RATE_UNIT_OPTIONS = [
   { value: 'hour', label: 'Per hour' },

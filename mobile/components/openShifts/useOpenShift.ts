@@ -4,6 +4,7 @@ import {
 } from '@rotaloom/core/contract/openShifts';
 import type { OpenMode } from '@rotaloom/core/contract/shiftRecords';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
+import { describePeople } from '@/components/people/peopleText';
 import { useApiMutation, useToast } from '@/hooks';
 
 interface OpenModeControl {
@@ -23,7 +24,7 @@ function describeResult(
   if (shiftCount === 0) return 'There are no open places to post';
   return notifiedCount === 0
     ? `${shifts} on the board`
-    : `${shifts} on the board · ${describeCount(notifiedCount, 'person', 'people')} told`;
+    : `${shifts} on the board · ${describePeople(notifiedCount)} told`;
 }
 
 function useOpenModeControl(

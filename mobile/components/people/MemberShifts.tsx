@@ -1,24 +1,14 @@
 import {
   assignmentEndpoints,
   type AssignmentQuery,
+  type AssignmentWithShift,
 } from '@rotaloom/core/contract/assignments';
 import { useState, type ReactNode } from 'react';
-import {
-  Button,
-  Card,
-  DetailRow,
-  ErrorState,
-  LoadingState,
-  Section,
-  Text,
-} from '@/components/common';
+import { Card, DetailRow, ExpandableList, Section } from '@/components/common';
 import { ShiftSheet } from '@/components/rota/ShiftSheet';
 import { getAssignmentBadge } from '@/components/rota/shiftStatus';
 import { usePagedQuery } from '@/hooks';
 import { formatInterval } from '@/utils/format';
-
-const INITIAL_SHIFT_COUNT = 5;
-const SHIFT_COUNT_STEP = 20;
 
 type Period = AssignmentQuery['when'];
 
@@ -32,52 +22,38 @@ function ShiftRows({
   const assignments = usePagedQuery(assignmentEndpoints.list, {
     query: { memberId, when, activeOnly: when === 'upcoming' },
   });
-  const [visibleCount, setVisibleCount] = useState(INITIAL_SHIFT_COUNT);
   const [openShiftId, setOpenShiftId] = useState<string>();
 
-  function showMoreShifts(): void {
-    setVisibleCount(visibleCount + SHIFT_COUNT_STEP);
-    if (visibleCount + SHIFT_COUNT_STEP > assignments.items.length)
-      assignments.loadMore();
+  function renderShift({
+    shift,
+    ...assignment
+  }: AssignmentWithShift): ReactNode {
+    const badge = getAssignmentBadge(assignment);
+    return (
+      <Card
+        key={assignment.id}
+        tone={badge.tone}
+        title={formatInterval(shift, shift.timeZone)}
+        badge={badge}
+        onPress={() => setOpenShiftId(shift.id)}
+      >
+        <DetailRow
+          icon="briefcase"
+          text={`${shift.jobName} · ${shift.locationName}`}
+        />
+      </Card>
+    );
   }
 
-  if (assignments.isPending) return <LoadingState />;
-  if (!assignments.hasData)
-    return (
-      <ErrorState error={assignments.error} onRetry={assignments.refetch} />
-    );
   return (
     <>
-      {assignments.items.length === 0 && (
-        <Text color="muted">{`No ${when} shifts.`}</Text>
-      )}
-      {assignments.items
-        .slice(0, visibleCount)
-        .map(({ shift, ...assignment }) => {
-          const badge = getAssignmentBadge(assignment);
-          return (
-            <Card
-              key={assignment.id}
-              tone={badge.tone}
-              title={formatInterval(shift, shift.timeZone)}
-              badge={badge}
-              onPress={() => setOpenShiftId(shift.id)}
-            >
-              <DetailRow
-                icon="briefcase"
-                text={`${shift.jobName} · ${shift.locationName}`}
-              />
-            </Card>
-          );
-        })}
-      {(assignments.hasMore || assignments.items.length > visibleCount) && (
-        <Button
-          label="Show more shifts"
-          variant="plain"
-          loading={assignments.isLoadingMore}
-          onPress={showMoreShifts}
-        />
-      )}
+      <ExpandableList
+        query={assignments}
+        emptyMessage={`No ${when} shifts.`}
+        expandLabel="Show more shifts"
+      >
+        {(items) => items.map(renderShift)}
+      </ExpandableList>
       {openShiftId !== undefined && (
         <ShiftSheet
           shiftId={openShiftId}

@@ -9,7 +9,7 @@ import {
   QueryView,
   Screen,
 } from '@/components/common';
-import { ConfirmDialog, OptionPicker } from '@/components/modals';
+import { ConfirmDialog, DeleteButton, OptionPicker } from '@/components/modals';
 import {
   useAllPages,
   useApiMutation,
@@ -101,7 +101,6 @@ export function ClientDetails({
     successMessage: 'Client deleted',
   });
   const editSheet = useDisclosure();
-  const deleteDialog = useDisclosure();
 
   return (
     <Screen
@@ -132,26 +131,17 @@ export function ClientDetails({
             <ChargeRates client={client} />
             <RepriceHint message="Shifts already accepted keep the charge rate they had." />
             {client.locations.length === 0 && (
-              <Button
+              <DeleteButton
                 label="Delete client"
-                variant="dangerTinted"
-                onPress={deleteDialog.open}
+                recordName={client.name}
+                message="Their charge rates and uplifts go too."
+                onDelete={() =>
+                  deleteClient.mutateAsync({ params }).then(onDeleted)
+                }
               />
             )}
             {editSheet.isOpen && (
               <ClientSheet client={client} onClose={editSheet.close} />
-            )}
-            {deleteDialog.isOpen && (
-              <ConfirmDialog
-                title={`Delete ${client.name}?`}
-                message="Their charge rates and uplifts go too."
-                confirmLabel="Delete"
-                destructive
-                onConfirm={() =>
-                  deleteClient.mutateAsync({ params }).then(onDeleted)
-                }
-                onClose={deleteDialog.close}
-              />
             )}
           </>
         )}

@@ -10,6 +10,7 @@ import { AuditHistory } from '@/components/audit/AuditHistory';
 import { Button, ButtonRow, Card, Notice, ValueRow } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
 import { OpenShiftControls } from '@/components/openShifts/OpenShiftControls';
+import { describePeople } from '@/components/people/peopleText';
 import { useApiMutation, useDisclosure, useMembership, useNow } from '@/hooks';
 import { useShiftEditing } from '@/hooks/useShiftEditing';
 import { formatDuration, formatMoney, formatRate } from '@/utils/format';
@@ -31,10 +32,7 @@ function CancelShiftButton({ shift, onRemoved }: ShiftActionProps): ReactNode {
   const isDraft = shift.rotaStatus === 'draft';
   const assigneeCount = shift.assignments.filter(isActiveAssignment).length;
   const verb = isDraft ? 'Remove' : 'Cancel';
-  const audience =
-    assigneeCount > 0
-      ? describeCount(assigneeCount, 'person', 'people')
-      : 'Nobody';
+  const audience = assigneeCount > 0 ? describePeople(assigneeCount) : 'Nobody';
 
   return (
     <>

@@ -8,6 +8,7 @@ import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
+import { describePeople } from '@/components/people/peopleText';
 import { SkippedDialog, type Outcome } from '@/components/rota/SkippedDialog';
 import { useApiMutation, useDisclosure, useToast } from '@/hooks';
 import { formatWeek } from '@/utils/format';
@@ -35,7 +36,7 @@ export function PublishWeekButton({
     const { rotaCount, notifiedCount, skipped } = await publish.mutateAsync({
       body: { weekStart, locationIds: listLocationIds(unpublishedWeeks) },
     });
-    const title = `${describeCount(rotaCount, 'rota')} published · ${describeCount(notifiedCount, 'person', 'people')} told`;
+    const title = `${describeCount(rotaCount, 'rota')} published · ${describePeople(notifiedCount)} told`;
     if (skipped.length > 0)
       setOutcome({ title, message: 'These stay as drafts:', skipped });
     else showToast(title);
