@@ -10,6 +10,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import type { SqlValue } from '../../platform/database/preparedQuery';
+import { PLANNED_PAID_MINUTES } from '../pricing/paidMinutes';
 
 /** The assignments of these weeks, in a query that also filters by member. */
 export function matchMemberWeeks(
@@ -34,9 +35,7 @@ export async function loadWeekTotals(
     .select([
       'memberId',
       'weekStart',
-      sql<number>`sum(date_part('epoch', "end" - start) / 60 - break_minutes)`.as(
-        'paidMinutes',
-      ),
+      sql<number>`sum(${PLANNED_PAID_MINUTES})`.as('paidMinutes'),
     ])
     .where('orgId', '=', orgId)
     .where(matchAnyId('memberId', memberIds))

@@ -11,6 +11,7 @@ import type { QueryScope } from '../../platform/actions/organisationQuery';
 import { formatInstant } from '../../platform/database/json';
 import type { SqlValue } from '../../platform/database/preparedQuery';
 import { matchMemberWeeks } from '../eligibility/workload';
+import { PLANNED_PAID_MINUTES } from '../pricing/paidMinutes';
 
 type WeekBooking = ShiftScope & MemberWork & PricedAssignment;
 
@@ -30,7 +31,7 @@ export function selectOvertimeBookings(
     from unnest(${memberIds}::uuid[]) as assignee_id
     cross join lateral (
       select shift_id, member_id, status, rate_snapshot, unit_snapshot, pricing_snapshot,
-        sum(date_part('epoch', "end" - start) / 60 - break_minutes) over () as week_minutes
+        sum(${PLANNED_PAID_MINUTES}) over () as week_minutes
       from assignments
       where org_id = ${orgId} and member_id = assignee_id
         and ${matchMemberWeeks(weekStart, weekStart)} and status = any(${ACTIVE_ASSIGNMENT_STATUSES})
