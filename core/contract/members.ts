@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { COMPLIANCE_STATUSES } from '../rules/documents';
-import { MEMBER_STATUSES, ROLES } from '../rules/permissions';
+import { MEMBER_STATUSES, ROLES, type MemberField } from '../rules/permissions';
 import { defineEndpoint } from './endpoint';
 import {
   allowBlank,
@@ -50,7 +50,7 @@ const newMemberSchema = z.object({
     .array(unavailablePeriodSchema)
     .max(50, 'Add at most 50 times')
     .optional(),
-});
+} satisfies Record<MemberField, z.ZodType>);
 
 const memberSchema = z.object({
   id: z.string(),

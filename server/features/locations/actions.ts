@@ -4,7 +4,10 @@ import {
   type Revision,
 } from '@rotaloom/core/changes';
 import { getRequired, indexById } from '@rotaloom/core/collections';
-import type { NewLocation } from '@rotaloom/core/contract/locations';
+import {
+  locationEndpoints,
+  type NewLocation,
+} from '@rotaloom/core/contract/locations';
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import type { Selectable } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
@@ -21,7 +24,7 @@ import { moveShiftsToNewTimeZones } from './timeZones';
 type LocationRow = Selectable<Locations>;
 type LocationChanges = Partial<NewLocation> & { id: string };
 
-const DETAIL_FIELDS = ['name', 'addressText', 'timeZone', 'clientId'] as const;
+const COLUMNS = locationEndpoints.update.body.keyof().options;
 const FIELD_LABELS = {
   name: 'name',
   addressText: 'address',
@@ -63,9 +66,9 @@ function recordRevision(
   revision: Revision<LocationRow>,
 ): void {
   const { id: locationId, archived } = revision.after;
-  const labels = listChangedFields(revision, DETAIL_FIELDS).map(
-    (field) => FIELD_LABELS[field],
-  );
+  const labels = listChangedFields(revision, COLUMNS)
+    .filter((field) => field !== 'archived')
+    .map((field) => FIELD_LABELS[field]);
   if (labels.length > 0)
     context.recordAudit({
       action: 'location.updated',
@@ -122,7 +125,7 @@ export async function updateLocations(
   await updateRecords(
     context,
     'locations',
-    [...DETAIL_FIELDS, 'archived'],
+    COLUMNS,
     revisions.map(({ after }) => after),
   );
   await moveShiftsToNewTimeZones(context, timeZonesByLocationId);

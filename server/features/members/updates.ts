@@ -25,15 +25,9 @@ import { loadMembersForUpdate, type MemberRow } from './queries';
 
 type MemberRevision = Revision<MemberRow>;
 
-const COLUMNS = [
-  'role',
-  'displayName',
-  'phone',
-  'payrollId',
-  'maxWeeklyHours',
-  'optedOut',
-  'unavailable',
-] as const;
+const COLUMNS = MEMBER_FIELDS.filter(
+  (field) => field !== 'jobIds' && field !== 'locationIds' && field !== 'email',
+);
 
 const FIELD_LABELS: Record<MemberField, string> = {
   displayName: 'name',

@@ -1,7 +1,8 @@
 import { applyChanges, listChangedFields } from '@rotaloom/core/changes';
-import type {
-  OrganisationDetail,
-  SettingsChanges,
+import {
+  organisationEndpoints,
+  type OrganisationDetail,
+  type SettingsChanges,
 } from '@rotaloom/core/contract/organisations';
 import { describeValue } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../platform/actions/context';
@@ -10,19 +11,9 @@ import { ConflictError } from '../../platform/errors';
 import { pinInheritedTimeZones } from '../locations/timeZones';
 import { assertKnownCurrency } from './regions';
 
-const SETTINGS = [
-  'name',
-  'timeZone',
-  'currency',
-  'swapNeedsApproval',
-  'minRestHours',
-  'holidayPayPercent',
-  'minimumWage',
-  'fileRetentionYears',
-  'nameRetentionYears',
-] as const;
+const SETTINGS = organisationEndpoints.update.body.keyof().options;
 
-const SETTING_LABELS: Record<(typeof SETTINGS)[number], string> = {
+const SETTING_LABELS: Record<keyof SettingsChanges, string> = {
   name: "the organisation's name",
   timeZone: 'the time zone',
   currency: 'the currency',
