@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
 import { isAssignable, loadAudienceFacts } from '../board/assignableShifts';
+import { matchVisibleToAssignee } from '../booking/assignmentRows';
 import {
   describeShift,
   selectShiftSummaries,
@@ -14,7 +15,9 @@ import { evaluatePair } from '../eligibility/facts';
 import { matchOpenShift } from './vacancies';
 
 interface OpenShiftSummary extends ShiftSummary {
-  /** One entry for each declined or cancelled assignment. */
+  /** Declined and cancelled assignments. */
+  dropoutCount: number;
+  /** Their members, except those who never saw the assignment because it was a draft. */
   dropoutMemberIds: string[];
 }
 
@@ -24,13 +27,17 @@ async function registerAnnouncements(
   shiftIds: readonly string[],
 ): Promise<OpenShiftSummary[]> {
   const { db, orgId, now } = context;
+  const fromDropouts = sql`from assignments
+    where org_id = shifts.org_id and shift_id = shifts.id and status in ('declined', 'cancelled')`;
   const shifts = await selectShiftSummaries(context)
-    .select(
-      sql<string[]>`array(
-        select member_id from assignments
-        where org_id = shifts.org_id and shift_id = shifts.id and status in ('declined', 'cancelled')
-      )`.as('dropoutMemberIds'),
-    )
+    .select([
+      sql<number>`(select count(*) ${fromDropouts})`.as('dropoutCount'),
+      sql<
+        string[]
+      >`array(select member_id ${fromDropouts} and ${matchVisibleToAssignee()})`.as(
+        'dropoutMemberIds',
+      ),
+    ])
     .where(matchAnyId('shifts.id', shiftIds))
     .where(matchOpenShift(now))
     .execute();
@@ -45,7 +52,7 @@ async function registerAnnouncements(
     shifts.map((shift) => ({
       orgId,
       shiftId: shift.id,
-      dropoutCount: shift.dropoutMemberIds.length,
+      dropoutCount: shift.dropoutCount,
     })),
   )
     .onConflict((conflict) => conflict.doNothing())

@@ -69,6 +69,17 @@ describe('opening shifts', () => {
     );
   });
 
+  it('notifies a worker whose draft on the shift was cancelled', async () => {
+    const { agency, admin, worker } = await createFixture();
+    const shift = await createShift(agency, FIRST_COME);
+    const draft = await assignMember(agency, shift, worker);
+    await admin.post(`/assignments/${draft.id}/cancel`);
+    await publishRota(agency, shift.rotaId);
+    expect(await listNotificationTexts(worker, 'shifts_opened')).toHaveLength(
+      1,
+    );
+  });
+
   it('notifies again when a full shift gains a vacancy', async () => {
     const { agency, admin, worker } = await createFixture();
     const shift = await createPublishedShift(agency, FIRST_COME);
