@@ -5,7 +5,7 @@ import type {
 } from '@rotaloom/core/contract/clients';
 import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
-import { assertRecordsExist } from '../../platform/actions/records';
+import { assertRecordsExist, lockRecord } from '../../platform/actions/records';
 import { isConstraintViolation } from '../../platform/database/constraints';
 import { ConflictError } from '../../platform/errors';
 import { selectAssignments } from '../booking/assignmentRows';
@@ -38,6 +38,7 @@ export async function updateClient(
   id: string,
   changes: Partial<NewClient>,
 ): Promise<Client> {
+  await lockRecord(context, 'clients', id);
   const client = { ...(await getClient(context, id)), ...changes };
   const { name, accountCode } = client;
   await context.db
@@ -75,6 +76,7 @@ export async function deleteClient(
   context: MemberContext,
   id: string,
 ): Promise<void> {
+  await lockRecord(context, 'clients', id);
   const { name, locations } = await getClient(context, id);
   if (locations.length > 0 || (await hasCharges(context, id))) {
     throw new ConflictError(

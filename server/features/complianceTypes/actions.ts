@@ -6,20 +6,17 @@ import {
 } from '@rotaloom/core/contract/complianceTypes';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../platform/actions/context';
+import { lockRecord } from '../../platform/actions/records';
 import { countRows } from '../../platform/database/pagination';
-import { ConflictError, NotFoundError } from '../../platform/errors';
+import { ConflictError } from '../../platform/errors';
+import { getComplianceType } from './queries';
 
-function lockComplianceType(
-  { db, orgId }: MemberContext,
+async function lockComplianceType(
+  context: MemberContext,
   typeId: string,
 ): Promise<ComplianceType> {
-  return db
-    .selectFrom('complianceTypes')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where('id', '=', typeId)
-    .forUpdate()
-    .executeTakeFirstOrThrow(() => new NotFoundError('compliance type'));
+  await lockRecord(context, 'complianceTypes', typeId);
+  return getComplianceType(context, typeId);
 }
 
 export async function createComplianceType(

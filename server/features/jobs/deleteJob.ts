@@ -2,8 +2,9 @@ import type { Job } from '@rotaloom/core/contract/jobs';
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
+import { lockRecord } from '../../platform/actions/records';
 import { lockStructure } from '../../platform/actions/structureLock';
-import { ConflictError, NotFoundError } from '../../platform/errors';
+import { ConflictError } from '../../platform/errors';
 import { syncRequiredDocuments } from '../documents/sync';
 import { getJob } from './queries';
 
@@ -37,13 +38,7 @@ export async function deleteJob(
   const { db, orgId } = context;
   await lockStructure(context);
   // Blocks new references, which the delete would otherwise cascade to.
-  await db
-    .selectFrom('jobs')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where('id', '=', jobId)
-    .forUpdate()
-    .executeTakeFirstOrThrow(() => new NotFoundError('job'));
+  await lockRecord(context, 'jobs', jobId);
   const job = await getJob(context, jobId);
   const usages = await listJobUsages(context, jobId);
   if (usages.length > 0)

@@ -6,6 +6,7 @@ import {
 } from '@rotaloom/core/rules/shiftTiming';
 import { assertManagesLocations } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
+import { lockRecord } from '../../platform/actions/records';
 import { toJsonb } from '../../platform/database/bulk';
 import { ConflictError, InvalidInputError } from '../../platform/errors';
 import { getManagedRota } from '../booking/rotaSummaries';
@@ -79,6 +80,7 @@ export async function updateTemplate(
   templateId: string,
   changes: Partial<TemplateFields>,
 ): Promise<Template> {
+  await lockRecord(context, 'templates', templateId);
   const template = await getTemplate(context, templateId);
   const { name = template.name, slots = template.slots } = changes;
   await validateSlots(context, slots);
@@ -100,6 +102,7 @@ export async function removeTemplate(
   context: MemberContext,
   templateId: string,
 ): Promise<Template> {
+  await lockRecord(context, 'templates', templateId);
   const template = await getTemplate(context, templateId);
   await context.db
     .deleteFrom('templates')

@@ -1,4 +1,5 @@
 import { createAgency, type Agency } from '@rotaloom/test/agency';
+import { sendDuringWrite } from '@rotaloom/test/concurrency';
 import { createLocation } from '@rotaloom/test/people';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { beforeEach, expect, test } from 'vitest';
@@ -33,6 +34,24 @@ test('renaming a template keeps its slots', async () => {
   expect((await agency.admin.get('/templates')).body.items).toEqual([
     { ...template, name: 'Weekdays' },
   ]);
+});
+
+test('renaming a template keeps a concurrent change to its slots', async () => {
+  const { id } = (await postTemplate()).body;
+  await sendDuringWrite(
+    server,
+    (db) =>
+      db
+        .updateTable('templates')
+        .set({ slots: '[]' })
+        .where('id', '=', id)
+        .execute(),
+    () => agency.admin.patch(`/templates/${id}`, { name: 'Weekdays' }),
+  );
+  expect((await agency.admin.get(`/templates/${id}`)).body).toMatchObject({
+    name: 'Weekdays',
+    slots: [],
+  });
 });
 
 test('a deleted template is no longer listed', async () => {

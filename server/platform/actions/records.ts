@@ -12,6 +12,7 @@ const ENTITY_NAMES = {
   jobs: 'job',
   locations: 'location',
   members: 'person',
+  templates: 'template',
 };
 
 type RecordTable = keyof typeof ENTITY_NAMES;
@@ -31,6 +32,21 @@ export async function assertRecordsExist(
     .where(matchAnyId('id', uniqueIds));
   if ((await countRows(db, query)) < uniqueIds.length)
     throw new NotFoundError(ENTITY_NAMES[table]);
+}
+
+/** Locks a row against changes and new references until the transaction ends. Throws a 404 if `id` is unknown. */
+export async function lockRecord(
+  { db, orgId }: OrganisationContext,
+  table: RecordTable,
+  id: string,
+): Promise<void> {
+  await db
+    .selectFrom(table)
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => new NotFoundError(ENTITY_NAMES[table]));
 }
 
 /** Writes `columns` of any number of rows in one statement. */
