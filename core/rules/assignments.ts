@@ -1,3 +1,5 @@
+import type { Instant } from './time';
+
 export const ASSIGNMENT_STATUSES = [
   'draft',
   'offered',
@@ -21,4 +23,16 @@ export function isActiveAssignment({
   status: AssignmentStatus;
 }): boolean {
   return ACTIVE_ASSIGNMENT_STATUSES.includes(status);
+}
+
+/** Work starts with the shift or an earlier clock-in. From then only a no-show changes the assignment. */
+export function hasWorkStarted(
+  {
+    status,
+    start,
+    clockedInAt,
+  }: { status: AssignmentStatus; start: Instant; clockedInAt?: Instant | null },
+  now: Instant,
+): boolean {
+  return status === 'accepted' && (start <= now || Boolean(clockedInAt));
 }

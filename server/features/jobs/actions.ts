@@ -1,6 +1,6 @@
 import { hasChanged, type Revision } from '@rotaloom/core/changes';
 import { getRequired } from '@rotaloom/core/collections';
-import type { NewJob } from '@rotaloom/core/contract/jobs';
+import { jobEndpoints, type NewJob } from '@rotaloom/core/contract/jobs';
 import {
   buildJobTree,
   listJobAndAncestors,
@@ -46,14 +46,8 @@ const RATE_COLUMNS = [
   'upcomingRate',
   'upcomingRateFrom',
 ] as const;
-const COLUMNS = [
-  ...RATE_COLUMNS,
-  'name',
-  'code',
-  'overtimeMultiplier',
-  'depth',
-  'archived',
-] as const;
+const FIELDS = [...jobEndpoints.update.body.keyof().options, 'depth' as const];
+const COLUMNS = FIELDS.filter((field) => field !== 'requiredComplianceTypeIds');
 
 const JOB_DEFAULTS = {
   parentId: null,
@@ -156,9 +150,7 @@ export async function planJobs(
   const newJobs = created.map(({ id }) => getRequired(jobsById, id));
   const revisions = storedJobs
     .map((before) => ({ before, after: getRequired(jobsById, before.id) }))
-    .filter((revision) =>
-      hasChanged(revision, [...COLUMNS, 'requiredComplianceTypeIds']),
-    );
+    .filter((revision) => hasChanged(revision, FIELDS));
   assertUpcomingRatesHaveUnits(tree, [...created, ...updated]);
   if (revisions.some((revision) => hasChanged(revision, RATE_COLUMNS)))
     await assertFutureShiftsHaveRates(context, tree);

@@ -25,7 +25,7 @@ function describeVisibleChanges({
   ].filter((phrase) => phrase !== false);
 }
 
-export function describeAllChanges(revision: ShiftRevision): string[] {
+function describeAllChanges(revision: ShiftRevision): string[] {
   const { before, after } = revision;
   const phrases = describeVisibleChanges(revision);
   if (after.open !== before.open)

@@ -1,4 +1,9 @@
-import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
+import { applyChanges, hasChanged } from '@rotaloom/core/changes';
+import {
+  shiftFieldsSchema,
+  type ShiftChanges,
+} from '@rotaloom/core/contract/shifts';
+import { hasWorkStarted } from '@rotaloom/core/rules/assignments';
 import type { Instant } from '@rotaloom/core/rules/time';
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import { ConflictError, type ApiError } from '../../platform/errors';
@@ -7,9 +12,10 @@ import {
   createShiftCancelledError,
   createShiftStartedError,
 } from '../booking/errors';
-import { hasWorkStarted } from '../booking/releaseAssignments';
 import type { ShiftSummary } from '../booking/shiftSummaries';
 import { resolveShiftDate, type ShiftJob } from './validation';
+
+export const EDITABLE_FIELDS = shiftFieldsSchema.keyof().options;
 
 /** One shift before and after an edit. */
 export interface ShiftRevision {
@@ -29,54 +35,32 @@ export function hasNewTerms({ hasNewJob, hasNewTime }: ShiftRevision): boolean {
 
 export function createRevision(
   before: ShiftSummary,
-  changes: ShiftChanges,
+  { version, reconfirm, ...changes }: ShiftChanges,
   job: ShiftJob,
   assignments: AssignmentRow[],
 ): ShiftRevision {
   if (before.cancelled) throw createShiftCancelledError();
-  if (changes.version !== undefined && changes.version !== before.version) {
+  if (version !== undefined && version !== before.version) {
     throw new ConflictError(
       'version_conflict',
       'Someone else changed this shift while you were editing it. Your changes were not saved.',
     );
   }
-  const {
-    start = before.start,
-    end = before.end,
-    breakMinutes = before.breakMinutes,
-  } = changes;
-  const {
-    headcount = before.headcount,
-    notes = before.notes,
-    open = before.open,
-  } = changes;
-  const hasNewJob = job.id !== before.jobId;
-  const hasNewTime =
-    start !== before.start ||
-    end !== before.end ||
-    breakMinutes !== before.breakMinutes;
-  const date = hasNewTime
-    ? resolveShiftDate({ start, end, breakMinutes }, before)
-    : before.date;
-
+  const after = { ...applyChanges(before, changes), jobName: job.name };
+  const hasNewJob = after.jobId !== before.jobId;
+  const hasNewTime = hasChanged({ before, after }, [
+    'start',
+    'end',
+    'breakMinutes',
+  ]);
+  if (hasNewTime) after.date = resolveShiftDate(after, before);
   return {
     before,
-    after: {
-      ...before,
-      jobId: job.id,
-      jobName: job.name,
-      date,
-      start,
-      end,
-      breakMinutes,
-      headcount,
-      notes,
-      open,
-    },
+    after,
     assignments,
     hasNewJob,
     hasNewTime,
-    needsReconfirmation: hasNewJob || (hasNewTime && changes.reconfirm),
+    needsReconfirmation: hasNewJob || (hasNewTime && reconfirm),
   };
 }
 

@@ -1,10 +1,11 @@
+import { hasChanged } from '@rotaloom/core/changes';
 import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import type { ShiftChanges } from '@rotaloom/core/contract/shifts';
 import { addBooking } from '@rotaloom/core/rules/eligibilityFacts';
-import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
+import { updateRecords } from '../../platform/actions/records';
 import { lockStructureShared } from '../../platform/actions/structureLock';
-import { matchAnyId, toRecordSet } from '../../platform/database/bulk';
+import { matchAnyId } from '../../platform/database/bulk';
 import { NotFoundError } from '../../platform/errors';
 import {
   selectActiveAssignments,
@@ -23,13 +24,14 @@ import {
 import { refreshQualifications } from '../compliance/qualifications';
 import { resetAnnouncements } from '../openShifts/announcements';
 import { loadPricing } from '../pricing/loadPricing';
-import { announceRevision, describeAllChanges } from './announceRevision';
+import { announceRevision } from './announceRevision';
 import { refreshBoard } from './board';
 import {
   assertWorkedHoursUnchanged,
   attachShiftId,
   createHeadcountError,
   createRevision,
+  EDITABLE_FIELDS,
   hasNewTerms,
   type ShiftRevision,
 } from './revisions';
@@ -148,21 +150,16 @@ async function assertAssigneesEligible(
   }
 }
 
-async function saveRevisions(
-  { db, orgId }: OrganisationContext,
+function saveRevisions(
+  context: OrganisationContext,
   revisions: readonly ShiftRevision[],
 ): Promise<void> {
-  await sql`
-    update shifts
-    set job_id = edited.job_id, date = edited.date, start = edited.start, "end" = edited."end",
-      break_minutes = edited.break_minutes, headcount = edited.headcount, notes = edited.notes,
-      open = edited.open, version = shifts.version + 1
-    from ${toRecordSet(
-      'shifts',
-      revisions.map((revision) => revision.after),
-    )} as edited
-    where shifts.org_id = ${orgId} and shifts.id = edited.id
-  `.execute(db);
+  return updateRecords(
+    context,
+    'shifts',
+    [...EDITABLE_FIELDS, 'date', 'version'],
+    revisions.map(({ after }) => ({ ...after, version: after.version + 1 })),
+  );
 }
 
 function listAcceptedAssignments(
@@ -189,7 +186,7 @@ export async function planShiftEdits(
 ): Promise<ShiftRevision[]> {
   await lockStructureShared(context);
   const revisions = (await prepareRevisions(context, edits)).filter(
-    (revision) => describeAllChanges(revision).length > 0,
+    (revision) => hasChanged(revision, EDITABLE_FIELDS),
   );
   if (revisions.length > 0) await assertAssigneesEligible(context, revisions);
   return revisions;
