@@ -14,7 +14,7 @@ export const NOTIFICATION_CATEGORIES = [
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
 /** What `refId` identifies, and so which screen a notification opens. */
-export type NotificationSubject =
+type NotificationSubject =
   | 'shift'
   | 'rota'
   | 'swap'

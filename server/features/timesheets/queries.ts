@@ -10,7 +10,7 @@ import { canManageLocation } from '@rotaloom/core/rules/permissions';
 import { priceWork } from '@rotaloom/core/rules/pricing';
 import { calculateCosting } from '@rotaloom/core/rules/shiftCost';
 import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import {
   assertManagesLocation,
   assertManagesLocations,
@@ -20,6 +20,10 @@ import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
 import { matchSearchText } from '../../platform/database/search';
 import { NotFoundError } from '../../platform/errors';
+import {
+  PLANNED_PAID_MINUTES,
+  selectPaidMinutes,
+} from '../pricing/paidMinutes';
 import {
   buildStatusExpression,
   getAcceptedTerms,
@@ -134,17 +138,6 @@ export function listCurrentTimesheets(
   return fetchTimesheetPage(context, query, cursor);
 }
 
-/** The SQL form of `getPaidMinutes`, summed. */
-function sumPaidMinutes(
-  start: Expression<unknown>,
-  end: Expression<unknown>,
-  breakMinutes: Expression<unknown>,
-): RawBuilder<number> {
-  return sql<number>`sum(greatest(0,
-    date_part('epoch', date_trunc('minute', ${end}) - date_trunc('minute', ${start})) / 60 - ${breakMinutes}
-  ))::bigint`;
-}
-
 export async function getTimesheetTotals(
   context: MemberContext,
   scope: WeekScope,
@@ -153,12 +146,10 @@ export async function getTimesheetTotals(
     .select([
       buildStatusExpression(context.now).as('timesheetStatus'),
       sql<number>`count(*)`.as('count'),
-      sumPaidMinutes(WORKED_START, WORKED_END, WORKED_BREAK).as('paidMinutes'),
-      sumPaidMinutes(
-        sql.ref('assignments.start'),
-        sql.ref('assignments.end'),
-        sql.ref('assignments.breakMinutes'),
-      ).as('plannedMinutes'),
+      sql<number>`sum(${selectPaidMinutes(WORKED_START, WORKED_END, WORKED_BREAK)})`.as(
+        'paidMinutes',
+      ),
+      sql<number>`sum(${PLANNED_PAID_MINUTES})`.as('plannedMinutes'),
     ])
     .where(await buildWeekFilter(context, scope))
     .groupBy('timesheetStatus')
