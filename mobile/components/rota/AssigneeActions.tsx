@@ -3,6 +3,7 @@ import type {
   Assignee,
   ManagedShiftDetail,
 } from '@rotaloom/core/contract/shifts';
+import { hasWorkStarted } from '@rotaloom/core/rules/assignments';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/common';
 import { ConfirmDialog, ReasonDialog } from '@/components/modals';
@@ -99,7 +100,7 @@ export function UnassignButton({
   const { showError } = useToast();
   const { cancelAssignment } = useShiftEditing();
   const now = useNow();
-  const isNoShow = status === 'accepted' && shift.start <= now;
+  const isNoShow = hasWorkStarted({ ...assignment, start: shift.start }, now);
   const unassignMember = (reason?: string): Promise<void> =>
     cancelAssignment(shift, assignment, reason);
 

@@ -1,5 +1,6 @@
 import type { NewAssignment } from '@rotaloom/core/contract/assignments';
 import type { Assignment } from '@rotaloom/core/contract/shiftRecords';
+import { hasWorkStarted } from '@rotaloom/core/rules/assignments';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { ConflictError } from '../../platform/errors';
@@ -7,7 +8,6 @@ import type { AssignmentRow } from '../booking/assignmentRows';
 import { createAssignment } from '../booking/createAssignments';
 import { createShiftStartedError } from '../booking/errors';
 import {
-  hasWorkStarted,
   releaseAssignments,
   updateAssignments,
 } from '../booking/releaseAssignments';

@@ -1,6 +1,9 @@
 import type { SeenTerms } from '@rotaloom/core/contract/assignments';
 import type { Assignment } from '@rotaloom/core/contract/shiftRecords';
-import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
+import {
+  hasWorkStarted,
+  isActiveAssignment,
+} from '@rotaloom/core/rules/assignments';
 import { createSnapshot } from '@rotaloom/core/rules/payTerms';
 import { canManageLocation } from '@rotaloom/core/rules/permissions';
 import { appendReason } from '@rotaloom/core/text/messageFormat';
@@ -24,7 +27,6 @@ import {
   createShiftStartedError,
 } from '../booking/errors';
 import {
-  hasWorkStarted,
   releaseAssignments,
   updateAssignments,
   type ReleasedAssignment,

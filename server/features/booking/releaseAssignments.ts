@@ -1,6 +1,8 @@
 import { getRequired } from '@rotaloom/core/collections';
-import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
-import type { Instant } from '@rotaloom/core/rules/time';
+import {
+  hasWorkStarted,
+  isActiveAssignment,
+} from '@rotaloom/core/rules/assignments';
 import { appendReason } from '@rotaloom/core/text/messageFormat';
 import type { Updateable } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
@@ -26,14 +28,6 @@ interface ReleaseOptions {
 export interface ReleasedAssignment extends AssignmentRow {
   previousStatus: AssignmentRow['status'];
   shift: ShiftSummary;
-}
-
-/** Work starts with the shift or an earlier clock-in. From then only a no-show changes the assignment. */
-export function hasWorkStarted(
-  { status, start, clockedInAt }: AssignmentRow,
-  now: Instant,
-): boolean {
-  return status === 'accepted' && (start <= now || Boolean(clockedInAt));
 }
 
 /** A plain update, for a caller that holds the locks and has made the checks. */

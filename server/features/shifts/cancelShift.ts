@@ -1,12 +1,10 @@
+import { hasWorkStarted } from '@rotaloom/core/rules/assignments';
 import { sql } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { selectActiveAssignments } from '../booking/assignmentRows';
 import { createShiftStartedError } from '../booking/errors';
 import { lockAssignments } from '../booking/locks';
-import {
-  hasWorkStarted,
-  releaseAssignments,
-} from '../booking/releaseAssignments';
+import { releaseAssignments } from '../booking/releaseAssignments';
 import { getShiftSummary } from '../booking/shiftSummaries';
 import { refreshBoard } from './board';
 

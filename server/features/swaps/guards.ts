@@ -1,3 +1,4 @@
+import { hasWorkStarted } from '@rotaloom/core/rules/assignments';
 import {
   hasSwapNotice,
   listSwapActions,
@@ -9,7 +10,6 @@ import {
 import type { MemberContext } from '../../platform/actions/context';
 import { ConflictError, ForbiddenError } from '../../platform/errors';
 import type { AssignmentRow } from '../booking/assignmentRows';
-import { hasWorkStarted } from '../booking/releaseAssignments';
 import {
   canManageSwap,
   matchLiveStatus,

@@ -1,5 +1,6 @@
 import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import type { TimeOffConflict } from '@rotaloom/core/contract/timeOff';
+import { hasWorkStarted } from '@rotaloom/core/rules/assignments';
 import {
   addDays,
   addMilliseconds,
@@ -13,7 +14,6 @@ import { matchAnyId } from '../../platform/database/bulk';
 import { selectActiveAssignments } from '../booking/assignmentRows';
 import { lockAssignments } from '../booking/locks';
 import {
-  hasWorkStarted,
   releaseAssignments,
   type ReleasedAssignment,
 } from '../booking/releaseAssignments';
