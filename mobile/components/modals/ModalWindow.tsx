@@ -1,11 +1,4 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 export interface ModalWindowProps extends PropsWithChildren {
@@ -15,10 +8,6 @@ export interface ModalWindowProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(
-  null,
-);
-
 /** A transparent surface over the whole window, system bars included. */
 export function ModalWindow({
   label,
@@ -26,14 +15,6 @@ export function ModalWindow({
   onClose,
   children,
 }: ModalWindowProps): ReactNode {
-  const [isCovered, setIsCovered] = useState(false);
-  const setIsParentCovered = use(SetCoveredContext);
-
-  useEffect(() => {
-    setIsParentCovered?.(true);
-    return () => setIsParentCovered?.(false);
-  }, [setIsParentCovered]);
-
   return (
     <Modal
       visible={visible}
@@ -41,11 +22,9 @@ export function ModalWindow({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      // react-native-web removes a covered modal's role but leaves it in the accessibility tree.
-      aria-hidden={isCovered}
       onRequestClose={() => onClose()}
     >
-      <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
+      {children}
     </Modal>
   );
 }
