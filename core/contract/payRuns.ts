@@ -10,7 +10,7 @@ import {
 import { createPageSchema, pageQuerySchema } from './pagination';
 import { priceLineSchema } from './payFields';
 
-// A run is settled week by week, so its period can be wide enough to mean "everything".
+// A run is settled in batches, so its period can be wide enough to mean "everything".
 const runPeriodSchema = createDateRangeSchema(100 * 366);
 
 const runTotalsSchema = z.object({

@@ -24,6 +24,24 @@ export interface DueLine extends LedgerLine {
   adjustment: boolean;
 }
 
+// Listing the fields is several times faster than spreading `line` and adding to it.
+function toLedgerLine(
+  { kind, description, rate, multiplier, minutes, amount }: PriceLine,
+  timesheetId: string,
+  accountId: string,
+): LedgerLine {
+  return {
+    kind,
+    description,
+    rate,
+    multiplier,
+    minutes,
+    amount,
+    timesheetId,
+    accountId,
+  };
+}
+
 /** `work` must hold whole weeks of each worker, because overtime depends on them. */
 export function listPayLines(work: readonly PricedWork[]): LedgerLine[] {
   const overtimeMinutes = allocateOvertime(work);
@@ -33,7 +51,7 @@ export function listPayLines(work: readonly PricedWork[]): LedgerLine[] {
     const minutes = overtimeMinutes.get(period);
     const overtimeLine = minutes && priceOvertime(terms, minutes);
     if (overtimeLine) lines.push(overtimeLine);
-    return lines.map((line) => ({ ...line, timesheetId, accountId }));
+    return lines.map((line) => toLedgerLine(line, timesheetId, accountId));
   });
 }
 
@@ -41,11 +59,9 @@ export function listChargeLines(work: readonly PricedWork[]): LedgerLine[] {
   return work.flatMap((period) => {
     const tariff = getChargeTariff(period.terms);
     if (!tariff) return [];
-    return priceWork(tariff, period).lines.map((line) => ({
-      ...line,
-      timesheetId: period.id,
-      accountId: tariff.clientId,
-    }));
+    return priceWork(tariff, period).lines.map((line) =>
+      toLedgerLine(line, period.id, tariff.clientId),
+    );
   });
 }
 
@@ -76,7 +92,19 @@ export function listDueLines(
     const minutes = sumBy(lines, ({ minutes }) => minutes);
     const amount = sumMoney(lines.map(({ amount }) => amount));
     if (minutes === 0 && amount === ZERO_MONEY) return [];
-    const adjustment = settledIds.has(line.timesheetId);
-    return [{ ...line, minutes, amount, adjustment }];
+    const { timesheetId, accountId, kind, description, rate, multiplier } =
+      line;
+    const adjustment = settledIds.has(timesheetId);
+    return {
+      timesheetId,
+      accountId,
+      kind,
+      description,
+      rate,
+      multiplier,
+      minutes,
+      amount,
+      adjustment,
+    };
   });
 }

@@ -3,6 +3,7 @@ import type {
   ExpiredOfferShift,
 } from '@rotaloom/core/contract/cover';
 import type { Page } from '@rotaloom/core/contract/pagination';
+import { addDays } from '@rotaloom/core/rules/time';
 import { sql } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
@@ -16,6 +17,7 @@ export async function listExpiredOfferShifts(
   { weekStart, locationId, cursor }: ExpiredOfferQuery,
 ): Promise<Page<ExpiredOfferShift>> {
   const { db, orgId } = context;
+  const week = { from: weekStart, to: addDays(weekStart, 6) };
   const offers = sql`assignments where org_id = ${orgId} and shift_id = shifts.id and status = 'offered'`;
   const query = selectShiftSummaries(context)
     .select(
@@ -26,7 +28,7 @@ export async function listExpiredOfferShifts(
     .select(sql<string[]>`array(select id from ${offers})`.as('assignmentIds'))
     .where(await buildLocationFilter(context, locationId, 'rotas.locationId'))
     .where('rotas.weekStart', '=', weekStart)
-    .where(matchExpiredOffer(context));
+    .where(matchExpiredOffer(context, week));
   return fetchPage(db, query, {
     cursor,
     sortKeys: [

@@ -17,8 +17,8 @@ import {
   selectUnqualifiedReason,
 } from '../compliance/qualifications';
 import {
-  selectBookingRisks,
   selectManagedBookingRisks,
+  selectShiftRisks,
 } from '../compliance/risks';
 import { selectVacancyCount } from '../openShifts/vacancies';
 import { TIME_OFF_REASON } from '../timeOff/conflicts';
@@ -57,7 +57,7 @@ export function matchIssue(
     case 'at_risk':
       // OFFSET 0 keeps this a look-up for each shift, so a page does not evaluate every booking.
       return sql`(shifts.id in (select shift_id from assignments where org_id = ${context.orgId} and ${matchUnqualified(context.now)})
-        or exists (select from ${selectBookingRisks(context)} risks where shift_id = shifts.id offset 0))`;
+        or exists (select from ${selectShiftRisks(context)} risks offset 0))`;
   }
 }
 

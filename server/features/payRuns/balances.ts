@@ -1,4 +1,4 @@
-import { getRequired, groupByKey, sumBy } from '@rotaloom/core/collections';
+import { getRequired, sumBy } from '@rotaloom/core/collections';
 import type { RunTotals } from '@rotaloom/core/contract/payRuns';
 import {
   calculatePercentage,
@@ -7,20 +7,22 @@ import {
   type Money,
 } from '@rotaloom/core/rules/money';
 import { sumLines } from '@rotaloom/core/rules/pricing';
-import type { RunKind } from '@rotaloom/core/rules/settlement';
+import type { DueLine, RunKind } from '@rotaloom/core/rules/settlement';
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
-import type { WeekSettlement } from './ledger';
+import type { Settlement } from './ledger';
 
 type Amounts = Omit<RunTotals, 'accountCount'>;
 
 /** What a run owes one account, before holiday pay. */
-export interface Balance extends Amounts {
+export interface Balance {
+  amounts: Amounts;
   latestWeekStart: PlainDate;
 }
 
-export interface AccountBalance extends Balance {
+export interface AccountBalance extends Amounts {
+  latestWeekStart: PlainDate;
   id: string;
   name: string;
   reference: string | null;
@@ -38,30 +40,33 @@ function sumAmounts(items: readonly Amounts[]): Amounts {
   };
 }
 
-/** Adds a week's lines to `balances`, which is keyed by account id. */
+function getLineAmounts(line: DueLine): Amounts {
+  const { total, paidMinutes } = sumLines([line]);
+  return {
+    total,
+    overtime: line.kind === 'overtime' && !line.adjustment ? total : ZERO_MONEY,
+    holidayPay: ZERO_MONEY,
+    adjustments: line.adjustment ? total : ZERO_MONEY,
+    paidMinutes,
+  };
+}
+
+/** Adds a batch's lines to `balances`, which is keyed by account id. */
 export function addToBalances(
   balances: Map<string, Balance>,
-  { weekStart, lines }: WeekSettlement,
+  { rowsById, lines }: Settlement,
 ): void {
-  for (const [accountId, accountLines] of groupByKey(
-    lines,
-    (line) => line.accountId,
-  )) {
-    const adjustments = accountLines.filter((line) => line.adjustment);
-    const overtime = accountLines.filter(
-      (line) => line.kind === 'overtime' && !line.adjustment,
-    );
-    const amounts = {
-      ...sumLines(accountLines),
-      overtime: sumLines(overtime).total,
-      adjustments: sumLines(adjustments).total,
-      holidayPay: ZERO_MONEY,
-    };
-    const previous = balances.get(accountId);
-    balances.set(accountId, {
-      ...(previous ? sumAmounts([previous, amounts]) : amounts),
-      latestWeekStart: weekStart,
-    });
+  for (const line of lines) {
+    const { weekStart } = getRequired(rowsById, line.timesheetId);
+    const previous = balances.get(line.accountId);
+    const amounts = getLineAmounts(line);
+    if (previous) {
+      previous.amounts = sumAmounts([previous.amounts, amounts]);
+      if (weekStart > previous.latestWeekStart)
+        previous.latestWeekStart = weekStart;
+    } else {
+      balances.set(line.accountId, { amounts, latestWeekStart: weekStart });
+    }
   }
 }
 
@@ -87,11 +92,19 @@ export async function finaliseBalances(
   const holidayPayPercent =
     kind === 'pay' ? organisation.holidayPayPercent : '0';
 
-  return (await accountQuery.execute()).map((account) => {
-    const balance = getRequired(balances, account.id);
-    const holidayPay = calculatePercentage(balance.total, holidayPayPercent);
-    const total = sumMoney([balance.total, holidayPay]);
-    return { ...account, ...balance, holidayPay, total };
+  return (await accountQuery.execute()).map(({ id, name, reference }) => {
+    const { amounts, latestWeekStart } = getRequired(balances, id);
+    const holidayPay = calculatePercentage(amounts.total, holidayPayPercent);
+    const total = sumMoney([amounts.total, holidayPay]);
+    return {
+      id,
+      name,
+      reference,
+      latestWeekStart,
+      ...amounts,
+      holidayPay,
+      total,
+    };
   });
 }
 

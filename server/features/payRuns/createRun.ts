@@ -5,9 +5,11 @@ import type { RunKind } from '@rotaloom/core/rules/settlement';
 import type { DateRange } from '@rotaloom/core/rules/time';
 import { describeDate } from '@rotaloom/core/text/messageFormat';
 import { describeMoney } from '@rotaloom/core/text/moneyText';
-import { sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
-import { buildBulkInsert, toJsonb } from '../../platform/database/bulk';
+import { toJsonb } from '../../platform/database/bulk';
+import { BulkWriter, insertRows } from '../../platform/database/bulkWriter';
+import type { RunLines } from '../../platform/database/schema.generated';
 import { ConflictError } from '../../platform/errors';
 import {
   lockLedger,
@@ -21,7 +23,7 @@ import {
   type AccountBalance,
   type Balance,
 } from './balances';
-import { generateSettlements, type WeekSettlement } from './ledger';
+import { generateSettlements, type Settlement } from './ledger';
 import { getPayCodes } from './payCodes';
 
 async function insertRun(
@@ -45,43 +47,58 @@ async function insertRun(
   return id;
 }
 
-async function saveSettlement(
+function toRunLines(
+  orgId: string,
+  runKind: RunKind,
+  runId: string,
+  { rowsById, lines }: Settlement,
+): Insertable<RunLines>[] {
+  return lines.map((line) => {
+    const row = getRequired(rowsById, line.timesheetId);
+    return {
+      orgId,
+      runId,
+      runKind,
+      weekStart: row.weekStart,
+      memberId: row.memberId,
+      date: row.date,
+      memberName: row.displayName,
+      locationName: row.locationName,
+      jobName: row.jobName,
+      ...line,
+    };
+  });
+}
+
+/** Saves the run's lines, marks their timesheets as settled, and returns the balances by account id. */
+async function saveSettlements(
   context: MemberContext,
   kind: RunKind,
   runId: string,
-  { weekStart, rowsById, lines }: WeekSettlement,
-): Promise<void> {
-  const values = lines.map((line) => {
-    const { memberId, date, displayName, locationName, jobName } = getRequired(
-      rowsById,
-      line.timesheetId,
+  period: DateRange,
+): Promise<Map<string, Balance>> {
+  const balances = new Map<string, Balance>();
+  const lineWriter = new BulkWriter(context.db, 'runLines');
+  const workedIds: string[] = [];
+  const noShowIds: string[] = [];
+  for await (const settlement of generateSettlements(context, kind, period)) {
+    addToBalances(balances, settlement);
+    await lineWriter.addRows(
+      toRunLines(context.orgId, kind, runId, settlement),
     );
-    return {
-      ...line,
-      orgId: context.orgId,
-      runId,
-      runKind: kind,
-      weekStart,
-      memberId,
-      date,
-      memberName: displayName,
-      locationName,
-      jobName,
-    };
-  });
-  if (values.length > 0)
-    await buildBulkInsert(context.db, 'runLines', values).execute();
+    for (const { id, noShow } of settlement.rowsById.values())
+      (noShow ? noShowIds : workedIds).push(id);
+  }
+  await lineWriter.flush();
 
   const columns = SETTLEMENT_COLUMNS[kind];
-  const rows = [...rowsById.values()];
-  const workedIds = rows.filter((row) => !row.noShow).map((row) => row.id);
-  const noShowIds = rows.filter((row) => row.noShow).map((row) => row.id);
   await updateTimesheets(context, workedIds, {
     [columns.runId]: runId,
     [columns.due]: false,
   });
   // A reversed no-show belongs to no run, so later runs skip it.
   await updateTimesheets(context, noShowIds, { [columns.runId]: null });
+  return balances;
 }
 
 async function saveAccounts(
@@ -100,7 +117,7 @@ async function saveAccounts(
       total,
     }),
   );
-  await buildBulkInsert(db, 'runAccounts', values).execute();
+  await insertRows(db, 'runAccounts', values);
 
   const holidayLines = accounts
     .filter((account) => account.holidayPay !== ZERO_MONEY)
@@ -119,8 +136,7 @@ async function saveAccounts(
       minutes: 0,
       amount: holidayPay,
     }));
-  if (holidayLines.length > 0)
-    await buildBulkInsert(db, 'runLines', holidayLines).execute();
+  await insertRows(db, 'runLines', holidayLines);
 }
 
 function notifyPayees(
@@ -152,11 +168,7 @@ export async function createRun(
 ): Promise<Run> {
   await lockLedger(context, 'exclusive');
   const runId = await insertRun(context, kind, period);
-  const balances = new Map<string, Balance>();
-  for await (const settlement of generateSettlements(context, kind, period)) {
-    await saveSettlement(context, kind, runId, settlement);
-    addToBalances(balances, settlement);
-  }
+  const balances = await saveSettlements(context, kind, runId, period);
   if (balances.size === 0) {
     throw new ConflictError(
       `nothing_to_${kind}`,

@@ -20,7 +20,7 @@ import {
   toPricedWork,
   type TimesheetRow,
 } from '../timesheets/rows';
-import { loadSettledLines } from './ledger';
+import { selectSettledLines } from './ledgerRows';
 
 async function loadHolidayPay(
   { db, orgId, actor }: MemberContext,
@@ -50,9 +50,10 @@ export async function getEarnings(
   context: MemberContext,
   { from, to }: DateRange,
 ): Promise<{ weeks: EarningsWeek[] }> {
-  const { actor, now } = context;
+  const { orgId, actor, now } = context;
 
   const rows = await selectTimesheetRows(context)
+    .select(selectSettledLines(orgId, 'pay').as('settledLines'))
     .where('assignments.memberId', '=', actor.id)
     .where(
       sql<boolean>`(assignments.status = 'accepted' or assignments.no_show)`,
@@ -62,12 +63,7 @@ export async function getEarnings(
     .orderBy('assignments.start', 'desc')
     .execute();
   const weekStarts = removeDuplicates(rows.map((row) => row.weekStart));
-  const settled = await loadSettledLines(
-    context,
-    'pay',
-    [actor.id],
-    weekStarts,
-  );
+  const settled = rows.flatMap((row) => row.settledLines ?? []);
   const holidayPayByWeek = await loadHolidayPay(context, weekStarts);
 
   const expected = listPayLines(

@@ -12,13 +12,8 @@ import { createRun } from './createRun';
 import { getEarnings } from './earnings';
 import { exportChargeRun, exportPayRun } from './files';
 import { getPayCodes, updatePayCodes } from './payCodes';
-import {
-  getRun,
-  listRunAccounts,
-  listRunLines,
-  listRuns,
-  previewRun,
-} from './queries';
+import { previewRun } from './preview';
+import { getRun, listRunAccounts, listRunLines, listRuns } from './queries';
 
 function defineRunRoutes(kind: RunKind): Route[] {
   const endpoints = RUN_ENDPOINTS_BY_KIND[kind];

@@ -9,6 +9,7 @@ import { describeMoney } from '@rotaloom/core/text/moneyText';
 import type { MemberContext } from '../../platform/actions/context';
 import { toRecordSet } from '../../platform/database/bulk';
 import { lockMembersAndShifts } from '../booking/locks';
+import { getAcceptedTerms } from '../timesheets/rows';
 import {
   lockLedger,
   toAuditSubject,
@@ -37,12 +38,17 @@ async function saveSnapshots(
     .where('assignments.orgId', '=', context.orgId)
     .whereRef('assignments.id', '=', 'snapshots.id')
     .execute();
-  // Hours that were charged before they were paid get an adjustment in the next charge run.
-  await updateTimesheets(
-    context,
-    changes.map((change) => change.id),
-    { chargeDue: true },
-  );
+  for (const [hasChargeRate, group] of groupByKey(
+    changes,
+    ({ snapshot }) => getAcceptedTerms(snapshot).charge !== null,
+  )) {
+    // Hours that were charged before they were paid get an adjustment in the next charge run.
+    await updateTimesheets(
+      context,
+      group.map((change) => change.id),
+      { chargeDue: true, hasChargeRate },
+    );
+  }
 }
 
 function notifyWorkers(

@@ -22,6 +22,7 @@ import {
 import { buildWeekFilter, getTimesheet, getVisibleRow } from './queries';
 import {
   buildStatusExpression,
+  getAcceptedTerms,
   joinTimesheets,
   selectAcceptedRows,
   type TimesheetRow,
@@ -40,14 +41,16 @@ async function saveApprovals(
   reason?: string | null,
 ): Promise<void> {
   if (rows.length === 0) return;
-  const values = rows.map(({ id, start, end, breakMinutes, managerNote }) => ({
+  const values = rows.map((row) => ({
     orgId: context.orgId,
-    id,
-    start,
-    end,
-    breakMinutes,
-    managerNote: reason ?? managerNote,
+    id: row.id,
+    start: row.start,
+    end: row.end,
+    breakMinutes: row.breakMinutes,
+    managerNote: reason ?? row.managerNote,
     approvedAt: context.now,
+    shiftDate: row.date,
+    hasChargeRate: getAcceptedTerms(row).charge !== null,
   }));
   await buildBulkInsert(context.db, 'timesheets', values)
     .onConflict((conflict) =>
@@ -57,6 +60,8 @@ async function saveApprovals(
         breakMinutes: eb.ref('excluded.breakMinutes'),
         managerNote: eb.ref('excluded.managerNote'),
         approvedAt: context.now,
+        shiftDate: eb.ref('excluded.shiftDate'),
+        hasChargeRate: eb.ref('excluded.hasChargeRate'),
         queryText: null,
       })),
     )

@@ -33,6 +33,9 @@ export interface TimesheetRow
   chargeRunId: string | null;
 }
 
+/** The columns that price a timesheet. */
+export type WorkRow = Omit<PricedWork, 'terms'> & AssignmentSnapshot;
+
 export type TimesheetSelect<Row> = SelectQueryBuilderWithLeftJoin<
   DB,
   'assignments' | 'shifts',
@@ -71,25 +74,38 @@ export function buildStatusExpression(
   end`;
 }
 
-/** Shifts dated in `period`. The bounds on `start` are wider than any UTC offset, and let its indexes serve. */
-export function matchPeriod({ from, to }: DateRange): RawBuilder<boolean> {
-  const startRange = sql`between ${addDays(from, -1)} and ${addDays(to, 2)}`;
-  return sql<boolean>`(shifts.date between ${from} and ${to}
-    and shifts.start ${startRange} and assignments.start ${startRange})`;
+/** Bounds wider than any UTC offset, which let an index on `column` serve a filter by date. */
+function matchStartNear(
+  column: string,
+  { from, to }: DateRange,
+): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} between ${addDays(from, -1)} and ${addDays(to, 2)}`;
+}
+
+/** Shifts dated in `period`. */
+export function matchShiftDates(period: DateRange): RawBuilder<boolean> {
+  return sql`(shifts.date between ${period.from} and ${period.to} and ${matchStartNear('shifts.start', period)})`;
+}
+
+/** Assignments whose shifts are dated in `period`. */
+export function matchPeriod(period: DateRange): RawBuilder<boolean> {
+  return sql`(${matchShiftDates(period)} and ${matchStartNear('assignments.start', period)})`;
 }
 
 export function matchStarted(now: Instant): RawBuilder<boolean> {
   return sql<boolean>`(assignments.start <= ${now} or timesheets.clocked_in_at is not null)`;
 }
 
-/** Shifts that have ended with an assignment still `offered`. */
-export function matchExpiredOffer({
-  orgId,
-  now,
-}: OrganisationContext): RawBuilder<boolean> {
-  return sql<boolean>`(shifts."end" <= ${now} and exists (
-    select from assignments where org_id = ${orgId} and shift_id = shifts.id and status = 'offered'
-  ))`;
+/** Shifts that have ended with an assignment still `offered`, in a query that is limited to `period`. */
+export function matchExpiredOffer(
+  { orgId, now }: OrganisationContext,
+  period: DateRange,
+): RawBuilder<boolean> {
+  return sql<boolean>`shifts.id in (
+    select shift_id from assignments
+    where org_id = ${orgId} and status = 'offered' and ${matchStartNear('start', period)}
+      and start < ${now} and "end" <= ${now}
+  )`;
 }
 
 /** Assignments of every status, joined to their shifts and any recorded times. */
@@ -181,7 +197,7 @@ export function getAcceptedTerms(snapshot: AssignmentSnapshot): PayTerms {
   return terms;
 }
 
-export function toPricedWork(row: TimesheetRow): PricedWork {
+export function toPricedWork(row: WorkRow): PricedWork {
   const { id, memberId, weekStart, start, end, breakMinutes } = row;
   const terms = getAcceptedTerms(row);
   return { id, memberId, weekStart, start, end, breakMinutes, terms };

@@ -50,6 +50,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index shifts_by_rota on shifts (org_id, rota_id, start, id);
     create index shifts_by_location on shifts (org_id, location_id, start);
     create index shifts_by_start on shifts (org_id, start, id);
+    create index shifts_by_job on shifts (job_id);
 
     -- week_start, start, "end" and break_minutes follow the shift through the foreign key.
     -- offered_at stays null on a draft that is cancelled, which its member never sees.
@@ -87,6 +88,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index assignments_by_shift on assignments (org_id, shift_id);
     create index assignments_by_member on assignments (org_id, member_id, start, id);
     create index assignments_by_start on assignments (org_id, start);
+    create index assignments_offered on assignments (org_id, start) where status = 'offered';
     create index assignments_unqualified on assignments (org_id) where unqualified_reason is not null;
     create unique index assignments_one_per_member on assignments (org_id, shift_id, member_id)
       where status in ('draft', 'offered', 'accepted');

@@ -120,6 +120,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     -- id is the assignment's id. An accepted assignment without a row here, or with
     -- null times, has its planned times. pay_run_id is the last run that took the
     -- timesheet, and pay_due is true while it holds anything that no run has taken.
+    -- Approval copies shift_date and has_charge_rate from the shift and the assignment, so that
+    -- unsettled hours can be found from an index alone. Only repricing changes has_charge_rate.
     create table timesheets (
       org_id uuid not null,
       id uuid not null,
@@ -134,14 +136,20 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       query_text text,
       manager_note text,
       approved_at timestamptz,
+      shift_date date,
+      has_charge_rate boolean,
       pay_run_id uuid,
       pay_due boolean not null default true,
       charge_run_id uuid,
       charge_due boolean not null default true,
       primary key (org_id, id),
-      foreign key (org_id, id) references assignments on delete cascade
+      foreign key (org_id, id) references assignments on delete cascade,
+      check (approved_at is null or num_nulls(start, "end", break_minutes, shift_date, has_charge_rate) = 0)
     );
-    create index timesheets_unpaid on timesheets (org_id, id) where approved_at is not null and pay_run_id is null;
+    create index timesheets_unpaid on timesheets (org_id, shift_date) include (id)
+      where approved_at is not null and pay_run_id is null;
+    create index timesheets_uncharged on timesheets (org_id, shift_date) include (id)
+      where approved_at is not null and charge_run_id is null and has_charge_rate;
     create index timesheets_pay_adjustments on timesheets (org_id) where pay_due and pay_run_id is not null;
     create index timesheets_charge_adjustments on timesheets (org_id) where charge_due and charge_run_id is not null;
     create index assignments_by_week on assignments (org_id, week_start, start, id);
