@@ -16,6 +16,9 @@ const TIMESTAMP_OPTIONS = {
   forceDosTimestamp: true,
 };
 
+/** The fastest. A full export is about a tenth larger than at the default level. */
+const COMPRESSION_LEVEL = 1;
+
 /** If the stream is destroyed, `addEntry` rejects. If `addEntry` or `addEntries` rejects, the stream is destroyed. */
 export function createZipStream(
   addEntries: (addEntry: AddZipEntry) => Promise<void>,
@@ -32,7 +35,9 @@ export function createZipStream(
     const entry = new PassThrough();
     // yazl does not listen for the errors of an entry's stream.
     entry.on('error', (error) => output.destroy(error));
-    zip.addReadStream(entry, path, { ...TIMESTAMP_OPTIONS, ...options });
+    const compressionLevel =
+      options?.compress === false ? 0 : COMPRESSION_LEVEL;
+    zip.addReadStream(entry, path, { ...TIMESTAMP_OPTIONS, compressionLevel });
     const source = typeof content === 'string' ? [content] : content;
     await pipeline(source, entry, { signal });
     await finished(entry, { signal });
