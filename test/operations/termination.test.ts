@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import { get } from 'node:http';
 import { join } from 'node:path';
 import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import { AdjustableClock } from '@rotaloom/dev/adjustableClock';
@@ -123,4 +125,23 @@ test('SIGTERM closes sockets, completes the request in progress and exits with 0
 
   expect((await response).body.status).toBe('published');
   expect(await exitCode).toBe(0);
+});
+
+test('SIGTERM lets a read finish after its client has disconnected', async () => {
+  const { agency, rotaPath } = await createDraftRota(handle);
+  const admin = switchServer(agency.admin, targetServer);
+  const { socket } = await connectLiveClient(admin);
+  const { waitUntilBlocked, unlockTable } = await lockTable(services, 'rotas');
+  const request = get(targetServer.url + rotaPath, {
+    headers: admin.getHeaders(),
+  });
+  await waitUntilBlocked();
+  await once(request.destroy(), 'error');
+
+  const exitCode = targetServer.stop('SIGTERM');
+  await expect.poll(() => socket.connected).toBe(false);
+  await unlockTable();
+
+  await exitCode;
+  expect(targetServer.readLog()).not.toContain('Request failed');
 });
