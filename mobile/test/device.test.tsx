@@ -71,6 +71,28 @@ describe('links', () => {
   });
 });
 
+describe('going back', () => {
+  /** The system's button on Android, and the header's on iOS. */
+  async function pressBack() {
+    if (Platform.OS === 'ios') await pressButton('Back');
+    else await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  }
+
+  test('from a page that a link opened leads to Home', async () => {
+    await openSignedIn('settings');
+    await pressBack();
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  test('from an edited form asks before discarding it', async () => {
+    await openSignedIn('organisations/new');
+    fireEvent.changeText(screen.getByLabelText('Organisation name'), 'Quay');
+    await pressBack();
+    await pressButton('Keep editing');
+    expect(screen.getByDisplayValue('Quay')).toBeOnTheScreen();
+  });
+});
+
 test('returning to the foreground refetches fresh data too', async () => {
   const api = await openSignedIn('notifications');
   await screen.findByText('Mark all read');

@@ -147,6 +147,21 @@ describe('HTTP client', () => {
     expect(onError).toHaveBeenCalledWith(new ConnectionError('timeout'));
   });
 
+  test('sends an upload by URI, after its fields', async () => {
+    const append = jest.spyOn(FormData.prototype, 'append');
+    const body = { expiresOn: '2030-01-01' };
+    await createClient({}).client.request(
+      uploadEndpoints.create,
+      { ...input, body },
+      { file },
+    );
+    expect(append.mock.calls).toEqual([
+      ['expiresOn', '2030-01-01'],
+      ['file', { uri: file.uri, name: file.name, type: file.mimeType }],
+    ]);
+    append.mockRestore();
+  });
+
   test('times an upload out only when it stalls', async () => {
     const { client, getRequest } = createClient();
     const onError = jest.fn();
