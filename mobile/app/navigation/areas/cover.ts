@@ -1,11 +1,8 @@
-import { AutoFillScreen } from '@/app/pages/auto-fill';
-import { AutoFillRunScreen } from '@/app/pages/auto-fill-run';
 import { AvailabilityScreen } from '@/app/pages/availability';
-import { CoverBoardScreen } from '@/app/pages/cover-board';
 import { MyTimeOffScreen, TeamTimeOffScreen } from '@/app/pages/time-off';
-import { WeekOverviewScreen } from '@/app/pages/week-overview';
 import { HomeScreen } from '@/app/tabs/home';
 import type { Area } from '../area';
+import { getOfficeScreen } from '../getOfficeScreen';
 
 export type CoverRoutes = {
   Home: undefined;
@@ -22,25 +19,25 @@ export const coverArea: Area<CoverRoutes> = {
   tabs: { Home: { component: HomeScreen } },
   pages: {
     CoverBoard: {
-      component: CoverBoardScreen,
+      component: getOfficeScreen('CoverBoardScreen'),
       path: 'cover',
       title: 'Cover board',
       access: 'manager',
     },
     WeekOverview: {
-      component: WeekOverviewScreen,
+      component: getOfficeScreen('WeekOverviewScreen'),
       path: 'week',
       title: 'Week overview',
       access: 'manager',
     },
     AutoFill: {
-      component: AutoFillScreen,
+      component: getOfficeScreen('AutoFillScreen'),
       path: 'auto-fill',
       title: 'Auto-fill',
       access: 'manager',
     },
     AutoFillRun: {
-      component: AutoFillRunScreen,
+      component: getOfficeScreen('AutoFillRunScreen'),
       path: 'auto-fill/:autoFillId',
       title: 'Auto-fill',
       access: 'manager',

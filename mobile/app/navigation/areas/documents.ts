@@ -1,13 +1,9 @@
 import { UploadScreen } from '@/app/forms/upload';
-import { AuditTrailScreen } from '@/app/pages/audit-trail';
-import { ComplianceScreen } from '@/app/pages/compliance';
-import { ComplianceTypesScreen } from '@/app/pages/compliance-types';
 import { DocumentDetailScreen } from '@/app/pages/document-detail';
-import { ReviewUploadScreen } from '@/app/pages/review-upload';
-import { SiteRulesScreen } from '@/app/pages/site-rules';
 import { DocumentsScreen } from '@/app/tabs/documents';
 import { useDueDocumentCount } from '@/hooks/useDocuments';
 import type { Area } from '../area';
+import { getOfficeScreen } from '../getOfficeScreen';
 import type { Destination } from '../routes';
 
 export type DocumentsRoutes = {
@@ -47,31 +43,31 @@ export const documentsArea: Area<DocumentsRoutes> = {
       access: 'member',
     },
     ReviewUpload: {
-      component: ReviewUploadScreen,
+      component: getOfficeScreen('ReviewUploadScreen'),
       path: 'uploads/:uploadId',
       title: 'Review a document',
       access: 'manager',
     },
     Compliance: {
-      component: ComplianceScreen,
+      component: getOfficeScreen('ComplianceScreen'),
       path: 'compliance',
       title: 'Compliance',
       access: 'manager',
     },
     ComplianceTypes: {
-      component: ComplianceTypesScreen,
+      component: getOfficeScreen('ComplianceTypesScreen'),
       path: 'compliance-types',
       title: 'Compliance types',
       access: 'admin',
     },
     SiteRules: {
-      component: SiteRulesScreen,
+      component: getOfficeScreen('SiteRulesScreen'),
       path: 'site-rules',
       title: 'Site rules',
       access: 'manager',
     },
     AuditTrail: {
-      component: AuditTrailScreen,
+      component: getOfficeScreen('AuditTrailScreen'),
       path: 'audit',
       title: 'Audit trail',
       access: 'admin',

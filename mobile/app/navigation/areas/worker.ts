@@ -1,11 +1,11 @@
 import { ShiftDetailScreen } from '@/app/pages/shift-detail';
-import { ApprovalsScreen } from '@/app/tabs/approvals';
 import { BoardScreen } from '@/app/tabs/board';
 import { MyShiftsScreen } from '@/app/tabs/shifts';
 import { useApprovalCount } from '@/hooks/useDashboard';
 import { usePendingOfferCount } from '@/hooks/useMyAssignments';
 import { useIncomingSwapCount } from '@/hooks/useSwaps';
 import type { Area } from '../area';
+import { getOfficeScreen } from '../getOfficeScreen';
 
 export type ApprovalsTab = 'swaps' | 'documents' | 'timeOff' | 'requests';
 
@@ -23,7 +23,10 @@ export const workerArea: Area<WorkerRoutes> = {
       useBadgeCount: usePendingOfferCount,
     },
     Board: { component: BoardScreen, useBadgeCount: useIncomingSwapCount },
-    Approvals: { component: ApprovalsScreen, useBadgeCount: useApprovalCount },
+    Approvals: {
+      component: getOfficeScreen('ApprovalsScreen'),
+      useBadgeCount: useApprovalCount,
+    },
   },
   pages: {
     ShiftDetail: {
