@@ -15,8 +15,17 @@ export function toTimeZoneOption(timeZone: string): Option {
   };
 }
 
-/** The time zones, with the device's first, and the currencies, for a `<SelectField>`. */
-export function useRegionOptions(): {
+/**
+ * The time zones, with the device's first, and the currencies, for a `<SelectField>`.
+ * Until they load, the options are the form's initial `timeZone` and `currency`.
+ */
+export function useRegionOptions({
+  timeZone,
+  currency,
+}: {
+  timeZone: string;
+  currency: string;
+}): {
   timeZones: Option[];
   currencies: Option[];
 } {
@@ -25,14 +34,16 @@ export function useRegionOptions(): {
     () => ({
       timeZones: removeDuplicates([
         getDeviceTimeZone(),
-        ...(data?.timeZones ?? []),
+        ...(data?.timeZones ?? [timeZone]),
       ]).map(toTimeZoneOption),
-      currencies: (data?.currencies ?? []).map(({ code, name }) => ({
+      currencies: (
+        data?.currencies ?? [{ code: currency, name: currency }]
+      ).map(({ code, name }) => ({
         value: code,
         label: name,
         description: code,
       })),
     }),
-    [data],
+    [data, timeZone, currency],
   );
 }

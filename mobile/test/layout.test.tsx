@@ -1,10 +1,23 @@
-import { render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { documentEndpoints } from '@rotaloom/core/contract/documents';
+import { memberEndpoints } from '@rotaloom/core/contract/members';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { Dimensions, TextInput } from 'react-native';
 import { createRegistry } from '@/app/navigation/registry';
+import { ComplianceScreen } from '@/app/pages/compliance';
+import { PeopleScreen } from '@/app/tabs/people';
 import { Grid, Screen, Text } from '@/components/common';
+import { Sheet } from '@/components/modals';
 import { abbreviateName } from '@/components/rota/grid/abbreviateName';
+import { useIsExtraWide } from '@/hooks';
 import { SCREEN_PATHS } from '../../test/browser/screenPaths';
 import { renderScreen } from './renderScreen';
+import { createSampleApi } from './sampleData';
 
 function setWindow(width: number, fontScale = 1): void {
   Dimensions.set({ window: { width, height: 800, scale: 1, fontScale } });
@@ -68,4 +81,38 @@ it.each([
   ['Madonna', 'Madonna'],
 ])('abbreviates %s as %s in the rota grid', (name, expected) => {
   expect(abbreviateName(name)).toBe(expected);
+});
+
+it.each([
+  { name: 'People', List: PeopleScreen, endpoint: memberEndpoints.get },
+  {
+    name: 'Compliance',
+    List: ComplianceScreen,
+    endpoint: documentEndpoints.get,
+  },
+])(
+  'opens the first row of $name in a wide window',
+  async ({ List, endpoint }) => {
+    setWindow(1440);
+    const { api } = await renderScreen(<List />, { api: createSampleApi() });
+
+    await waitFor(() => expect(api.listRequests(endpoint)).toHaveLength(1));
+  },
+);
+
+it('keeps the input of a docked sheet when a tablet rotates', async () => {
+  function NotesSheet() {
+    return (
+      <Sheet title="Shift" docked={useIsExtraWide()} onClose={jest.fn()}>
+        <TextInput aria-label="Notes" />
+      </Sheet>
+    );
+  }
+  setWindow(1210);
+  await renderScreen(<NotesSheet />);
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Side door');
+
+  act(() => setWindow(834));
+
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Side door');
 });

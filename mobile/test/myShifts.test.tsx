@@ -70,7 +70,7 @@ describe('My shifts', () => {
         )
         .stubResponse(assignmentEndpoints.accept, booking),
     );
-    await pressButton('Accept all 2 offers');
+    await pressButton('Accept both offers');
     await pressButton('Accept 2 shifts');
     await waitFor(() =>
       expect(api.listRequests(assignmentEndpoints.accept)).toMatchObject([

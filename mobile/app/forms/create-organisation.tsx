@@ -20,15 +20,18 @@ const formSchema = organisationEndpoints.create.body.extend({
 
 export function CreateOrganisationScreen(): ReactNode {
   const { currentMembership } = useOrganisations();
-  const { timeZones, currencies } = useRegionOptions();
+  const region = {
+    timeZone: getDeviceTimeZone(),
+    currency: getLocales()[0].currencyCode ?? 'GBP',
+  };
+  const { timeZones, currencies } = useRegionOptions(region);
   const createOrganisation = useApiMutation(organisationEndpoints.create);
   const openOrganisation = useOpenOrganisation();
   const form = useApiForm({
     schema: formSchema,
     defaultValues: {
       name: '',
-      timeZone: getDeviceTimeZone(),
-      currency: getLocales()[0].currencyCode ?? 'GBP',
+      ...region,
       displayName: currentMembership?.displayName ?? '',
     },
     async onSubmit(body) {

@@ -30,7 +30,7 @@ function OrganisationForm({
   organisation: OrganisationDetail;
 }): ReactNode {
   const { goBack } = useAppNavigation();
-  const { timeZones, currencies } = useRegionOptions();
+  const { timeZones, currencies } = useRegionOptions(organisation);
   const pickChanges = useEditBaseline(organisation);
   const update = useApiMutation(organisationEndpoints.update, {
     successMessage: 'Settings saved',

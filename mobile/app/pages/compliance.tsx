@@ -159,8 +159,8 @@ export function ComplianceScreen(): ReactNode {
       }
       placeholder={{
         icon: 'shield',
-        title: 'Choose a document',
-        message: 'See its history, or upload it for the worker.',
+        title: 'Uploads and history',
+        message: 'The selected document shows here.',
       }}
       list={list}
     />

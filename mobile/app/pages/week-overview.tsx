@@ -111,7 +111,9 @@ export function WeekOverviewScreen(): ReactNode {
         />
       }
       footer={
-        <WeekActions weekStart={weekStart} selectedWeeks={selectedWeeks} />
+        query.data && (
+          <WeekActions weekStart={weekStart} selectedWeeks={selectedWeeks} />
+        )
       }
     >
       <QueryView query={query}>{renderWeeks}</QueryView>

@@ -80,8 +80,8 @@ export function DocumentsScreen(): ReactNode {
       }
       placeholder={{
         icon: 'file-text',
-        title: 'Choose a document',
-        message: 'See what you sent and who checked it.',
+        title: 'Your uploads',
+        message: 'What you send, and who checked it, shows here.',
       }}
     />
   );

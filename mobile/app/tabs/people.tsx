@@ -27,8 +27,8 @@ export function PeopleScreen(): ReactNode {
       }
       placeholder={{
         icon: 'user',
-        title: 'Choose a person',
-        message: 'Their jobs, shifts, documents and history show here.',
+        title: 'Profile and history',
+        message: 'A person’s jobs, shifts and documents show here.',
       }}
     />
   );

@@ -97,8 +97,8 @@ export function MyShiftsScreen(): ReactNode {
       }
       placeholder={{
         icon: 'calendar',
-        title: 'Choose a shift',
-        message: 'See its pay, notes and who you are working with.',
+        title: 'Pay, notes and colleagues',
+        message: 'The selected shift shows here.',
       }}
     />
   );

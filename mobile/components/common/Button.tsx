@@ -76,30 +76,38 @@ export function Button({
         className,
       )}
     >
-      {loading && (
-        <ActivityIndicator
-          aria-hidden
-          size="small"
-          color={colors[style.icon]}
-        />
-      )}
-      {!loading && icon && (
-        <Icon name={icon} size={iconSize} color={style.icon} />
-      )}
-      <Text
-        variant={isSmall ? 'label' : 'title'}
-        color={style.text}
-        className="shrink text-center"
+      {/* Hidden rather than removed, so that the button keeps its size while loading. */}
+      <View
+        className={joinClasses(
+          'shrink flex-row items-center gap-2',
+          loading && 'opacity-0',
+        )}
       >
-        {label}
-      </Text>
+        {icon && <Icon name={icon} size={iconSize} color={style.icon} />}{' '}
+        <Text
+          variant={isSmall ? 'label' : 'title'}
+          color={style.text}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+      </View>
+      {loading && (
+        <View className="absolute inset-0 items-center justify-center">
+          <ActivityIndicator
+            aria-hidden
+            size="small"
+            color={colors[style.icon]}
+          />
+        </View>
+      )}
     </Touchable>
   );
 }
 
 const MIN_BUTTON_WIDTH = 120;
 
-/** Gives its buttons equal widths, and stacks them for large text. The negative action goes first. */
+/** Gives its buttons equal widths unless a label needs more, and stacks those that do not fit. The negative action goes first. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
   const minWidth = MIN_BUTTON_WIDTH * useFontScale();
   return (
@@ -108,8 +116,8 @@ export function ButtonRow({ children }: PropsWithChildren): ReactNode {
         children,
         (child) =>
           child && (
-            <View className="flex-1" style={{ minWidth }}>
-              {child}
+            <View className="max-w-full grow">
+              <View style={{ minWidth }}>{child}</View>
             </View>
           ),
       )}

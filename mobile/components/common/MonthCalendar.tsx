@@ -15,6 +15,7 @@ import { Touchable } from './Touchable';
 
 // Six rows hold any month, and a constant height keeps the arrows still.
 const WEEK_ROW_COUNT = 6;
+const MAX_TEXT_SCALE = 1.4;
 
 interface MonthCalendarProps {
   weekStart: PlainDate;
@@ -47,7 +48,11 @@ export function MonthCalendar({
           label="Previous month"
           onPress={() => setMonthStart(getMonthStart(addDays(monthStart, -1)))}
         />
-        <Text variant="title" aria-live="polite">
+        <Text
+          variant="title"
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {formatDate(monthStart, 'monthYear')}
         </Text>
         <IconButton
@@ -63,6 +68,7 @@ export function MonthCalendar({
             variant="caption"
             color="muted"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             className="flex-1 text-center"
           >
             {formatDate(date, 'weekdayShort')}
@@ -90,7 +96,7 @@ export function MonthCalendar({
               <Text
                 weight="medium"
                 color={getDayColor(date)}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
               >
                 {Number(date.slice(8))}
               </Text>

@@ -1,4 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { joinClasses } from '@/utils/classNames';
@@ -61,9 +68,13 @@ export function Pill({
 }
 
 /** A row of pills that scrolls sideways, across the gutters, when it overflows. */
-export function PillRow({ children }: PropsWithChildren): ReactNode {
+export function PillRow({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -74,6 +85,9 @@ export function PillRow({ children }: PropsWithChildren): ReactNode {
     </ScrollView>
   );
 }
+
+/** An overflowing row scrolls its selected tab to this distance from the left gutter. */
+const SELECTED_TAB_INSET = 100;
 
 export interface PillOption<Value> {
   value: Value;
@@ -96,22 +110,38 @@ export function PillTabs<Value extends string | number>({
   wrap,
 }: PillTabsProps<Value>): ReactNode {
   const isWrapped = !useIsLargeText() && wrap;
+  const rowRef = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsets[value] ?? 0;
+
+  useEffect(() => {
+    rowRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - SELECTED_TAB_INSET),
+    });
+  }, [selectedOffset]);
+
   const tabs = (
     <View
       role="tablist"
       className={joinClasses('flex-row gap-x-2', isWrapped && 'flex-wrap')}
     >
       {options.map((option) => (
-        <Pill
+        <View
           key={option.value}
-          role="tab"
-          label={option.label}
-          count={option.count}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsets((current) => ({ ...current, [option.value]: layout.x }))
+          }
+        >
+          <Pill
+            role="tab"
+            label={option.label}
+            count={option.count}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </View>
   );
-  return isWrapped ? tabs : <PillRow>{tabs}</PillRow>;
+  return isWrapped ? tabs : <PillRow ref={rowRef}>{tabs}</PillRow>;
 }

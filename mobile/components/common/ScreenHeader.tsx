@@ -4,12 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenKindContext } from '@/contexts/ScreenKindContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsLargeText } from '@/hooks/useFontScale';
+import { useIsWide } from '@/hooks/useIsWide';
 import { joinClasses } from '@/utils/classNames';
 import { WIDTH_CLASSES, type ContentWidth } from './contentLayout';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_FULL_SIZE_TITLE_LENGTH = 24;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -37,9 +40,11 @@ export function ScreenHeader({
   const isLargeText = useIsLargeText();
   const isRoot = kind === 'root';
   const rootVariant = onTitlePress ? 'figure' : 'display';
+  const isLongTitle = !useIsWide() && title.length > MAX_FULL_SIZE_TITLE_LENGTH;
+  const pageVariant = isLongTitle ? 'title' : 'header';
   const heading = (
     <Text
-      variant={isRoot ? rootVariant : 'header'}
+      variant={isRoot ? rootVariant : pageVariant}
       role="heading"
       aria-level={1}
       numberOfLines={onTitlePress ? 1 : 3}

@@ -44,8 +44,10 @@ const COLOR_CLASSES = {
 
 /** Large variants grow less, as the systems' own titles do, so that a word still fits on a line. */
 const MAX_SCALES_BY_VARIANT: Partial<Record<keyof typeof VARIANTS, number>> = {
-  section: 1.8,
-  header: 1.4,
+  lead: 1.75,
+  title: 1.75,
+  section: 1.65,
+  header: 1.5,
   figure: 1.3,
   display: 1.2,
   hero: 1.2,

@@ -40,7 +40,9 @@ function ToggleRow({
       disabled={disabled}
       onPress={() => onChange(!value)}
       className={joinClasses(
-        'min-h-11 min-w-11 flex-row items-center justify-center gap-3',
+        'min-h-11 min-w-11 flex-row items-center justify-center gap-3 rounded-lg',
+        // Keeps the focus ring clear of the label.
+        !hideLabel && '-mx-2 -my-1 px-2 py-1',
         disabled && 'opacity-50',
       )}
     >

@@ -54,7 +54,12 @@ export function WeekSwitcher({
         className="min-h-11 shrink grow flex-row items-center justify-center gap-2"
       >
         <Icon name="calendar" size={18} />
-        <Text variant="title" weight="medium" className="shrink">
+        <Text
+          variant="title"
+          weight="medium"
+          maxFontSizeMultiplier={1.4}
+          className="shrink"
+        >
           {label}
         </Text>
       </Touchable>

@@ -7,7 +7,7 @@ import {
 import { getElapsedMinutes } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, Text } from '@/components/common';
+import { Avatar, Button, Text, TrailingRow } from '@/components/common';
 import { CallButton } from '@/components/people/CallButton';
 import { UnassignDialog } from '@/components/rota/AssigneeActions';
 import { useApiMutation, useDisclosure, useNow } from '@/hooks';
@@ -73,25 +73,25 @@ export function FlaggedAssignmentRow({
   assignment: FlaggedAssignment;
 }): ReactNode {
   const isDropout = assignment.issue === 'dropout';
+  const actions = !isDropout && (
+    <View className="flex-row">
+      <CallButton {...assignment} />
+      {assignment.unqualifiedReason ? (
+        <ReleaseButton assignment={assignment} />
+      ) : (
+        <NudgeButton assignment={assignment} />
+      )}
+    </View>
+  );
   return (
     <View className="flex-row items-center gap-2 border-t border-border pb-1 pt-3 wide:mt-1">
       <Avatar name={assignment.displayName} size="small" />
-      <View className="flex-1">
+      <TrailingRow className="flex-1" trailing={actions}>
         <Text variant="label">{assignment.displayName}</Text>
         <Text variant="caption" color={isDropout ? 'danger' : 'warning'}>
           {describeAssignmentIssue(assignment)}
         </Text>
-      </View>
-      {!isDropout && (
-        <View className="flex-row">
-          <CallButton {...assignment} />
-          {assignment.unqualifiedReason ? (
-            <ReleaseButton assignment={assignment} />
-          ) : (
-            <NudgeButton assignment={assignment} />
-          )}
-        </View>
-      )}
+      </TrailingRow>
     </View>
   );
 }

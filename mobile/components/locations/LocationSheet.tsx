@@ -27,8 +27,11 @@ export function LocationSheet({
   location,
   onClose,
 }: LocationSheetProps): ReactNode {
-  const { timeZone } = useMembership();
-  const { timeZones } = useRegionOptions();
+  const { timeZone, currency } = useMembership();
+  const { timeZones } = useRegionOptions({
+    timeZone: location?.timeZone ?? timeZone,
+    currency,
+  });
   const defaultValues = location ?? BLANK_LOCATION;
   const pickChanges = useEditBaseline(defaultValues);
   const create = useApiMutation(locationEndpoints.create, {

@@ -41,7 +41,7 @@ export function Dialog({
         <View className="shrink rounded-2xl border border-border bg-card">
           <InputScrollView
             alwaysBounceVertical={false}
-            contentContainerClassName="gap-3 p-5"
+            contentContainerClassName="gap-3 px-5 pb-2 pt-5"
           >
             <Text variant="header" role="heading" aria-level={2}>
               {title}
@@ -53,7 +53,7 @@ export function Dialog({
             ) : null}
             {children}
           </InputScrollView>
-          <View className="gap-2 px-5 pb-5">{footer}</View>
+          <View className="gap-2 px-5 pb-5 pt-3">{footer}</View>
         </View>
       </Entrance>
     </ModalFrame>

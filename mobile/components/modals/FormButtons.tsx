@@ -9,7 +9,8 @@ interface FormButtonsProps {
   cancelLabel?: string;
   destructive?: boolean;
   submitDisabled?: boolean;
-  onCancel: () => void;
+  /** Without it there is no Cancel button. */
+  onCancel?: () => void;
 }
 
 export function FormButtons({
@@ -24,7 +25,9 @@ export function FormButtons({
     <>
       <FormError message={form.errorMessage} />
       <ButtonRow>
-        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        {onCancel && (
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        )}
         <Button
           label={submitLabel}
           variant={destructive ? 'danger' : 'primary'}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FormStatus } from '@/hooks/useApiForm';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { FormButtons } from './FormButtons';
 import { Sheet, type SheetProps } from './Sheet';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -22,6 +23,7 @@ export function FormSheet({
   children,
   ...sheetProps
 }: FormSheetProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const { requestClose, discardDialog } = useDiscardGuard(
     form.isDirty,
     onClose,
@@ -36,7 +38,8 @@ export function FormSheet({
           submitLabel={submitLabel}
           destructive={destructive}
           submitDisabled={submitDisabled}
-          onCancel={requestClose}
+          // Stacked buttons would leave no room above the keyboard, and Close does the same.
+          onCancel={isLargeText ? undefined : requestClose}
         />
       }
     >

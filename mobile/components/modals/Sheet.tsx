@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentLayoutContext } from '@/components/common/contentLayout';
@@ -28,7 +28,7 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Pass false when the child is a list. The sheet then takes the full height. */
   scroll?: boolean;
-  /** In a wide window, renders in place as a column, so that the screen beside it stays usable. */
+  /** Renders in place as a column, so that the screen beside it stays usable. */
   docked?: boolean;
   onClose: () => void;
 }
@@ -44,7 +44,9 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactNode {
-  const isWide = useIsWide();
+  // Fixed at mount, because changing the frame on rotation would discard the children's input.
+  const [isDocked] = useState(docked);
+  const isWide = useIsWide() || isDocked;
   const insets = useSafeAreaInsets();
   const bottomSheetStyle: ViewStyle = {
     width: '100%',
@@ -72,7 +74,7 @@ export function Sheet({
             {title}
           </Text>
           {subtitle ? (
-            <Text color="muted" className="pb-1.5">
+            <Text color="muted" maxFontSizeMultiplier={1.4} className="pb-1.5">
               {subtitle}
             </Text>
           ) : null}
@@ -98,7 +100,7 @@ export function Sheet({
     </View>
   );
 
-  if (docked && isWide)
+  if (isDocked)
     return (
       <DockedPanel label={title} onClose={onClose}>
         <View className="w-[380px] flex-1">{panel}</View>

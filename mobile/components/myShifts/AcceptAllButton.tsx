@@ -53,7 +53,11 @@ export function AcceptAllButton(): ReactNode {
     <>
       {offers.length > 1 && (
         <Button
-          label={`Accept all ${offers.length} offers`}
+          label={
+            offers.length === 2
+              ? 'Accept both offers'
+              : `Accept all ${offers.length} offers`
+          }
           icon="check"
           variant="tinted"
           size="small"

@@ -6,7 +6,13 @@ import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
 import { getLocalClockTime } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Badge, Text, Touchable } from '@/components/common';
+import {
+  Avatar,
+  Badge,
+  Text,
+  Touchable,
+  TrailingRow,
+} from '@/components/common';
 import { CallButton } from '@/components/people/CallButton';
 import { useAppNavigation, useNow } from '@/hooks';
 import { formatTimeRange } from '@/utils/format';
@@ -53,10 +59,19 @@ function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
   } = assignment;
   const { navigate } = useAppNavigation();
   const isActive = isActiveAssignment(assignment);
+  const actions = isActive && (
+    <View className="-mr-2.5 flex-row">
+      <CallButton displayName={displayName} phone={phone} />
+      {status !== 'accepted' && shift.rotaStatus === 'published' && (
+        <AcceptForButton shift={shift} assignment={assignment} />
+      )}
+      <UnassignButton shift={shift} assignment={assignment} />
+    </View>
+  );
   return (
-    <View className="min-h-14 flex-row items-center gap-3 py-1.5">
+    <TrailingRow className="min-h-14 py-1.5" trailing={actions}>
       <Touchable
-        className="min-h-11 flex-1 flex-row items-center gap-3"
+        className="min-h-11 flex-row items-center gap-3"
         onPress={() =>
           navigate('PersonDetail', { memberId: assignment.memberId })
         }
@@ -94,16 +109,7 @@ function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
           ) : null}
         </View>
       </Touchable>
-      {isActive && (
-        <View className="-mr-2.5 flex-row">
-          <CallButton displayName={displayName} phone={phone} />
-          {status !== 'accepted' && shift.rotaStatus === 'published' && (
-            <AcceptForButton shift={shift} assignment={assignment} />
-          )}
-          <UnassignButton shift={shift} assignment={assignment} />
-        </View>
-      )}
-    </View>
+    </TrailingRow>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Text } from '@/components/common';
+import { Button, Text, TrailingRow } from '@/components/common';
 
 interface OfferRowProps {
   title: string;
@@ -21,19 +21,23 @@ export function OfferRow({
   return (
     <View className="flex-row items-center gap-3 py-2">
       {leading}
-      <View className="flex-1">
+      <TrailingRow
+        className="flex-1"
+        trailing={
+          <Button
+            label="Offer"
+            variant="tinted"
+            size="small"
+            accessibilityLabel={accessibilityLabel}
+            onPress={onOffer}
+          />
+        }
+      >
         <Text variant="title" weight="medium">
           {title}
         </Text>
         {subtitle ? <Text color="muted">{subtitle}</Text> : null}
-      </View>
-      <Button
-        label="Offer"
-        variant="tinted"
-        size="small"
-        accessibilityLabel={accessibilityLabel}
-        onPress={onOffer}
-      />
+      </TrailingRow>
     </View>
   );
 }

@@ -68,7 +68,7 @@ export function ApplyTemplateSheet({
                   key={id}
                   title={name}
                   subtitle={describeSlots(slots)}
-                  trailing={
+                  value={
                     <Button
                       size="small"
                       variant="tinted"

@@ -5,8 +5,13 @@ import {
 } from '@rotaloom/core/contract/timesheets';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Checkbox, Notice, PagedList } from '@/components/common';
+import {
+  Button,
+  Checkbox,
+  Notice,
+  PagedList,
+  TrailingRow,
+} from '@/components/common';
 import { Sheet } from '@/components/modals';
 import { useApiMutation, usePagedQuery } from '@/hooks';
 import { formatDate, formatTimeRange } from '@/utils/format';
@@ -72,17 +77,17 @@ export function PlannedTimesSheet({
         getKey={({ id }) => id}
         getSectionTitle={({ date }) => formatDate(date, 'heading')}
         renderItem={(timesheet) => (
-          <View className="flex-row items-center gap-3 py-1.5">
-            <View className="flex-1">
-              <Checkbox
-                label={timesheet.displayName}
-                hint={`${formatTimeRange(timesheet, timesheet.timeZone)} · ${timesheet.locationName}`}
-                value={!excludedIds.includes(timesheet.id)}
-                onChange={(isIncluded) => setIncluded(timesheet.id, isIncluded)}
-              />
-            </View>
-            <NoShowButton timesheet={timesheet} compact />
-          </View>
+          <TrailingRow
+            className="py-1.5"
+            trailing={<NoShowButton timesheet={timesheet} compact />}
+          >
+            <Checkbox
+              label={timesheet.displayName}
+              hint={`${formatTimeRange(timesheet, timesheet.timeZone)} · ${timesheet.locationName}`}
+              value={!excludedIds.includes(timesheet.id)}
+              onChange={(isIncluded) => setIncluded(timesheet.id, isIncluded)}
+            />
+          </TrailingRow>
         )}
         empty={{
           icon: 'check-circle',

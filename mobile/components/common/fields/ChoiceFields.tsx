@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { useField, type FieldProps } from '@/hooks/useField';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { joinClasses } from '@/utils/classNames';
 import { formatWeekday } from '@/utils/format';
 import { FormError } from '../Notice';
@@ -73,6 +74,7 @@ export function WeekdaysField<Values extends FieldValues, Output>({
   single,
 }: FieldProps<Values, Output> & { single?: boolean }): ReactNode {
   const { value, onChange, error } = useField(control, name);
+  const isLargeText = useIsLargeText();
   const selectedWeekdays: number[] = value ?? [];
 
   function toggleWeekday(weekday: number): void {
@@ -88,7 +90,7 @@ export function WeekdaysField<Values extends FieldValues, Output>({
       <View
         role={single ? 'radiogroup' : 'group'}
         aria-label={label}
-        className="-mx-0.5 flex-row"
+        className="-mx-0.5 flex-row flex-wrap"
       >
         {WEEKDAYS.map((weekday) => {
           const isSelected = selectedWeekdays.includes(weekday);
@@ -101,7 +103,10 @@ export function WeekdaysField<Values extends FieldValues, Output>({
               onPress={() =>
                 single ? onChange([weekday]) : toggleWeekday(weekday)
               }
-              className="flex-1 rounded-lg p-0.5"
+              className={joinClasses(
+                'rounded-lg p-0.5',
+                isLargeText ? 'w-1/4' : 'flex-1',
+              )}
             >
               <View
                 className={joinClasses(
