@@ -3,6 +3,7 @@ import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { rotaEndpoints } from '@rotaloom/core/contract/rotas';
 import { shiftEndpoints } from '@rotaloom/core/contract/shifts';
 import { templateEndpoints } from '@rotaloom/core/contract/templates';
+import { toInstant } from '@rotaloom/core/rules/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TemplateDetailScreen } from '@/app/pages/template-detail';
 import { TemplatesScreen } from '@/app/pages/templates';
@@ -110,6 +111,24 @@ describe('the shift sheet', () => {
     await pressButton(/^22:00–06:00/);
     expect(
       await screen.findByLabelText('Call Ann Reid on 07700 900123'),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers a no-show for an assignee who clocked in before the start', async () => {
+    await renderRota(
+      createRotaApi().stubResponse(shiftEndpoints.get, {
+        ...TEST_SHIFT,
+        rotaStatus: 'published',
+        assignments: TEST_SHIFT.assignments.map((assignment) => ({
+          ...assignment,
+          status: 'accepted',
+          clockedInAt: toInstant(Date.now()),
+        })),
+      }),
+    );
+    await pressButton(/^22:00–06:00/);
+    expect(
+      await screen.findByLabelText('Mark Ann Reid as a no-show'),
     ).toBeOnTheScreen();
   });
 

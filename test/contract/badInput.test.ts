@@ -1,3 +1,4 @@
+import { encodeCursor } from '@rotaloom/server/platform/database/pageCursor';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../support/testServer';

@@ -10,6 +10,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { matchManagedLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
+import { selectTimeZone } from '../../platform/actions/organisationQuery';
 import type { Database } from '../../platform/database/connection';
 import { formatInstant } from '../../platform/database/json';
 import {
@@ -88,7 +89,7 @@ function selectListRows(
         cancelled: eb.ref('cancelled'),
         locationId: eb.ref('locationId'),
         locationName: eb.ref('locations.name'),
-        timeZone: sql<string>`coalesce(locations.time_zone, ${defaultTimeZone})`,
+        timeZone: selectTimeZone({ timeZone: defaultTimeZone }),
       }).as('shift'),
     )
     .$narrowType<ListRow>()

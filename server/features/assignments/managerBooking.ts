@@ -58,7 +58,6 @@ export function announceManagerBookings(
     ({ memberId, shift }) => `${memberId} ${hasEnded(shift)}`,
   );
   for (const group of groups.values()) {
-    if (!group[0]) continue;
     const { memberId, shift } = group[0];
     const shiftsText = describeBookedShifts(shift, group);
     context.notifyMember({

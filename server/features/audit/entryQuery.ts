@@ -7,6 +7,7 @@ import type { AuditFilter } from '@rotaloom/core/contract/audit';
 import { addDays, resolveLocalTime } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
+import { selectTimeZone } from '../../platform/actions/organisationQuery';
 import type { DB } from '../../platform/database/schema.generated';
 import type { AuditRow } from './sentences';
 
@@ -26,7 +27,7 @@ function selectShift(defaultTimeZone: string): RawBuilder<AuditRow['shift']> {
   return sql`(
     select json_build_object(
       'start', start, 'end', "end", 'jobName', jobs.name, 'locationName', locations.name,
-      'timeZone', coalesce(locations.time_zone, ${defaultTimeZone})
+      'timeZone', ${selectTimeZone({ timeZone: defaultTimeZone })}
     )
     from shifts
     join jobs on jobs.org_id = shifts.org_id and jobs.id = shifts.job_id

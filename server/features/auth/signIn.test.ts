@@ -197,7 +197,7 @@ describe('rate limits', () => {
     expect((await verifyCode(email, await obtainCode(email))).status).toBe(429);
   });
 
-  test('a stranger on another network cannot lock someone out', async () => {
+  test('a third party on another network cannot lock a user out', async () => {
     const email = generateEmail();
     await collectStatuses(60, () => requestCode(email, '192.0.2.66'));
     await collectStatuses(110, () => verifyCode(email, 'wrong', '192.0.2.66'));

@@ -1,4 +1,4 @@
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type {
   MemberContext,
@@ -7,6 +7,7 @@ import type {
 import { matchAnyId } from '../../platform/database/bulk';
 import {
   prepareOrganisationQuery,
+  selectTimeZone,
   type QueryScope,
 } from '../../platform/actions/organisationQuery';
 import type { Placeholders } from '../../platform/database/preparedQuery';
@@ -33,9 +34,7 @@ export function selectRotaSummaries({
     .selectAll('rotas')
     .select([
       'locations.name as locationName',
-      sql<string>`coalesce(locations.time_zone, ${organisation.timeZone})`.as(
-        'timeZone',
-      ),
+      selectTimeZone(organisation).as('timeZone'),
     ])
     .where('rotas.orgId', '=', orgId);
 }

@@ -3,7 +3,7 @@ import type { AssignmentWithShift } from '@rotaloom/core/contract/assignments';
 import type { PayTerms } from '@rotaloom/core/rules/payTerms';
 import { priceWork, type WorkPeriod } from '@rotaloom/core/rules/pricing';
 import { describeInterval } from '@rotaloom/core/text/messageFormat';
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type {
   MemberContext,
@@ -12,6 +12,7 @@ import type {
 import { matchAnyId } from '../../platform/database/bulk';
 import {
   prepareOrganisationQuery,
+  selectTimeZone,
   type QueryScope,
 } from '../../platform/actions/organisationQuery';
 import type { Placeholders } from '../../platform/database/preparedQuery';
@@ -61,9 +62,7 @@ export function selectShiftSummaries({
       'jobs.name as jobName',
       'locations.name as locationName',
       'locations.addressText',
-      sql<string>`coalesce(locations.time_zone, ${organisation.timeZone})`.as(
-        'timeZone',
-      ),
+      selectTimeZone(organisation).as('timeZone'),
     ])
     .where('shifts.orgId', '=', orgId);
 }

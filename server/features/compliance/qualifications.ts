@@ -9,6 +9,7 @@ import {
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import { sql, type RawBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
+import { selectTimeZone } from '../../platform/actions/organisationQuery';
 import { matchAnyId } from '../../platform/database/bulk';
 import { selectJobLineage } from './requirements';
 import { notifyManagersOfRisks, type Risk } from './riskAlerts';
@@ -75,7 +76,7 @@ export async function refreshQualifications(
       returning member_id, location_id, status, start, "end", unqualified_reason, previous_reason
     )
     select member_id, location_id, start, "end", unqualified_reason, display_name as member_name,
-      locations.name as location_name, coalesce(time_zone, ${organisation.timeZone}) as time_zone
+      locations.name as location_name, ${selectTimeZone(organisation)} as time_zone
     from changed
     join members on members.org_id = ${orgId} and members.id = member_id
     join locations on locations.org_id = ${orgId} and locations.id = location_id

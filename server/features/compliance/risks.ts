@@ -8,6 +8,7 @@ import type {
   MemberContext,
   OrganisationContext,
 } from '../../platform/actions/context';
+import { selectTimeZone } from '../../platform/actions/organisationQuery';
 import type { DB } from '../../platform/database/schema.generated';
 import { selectShiftJobRequirements } from './requirements';
 
@@ -77,7 +78,7 @@ export function selectBookingRisks(
       (select display_name from members where org_id = ${orgId} and id = member_id) as member_name,
       (select name from jobs where org_id = ${orgId} and id = job_id) as job_name,
       (select name from locations where org_id = ${orgId} and id = location_id) as location_name,
-      (select coalesce(time_zone, ${organisation.timeZone}) from locations where org_id = ${orgId} and id = location_id) as time_zone
+      (select ${selectTimeZone(organisation)} from locations where org_id = ${orgId} and id = location_id) as time_zone
     from shifts
     cross join lateral ${selectShiftRisks(context)} risks
     where org_id = ${orgId} and start > ${now}

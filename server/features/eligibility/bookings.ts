@@ -14,7 +14,10 @@ import {
 } from '@rotaloom/core/rules/time';
 import { createBookedPeriod } from '@rotaloom/core/rules/workingTime';
 import { sql, type RawBuilder } from 'kysely';
-import type { QueryScope } from '../../platform/actions/organisationQuery';
+import {
+  selectTimeZone,
+  type QueryScope,
+} from '../../platform/actions/organisationQuery';
 import { formatInstant, selectJsonArray } from '../../platform/database/json';
 import type { SqlValues } from '../../platform/database/preparedQuery';
 
@@ -75,9 +78,7 @@ export function selectBookings(
         formatInstant('assignments.start').as('start'),
         formatInstant('assignments.end').as('end'),
         'locations.name as locationName',
-        sql<string>`coalesce(locations.time_zone, ${organisation.timeZone})`.as(
-          'timeZone',
-        ),
+        selectTimeZone(organisation).as('timeZone'),
       ])
       .where('assignments.orgId', '=', orgId)
       .where('memberId', '=', sql.ref<string>('members.id'))

@@ -6,6 +6,7 @@ import type { Page } from '@rotaloom/core/contract/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
+import { selectTimeZone } from '../../platform/actions/organisationQuery';
 import { matchAnyId } from '../../platform/database/bulk';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
@@ -21,9 +22,7 @@ function selectLocations({
     .selectFrom('locations')
     .selectAll()
     .select([
-      sql<string>`coalesce(time_zone, ${organisation.timeZone})`.as(
-        'effectiveTimeZone',
-      ),
+      selectTimeZone(organisation).as('effectiveTimeZone'),
       sql<string | null>`(
         select name from clients where org_id = locations.org_id and id = locations.client_id
       )`.as('clientName'),

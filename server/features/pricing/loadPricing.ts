@@ -14,6 +14,7 @@ import type { QueryContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import {
   prepareOrganisationQuery,
+  selectTimeZone,
   type QueryScope,
 } from '../../platform/actions/organisationQuery';
 import {
@@ -88,7 +89,7 @@ export function selectPricing(
       ),
       'locations', array(
         select json_build_object(
-          'id', id, 'clientId', client_id, 'timeZone', coalesce(time_zone, ${organisation.timeZone})
+          'id', id, 'clientId', client_id, 'timeZone', ${selectTimeZone(organisation)}
         )
         from scoped_locations
       ),

@@ -9,11 +9,8 @@ import {
 } from '@rotaloom/core/text/eligibilityText';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
-import {
-  countRows,
-  decodeCursor,
-  encodeCursor,
-} from '../../platform/database/pagination';
+import { decodeCursor, encodeCursor } from '../../platform/database/pageCursor';
+import { countRows } from '../../platform/database/pagination';
 import { ForbiddenError, NotFoundError } from '../../platform/errors';
 import {
   selectActiveAssignments,

@@ -188,7 +188,7 @@ describe('editing a shift', () => {
 });
 
 describe('cancelling a shift', () => {
-  test('its assignees are released and told', async () => {
+  test('its assignees are released and notified', async () => {
     const { shift } = await createAcceptedAssignment(agency, worker);
     expect(
       (await agency.admin.post(`/shifts/${shift.id}/cancel`)).body,

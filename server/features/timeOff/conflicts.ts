@@ -77,7 +77,7 @@ export async function loadConflicts(
       .filter((conflict) => isDuringAbsence(conflict, absence));
 }
 
-/** The approver knows already, but may not manage every location that lost someone. */
+/** The actor needs no notification, but may not manage the location of every released shift. */
 async function alertOtherManagers(
   context: MemberContext,
   { memberId, displayName }: { memberId: string; displayName: string },

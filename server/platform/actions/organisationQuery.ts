@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import {
   prepareQuery,
@@ -37,4 +38,11 @@ export function prepareOrganisationQuery<Values extends object, Row>(
   );
   return ({ db, orgId, organisation }, values) =>
     executeQuery(db, { orgId, timeZone: organisation.timeZone, ...values });
+}
+
+/** The location's time zone, or else the organisation's. Needs a location's `time_zone` column in the query. */
+export function selectTimeZone({
+  timeZone,
+}: QueryScope['organisation']): RawBuilder<string> {
+  return sql`coalesce(time_zone, ${timeZone})`;
 }

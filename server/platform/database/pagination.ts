@@ -12,8 +12,8 @@ import {
   type SelectQueryBuilder,
 } from 'kysely';
 import { z } from 'zod';
-import { InvalidInputError } from '../errors';
 import type { Database } from './connection';
+import { decodeCursor, encodeCursor } from './pageCursor';
 import { getOnlyRow, prepareQuery, type Placeholders } from './preparedQuery';
 import type { DB } from './schema.generated';
 
@@ -42,25 +42,6 @@ type SortValues = Record<string, unknown>;
 
 function getSortAlias(index: number): string {
   return `sort${index}`;
-}
-
-export function encodeCursor(value: unknown): string {
-  return Buffer.from(JSON.stringify(value)).toString('base64url');
-}
-
-export function decodeCursor<Value>(
-  cursor: string,
-  schema: z.ZodType<Value>,
-): Value {
-  try {
-    return schema.parse(
-      JSON.parse(Buffer.from(cursor, 'base64url').toString()),
-    );
-  } catch {
-    throw new InvalidInputError({
-      cursor: 'This page link is not valid. Reload the list.',
-    });
-  }
 }
 
 function decodeSortValues(cursor: string, { sortKeys }: PageOrder): SortValues {
