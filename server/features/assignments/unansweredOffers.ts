@@ -1,7 +1,7 @@
 import type { MemberOffers } from '@rotaloom/core/contract/assignments';
 import type { Page } from '@rotaloom/core/contract/pagination';
 import { sql } from 'kysely';
-import { matchVisibleMember } from '../../platform/actions/authorisation';
+import { selectVisiblePhone } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
 import { getManagedRota } from '../booking/rotaSummaries';
@@ -21,9 +21,6 @@ export async function listUnansweredOffers(
     group by member_id
   )`;
   const isSignedIn = sql<boolean>`exists (select from sessions where user_id = members.user_id)`;
-  const phone = sql<
-    string | null
-  >`case when ${matchVisibleMember(context, 'members.id')} then phone end`;
   const query = db
     .selectFrom('members')
     .innerJoin(unanswered.as('unanswered'), 'unanswered.memberId', 'members.id')
@@ -31,7 +28,7 @@ export async function listUnansweredOffers(
       'memberId',
       'displayName',
       'offers',
-      phone.as('phone'),
+      selectVisiblePhone(context).as('phone'),
       isSignedIn.as('isSignedIn'),
     ])
     .where('members.orgId', '=', orgId);

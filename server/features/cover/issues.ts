@@ -9,7 +9,7 @@ import {
   type Instant,
 } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
-import { matchVisibleMember } from '../../platform/actions/authorisation';
+import { selectVisiblePhone } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import {
@@ -88,11 +88,7 @@ export async function loadFlaggedAssignments(
         'displayName',
         'reason',
         selectUnqualifiedReason(now).as('unqualifiedReason'),
-        sql<
-          string | null
-        >`case when ${matchVisibleMember(context, 'members.id')} then phone end`.as(
-          'phone',
-        ),
+        selectVisiblePhone(context).as('phone'),
         sql<'dropout' | 'overdue' | null>`case
           when ${matchDropout()} then 'dropout'
           when ${matchOverdueOffer(now)} then 'overdue'

@@ -7,7 +7,7 @@ import { sumMoney } from '@rotaloom/core/rules/money';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { describeMoney } from '@rotaloom/core/text/moneyText';
 import type { MemberContext } from '../../platform/actions/context';
-import { toRecordSet } from '../../platform/database/bulk';
+import { updateRecords } from '../../platform/actions/records';
 import { lockMembersAndShifts } from '../booking/locks';
 import { getAcceptedTerms } from '../timesheets/rows';
 import {
@@ -27,17 +27,12 @@ async function saveSnapshots(
   changes: readonly PriceChange[],
 ): Promise<void> {
   const snapshots = changes.map(({ id, snapshot }) => ({ id, ...snapshot }));
-  await context.db
-    .updateTable('assignments')
-    .from(toRecordSet('assignments', snapshots).as('snapshots'))
-    .set((eb) => ({
-      rateSnapshot: eb.ref('snapshots.rateSnapshot'),
-      unitSnapshot: eb.ref('snapshots.unitSnapshot'),
-      pricingSnapshot: eb.ref('snapshots.pricingSnapshot'),
-    }))
-    .where('assignments.orgId', '=', context.orgId)
-    .whereRef('assignments.id', '=', 'snapshots.id')
-    .execute();
+  await updateRecords(
+    context,
+    'assignments',
+    ['rateSnapshot', 'unitSnapshot', 'pricingSnapshot'],
+    snapshots,
+  );
   for (const [hasChargeRate, group] of groupByKey(
     changes,
     ({ snapshot }) => getAcceptedTerms(snapshot).charge !== null,

@@ -1,7 +1,7 @@
 import type { ManagedShift } from '@rotaloom/core/contract/shiftRecords';
 import type { Assignee } from '@rotaloom/core/contract/shifts';
 import { sql } from 'kysely';
-import { matchVisibleMember } from '../../platform/actions/authorisation';
+import { selectVisiblePhone } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 
 /** Adds each assignee's phone number and clock times to `shift`. */
@@ -22,8 +22,8 @@ export async function addAttendance(
       'clockedInAt',
       'clockedOutAt',
       sql<string | null>`(
-        select phone from members
-        where org_id = ${orgId} and id = assignments.member_id and ${matchVisibleMember(context, 'members.id')}
+        select ${selectVisiblePhone(context)} from members
+        where org_id = ${orgId} and id = assignments.member_id
       )`.as('phone'),
     ])
     .where('assignments.orgId', '=', orgId)

@@ -53,3 +53,10 @@ export function matchManagedMember(
   if (context.actor.role === 'admin') return sql.lit(true);
   return sql<boolean>`(${sql.ref(`${membersTable}.role`)} = 'worker' and ${matchVisibleMember(context, `${membersTable}.id`)})`;
 }
+
+/** A member's phone number, or null if the actor cannot view them. Needs `members` in the query. */
+export function selectVisiblePhone(
+  context: MemberContext,
+): RawBuilder<string | null> {
+  return sql`case when ${matchVisibleMember(context, 'members.id')} then members.phone end`;
+}

@@ -50,7 +50,7 @@ export async function lockRecord(
 }
 
 /** Writes `columns` of any number of rows in one statement. */
-export async function updateRecords<Table extends RecordTable | 'assignments'>(
+export async function updateRecords<Table extends keyof DB>(
   { db, orgId }: OrganisationContext,
   table: Table,
   columns: readonly (keyof DB[Table] & string)[],
