@@ -5,7 +5,11 @@ import type {
   WeekScope,
 } from '@rotaloom/core/contract/timesheets';
 import type { WorkPeriod } from '@rotaloom/core/rules/pricing';
-import type { TimesheetStatus } from '@rotaloom/core/rules/timesheets';
+import { getElapsedMinutes } from '@rotaloom/core/rules/time';
+import {
+  MAX_WORKED_MINUTES,
+  type TimesheetStatus,
+} from '@rotaloom/core/rules/timesheets';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
 import { buildBulkInsert, matchAnyId } from '../../platform/database/bulk';
@@ -105,6 +109,11 @@ export async function approveTimesheet(
     throw new ConflictError(
       'still_clocked_in',
       `${row.displayName} is still clocked in.`,
+    );
+  if (getElapsedMinutes(row) > MAX_WORKED_MINUTES)
+    throw new ConflictError(
+      'hours_too_long',
+      'These times are more than 24 hours apart. Correct them first.',
     );
   await assertNoOverlap(context, id);
   await saveApprovals(context, [row], reason);

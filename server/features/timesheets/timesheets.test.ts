@@ -152,6 +152,21 @@ describe('the clock', () => {
     expect((await admin.post(`/shifts/${shiftId}/cancel`)).status).toBe(409);
   });
 
+  test('hours that a moved shift stretched past 24 are not approved', async () => {
+    const { id, shiftId } = await createTimesheet(agency, worker);
+    await server.setTime(toShiftInstant('01:00'));
+    await sendClockEvent(id, 'in', '09:00');
+    await admin.patch(`/shifts/${shiftId}`, {
+      start: '2026-12-31T09:00:00Z',
+      end: '2026-12-31T17:00:00Z',
+      reconfirm: false,
+    });
+    await server.setTime('2027-01-01T09:00:00Z');
+    expect((await admin.post(`/timesheets/${id}/approve`)).body).toMatchObject({
+      code: 'hours_too_long',
+    });
+  });
+
   test('a clock-out before the clock-in is rejected', async () => {
     const { id } = await createTimesheet(agency, worker);
     await sendClockEvent(id, 'in', '09:00');

@@ -7,7 +7,7 @@ import { useIncomingSwapCount } from '@/hooks/useSwaps';
 import type { Area } from '../area';
 import { getOfficeScreen } from '../getOfficeScreen';
 
-export type ApprovalsTab = 'swaps' | 'documents' | 'timeOff' | 'requests';
+type ApprovalsTab = 'swaps' | 'documents' | 'timeOff' | 'requests';
 
 export type WorkerRoutes = {
   Shifts: undefined;
