@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import {
   createAgency,
   createUser,
@@ -18,8 +19,10 @@ import {
 import { startTestServer } from '@rotaloom/test/testServer';
 import { downloadFile, parseCsv } from '@rotaloom/test/transfer';
 import { strFromU8, unzipSync } from 'fflate';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { createOrganisationReadContext } from '../../platform/actions/organisationAction';
 import { getFileKey } from '../documents/storage';
+import { exportOrganisation } from './archive/organisationArchive';
 
 const server = await startTestServer();
 let agency: Agency;
@@ -46,9 +49,36 @@ async function uploadDocument(member: TestMember) {
   return submitUpload(member, document.id);
 }
 
+/** Bypasses HTTP, whose socket buffers would take the whole archive. */
+async function startUnreadExport(): Promise<void> {
+  const { id, admin } = await createAgency(server);
+  await server.services.pool.query(
+    `insert into locations (org_id, name, address_text)
+     select $1, gen_random_uuid(), gen_random_uuid() from generate_series(1, 5000)`,
+    [id],
+  );
+  const organisation = await server.db
+    .selectFrom('organisations')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const { body } = await exportOrganisation(
+    createOrganisationReadContext(server.services, {
+      organisation,
+      actor: { id: admin.id, role: 'admin', displayName: '', locationIds: [] },
+    }),
+  );
+  onTestFinished(() => void (body as Readable).destroy());
+}
+
 describe('the full export', () => {
   const downloadFullExport = () =>
     downloadArchive(agency.admin, '/exports/organisation');
+
+  test("four that nobody reads do not block another agency's export", async () => {
+    for (let count = 0; count < 4; count++) await startUnreadExport();
+    expect(await downloadFullExport()).toHaveProperty(['people.csv']);
+  });
 
   test('omits only the tables of accounts, secrets and work in progress', async () => {
     const archive = await downloadFullExport();

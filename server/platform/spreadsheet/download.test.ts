@@ -31,6 +31,16 @@ test('xlsx holds text, number and date cells', async () => {
   expect(row).toEqual(['=1+<b>&', -12.5, new Date('2027-03-28')]);
 });
 
+test('xlsx continues on a second sheet after a million rows', async () => {
+  const workbook = await buffer(
+    createXlsxStream({
+      columns: columns.slice(0, 1),
+      rows: [...Array<CellValue[]>(1_000_000).fill([]), ['Last']],
+    }),
+  );
+  expect(await readSheet(workbook, 2)).toEqual([['Name'], ['Last']]);
+});
+
 test.each(['=A1', '+44', '-1', '@home', "'=A1", "'Tis"])(
   'the formula escape of %s is reversible',
   (value) => {

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { countDaysBetween } from '@rotaloom/core/rules/time';
 import escapeMarkup from 'escape-html';
-import { createZipStream } from '../zip';
+import { createZipStream, type AddZipEntry } from '../zip';
 import { escapeFormula, isEscapedFormula } from './formulaEscape';
 import {
   splitIntoBatches,
@@ -10,9 +10,10 @@ import {
   type Table,
 } from './table';
 import {
+  buildIndexParts,
   CONSTANT_PARTS,
+  getSheetPath,
   MAIN_NAMESPACE,
-  SHEET_PATH,
   STYLE_INDEXES,
   XML_DECLARATION,
 } from './xlsxParts';
@@ -23,6 +24,8 @@ import {
 /** The date whose serial number is 0. */
 export const EXCEL_EPOCH = '1899-12-30';
 
+// Excel drops the rows of a sheet past 1,048,576.
+const MAX_ROWS_PER_SHEET = 1_000_000;
 const MIN_COLUMN_WIDTH = 14;
 const LETTER_COUNT = 26;
 // Characters that XML 1.0 forbids, and an underscore that would read as the start of an escape.
@@ -79,10 +82,10 @@ function renderColumnWidth<Row>(
   return `<col min="${index + 1}" max="${index + 1}" width="${characterCount}" customWidth="1"/>`;
 }
 
-async function* generateSheet<Row>({
-  columns,
-  rows,
-}: Table<Row>): AsyncGenerator<string> {
+async function* generateSheet<Row>(
+  columns: Table<Row>['columns'],
+  batches: AsyncIterable<Row[]>,
+): AsyncGenerator<string> {
   yield `${XML_DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}">`;
   yield '<sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>';
   yield `<cols>${columns.map(renderColumnWidth).join('')}</cols><sheetData>`;
@@ -92,7 +95,7 @@ async function* generateSheet<Row>({
     columns.map(({ header }) => ({ style: 'header', value: header })),
     rowNumber,
   );
-  for await (const batch of splitIntoBatches(rows)) {
+  for await (const batch of batches) {
     let chunk = '';
     for (const row of batch) {
       rowNumber += 1;
@@ -109,13 +112,51 @@ async function* generateSheet<Row>({
   yield '</sheetData></worksheet>';
 }
 
+/** Returns the number of sheets. */
+async function addSheets<Row>(
+  addEntry: AddZipEntry,
+  { columns, rows }: Table<Row>,
+): Promise<number> {
+  const batches = splitIntoBatches(rows);
+  let next = await batches.next();
+
+  async function* takeSheetBatches(): AsyncGenerator<Row[]> {
+    let rowCount = 0;
+    while (!next.done && rowCount < MAX_ROWS_PER_SHEET) {
+      rowCount += next.value.length;
+      yield next.value;
+      next = await batches.next();
+    }
+  }
+
+  let sheetCount = 0;
+  try {
+    do {
+      sheetCount += 1;
+      await addEntry(
+        `xl/${getSheetPath(sheetCount)}`,
+        Readable.from(generateSheet(columns, takeSheetBatches()), {
+          objectMode: false,
+        }),
+      );
+    } while (!next.done);
+  } finally {
+    await batches.return(undefined);
+  }
+  return sheetCount;
+}
+
+async function addParts(
+  addEntry: AddZipEntry,
+  parts: Record<string, string>,
+): Promise<void> {
+  for (const [path, xml] of Object.entries(parts))
+    await addEntry(path, XML_DECLARATION + xml);
+}
+
 export function createXlsxStream<Row>(table: Table<Row>): Readable {
   return createZipStream(async (addEntry) => {
-    for (const [path, xml] of Object.entries(CONSTANT_PARTS))
-      await addEntry(path, XML_DECLARATION + xml);
-    await addEntry(
-      SHEET_PATH,
-      Readable.from(generateSheet(table), { objectMode: false }),
-    );
+    await addParts(addEntry, CONSTANT_PARTS);
+    await addParts(addEntry, buildIndexParts(await addSheets(addEntry, table)));
   });
 }

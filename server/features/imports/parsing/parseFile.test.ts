@@ -250,22 +250,63 @@ describe('workbooks', () => {
     ]);
   });
 
-  test('an error cell is a problem instead of an empty cell', async () => {
+  /** One row, of an address and `cellXml` under `header`. */
+  async function createWorkbookWithCell(
+    header: string,
+    cellXml: string,
+    editSheet = (xml: string): string => xml,
+  ): Promise<Buffer> {
     const parts = unzipSync(
       await writeExcelFile([
-        ['Email', 'Max hours'],
+        ['Email', header],
         ['ann@example.test', 99],
       ]).toBuffer(),
     );
     const path = 'xl/worksheets/sheet1.xml';
-    parts[path] = strToU8(
-      strFromU8(parts[path]!).replace(
-        /<c r="B2".*?<\/c>/,
-        '<c r="B2" t="e"><v>#N/A</v></c>',
-      ),
+    const xml = strFromU8(parts[path]!).replace(/<c r="B2".*?<\/c>/, cellXml);
+    return Buffer.from(zipSync({ ...parts, [path]: strToU8(editSheet(xml)) }));
+  }
+
+  test.each([
+    ['#N/A', '<c r="B2" t="e"><v>#N/A</v></c>'],
+    ['a formula with no result', '<c r="B2"><f>5*8</f><v /></c>'],
+  ])(
+    'a cell that holds %s is a problem instead of an empty cell',
+    async (cause, cellXml) => {
+      const workbook = await createWorkbookWithCell('Max hours', cellXml);
+      expect((await parsePeople(workbook)).problems).toEqual([
+        { row: 2, message: expect.stringContaining(cause) },
+      ]);
+    },
+  );
+
+  test.each([
+    ['2027-07-01T21:00:00', { date: '2027-07-01', clockTime: '21:00' }],
+    ['09:29:59.99999999', { clockTime: '09:30' }],
+  ])(
+    "the ISO cell %s does not depend on the machine's zone",
+    async (text, start) => {
+      const workbook = await createWorkbookWithCell(
+        'Start',
+        `<c r="B2" t="d"><v>${text}</v></c>`,
+      );
+      const { rows } = await parseFile(
+        workbook,
+        { start: SHIFT_FIELDS.start },
+        {},
+      );
+      expect(rows).toEqual([{ rowNumber: 2, values: { start } }]);
+    },
+  );
+
+  test('a sheet whose elements have a namespace prefix is read like any other', async () => {
+    const workbook = await createWorkbookWithCell(
+      'DBS',
+      '<c r="B2" t="d"><v>2027-07-01T23:00:00</v></c>',
+      (xml) => xml.replace(/<\/?(?=\w)/g, '$&x:').replace('xmlns=', 'xmlns:x='),
     );
-    expect((await parsePeople(zipSync(parts))).problems).toEqual([
-      { row: 2, message: expect.stringContaining('#N/A') },
+    expect((await parsePeople(workbook)).rows).toMatchObject([
+      { values: { 'expiry:dbs': '2027-07-01' } },
     ]);
   });
 

@@ -11,7 +11,7 @@ import {
 } from './columnMatching';
 import { applyDateOrder, inferDateOrder } from './dateOrder';
 import type { FieldSet, ParsedRow } from './field';
-import type { SheetRow } from './sheet';
+import { UNCALCULATED_TEXT, type SheetRow } from './sheet';
 import { readSourceTable, type SourceTable } from './sourceTable';
 import { quoteText } from './text';
 
@@ -35,6 +35,10 @@ function parseField(
     .join('\n')
     .trim();
   if (text === '') return isRequired ? { problem: `${label} is empty.` } : {};
+  if (text.includes(UNCALCULATED_TEXT))
+    return {
+      problem: `${label} holds a formula with no result. Open the file in your spreadsheet program and save it again.`,
+    };
   if (FORMULA_ERROR.test(text))
     return { problem: `${label} holds the spreadsheet error ${text}` };
 

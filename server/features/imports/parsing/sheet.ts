@@ -4,6 +4,9 @@ import { normaliseText } from './text';
 /** An empty cell is ''. Only a workbook has number cells. */
 export type Cell = string | number;
 
+/** The cell of a formula that was saved without its result. */
+export const UNCALCULATED_TEXT = '#UNCALCULATED!';
+
 export interface SheetRow {
   /** The number that a spreadsheet shows beside the row. */
   rowNumber: number;
