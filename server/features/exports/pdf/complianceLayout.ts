@@ -136,8 +136,10 @@ export async function renderComplianceSheet(
   let y = drawPageTop(pdf, sheet);
   for (const check of sheet.checks) {
     const cells = describeCheck(check, sheet.timeZone);
-    if (y + measureRow(pdf, cells) > getContentBottom(pdf))
-      y = drawPageTop(pdf.addPage(), sheet);
+    if (y + measureRow(pdf, cells) > getContentBottom(pdf)) {
+      pdf.addPage();
+      y = drawPageTop(pdf, sheet);
+    }
     y = drawRow(pdf, cells, y);
   }
   return finishPdf(

@@ -22,7 +22,6 @@ interface Line {
 }
 
 export interface Pdf extends PDFKit.PDFDocument {
-  addPage(): Pdf;
   layOutLines(text: string, style: FontStyle, width: number): Line[];
 }
 

@@ -205,7 +205,10 @@ export async function renderWallRota(rota: WallRota): Promise<Buffer> {
 
     let needsNewPage = y + requiredHeight > bottom;
     while (pendingDays.some((day) => day.length > 0)) {
-      if (needsNewPage) y = drawPageTop(pdf.addPage(), rota);
+      if (needsNewPage) {
+        pdf.addPage();
+        y = drawPageTop(pdf, rota);
+      }
       const maxHeight = bottom - y - CELL_PADDING;
       y = drawRow(
         pdf,
