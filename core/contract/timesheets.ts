@@ -118,7 +118,7 @@ export const timesheetEndpoints = {
     method: 'GET',
     path: '/timesheets',
     summary:
-      "List a week's timesheets: one's own, and those of managed locations",
+      "List a week's timesheets: a worker's own, or those of a manager's locations",
     access: 'member',
     topics: ['timesheets'],
     query: timesheetQuerySchema,
