@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { MAX_JOB_COUNT } from '../rules/jobTree';
 import { defineEndpoint } from './endpoint';
-import { idParamsSchema, nameSchema } from './fields';
+import { createIdListSchema, idParamsSchema, nameSchema } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
 
 export const MAX_COMPLIANCE_TYPES = 200;
@@ -14,6 +15,10 @@ const complianceTypeSchema = z.object({
   expiryRequired: z.boolean(),
   warnDays: z.number(),
   cannotBeOverridden: z.boolean(),
+  /** The jobs that require it directly. Their descendants inherit the requirement. */
+  jobIds: z.array(z.string()),
+  /** How many locations require it. */
+  locationCount: z.number(),
 });
 
 export const complianceTypeFieldsSchema = z.object({
@@ -25,6 +30,7 @@ export const complianceTypeFieldsSchema = z.object({
     .max(365, WARN_DAYS_MESSAGE)
     .optional(),
   cannotBeOverridden: z.boolean().optional(),
+  jobIds: createIdListSchema(MAX_JOB_COUNT).optional(),
 });
 
 export type ComplianceType = z.output<typeof complianceTypeSchema>;
@@ -36,7 +42,7 @@ export const complianceTypeEndpoints = {
     path: '/compliance-types',
     summary: 'List the compliance types by name',
     access: 'member',
-    topics: ['documents'],
+    topics: ['documents', 'jobs'],
     query: pageQuerySchema,
     response: createPageSchema(complianceTypeSchema),
   }),
@@ -45,7 +51,7 @@ export const complianceTypeEndpoints = {
     path: '/compliance-types',
     summary: 'Add a compliance type',
     access: 'admin',
-    topics: ['documents'],
+    topics: ['documents', 'jobs'],
     body: complianceTypeFieldsSchema,
     response: complianceTypeSchema,
     status: 201,
@@ -55,7 +61,7 @@ export const complianceTypeEndpoints = {
     path: '/compliance-types/:id',
     summary: 'Change a compliance type',
     access: 'admin',
-    topics: ['documents'],
+    topics: ['documents', 'jobs'],
     params: idParamsSchema,
     body: complianceTypeFieldsSchema.partial(),
     response: complianceTypeSchema,

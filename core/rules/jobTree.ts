@@ -3,6 +3,7 @@ import { compareMoney, type Money, type Multiplier } from './money';
 import type { PlainDate } from './time';
 
 export const MAX_JOB_DEPTH = 4;
+export const MAX_JOB_COUNT = 5000;
 
 export const PAY_UNITS = ['hour', 'shift'] as const;
 export type PayUnit = (typeof PAY_UNITS)[number];

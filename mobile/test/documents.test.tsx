@@ -233,18 +233,33 @@ test('Compliance reminds everyone and says how many', async () => {
   expect(await screen.findByText('Reminded 1 person')).toBeOnTheScreen();
 });
 
+const FIRST_AID = {
+  id: 'type-1',
+  orgId: 'org-1',
+  name: 'First aid',
+  expiryRequired: true,
+  warnDays: 30,
+  cannotBeOverridden: false,
+  jobIds: [],
+  locationCount: 0,
+};
+
+test('Compliance warns an Admin while no type is required', async () => {
+  const api = new FakeApiClient()
+    .stubResponse(complianceTypeEndpoints.list, createPage([FIRST_AID]))
+    .stubResponse(complianceEndpoints.listDocuments, createPage([]));
+  const { onNavigate } = await renderScreen(<ComplianceScreen />, {
+    api,
+    role: 'admin',
+  });
+  await pressButton('Choose required documents');
+  expect(onNavigate).toHaveBeenCalledWith('ComplianceTypes', undefined);
+});
+
 test('Compliance types rejects a repeated name', async () => {
-  const type = {
-    id: 'type-1',
-    orgId: 'org-1',
-    name: 'First aid',
-    expiryRequired: true,
-    warnDays: 30,
-    cannotBeOverridden: false,
-  };
   const api = new FakeApiClient().stubResponse(
     complianceTypeEndpoints.list,
-    createPage([type]),
+    createPage([FIRST_AID]),
   );
   await renderScreen(<ComplianceTypesScreen />, { api });
   await screen.findByText('First aid');

@@ -15,6 +15,8 @@ const COMPLIANCE_TYPE = {
   expiryRequired: true,
   warnDays: 30,
   cannotBeOverridden: false,
+  jobIds: [],
+  locationCount: 0,
 };
 const UPLIFT = {
   ...RECORD,

@@ -2,7 +2,7 @@ import {
   complianceTypeEndpoints,
   type ComplianceType,
 } from '@rotaloom/core/contract/complianceTypes';
-import { describeCount } from '@rotaloom/core/text/messageFormat';
+import { describeCount, describeList } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import {
   DetailRow,
@@ -12,7 +12,18 @@ import {
   Text,
 } from '@/components/common';
 import { ComplianceTypeSheet } from '@/components/compliance/ComplianceTypeSheet';
+import { isTypeRequired } from '@/components/compliance/UnrequiredTypesNotice';
 import { useDisclosure, usePagedQuery } from '@/hooks';
+
+function describeRequirement(type: ComplianceType): string {
+  if (!isTypeRequired(type)) return 'No job or location requires it';
+  const { jobIds, locationCount } = type;
+  const sources = [
+    jobIds.length > 0 && describeCount(jobIds.length, 'job'),
+    locationCount > 0 && describeCount(locationCount, 'location'),
+  ].filter((source) => source !== false);
+  return `Required for ${describeList(sources)}`;
+}
 
 export function ComplianceTypesScreen(): ReactNode {
   const types = usePagedQuery(complianceTypeEndpoints.list, {});
@@ -22,10 +33,15 @@ export function ComplianceTypesScreen(): ReactNode {
   function renderType(type: ComplianceType): ReactNode {
     return (
       <RowCard
-        tone="success"
+        tone={isTypeRequired(type) ? 'success' : 'warning'}
         title={type.name}
         onPress={() => setEditedType(type)}
       >
+        <DetailRow
+          icon="briefcase"
+          text={describeRequirement(type)}
+          tone={isTypeRequired(type) ? undefined : 'warning'}
+        />
         <DetailRow
           icon="calendar"
           text={

@@ -20,6 +20,7 @@ import {
 import { BookingRiskList } from '@/components/compliance/BookingRiskList';
 import { ComplianceDocumentList } from '@/components/compliance/ComplianceDocumentList';
 import { RequestDocumentSheet } from '@/components/compliance/RequestDocumentSheet';
+import { UnrequiredTypesNotice } from '@/components/compliance/UnrequiredTypesNotice';
 import { DocumentDetail } from '@/components/documents/DocumentDetail';
 import {
   COMPLIANCE_BADGES,
@@ -127,6 +128,7 @@ export function ComplianceScreen(): ReactNode {
           filter={{ ...scope, status }}
           header={
             <>
+              <UnrequiredTypesNotice />
               {figures}
               {filters}
             </>

@@ -5,11 +5,17 @@ import {
   type ComplianceType,
 } from '@rotaloom/core/contract/complianceTypes';
 import type { ReactNode } from 'react';
-import { NumberField, SwitchField, TextField } from '@/components/common';
+import {
+  MultiSelectField,
+  NumberField,
+  SwitchField,
+  TextField,
+} from '@/components/common';
 import { DeleteButton, FormSheet } from '@/components/modals';
 import { useApiForm, useApiMutation } from '@/hooks';
 import { useComplianceTypeOptions } from '@/hooks/useDocuments';
 import { useEditBaseline } from '@/hooks/useEditBaseline';
+import { useJobPicker } from '@/hooks/usePickers';
 
 interface ComplianceTypeSheetProps {
   /** Omitted for a new type. */
@@ -22,6 +28,7 @@ const NEW_TYPE = {
   expiryRequired: false,
   warnDays: DEFAULT_WARN_DAYS,
   cannotBeOverridden: false,
+  jobIds: [],
 };
 
 export function ComplianceTypeSheet({
@@ -37,6 +44,7 @@ export function ComplianceTypeSheet({
   const deleteType = useApiMutation(complianceTypeEndpoints.delete, {
     successMessage: 'Type deleted',
   });
+  const jobPicker = useJobPicker();
   const otherNames = useComplianceTypeOptions()
     .filter((option) => option.value !== type?.id)
     .map((option) => option.label.toLowerCase());
@@ -74,6 +82,13 @@ export function ComplianceTypeSheet({
         name="name"
         label="Name"
         placeholder="Enhanced DBS"
+      />
+      <MultiSelectField
+        control={form.control}
+        name="jobIds"
+        label="Required for jobs"
+        hint="Includes every job under them. Their workers are asked for it, and cannot be booked without it."
+        {...jobPicker}
       />
       <SwitchField
         control={form.control}

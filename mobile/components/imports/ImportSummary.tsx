@@ -7,6 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Icon, Text } from '@/components/common';
+import { UnrequiredTypesNotice } from '@/components/compliance/UnrequiredTypesNotice';
 import { UnsentInvitationsCard } from '@/components/people/UnsentInvitationsCard';
 import { useAppNavigation } from '@/hooks';
 import { describeRecordCount, KIND_DETAILS } from './importKinds';
@@ -39,6 +40,7 @@ export function ImportSummary({
       </View>
       <OutcomeFigures result={result} />
       {kind === 'members' && <UnsentInvitationsCard />}
+      {kind === 'members' && <UnrequiredTypesNotice />}
       <RowListCard
         tone="warning"
         title="Good to know"

@@ -9,6 +9,7 @@ import type { MemberContext } from '../../platform/actions/context';
 import { lockRecord } from '../../platform/actions/records';
 import { countRows } from '../../platform/database/pagination';
 import { ConflictError } from '../../platform/errors';
+import { setRequiringJobs } from '../jobs/requiredTypes';
 import { getComplianceType } from './queries';
 
 async function lockComplianceType(
@@ -23,6 +24,7 @@ export async function createComplianceType(
   context: MemberContext,
   {
     warnDays = DEFAULT_WARN_DAYS,
+    jobIds = [],
     ...fields
   }: ComplianceTypeFields & { id?: string },
 ): Promise<ComplianceType> {
@@ -47,7 +49,8 @@ export async function createComplianceType(
     complianceTypeId: type.id,
     details: { name: type.name },
   });
-  return type;
+  if (jobIds.length > 0) await setRequiringJobs(context, type.id, jobIds);
+  return { ...type, jobIds, locationCount: 0 };
 }
 
 function describeSettings(type: ComplianceType): string[] {
@@ -62,8 +65,9 @@ function describeSettings(type: ComplianceType): string[] {
 export async function updateComplianceType(
   context: MemberContext,
   typeId: string,
-  fields: Partial<ComplianceTypeFields>,
+  { jobIds, ...fields }: Partial<ComplianceTypeFields>,
 ): Promise<ComplianceType> {
+  if (jobIds) await setRequiringJobs(context, typeId, jobIds);
   const previousType = await lockComplianceType(context, typeId);
   const type = { ...previousType, ...fields };
   const previousSettings = describeSettings(previousType);

@@ -71,3 +71,26 @@ test('a type with an upload cannot be deleted', async () => {
     await agency.admin.delete(`/compliance-types/${document.typeId}`),
   ).toMatchObject({ status: 409, body: { code: 'type_in_use' } });
 });
+
+test("a type created with jobIds is assigned to those jobs' workers", async () => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const { id } = await createComplianceType(agency, { jobIds: [agency.jobId] });
+  expect((await worker.get('/documents')).body.items).toMatchObject([
+    { typeId: id, status: 'missing' },
+  ]);
+});
+
+test("clearing a type's jobIds keeps the job's other requirements", async () => {
+  const agency = await createAgency(server);
+  const jobIds = [agency.jobId];
+  await createComplianceType(agency, { name: 'DBS', jobIds });
+  const { id } = await createComplianceType(agency, { jobIds });
+  await agency.admin.patch(`/compliance-types/${id}`, { jobIds: [] });
+  expect(
+    (await agency.admin.get('/compliance-types')).body.items,
+  ).toMatchObject([
+    { name: 'DBS', jobIds },
+    { name: 'First aid', jobIds: [] },
+  ]);
+});

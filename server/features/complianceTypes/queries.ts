@@ -1,18 +1,41 @@
 import type { ComplianceType } from '@rotaloom/core/contract/complianceTypes';
 import type { Page } from '@rotaloom/core/contract/pagination';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
+import type { DB } from '../../platform/database/schema.generated';
 import { NotFoundError } from '../../platform/errors';
 
-export function listComplianceTypes(
-  { db, orgId }: OrganisationContext,
-  cursor: string | undefined,
-): Promise<Page<ComplianceType>> {
-  const query = db
+function selectComplianceTypes({
+  db,
+  orgId,
+}: OrganisationContext): SelectQueryBuilder<
+  DB,
+  'complianceTypes',
+  ComplianceType
+> {
+  const isOfType = sql`org_id = ${orgId} and type_id = compliance_types.id`;
+  return db
     .selectFrom('complianceTypes')
     .selectAll()
+    .select([
+      sql<
+        string[]
+      >`array(select job_id from job_compliance_types where ${isOfType} order by job_id)`.as(
+        'jobIds',
+      ),
+      sql<number>`(select count(*) from location_compliance_types where ${isOfType})`.as(
+        'locationCount',
+      ),
+    ])
     .where('orgId', '=', orgId);
-  return fetchPage(db, query, {
+}
+
+export function listComplianceTypes(
+  context: OrganisationContext,
+  cursor: string | undefined,
+): Promise<Page<ComplianceType>> {
+  return fetchPage(context.db, selectComplianceTypes(context), {
     cursor,
     sortKeys: [
       ['name', 'text'],
@@ -21,16 +44,11 @@ export function listComplianceTypes(
   });
 }
 
-/** Inside a transaction, the type cannot be deleted until that transaction ends. */
 export function getComplianceType(
-  { db, orgId }: OrganisationContext,
+  context: OrganisationContext,
   typeId: string,
 ): Promise<ComplianceType> {
-  return db
-    .selectFrom('complianceTypes')
-    .selectAll()
-    .where('orgId', '=', orgId)
+  return selectComplianceTypes(context)
     .where('id', '=', typeId)
-    .forKeyShare()
     .executeTakeFirstOrThrow(() => new NotFoundError('compliance type'));
 }

@@ -16,7 +16,6 @@ import { consumeRateLimit } from '../../platform/actions/rateLimit';
 import { buildBulkInsert } from '../../platform/database/bulk';
 import { ConflictError, NotFoundError } from '../../platform/errors';
 import { matchMemberAtLocations } from '../compliance/documentQuery';
-import { getComplianceType } from '../complianceTypes/queries';
 import { assertManagesOwner, getOwner, listOwners } from './access';
 import { getDocument } from './documentQueries';
 import { requestUploads } from './requests';
@@ -55,7 +54,14 @@ export async function assignDocuments(
   assignment: BulkAssignment,
 ): Promise<{ assignedCount: number }> {
   const { db, orgId, actor } = context;
-  const type = await getComplianceType(context, assignment.typeId);
+  // The lock keeps the type from being deleted until the commit.
+  const type = await db
+    .selectFrom('complianceTypes')
+    .select(['id', 'name'])
+    .where('orgId', '=', orgId)
+    .where('id', '=', assignment.typeId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new NotFoundError('compliance type'));
   const memberIds = await resolveAssigneeIds(context, assignment);
   if (memberIds.length === 0) return { assignedCount: 0 };
 

@@ -1,6 +1,7 @@
 import { getRequired } from '@rotaloom/core/collections';
 import {
   getEffectiveRate,
+  MAX_JOB_COUNT,
   MAX_JOB_DEPTH,
   type JobTree,
 } from '@rotaloom/core/rules/jobTree';
@@ -17,8 +18,6 @@ import {
   NotFoundError,
 } from '../../platform/errors';
 import type { JobRow } from './queries';
-
-const MAX_JOB_COUNT = 5000;
 
 export function assertWithinJobLimit(jobCount: number): void {
   if (jobCount > MAX_JOB_COUNT)
