@@ -72,7 +72,7 @@ describe('accepting many offers', () => {
       offer,
     ]);
     expect(await listNotificationTexts(worker, 'shift_booked')).toEqual([
-      'Your manager has booked you for 2 shifts at Elm House, from 12 January 2027.',
+      'Your manager has booked you on 2 shifts:\nCarer at Elm House, Tue 12 Jan, 09:00–17:00\nCarer at Elm House, Wed 13 Jan, 09:00–17:00',
     ]);
   });
 

@@ -1,9 +1,12 @@
-import { groupByKey, removeDuplicates } from '@rotaloom/core/collections';
+import { groupByKey } from '@rotaloom/core/collections';
 import { canManageLocation } from '@rotaloom/core/rules/permissions';
-import { describeDate, describeList } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../platform/actions/context';
 import { ConflictError, InvalidInputError } from '../../platform/errors';
-import { describeShift, type ShiftSummary } from '../booking/shiftSummaries';
+import {
+  appendShifts,
+  describeShift,
+  type ShiftSummary,
+} from '../booking/shiftSummaries';
 import { enforceSelfApprovalRule } from '../managers/selfApproval';
 
 interface ManagerBooking {
@@ -25,14 +28,13 @@ export function enforceNoSelfApproval(
 }
 
 function describeBookedShifts(
-  firstShift: ShiftSummary,
-  bookings: readonly ManagerBooking[],
+  introduction: string,
+  shifts: readonly ShiftSummary[],
 ): string {
-  if (bookings.length === 1) return `as ${describeShift(firstShift)}`;
-  const locationNames = removeDuplicates(
-    bookings.map(({ shift }) => shift.locationName),
-  );
-  return `for ${bookings.length} shifts at ${describeList(locationNames)}, from ${describeDate(firstShift.date)}`;
+  const [firstShift] = shifts;
+  return firstShift && shifts.length === 1
+    ? `${introduction} as ${describeShift(firstShift)}.`
+    : appendShifts(`${introduction} on ${shifts.length} shifts`, shifts);
 }
 
 /** Audits each booking, and notifies each member once of their coming shifts and once of their past ones. `bookings` is sorted by start. */
@@ -59,14 +61,17 @@ export function announceManagerBookings(
   );
   for (const group of groups.values()) {
     const { memberId, shift } = group[0];
-    const shiftsText = describeBookedShifts(shift, group);
+    const introduction = hasEnded(shift)
+      ? 'Your manager recorded that you worked'
+      : 'Your manager has booked you';
     context.notifyMember({
       memberId,
       kind: 'shift_booked',
       refId: shift.id,
-      text: hasEnded(shift)
-        ? `Your manager recorded that you worked ${shiftsText}.`
-        : `Your manager has booked you ${shiftsText}.`,
+      text: describeBookedShifts(
+        introduction,
+        group.map((booking) => booking.shift),
+      ),
     });
   }
 }

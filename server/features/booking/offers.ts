@@ -1,28 +1,19 @@
-import {
-  getRequired,
-  groupByKey,
-  removeDuplicates,
-} from '@rotaloom/core/collections';
+import { getRequired, groupByKey } from '@rotaloom/core/collections';
 import { compareByStart, type Instant } from '@rotaloom/core/rules/time';
-import { describeDate, describeList } from '@rotaloom/core/text/messageFormat';
 import type { OrganisationContext } from '../../platform/actions/context';
-import { describeShift, type ShiftSummary } from './shiftSummaries';
+import { appendShifts, type ShiftSummary } from './shiftSummaries';
 
-/** `offeredShifts` is sorted by start. Those that have ended cannot be accepted, so are not counted. */
+/** Shifts that have ended cannot be accepted, so are not counted. */
 function describeOffers(
   offeredShifts: readonly ShiftSummary[],
   now: Instant,
 ): string {
   const shifts = offeredShifts.filter((shift) => shift.end > now);
-  const [firstShift] = shifts;
-  if (!firstShift)
+  if (shifts.length === 0)
     return 'You are on the rota for work that has already ended. If you did it, ask your manager to record it.';
-  if (shifts.length === 1)
-    return `You have a new shift to accept or decline: ${describeShift(firstShift)}.`;
-  const locationNames = removeDuplicates(
-    shifts.map((shift) => shift.locationName),
-  );
-  return `You have ${shifts.length} new shifts to accept or decline at ${describeList(locationNames)}, from ${describeDate(firstShift.date)}.`;
+  const countText =
+    shifts.length === 1 ? 'a new shift' : `${shifts.length} new shifts`;
+  return appendShifts(`You have ${countText} to accept or decline`, shifts);
 }
 
 /** Audits each offer, and sends each member one notification however many they have. */

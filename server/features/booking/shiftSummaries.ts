@@ -2,6 +2,7 @@ import { indexById, removeDuplicates } from '@rotaloom/core/collections';
 import type { AssignmentWithShift } from '@rotaloom/core/contract/assignments';
 import type { PayTerms } from '@rotaloom/core/rules/payTerms';
 import { priceWork, type WorkPeriod } from '@rotaloom/core/rules/pricing';
+import { compareByStart } from '@rotaloom/core/rules/time';
 import { describeInterval } from '@rotaloom/core/text/messageFormat';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
@@ -110,6 +111,23 @@ export function describeShift(
   >,
 ): string {
   return `${shift.jobName} at ${shift.locationName}, ${describeInterval(shift, shift.timeZone)}`;
+}
+
+const MAX_LISTED_SHIFTS = 14;
+
+/** `introduction`, then the only shift inline or one line for each, so that the mail is complete without the app. */
+export function appendShifts(
+  introduction: string,
+  shifts: readonly ShiftSummary[],
+): string {
+  const lines = [...shifts]
+    .sort(compareByStart)
+    .slice(0, MAX_LISTED_SHIFTS)
+    .map(describeShift);
+  if (lines.length === 1) return `${introduction}: ${lines[0]}.`;
+  if (shifts.length > lines.length)
+    lines.push(`And ${shifts.length - lines.length} more`);
+  return [`${introduction}:`, ...lines].join('\n');
 }
 
 /** The part of `terms` that a worker may see, and what they come to for `shift`. */

@@ -138,7 +138,7 @@ describe('publishing', () => {
     const { id } = await createTwoDrafts();
     await Promise.all([publishRota(agency, id), publishRota(agency, id)]);
     expect(await listNotificationTexts(worker, 'rota_published')).toEqual([
-      'You have 2 new shifts to accept or decline at Elm House, from 12 January 2027.',
+      'You have 2 new shifts to accept or decline:\nCarer at Elm House, Tue 12 Jan, 09:00–17:00\nCarer at Elm House, Thu 14 Jan, 09:00–17:00',
     ]);
   });
 
