@@ -66,6 +66,7 @@ export const NOTIFICATION_KINDS = {
   shift_claimed: defineKind('Open shift', 'team', 'shift'),
   shift_swapped: defineKind('Shift swapped', 'team', 'shift'),
   booking_at_risk: defineKind('Booking at risk', 'team', 'member'),
+  hours_exceeded: defineKind('Over their hours', 'team', 'member'),
   swap_pending_approval: defineKind('Swap to approve', 'team', 'swap'),
   document_submitted: defineKind('Document uploaded', 'team', 'upload'),
   time_off_requested: defineKind('Time off to approve', 'team', 'timeOff'),

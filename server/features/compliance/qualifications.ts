@@ -83,5 +83,10 @@ export async function refreshQualifications(
     where previous_reason is null and changed.status <> 'draft'
     order by start
   `.execute(db);
-  await notifyManagersOfRisks(context, rows, describeReasons);
+  await notifyManagersOfRisks(
+    context,
+    'booking_at_risk',
+    rows,
+    describeReasons,
+  );
 }

@@ -62,6 +62,7 @@ function describeBookings(firstRisk: Risk, laterCount: number): string {
 /** Sends each location's managers one notification per worker. `risks` is sorted by start. */
 export async function notifyManagersOfRisks<RiskType extends Risk>(
   context: OrganisationContext,
+  kind: 'booking_at_risk' | 'hours_exceeded',
   risks: readonly RiskType[],
   describeCause: (memberRisks: readonly RiskType[]) => string,
 ): Promise<void> {
@@ -80,7 +81,7 @@ export async function notifyManagersOfRisks<RiskType extends Risk>(
     const [firstAlert, ...laterAlerts] = memberAlerts;
     context.notifyMember({
       memberId: firstAlert.recipientId,
-      kind: 'booking_at_risk',
+      kind,
       refId: firstAlert.memberId,
       text: `${describeBookings(firstAlert, laterAlerts.length)} ${describeCause(memberAlerts)}.`,
       mentionedMemberIds: [firstAlert.memberId],
@@ -99,5 +100,10 @@ export async function alertBookingRisks(
   memberId?: string,
 ): Promise<void> {
   const risks = await recordNewRisks(context, memberId);
-  await notifyManagersOfRisks(context, risks, describeMissingTypes);
+  await notifyManagersOfRisks(
+    context,
+    'booking_at_risk',
+    risks,
+    describeMissingTypes,
+  );
 }

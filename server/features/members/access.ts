@@ -13,6 +13,13 @@ export async function revokeAccess(
       .where(matchAnyId('memberId', memberIds))
       .execute();
   }
+  await context.db
+    .updateTable('notifications')
+    .set({ mailPending: false })
+    .where('orgId', '=', context.orgId)
+    .where(matchAnyId('memberId', memberIds))
+    .where('mailPending', '=', true)
+    .execute();
   context.runAfterCommit(() =>
     context.services.live.disconnectMembers(memberIds),
   );

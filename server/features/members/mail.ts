@@ -6,8 +6,9 @@ import {
 } from '../../platform/actions/rateLimit';
 import { matchAnyId } from '../../platform/database/bulk';
 import { enqueueMail } from '../../platform/mail/outbox';
-import { consumeMailQuota } from '../../platform/mail/quota';
+import { consumeMailQuota, type MailSender } from '../../platform/mail/quota';
 import type { MailContent } from '../../platform/mail/template';
+import { appendShifts, type ShiftSummary } from '../booking/shiftSummaries';
 
 const MAX_MESSAGES_PER_DAY = 20_000;
 
@@ -21,17 +22,21 @@ export function getInvitationMailLimit(userId: string | null): RateLimit {
   };
 }
 
+function getSender({ db, orgId, actor }: MemberContext): Promise<MailSender> {
+  return db
+    .selectFrom('members')
+    .select(['userId', 'role'])
+    .where('orgId', '=', orgId)
+    .where('id', '=', actor.id)
+    .executeTakeFirstOrThrow();
+}
+
 async function enqueueLimitedMail(
   context: MemberContext,
   messages: (MailContent & { memberId: string })[],
 ): Promise<void> {
   if (messages.length === 0) return;
-  const sender = await context.db
-    .selectFrom('members')
-    .select(['userId', 'role'])
-    .where('orgId', '=', context.orgId)
-    .where('id', '=', context.actor.id)
-    .executeTakeFirstOrThrow();
+  const sender = await getSender(context);
   await consumeRateLimit(
     context,
     getInvitationMailLimit(sender.userId),
@@ -99,4 +104,26 @@ export function mailAddressChangeNotices(
       ],
     })),
   );
+}
+
+/** A removed member cannot read notifications, and would otherwise arrive for `cancelledShifts`. */
+export async function mailRemovalNotice(
+  context: MemberContext,
+  { id, email }: { id: string; email: string | null },
+  cancelledShifts: readonly ShiftSummary[],
+): Promise<void> {
+  if (!email || cancelledShifts.length === 0) return;
+  const { name } = context.organisation;
+  const introduction = `You are no longer a member of ${name}, so your coming work has been cancelled`;
+  const message = {
+    memberId: id,
+    recipient: email,
+    sender: await getSender(context),
+    subject: `Shifts cancelled – ${name}`,
+    sections: [
+      { text: appendShifts(introduction, cancelledShifts) },
+      { text: `If you did not expect this, contact ${name}.` },
+    ],
+  };
+  await enqueueMail(context, await consumeMailQuota(context, [message]));
 }

@@ -8,7 +8,9 @@ import {
 import { listNotificationTexts } from '@rotaloom/test/notifications';
 import { inviteMember } from '@rotaloom/test/people';
 import {
+  assignMember,
   createAcceptedAssignment,
+  createShift,
   getAssignment,
 } from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
@@ -32,6 +34,34 @@ describe('removal', () => {
       body: { status: 'removed' },
     });
     expect((await worker.get('/assignments')).status).toBe(404);
+  });
+
+  test('the person is mailed their cancelled shifts', async () => {
+    const agency = await createAgency(server);
+    const worker = await agency.addMember();
+    await createAcceptedAssignment(agency, worker);
+
+    await removeMember(agency, worker);
+    await server.runJobs();
+
+    expect(server.mail.listMessagesTo(worker.email)).toMatchObject([
+      {
+        text: expect.stringContaining(
+          'cancelled: Carer at Elm House, Tue 12 Jan, 09:00–17:00.',
+        ),
+      },
+    ]);
+  });
+
+  test('a cancelled draft is not mailed', async () => {
+    const agency = await createAgency(server);
+    const worker = await agency.addMember();
+    await assignMember(agency, await createShift(agency), worker);
+
+    await removeMember(agency, worker);
+    await server.runJobs();
+
+    expect(server.mail.listMessagesTo(worker.email)).toEqual([]);
   });
 
   test('a removed person cannot join again without an invitation', async () => {

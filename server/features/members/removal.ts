@@ -12,6 +12,7 @@ import { withdrawMemberClaims } from '../openShifts/closeClaims';
 import { cancelMemberSwaps } from '../swaps/closeSwaps';
 import { revokeAccess } from './access';
 import { assertActiveAdminRemains } from './lastAdmin';
+import { mailRemovalNotice } from './mail';
 import { loadMemberForUpdate, type MemberRow } from './queries';
 
 /** Each manager is notified of how many shifts were freed at their own locations. */
@@ -89,6 +90,14 @@ export async function removeMember(
     context,
     released.map(({ shiftId }) => shiftId),
   );
+  if (memberId !== context.actor.id)
+    await mailRemovalNotice(
+      context,
+      member,
+      released
+        .filter(({ previousStatus }) => previousStatus !== 'draft')
+        .map(({ shift }) => shift),
+    );
   if (member.status === 'active')
     await notifyManagersOfRemoval(
       context,

@@ -19,6 +19,7 @@ import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { updateRecords } from '../../platform/actions/records';
 import { ForbiddenError } from '../../platform/errors';
 import { changeAddresses } from './addresses';
+import { alertExceededCaps } from './hoursAlerts';
 import { assertActiveAdminRemains } from './lastAdmin';
 import { assertLinksExist, replaceLinks } from './links';
 import { loadMembersForUpdate, type MemberRow } from './queries';
@@ -71,6 +72,12 @@ function assertRevisionAllowed(actor: Actor, revision: MemberRevision): void {
 function isDepartingAdmin(revision: MemberRevision): boolean {
   return (
     revision.before.role === 'admin' && hasChanged(revision, ['role', 'email'])
+  );
+}
+
+function hasLowerCap({ before, after }: MemberRevision): boolean {
+  return (
+    (after.maxWeeklyHours ?? Infinity) < (before.maxWeeklyHours ?? Infinity)
   );
 }
 
@@ -127,6 +134,10 @@ export async function saveRevisions(
   await changeAddresses(
     context,
     revisions.filter((revision) => hasChanged(revision, ['email'])),
+  );
+  await alertExceededCaps(
+    context,
+    revisions.filter(hasLowerCap).map(({ after }) => after.id),
   );
 
   for (const revision of revisions) recordRevision(context, revision);

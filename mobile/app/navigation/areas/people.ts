@@ -103,6 +103,10 @@ export const peopleArea: Area<PeopleRoutes> = {
   ],
   notifications: {
     member_removed: () => ({ name: 'CoverBoard' }),
+    hours_exceeded: (memberId) => ({
+      name: 'PersonDetail',
+      params: { memberId },
+    }),
     member_borrowed: (memberId) => ({
       name: 'PersonDetail',
       params: { memberId },
