@@ -32,6 +32,7 @@ import { TimesheetScreen } from '@/app/pages/timesheet';
 import { TimesheetsScreen } from '@/app/pages/timesheets';
 import { UpliftsScreen } from '@/app/pages/uplifts';
 import { HomeClock } from '@/components/timesheets/HomeClock';
+import { NewRunSheet } from '@/components/payRuns/NewRunSheet';
 import { createPage, FakeApiClient } from './fakeApiClient';
 import { pressButton, renderScreen } from './renderScreen';
 import { buildShift } from './shiftFixtures';
@@ -274,12 +275,26 @@ test('a new pay run reaches back to approved hours that no run has', async () =>
   await renderScreen(<PayRunsScreen />, { api });
   await pressButton('New pay run');
   await screen.findByText('Include 2 earlier timesheets');
+  await screen.findByRole('button', { name: 'Lock hours', disabled: false });
   await pressButton('Lock hours');
   await waitFor(() =>
     expect(api.listRequests(payRunEndpoints.create)).toMatchObject([
       { body: { from: '2020-03-04' } },
     ]),
   );
+});
+
+test('shifts with no charge rate lead to repricing', async () => {
+  const api = new FakeApiClient().stubResponse(chargeRunEndpoints.preview, {
+    ...RUN_PREVIEW,
+    unratedCount: 2,
+  });
+  const { onNavigate } = await renderScreen(
+    <NewRunSheet kind="charge" onCreated={jest.fn()} onClose={jest.fn()} />,
+    { api },
+  );
+  await pressButton('Reprice shifts');
+  expect(onNavigate).toHaveBeenCalledWith('Reprice', undefined);
 });
 
 test('Lock hours is disabled when there is nothing to pay', async () => {

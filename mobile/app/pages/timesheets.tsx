@@ -12,6 +12,7 @@ import {
   WeekSwitcher,
   type EmptyStateProps,
 } from '@/components/common';
+import { PendingWeekCard } from '@/components/home/PendingHours';
 import { LocationFilter } from '@/components/locations/LocationFilter';
 import { PayWeekButton } from '@/components/payRuns/PayWeekButton';
 import { ShiftSheet } from '@/components/rota/ShiftSheet';
@@ -129,6 +130,12 @@ export function TimesheetsScreen(): ReactNode {
         query={timesheets}
         header={
           <>
+            {!params?.weekStart && (
+              <PendingWeekCard
+                title="Last week’s hours"
+                weekStart={addDays(weekStart, -7)}
+              />
+            )}
             <ExpiredOffers scope={scope} onSelectShift={setSelectedShiftId} />
             {totals && totals.statuses.length > 0 && (
               <>

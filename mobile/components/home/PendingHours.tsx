@@ -19,7 +19,8 @@ interface PendingWeekCardProps {
   weekStart: PlainDate;
 }
 
-function PendingWeekCard({
+/** Renders nothing if the week has no timesheets to approve. */
+export function PendingWeekCard({
   title,
   weekStart,
 }: PendingWeekCardProps): ReactNode {

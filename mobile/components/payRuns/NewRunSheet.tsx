@@ -4,11 +4,7 @@ import {
 } from '@rotaloom/core/contract/payRuns';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
 import type { DateRange } from '@rotaloom/core/rules/time';
-import {
-  describeCount,
-  describeDate,
-  describeList,
-} from '@rotaloom/core/text/messageFormat';
+import { describeCount, describeDate } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -26,47 +22,16 @@ import {
   useApiForm,
   useApiMutation,
   useApiQuery,
+  useAppNavigation,
   useMembership,
 } from '@/hooks';
-import { formatNumber, getToday } from '@/utils/format';
+import { getToday } from '@/utils/format';
 import { listPresetOptions, resolvePreset } from '@/utils/periods';
 import { RUN_TEXT } from './runText';
 import { RunTotalsCard } from './RunTotalsCard';
+import { RunWarnings } from './RunWarnings';
 
 const PERIOD_OPTIONS = listPresetOptions(['lastWeek', 'thisWeek', 'lastMonth']);
-
-/** "Ann and Bo", or "Ann, Bo and 3 more" when the server truncated the list. */
-function describeMissingReferenceNames({
-  missingReferenceCount,
-  missingReferenceNames: names,
-}: RunPreview): string {
-  const unlistedCount = missingReferenceCount - names.length;
-  return describeList(
-    unlistedCount > 0
-      ? [...names, `${formatNumber(unlistedCount)} more`]
-      : names,
-  );
-}
-
-function listWarnings(kind: RunKind, preview: RunPreview): string[] {
-  const { referenceName } = RUN_TEXT[kind];
-  const {
-    unapprovedCount,
-    expiredOfferShiftCount,
-    unratedCount,
-    missingReferenceCount,
-  } = preview;
-  return [
-    unapprovedCount > 0 &&
-      `${describeCount(unapprovedCount, 'timesheet is', 'timesheets are')} not approved yet and will wait for a later run.`,
-    expiredOfferShiftCount > 0 &&
-      `${describeCount(expiredOfferShiftCount, 'shift')} ended with no answer. Anyone who worked without accepting is left out until you record it under Timesheets.`,
-    unratedCount > 0 &&
-      `${describeCount(unratedCount, 'shift has', 'shifts have')} no charge rate. Set one under Clients, then reprice.`,
-    missingReferenceCount > 0 &&
-      `The ${referenceName} is missing for ${describeMissingReferenceNames(preview)}. Add it first if the file needs it.`,
-  ].filter((warning) => warning !== false);
-}
 
 interface NewRunSheetProps {
   kind: RunKind;
@@ -83,6 +48,7 @@ export function NewRunSheet({
   onClose,
 }: NewRunSheetProps): ReactNode {
   const endpoints = RUN_ENDPOINTS_BY_KIND[kind];
+  const { navigate } = useAppNavigation();
   const today = getToday(useMembership().timeZone);
   const createRun = useApiMutation(endpoints.create);
   const [includesBacklog, setIncludesBacklog] = useState(true);
@@ -111,6 +77,11 @@ export function NewRunSheet({
     return { from: includesBacklog ? (backlog?.from ?? from) : from, to };
   }
 
+  function openRepricing(): void {
+    onClose();
+    navigate('Reprice');
+  }
+
   function renderPreview(preview: RunPreview): ReactNode {
     return (
       <>
@@ -122,9 +93,7 @@ export function NewRunSheet({
             message={`There are no approved hours left to ${kind} in this period.`}
           />
         )}
-        {listWarnings(kind, preview).map((warning) => (
-          <Notice key={warning} tone="warning" message={warning} />
-        ))}
+        <RunWarnings kind={kind} preview={preview} onReprice={openRepricing} />
       </>
     );
   }

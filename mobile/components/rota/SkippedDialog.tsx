@@ -1,4 +1,5 @@
 import type { SkippedItem } from '@rotaloom/core/contract/rotas';
+import { describeCount, describeList } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/common';
@@ -13,10 +14,22 @@ export interface Outcome {
   skipped: readonly SkippedItem[];
 }
 
+/** "2 shifts skipped and 1 place left open:" */
+function describeSkipped(skipped: readonly SkippedItem[]): string {
+  const shiftCount = skipped.filter(({ memberId }) => !memberId).length;
+  const assignmentCount = skipped.length - shiftCount;
+  const phrases = [
+    shiftCount > 0 && `${describeCount(shiftCount, 'shift')} skipped`,
+    assignmentCount > 0 &&
+      `${describeCount(assignmentCount, 'place')} left open`,
+  ].filter((phrase) => phrase !== false);
+  return `${describeList(phrases)}:`;
+}
+
 export function SkippedDialog({
   title,
   skipped,
-  message = `${skipped.length} skipped:`,
+  message = describeSkipped(skipped),
   onClose,
 }: Outcome & { onClose: () => void }): ReactNode {
   const [visibleCount, setVisibleCount] = useState(ITEMS_PER_PAGE);

@@ -9,6 +9,7 @@ import {
   Avatar,
   Button,
   Card,
+  Icon,
   Text,
   type BadgeProps,
 } from '@/components/common';
@@ -51,6 +52,7 @@ export function MembershipCard({
       tone={badge?.tone ?? 'info'}
       badge={badge}
       leading={<Avatar name={name} square />}
+      trailing={<Icon name="chevron-right" color="muted" />}
       onPress={canOpen ? () => openOrganisation(id) : undefined}
       actions={
         !canOpen && (

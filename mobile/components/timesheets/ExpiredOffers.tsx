@@ -31,7 +31,8 @@ function RecordAllButton({
       body: { assignmentIds, reason },
     });
     const title = `${describeCount(acceptedCount, 'timesheet')} added`;
-    if (skipped.length > 0) setOutcome({ title, skipped });
+    if (skipped.length > 0)
+      setOutcome({ title, message: 'These could not be recorded:', skipped });
     else showToast(title);
   }
 

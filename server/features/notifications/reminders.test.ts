@@ -43,3 +43,18 @@ test('an offer that was not accepted gets no reminder', async () => {
   await createOfferedAssignment(agency, worker);
   expect(await runRemindersAt('2027-01-11T21:00Z')).toEqual([]);
 });
+
+test.each([
+  { time: '08:59', unreadCount: 1 },
+  { time: '09:00', unreadCount: 0 },
+])(
+  'a reminder of a 09:00 shift counts as $unreadCount unread at $time',
+  async ({ time, unreadCount }) => {
+    await createAcceptedAssignment(agency, worker);
+    await runRemindersAt('2027-01-11T21:00Z');
+    await server.setTime(`2027-01-12T${time}Z`);
+    expect((await worker.get('/notifications/unread-count')).body).toEqual({
+      unreadCount,
+    });
+  },
+);

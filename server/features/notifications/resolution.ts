@@ -84,6 +84,10 @@ function listPendingRules(now: SqlValue<Instant>): PendingRule[] {
         sql`shift_id = ref_id and member_id = actor_id and created_at = notifications.created_at and status <> 'pending'`,
       )}`,
     ],
+    [
+      ['shift_reminder'],
+      matchAnyRow('shifts', sql`id = ref_id and start > ${now}`),
+    ],
     [['swap_posted'], matchSwap(now, 'open')],
     [['swap_offered'], matchSwap(now, 'pending_target', isRespondent)],
     [['swap_pending_approval'], matchSwap(now, 'pending_manager')],
