@@ -11,6 +11,7 @@ export { useDebouncedValue } from './useDebouncedValue';
 export { useDefaultSelection } from './useDefaultSelection';
 export { useDisclosure } from './useDisclosure';
 export { useDownload, useImageSource } from './useDownload';
+export { useEditBaseline } from './useEditBaseline';
 export { useField, type FieldProps } from './useField';
 export { useFontScale, useIsLargeText } from './useFontScale';
 export { useIsExtraWide } from './useIsExtraWide';

@@ -18,8 +18,8 @@ import {
   useApiMutation,
   useApiQuery,
   useAppNavigation,
+  useEditBaseline,
 } from '@/hooks';
-import { useEditBaseline } from '@/hooks/useEditBaseline';
 import { toTimeZoneOption, useRegionOptions } from '@/hooks/useRegionOptions';
 
 const TITLE = 'Organisation settings';

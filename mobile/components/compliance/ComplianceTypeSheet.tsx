@@ -12,9 +12,8 @@ import {
   TextField,
 } from '@/components/common';
 import { DeleteButton, FormSheet } from '@/components/modals';
-import { useApiForm, useApiMutation } from '@/hooks';
+import { useApiForm, useApiMutation, useEditBaseline } from '@/hooks';
 import { useComplianceTypeOptions } from '@/hooks/useDocuments';
-import { useEditBaseline } from '@/hooks/useEditBaseline';
 import { useJobPicker } from '@/hooks/usePickers';
 
 interface ComplianceTypeSheetProps {

@@ -26,11 +26,11 @@ import {
   useApiForm,
   useApiMutation,
   useAppNavigation,
+  useEditBaseline,
   useMembership,
   useToast,
 } from '@/hooks';
 import { useComplianceTypeOptions } from '@/hooks/useDocuments';
-import { useEditBaseline } from '@/hooks/useEditBaseline';
 import { toNamedOption, useJobPicker } from '@/hooks/usePickers';
 import { getToday } from '@/utils/format';
 import { JobPayFields } from './JobPayFields';

@@ -6,8 +6,12 @@ import type { ReactNode } from 'react';
 import { SelectField, SwitchField, TextField } from '@/components/common';
 import { FormSheet } from '@/components/modals';
 import { ClientField } from '@/components/rates/ClientField';
-import { useApiForm, useApiMutation, useMembership } from '@/hooks';
-import { useEditBaseline } from '@/hooks/useEditBaseline';
+import {
+  useApiForm,
+  useApiMutation,
+  useEditBaseline,
+  useMembership,
+} from '@/hooks';
 import { toTimeZoneOption, useRegionOptions } from '@/hooks/useRegionOptions';
 
 const BLANK_LOCATION = {

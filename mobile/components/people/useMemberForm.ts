@@ -1,8 +1,12 @@
 import { nameSchema } from '@rotaloom/core/contract/fields';
 import { memberEndpoints, type Member } from '@rotaloom/core/contract/members';
 import type { z } from 'zod';
-import { useApiForm, useApiMutation, type ApiForm } from '@/hooks';
-import { useEditBaseline } from '@/hooks/useEditBaseline';
+import {
+  useApiForm,
+  useApiMutation,
+  useEditBaseline,
+  type ApiForm,
+} from '@/hooks';
 
 const formSchema = memberEndpoints.update.body.extend({
   displayName: nameSchema,

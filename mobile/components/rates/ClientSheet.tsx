@@ -2,8 +2,7 @@ import { clientEndpoints, type Client } from '@rotaloom/core/contract/clients';
 import type { ReactNode } from 'react';
 import { TextField } from '@/components/common';
 import { FormSheet } from '@/components/modals';
-import { useApiForm, useApiMutation } from '@/hooks';
-import { useEditBaseline } from '@/hooks/useEditBaseline';
+import { useApiForm, useApiMutation, useEditBaseline } from '@/hooks';
 
 const BLANK_CLIENT = { name: '', accountCode: null };
 

@@ -15,8 +15,7 @@ import {
   WeekdaysField,
 } from '@/components/common';
 import { DeleteButton, FormSheet } from '@/components/modals';
-import { useApiForm, useApiMutation } from '@/hooks';
-import { useEditBaseline } from '@/hooks/useEditBaseline';
+import { useApiForm, useApiMutation, useEditBaseline } from '@/hooks';
 import { useJobPicker } from '@/hooks/usePickers';
 import { ClientField } from './ClientField';
 import { DateListField } from './DateListField';
