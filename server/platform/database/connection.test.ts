@@ -1,10 +1,11 @@
 import { startTestServer } from '@rotaloom/test/testServer';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { createPool } from './connection';
 import { formatInstant, selectJsonArray } from './json';
 import { prepareQuery } from './preparedQuery';
 
-const { db } = await startTestServer();
+const { db, services } = await startTestServer();
 
 const LENGTH_SQL = 'select cardinality($1::integer[]) as length';
 const fetchLength = prepareQuery(
@@ -85,4 +86,18 @@ test('a JSON array holds the same rows as its query', async () => {
     )
     .executeTakeFirstOrThrow();
   expect(jsonRows).toEqual(await query.select('createdAt').execute());
+});
+
+test("instants and dates ignore the connection's default zone and date style", async () => {
+  const url = new URL(services.settings.DATABASE_URL);
+  url.searchParams.set(
+    'options',
+    '-c timezone=Asia/Kolkata -c datestyle=German',
+  );
+  const pool = createPool(url.href, 1, services.logger);
+  onTestFinished(() => pool.end());
+  const { rows } = await pool.query(
+    "select timestamptz '2027-03-04T23:00Z'::date as date",
+  );
+  expect(rows).toEqual([{ date: '2027-03-04' }]);
 });

@@ -16,6 +16,7 @@ const IDLE_TIMEOUT_MS = 30 * 60_000;
 const KEEPALIVE_IDLE_SECONDS = 30;
 const SESSION_SETTINGS = [
   'timezone=UTC',
+  'datestyle=ISO',
   // JIT compilation and parallel workers cost more than they save on queries of this size.
   'jit=off',
   'max_parallel_workers_per_gather=0',
@@ -37,7 +38,11 @@ export function createPool(
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEPALIVE_IDLE_SECONDS * 1000,
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+    // Not the start-up `options`, which PgBouncer rejects and an `options` in `databaseUrl` replaces.
+    onConnect: (client) =>
+      client.query(
+        SESSION_SETTINGS.map((setting) => `set ${setting}`).join(';'),
+      ),
     types,
   });
   // Without both listeners a dropped connection is an uncaught exception.
