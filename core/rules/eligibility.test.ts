@@ -185,6 +185,14 @@ describe('the weekly cap', () => {
     expect(evaluateEligibility(member, tuesday).reasons).toEqual(['hours']);
   });
 
+  test('a following week that is already over it does not block a shift', () => {
+    const member = createMember({
+      maxWeeklyMinutes: 8 * 60,
+      bookings: [createBooking('2027-01-20 08:00 20:00')],
+    });
+    expect(evaluateEligibility(member, tuesday).eligible).toBe(true);
+  });
+
   test('an unpaid break does not count', () => {
     const shift = createShift('2027-01-12 09:00 17:00', { breakMinutes: 60 });
     expect(

@@ -93,6 +93,19 @@ test('nothing is due after a run', () => {
   );
 });
 
+test('a line that moves to another account is reversed on the first', () => {
+  const [line] = listPayLines([createWork(140, 0)]);
+  expect(
+    listDueLines(
+      [{ ...line, accountId: 'oak' }],
+      [{ ...line, accountId: 'elm' }],
+    ),
+  ).toMatchObject([
+    { accountId: 'oak', amount: '24.70' },
+    { accountId: 'elm', amount: '-24.70' },
+  ]);
+});
+
 test('quantity × rate gives the amount of every line, adjustments included', () => {
   fc.assert(
     fc.property(anyWeek, anyWeek, (earlier, final) => {

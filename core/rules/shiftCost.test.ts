@@ -111,6 +111,17 @@ test('the premium falls on the latest shift, whatever the input order', () => {
   ).toBe('30.00');
 });
 
+test.each([{ weekStart: '2027-01-04' }, { memberId: 'ben' }])(
+  'a booking with %o does not count toward overtime',
+  (fields) => {
+    const [first, ...others] = createLongWeek();
+    const bookings = [{ ...first, ...fields }, ...others];
+    expect(estimateOvertime(createPricing(), bookings, () => true)).toBe(
+      '0.00',
+    );
+  },
+);
+
 test('breaks do not count toward overtime', () => {
   const bookings = createLongWeek().map((booking) => ({
     ...booking,

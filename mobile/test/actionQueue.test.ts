@@ -114,6 +114,23 @@ test('network faults never stall an action', async () => {
   expect(queue.getActions()).toMatchObject([{ status: 'pending' }]);
 });
 
+test('the delay between retries never exceeds 30 seconds', async () => {
+  const { queue, sendAction } = await startQueue(rejectAsOffline);
+  await enqueueAction(queue, 'a');
+  await jest.advanceTimersByTimeAsync(600_000);
+  sendAction.mockResolvedValue(undefined);
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(queue.getActions()).toEqual([]);
+});
+
+test('a rejected action can be queued again', async () => {
+  const { queue, sendAction, listSentIds } = await startQueue();
+  sendAction.mockRejectedValueOnce(createApiError());
+  await enqueueAction(queue, 'a');
+  await enqueueAction(queue, 'a');
+  expect(listSentIds()).toEqual(['a', 'a']);
+});
+
 test('a rejected action keeps its reason and does not block the next', async () => {
   const { queue, sendAction, listSentIds } = await startQueue();
   sendAction.mockRejectedValueOnce(createApiError());

@@ -51,13 +51,13 @@ test('a shortcut in the side rail replaces the open page', async ({
 }) => {
   const { admin } = await createAgency(server);
   await page.setViewportSize({ width: 1440, height: 900 });
-  await openApp(page, admin, '/app/people');
+  await openApp(page, admin, '/app/more');
   await page.getByRole('tab', { name: 'Timesheets' }).click();
   await page.getByRole('tab', { name: 'Reports' }).click();
   await expect(page).toHaveURL('/app/reports');
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await expect(page).toHaveURL('/app/people');
+  await expect(page).toHaveURL('/app/more');
 });
 
 test('a link to a page with no rail entry selects More', async ({

@@ -55,6 +55,12 @@ test('expiry 2027-06-30 covers no shift on 1 July, without waiting for the night
   );
 });
 
+test('an upload with no expiry still covers after a dated one ends', async () => {
+  await submitApprovedUpload(agency, documentId);
+  await submitApprovedUpload(agency, documentId, '2027-01-10');
+  expect(await assignShift()).toMatchObject(ASSIGNED);
+});
+
 test('a replaced document is submitted, and still covered by the earlier upload', async () => {
   await submitApprovedUpload(agency, documentId, '2027-06-30');
   await submitUpload(worker, documentId, '2030-06-30');

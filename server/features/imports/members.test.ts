@@ -140,6 +140,18 @@ test('an empty cell and an absent column leave what is there', async () => {
   });
 });
 
+test('a first name alone does not replace a stored name', async () => {
+  const { email } = await agency.addMember({ displayName: 'Ann Lee' });
+  await importFile(agency, 'members', [
+    'Email,First Name,Last Name,Phone',
+    `${email},Ann,,0123`,
+  ]);
+  expect(await findMember(email)).toMatchObject({
+    displayName: 'Ann Lee',
+    phone: '0123',
+  });
+});
+
 test('an existing role never changes', async () => {
   const { email } = await agency.addMember({ displayName: 'Ann' });
   const { warnings } = await importFile(agency, 'members', [

@@ -61,6 +61,18 @@ describe("one's own swaps", () => {
     expect(await listSwaps(await agency.addMember(), 'mine')).toEqual([]);
   });
 
+  it('quote no pay once they are decided', async () => {
+    const { manager, initiator, target, assignment } =
+      await createSwapFixture(server);
+    await approveSwap(
+      manager,
+      await createAgreedSwap(initiator, assignment, target),
+    );
+    expect(await listSwaps(target, 'mine')).toMatchObject([
+      { shift: { rate: null, pay: null } },
+    ]);
+  });
+
   it("hide the target's rate from the initiator", async () => {
     const { manager, initiator, target, assignment } =
       await createSwapFixture(server);

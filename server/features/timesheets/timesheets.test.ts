@@ -392,6 +392,26 @@ describe('approval', () => {
     });
   });
 
+  test('bulk approval skips hours that overlap approved hours', async () => {
+    await createApprovedTimesheet(agency, worker, {
+      start: toShiftInstant('17:00'),
+    });
+    const { id } = await createClockedTimesheet('09:00', '17:04');
+    expect(await approveMatching()).toMatchObject({
+      approvedCount: 0,
+      skipped: [{ id }],
+    });
+  });
+
+  test('approving planned times skips hours that the worker has changed', async () => {
+    const { id } = await createTimesheet(agency, worker);
+    await worker.patch(`/timesheets/${id}`, { end: toShiftInstant('20:00') });
+    const { body } = await admin.post('/timesheets/approve-planned', {
+      timesheetIds: [id],
+    });
+    expect(body).toMatchObject({ approvedCount: 0, skipped: [{ id }] });
+  });
+
   test('hours that only touch approved hours are approved', async () => {
     await createApprovedTimesheet(agency, worker);
     const { status } = await createApprovedTimesheet(agency, worker, {
