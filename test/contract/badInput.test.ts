@@ -13,9 +13,6 @@ import { createScenario, fingerprintTables } from './scenario';
 const server = await startTestServer();
 const { agency, owner, ids } = await createScenario(server);
 
-const encodeCursor = (value) =>
-  Buffer.from(JSON.stringify(value)).toString('base64url');
-
 const BAD_VALUES = [
   ...[null, true, 0, -1, 0.5, 2 ** 31, 1e308, [], [null], {}],
   JSON.parse('['.repeat(500) + ']'.repeat(500)),

@@ -1,8 +1,4 @@
-import {
-  groupByKey,
-  indexById,
-  removeDuplicates,
-} from '@rotaloom/core/collections';
+import { groupByKey, indexById } from '@rotaloom/core/collections';
 import { memoize } from '@rotaloom/core/memoize';
 import type {
   RequiredType,
