@@ -83,7 +83,7 @@ export function Button({
           loading && 'opacity-0',
         )}
       >
-        {icon && <Icon name={icon} size={iconSize} color={style.icon} />}{' '}
+        {icon && <Icon name={icon} size={iconSize} color={style.icon} />}
         <Text
           variant={isSmall ? 'label' : 'title'}
           color={style.text}
