@@ -1,9 +1,4 @@
-import {
-  getRequired,
-  groupByKey,
-  removeDuplicates,
-  splitIntoChunks,
-} from '@rotaloom/core/collections';
+import { getRequired, removeDuplicates } from '@rotaloom/core/collections';
 import type { AutoFill } from '@rotaloom/core/contract/autoFills';
 import type { SkippedItem } from '@rotaloom/core/contract/rotas';
 import type { Instant } from '@rotaloom/core/rules/time';
@@ -16,7 +11,6 @@ import type { MemberContext } from '../../platform/actions/context';
 import { ConflictError } from '../../platform/errors';
 import { createAssignmentsWherePossible } from '../booking/createAssignments';
 import { lockAssignments, lockMembersAndShifts } from '../booking/locks';
-import type { AssignmentRequest, ExtraCheck } from '../booking/planAssignments';
 import { releaseAssignments } from '../booking/releaseAssignments';
 import type { ShiftSummary } from '../booking/shiftSummaries';
 import { toSkippedShift } from '../rotas/skippedItems';
@@ -29,8 +23,6 @@ import {
 } from './preview';
 import { selectProposalRows } from './proposals';
 import { assertRunStatus, getManagedRun, updateRun } from './runs';
-
-const MEMBERS_PER_BATCH = 250;
 
 interface StalenessFacts {
   now: Instant;
@@ -89,26 +81,6 @@ function recordRunAudit(
   });
 }
 
-/** Batches keep the event loop free. Each holds whole members, so that a member gets one notification. */
-async function createInBatches(
-  context: MemberContext,
-  proposals: readonly AssignmentRequest[],
-  extraCheck: ExtraCheck,
-): ReturnType<typeof createAssignmentsWherePossible> {
-  const proposalGroups = [
-    ...groupByKey(proposals, (proposal) => proposal.memberId).values(),
-  ];
-  const results = [];
-  for (const batch of splitIntoChunks(proposalGroups, MEMBERS_PER_BATCH))
-    results.push(
-      await createAssignmentsWherePossible(context, batch.flat(), extraCheck),
-    );
-  return {
-    created: results.flatMap((result) => result.created),
-    skipped: results.flatMap((result) => result.skipped),
-  };
-}
-
 /** Creates exactly the proposals that still hold, and returns the others. */
 export async function applyRun(
   context: MemberContext,
@@ -136,11 +108,15 @@ export async function applyRun(
     ),
     declinerIdsByShiftId: await loadDeclinerIds(context, shiftIds),
   };
-  const { created, skipped } = await createInBatches(context, proposals, {
-    averagingWeekStart: run.weekStart,
-    findError: (evaluation, shift) =>
-      findStalenessError(facts, evaluation, shift),
-  });
+  const { created, skipped } = await createAssignmentsWherePossible(
+    context,
+    proposals,
+    {
+      averagingWeekStart: run.weekStart,
+      findError: (evaluation, shift) =>
+        findStalenessError(facts, evaluation, shift),
+    },
+  );
 
   await refreshBoard(
     context,

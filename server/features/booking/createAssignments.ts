@@ -1,6 +1,6 @@
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import type { OrganisationContext } from '../../platform/actions/context';
-import { buildBulkInsert } from '../../platform/database/bulk';
+import { insertRows } from '../../platform/database/bulkWriter';
 import type { AssignmentRow } from './assignmentRows';
 import { lockMembersAndShifts } from './locks';
 import { announceOffers } from './offers';
@@ -107,8 +107,7 @@ export async function createAssignmentsWherePossible(
   const created = planned.map((assignment) =>
     toAssignmentRow(context, assignment),
   );
-  if (created.length > 0)
-    await buildBulkInsert(context.db, 'assignments', created).execute();
+  await insertRows(context.db, 'assignments', created);
   for (const assignment of planned) recordCreation(context, assignment);
   announceOffers(
     context,

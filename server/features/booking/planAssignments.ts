@@ -15,6 +15,7 @@ import type { Evaluation } from '@rotaloom/core/text/eligibilityText';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { ApiError, ConflictError, NotFoundError } from '../../platform/errors';
+import { visitRows } from '../../platform/visitRows';
 import { createIneligibleError } from '../eligibility/errors';
 import {
   evaluatePair,
@@ -170,10 +171,10 @@ export async function planAssignments(
 
   const planned: PlannedAssignment[] = [];
   const skipped: SkippedRequest[] = [];
-  for (const request of requests) {
+  await visitRows(requests, (request) => {
     const result = planAssignment(context, batch, request);
     if (result instanceof ApiError) skipped.push({ ...request, error: result });
     else planned.push(result);
-  }
+  });
   return { planned, skipped };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Job, NewJob } from '@rotaloom/core/contract/jobs';
 import type { MemberContext } from '../../../platform/actions/context';
 import { ConflictError } from '../../../platform/errors';
+import { visitRows } from '../../../platform/visitRows';
 import { planJobs, saveJobs } from '../../jobs/actions';
 import { getJobTree } from '../../jobs/queries';
 import {
@@ -12,7 +13,7 @@ import {
 import { NameIndex, type NamedRecord } from '../nameIndex';
 import type { ParsedRow } from '../parsing/field';
 import { quoteText, toNameKey } from '../parsing/text';
-import { visitRows, type ImportPlan, type PlanInput } from '../planner';
+import type { ImportPlan, PlanInput } from '../planner';
 import type { ImportReport } from '../report';
 import { JOB_FIELDS } from './fields';
 

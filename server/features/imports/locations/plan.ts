@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { NewLocation } from '@rotaloom/core/contract/locations';
 import type { MemberContext } from '../../../platform/actions/context';
+import { visitRows } from '../../../platform/visitRows';
 import { createLocations, updateLocations } from '../../locations/actions';
 import { HAS_SHIFTS } from '../../locations/timeZones';
 import { describeDifferences, pickDifferences } from '../differences';
 import { describeAmbiguity, loadNameIndexes } from '../nameIndex';
 import { quoteText, toNameKey } from '../parsing/text';
-import { visitRows, type ImportPlan, type PlanInput } from '../planner';
+import type { ImportPlan, PlanInput } from '../planner';
 import { LOCATION_FIELDS } from './fields';
 
 async function loadLocationIdsWithShifts({

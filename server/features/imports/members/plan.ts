@@ -4,6 +4,7 @@ import {
   getOrganisationDate,
   type MemberContext,
 } from '../../../platform/actions/context';
+import { visitRows } from '../../../platform/visitRows';
 import { createComplianceType } from '../../complianceTypes/actions';
 import { recordImportedChecks } from '../../documents/importedChecks';
 import { activateWorkers } from '../../members/activation';
@@ -11,7 +12,7 @@ import { createMembers } from '../../members/creation';
 import { updateMembers } from '../../members/updates';
 import { saveInBatches } from '../batches';
 import { saveNewRecords } from '../newRecords';
-import { visitRows, type ImportPlan, type PlanInput } from '../planner';
+import type { ImportPlan, PlanInput } from '../planner';
 import { loadResolvers } from '../references';
 import { loadExpiryTypes } from './expiryTypes';
 import type { MemberFields } from './fields';

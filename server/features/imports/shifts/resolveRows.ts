@@ -1,6 +1,7 @@
+import { visitRows } from '../../../platform/visitRows';
 import type { LocationRecord, NamedRecord } from '../nameIndex';
 import type { ParsedRow } from '../parsing/field';
-import { visitRows, type PlanInput } from '../planner';
+import type { PlanInput } from '../planner';
 import type { Resolvers } from '../references';
 import type { SHIFT_FIELDS } from './fields';
 import { resolveTiming, type Timing } from './timing';

@@ -1,6 +1,6 @@
 import { findTimingError } from '@rotaloom/core/rules/shiftTiming';
 import { joinSentences } from '../parsing/text';
-import { visitRows } from '../planner';
+import { visitRows } from '../../../platform/visitRows';
 import type { ImportReport } from '../report';
 import type { ResolvedRow } from './resolveRows';
 import { toShiftIdentity, toShiftKey } from './storedShifts';
