@@ -11,7 +11,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { selectTimeZone } from '../../platform/actions/organisationQuery';
 import { matchAnyId } from '../../platform/database/bulk';
-import { selectJobLineage } from './requirements';
+import { selectJobLineages } from './requirements';
 import { notifyManagersOfRisks, type Risk } from './riskAlerts';
 
 interface UnqualifiedRisk extends Risk {
@@ -63,9 +63,7 @@ export async function refreshQualifications(
       end::unqualified_reason as current_reason
       from assignments
       join shifts on shifts.org_id = ${orgId} and shifts.id = shift_id
-      join (
-        select job_id, array_agg(ancestor_id) as lineage_ids from ${selectJobLineage(orgId)} pairs group by job_id
-      ) lineages using (job_id)
+      join ${selectJobLineages(orgId)} lineages using (job_id)
       where assignments.org_id = ${orgId} and ${matchUpcomingAssignment(now)}
         and assignments.start > ${addMilliseconds(now, -DAY_MS)}
         and ${memberIds ? matchAnyId('assignments.memberId', memberIds) : sql.lit(true)}

@@ -25,10 +25,8 @@ async function listRequirementSources(
   memberId: string,
 ): Promise<RequirementSource[]> {
   const { rows } = await sql<RequirementSource>`
-    select type_id, name from member_jobs
-    join ${selectMemberJobRequirements(orgId)} job_types using (job_id)
+    select type_id, name from ${selectMemberJobRequirements(orgId, [memberId])} requirements
     join jobs on jobs.org_id = ${orgId} and jobs.id = job_id
-    where member_jobs.org_id = ${orgId} and member_id = ${memberId}
     union
     select type_id, name from member_locations
     join location_compliance_types using (org_id, location_id)

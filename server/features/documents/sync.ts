@@ -36,9 +36,7 @@ export async function syncRequiredDocuments(
   )`;
   const { rows } = await sql<{ memberId: string; addedId: string | null }>`
     with by_job as (
-      select member_id, type_id from member_jobs
-      join ${selectMemberJobRequirements(orgId)} job_types using (job_id)
-      where org_id = ${orgId} and ${isInScope}
+      select member_id, type_id from ${selectMemberJobRequirements(orgId, memberIds)} requirements
     ), by_location as (
       select member_id, type_id from member_locations
       join location_compliance_types using (org_id, location_id)

@@ -113,9 +113,10 @@ export function joinTimesheets({
   db,
   orgId,
 }: OrganisationContext): TimesheetSelect<object> {
+  // Every assignment has a shift, hence the cast. PostgreSQL skips a left join that a count does not use.
   return db
     .selectFrom('assignments')
-    .innerJoin('shifts', (join) =>
+    .leftJoin('shifts', (join) =>
       join
         .on('shifts.orgId', '=', orgId)
         .onRef('shifts.id', '=', 'assignments.shiftId'),
@@ -125,7 +126,7 @@ export function joinTimesheets({
         .on('timesheets.orgId', '=', orgId)
         .onRef('timesheets.id', '=', 'assignments.id'),
     )
-    .where('assignments.orgId', '=', orgId);
+    .where('assignments.orgId', '=', orgId) as TimesheetSelect<object>;
 }
 
 /** Assignments of every status as timesheets. Names are subqueries, so only returned rows pay for them. */
