@@ -5,7 +5,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ComplianceTypeSheet } from '@/components/compliance/ComplianceTypeSheet';
 import { ClientSheet } from '@/components/rates/ClientSheet';
 import { UpliftSheet } from '@/components/rates/UpliftSheet';
-import { createPage, FakeApiClient } from './fakeApiClient';
+import { FakeApiClient } from './fakeApiClient';
 import { pressButton, renderScreen } from './renderScreen';
 
 const RECORD = { id: 'record', orgId: 'organisation', name: 'Old name' };
@@ -57,7 +57,7 @@ test.each([
   },
 ])('renaming $name sends only the name', async ({ endpoint, createSheet }) => {
   const api = new FakeApiClient()
-    .stubResponse(complianceTypeEndpoints.list, createPage([]))
+
     .stubResponse(clientEndpoints.update, CLIENT)
     .stubResponse(complianceTypeEndpoints.update, COMPLIANCE_TYPE)
     .stubResponse(upliftEndpoints.update, UPLIFT);

@@ -13,7 +13,6 @@ import {
 } from '@/components/common';
 import { DeleteButton, FormSheet } from '@/components/modals';
 import { useApiForm, useApiMutation, useEditBaseline } from '@/hooks';
-import { useComplianceTypeOptions } from '@/hooks/useDocuments';
 import { useJobPicker } from '@/hooks/usePickers';
 
 interface ComplianceTypeSheetProps {
@@ -44,19 +43,10 @@ export function ComplianceTypeSheet({
     successMessage: 'Type deleted',
   });
   const jobPicker = useJobPicker();
-  const otherNames = useComplianceTypeOptions()
-    .filter((option) => option.value !== type?.id)
-    .map((option) => option.label.toLowerCase());
   const defaultValues = type ?? NEW_TYPE;
   const pickChanges = useEditBaseline(defaultValues);
   const form = useApiForm({
-    schema: complianceTypeFieldsSchema.refine(
-      ({ name }) => !otherNames.includes(name.toLowerCase()),
-      {
-        path: ['name'],
-        error: 'You already have a type with this name',
-      },
-    ),
+    schema: complianceTypeFieldsSchema,
     defaultValues,
     async onSubmit(body) {
       if (type)

@@ -7,10 +7,20 @@ import {
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../platform/actions/context';
 import { lockRecord } from '../../platform/actions/records';
+import { isConstraintViolation } from '../../platform/database/constraints';
 import { countRows } from '../../platform/database/pagination';
 import { ConflictError } from '../../platform/errors';
 import { setRequiringJobs } from '../jobs/requiredTypes';
 import { getComplianceType } from './queries';
+
+function rethrowDuplicateName(error: unknown): never {
+  if (!isConstraintViolation(error, 'compliance_types_unique_name'))
+    throw error;
+  const message = 'You already have a type with this name.';
+  throw new ConflictError('type_name_taken', message, {
+    errors: { name: message },
+  });
+}
 
 async function lockComplianceType(
   context: MemberContext,
@@ -43,7 +53,8 @@ export async function createComplianceType(
     .insertInto('complianceTypes')
     .values({ ...fields, warnDays, orgId })
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow()
+    .catch(rethrowDuplicateName);
   context.recordAudit({
     action: 'compliance_type.created',
     complianceTypeId: type.id,
@@ -81,7 +92,8 @@ export async function updateComplianceType(
     .set(fields)
     .where('orgId', '=', context.orgId)
     .where('id', '=', typeId)
-    .execute();
+    .execute()
+    .catch(rethrowDuplicateName);
   context.recordAudit({
     action: 'compliance_type.updated',
     complianceTypeId: typeId,

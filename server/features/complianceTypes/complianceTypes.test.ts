@@ -26,6 +26,29 @@ test('a new type warns 30 days ahead, needs no expiry and can be overridden', as
   });
 });
 
+test('a new type cannot repeat a name in another letter case', async () => {
+  const agency = await createAgency(server);
+  await createComplianceType(agency, { name: 'First aid' });
+  expect(
+    await agency.admin.post('/compliance-types', { name: 'first AID' }),
+  ).toMatchObject({
+    status: 409,
+    body: { errors: { name: 'You already have a type with this name.' } },
+  });
+});
+
+test('a type cannot be renamed to the name of another', async () => {
+  const agency = await createAgency(server);
+  await createComplianceType(agency, { name: 'First aid' });
+  const { id } = await createComplianceType(agency, { name: 'DBS' });
+  expect(
+    await agency.admin.patch(`/compliance-types/${id}`, { name: 'First aid' }),
+  ).toMatchObject({
+    status: 409,
+    body: { code: 'type_name_taken' },
+  });
+});
+
 test('an update changes only the fields that it names', async () => {
   const agency = await createAgency(server);
   const type = await createComplianceType(agency, {

@@ -76,7 +76,9 @@ test("another organisation's type is not found", async () => {
 });
 
 test('a manager can stop asking for a type that they assigned', async () => {
-  const document = await assignDocument(agency, worker);
+  const document = await assignDocument(agency, worker, {
+    name: 'Fire safety',
+  });
   await manager.delete(`/documents/${document.id}`);
   expect((await worker.get('/documents')).body).toMatchObject({ items: [] });
 });

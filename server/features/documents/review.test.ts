@@ -145,7 +145,7 @@ describe("one's own document", () => {
   async function approveOwnDocument(member: TestMember) {
     const upload = await submitUpload(
       member,
-      (await assignDocument(agency, member)).id,
+      (await assignDocument(agency, member, { name: 'DBS' })).id,
     );
     return member.post(`/uploads/${upload.id}/approve`);
   }
@@ -183,8 +183,13 @@ describe('the review queue', () => {
 
   test("holds only the uploads of a Manager's own workers", async () => {
     const expectedUpload = await submitUpload(worker, documentId);
-    for (const member of [manager, await agency.addMember({ locationIds: [] })])
-      await submitUpload(member, (await assignDocument(agency, member)).id);
+    const otherMembers = [manager, await agency.addMember({ locationIds: [] })];
+    for (const [index, member] of otherMembers.entries()) {
+      const { id } = await assignDocument(agency, member, {
+        name: `Check ${index}`,
+      });
+      await submitUpload(member, id);
+    }
     expect((await listSubmittedUploads()).items).toMatchObject([
       { id: expectedUpload.id },
     ]);

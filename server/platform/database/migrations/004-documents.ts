@@ -15,6 +15,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       cannot_be_overridden boolean not null default false,
       primary key (org_id, id)
     );
+    create unique index compliance_types_unique_name on compliance_types (org_id, lower(name));
 
     create table job_compliance_types (
       org_id uuid not null,
