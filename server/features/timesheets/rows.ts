@@ -21,6 +21,7 @@ import {
   type SelectQueryBuilderWithLeftJoin,
 } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
+import { selectTimeZone } from '../../platform/actions/organisationQuery';
 import type { DB } from '../../platform/database/schema.generated';
 
 type PricedFields = 'paidMinutes' | 'pay' | 'lines' | 'charge' | 'margin';
@@ -172,7 +173,7 @@ export function selectTimesheetRows(
       'jobName',
     ),
     sql<string>`(select name ${ownLocation})`.as('locationName'),
-    sql<string>`(select coalesce(time_zone, ${organisation.timeZone}) ${ownLocation})`.as(
+    sql<string>`(select ${selectTimeZone(organisation)} ${ownLocation})`.as(
       'timeZone',
     ),
   ]);
