@@ -184,6 +184,19 @@ test('Timesheets lists who never responded to an offer that has expired', async 
   expect(screen.getByText('Bo Birch')).toBeOnTheScreen();
 });
 
+test("Timesheets leads to last week's unapproved hours", async () => {
+  const api = new FakeApiClient().stubResponse(timesheetEndpoints.getTotals, {
+    plannedMinutes: 480,
+    paidMinutes: 480,
+    statuses: [{ status: 'planned', count: 1 }],
+  });
+  const { onNavigate } = await renderScreen(<TimesheetsScreen />, { api });
+  await pressButton(/Last week’s hours/);
+  expect(onNavigate).toHaveBeenCalledWith('Timesheets', {
+    weekStart: '2026-12-28',
+  });
+});
+
 test('an approved week leads to a pay run for that week', async () => {
   const api = new FakeApiClient().stubResponse(timesheetEndpoints.getTotals, {
     plannedMinutes: 480,
