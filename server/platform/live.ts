@@ -40,7 +40,9 @@ export interface LiveServer {
 }
 
 type RoomCommand = { rooms: string[] } & (
-  { type: 'publish'; topics: Topic[] } | { type: 'disconnect' }
+  | { type: 'changed'; topics: Topic[] }
+  | { type: 'importProgress'; progress: SaveProgress }
+  | { type: 'disconnect' }
 );
 
 interface RelayEvents {
@@ -121,7 +123,9 @@ export function createLiveServer({
 
   function applyCommand(command: RoomCommand): void {
     const sockets = io.local.to(command.rooms);
-    if (command.type === 'publish') sockets.emit('changed', command.topics);
+    if (command.type === 'changed') sockets.emit('changed', command.topics);
+    else if (command.type === 'importProgress')
+      sockets.emit('importProgress', command.progress);
     else sockets.disconnectSockets(true);
   }
 
@@ -141,7 +145,7 @@ export function createLiveServer({
   }
 
   function publishTopics(rooms: string[], topics: Topic[]): void {
-    if (topics.length > 0) sendCommand({ type: 'publish', rooms, topics });
+    if (topics.length > 0) sendCommand({ type: 'changed', rooms, topics });
   }
 
   function disconnectRooms(rooms: string[]): void {
@@ -167,7 +171,11 @@ export function createLiveServer({
         topics,
       ),
     publishImportProgress: (memberId, progress) =>
-      io.to(getRoom('member', memberId)).emit('importProgress', progress),
+      sendCommand({
+        type: 'importProgress',
+        rooms: [getRoom('member', memberId)],
+        progress,
+      }),
     disconnectMembers: (memberIds) =>
       disconnectRooms(memberIds.map((id) => getRoom('member', id))),
     disconnectOrganisation: (orgId) =>
