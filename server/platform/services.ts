@@ -29,6 +29,19 @@ export interface Services {
   statistics: StatisticsMonitor;
 }
 
+async function assertDatabaseAnswers(pool: pg.Pool): Promise<void> {
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new SettingsError(
+      code === 'ERR_INVALID_URL'
+        ? 'DATABASE_URL is not a valid address: percent-encode its user name and password'
+        : `DATABASE_URL does not answer: ${message || code}`,
+    );
+  }
+}
+
 /** Connects to everything that `settings` names, and migrates the database. */
 export async function openServices(
   settings: Settings,
@@ -44,11 +57,7 @@ export async function openServices(
     settings.DATABASE_POOL_SIZE,
     logger,
   );
-  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
-    throw new SettingsError(
-      `DATABASE_URL does not answer: ${error.message || error.code}`,
-    );
-  });
+  await assertDatabaseAnswers(pool);
   const db = createDatabase(pool);
   await migrateDatabase(db);
   await migrateJobQueue({ db, pool, logger });

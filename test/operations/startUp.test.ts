@@ -19,6 +19,11 @@ test.each([
     /^DATABASE_URL does not answer: .*\n$/,
   ],
   [
+    'a password that is not percent-encoded',
+    { DATABASE_URL: 'postgres://rotaloom:p#ss@localhost/rotaloom' },
+    /^DATABASE_URL is not a valid address: .*\n$/,
+  ],
+  [
     'a directory below a regular file',
     { FILES_URL: `${import.meta.url}/files` },
     /^FILES_URL is not a writable directory: .*\n$/,
