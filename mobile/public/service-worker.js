@@ -49,8 +49,9 @@ self.addEventListener('install', (event) =>
   event.waitUntil(storeShell().then(() => self.skipWaiting())),
 );
 
+// Claiming lets the page that installed this worker load the office screens' script offline.
 self.addEventListener('activate', (event) =>
-  event.waitUntil(deleteOtherVersions()),
+  event.waitUntil(deleteOtherVersions().then(() => self.clients.claim())),
 );
 
 self.addEventListener('fetch', (event) => {

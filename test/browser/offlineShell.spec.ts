@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { getVisibleText, openOffer } from './appSession';
+import { createAgency } from '../support/agency';
+import { getVisibleText, openApp, openOffer } from './appSession';
 import type { BuiltServer } from './builtServer';
 import { test } from './fixtures';
 
@@ -35,6 +36,24 @@ test('the app opens in a new tab with no connection', async ({
   await newTab.goto('/app/shifts');
   await expect(getVisibleText(newTab, 'Offered')).toBeVisible();
   await expect(getVisibleText(newTab, /^Offline · last updated/)).toBeVisible();
+});
+
+test('an office screen opens for the first time with no connection', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { admin } = await createAgency(server);
+  await openApp(page, admin, '/app/more');
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => null));
+  await expect(getVisibleText(page, 'Export')).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Network.clearBrowserCache');
+  await context.setOffline(true);
+
+  await getVisibleText(page, 'Export').click();
+  await expect(getVisibleText(page, 'Full export')).toBeVisible();
 });
 
 test('the service worker stores no API response', async ({ page, server }) => {
