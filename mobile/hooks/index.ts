@@ -15,6 +15,7 @@ export { useEditBaseline } from './useEditBaseline';
 export { useField, type FieldProps } from './useField';
 export { useFontScale, useIsLargeText } from './useFontScale';
 export { useIsExtraWide } from './useIsExtraWide';
+export { useIsPhoneLandscape } from './useIsPhoneLandscape';
 export { useIsWide } from './useIsWide';
 export { useNow } from './useNow';
 export { usePagedOptions } from './usePagedOptions';

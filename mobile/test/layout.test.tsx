@@ -14,6 +14,7 @@ import { PeopleScreen } from '@/app/tabs/people';
 import { Grid, Screen, Text } from '@/components/common';
 import { Sheet } from '@/components/modals';
 import { abbreviateName } from '@/components/rota/grid/abbreviateName';
+import { getDayWidth } from '@/components/rota/grid/dayWidth';
 import { useIsExtraWide } from '@/hooks';
 import { SCREEN_PATHS } from '../../test/browser/screenPaths';
 import { renderScreen } from './renderScreen';
@@ -116,3 +117,17 @@ it('keeps the input of a docked sheet when a tablet rotates', async () => {
 
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Side door');
 });
+
+it.each([
+  { availableWidth: 1050, dayCount: 7 },
+  { availableWidth: 350, dayCount: 3.5 },
+  { availableWidth: 304, dayCount: 2.75 },
+  { availableWidth: 295, dayCount: 2.75 },
+])(
+  'shows $dayCount days of the rota in $availableWidth points',
+  ({ availableWidth, dayCount }) => {
+    expect(availableWidth / getDayWidth(availableWidth, 100)).toBeCloseTo(
+      dayCount,
+    );
+  },
+);

@@ -5,7 +5,7 @@ import {
 import { OVERTIME_THRESHOLD_MINUTES } from '@rotaloom/core/rules/overtime';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PagedList, Text } from '@/components/common';
+import { PagedList, Text, TrailingRow } from '@/components/common';
 import { Legend, StackedBar } from '@/components/weekOverview/StackedBar';
 import { usePagedQuery } from '@/hooks';
 import { formatHours } from '@/utils/format';
@@ -34,16 +34,21 @@ function WorkloadBar({
     workload;
   return (
     <View accessible className="gap-1 pb-3">
-      <View className="flex-row items-baseline gap-2">
-        <Text className="flex-1">{displayName}</Text>
-        <Text
-          variant="caption"
-          color="muted"
-        >{`+${formatHours(proposedMinutes / 60)}`}</Text>
-        <Text variant="label">
-          {formatHours(getWeekMinutes(workload) / 60)}
-        </Text>
-      </View>
+      <TrailingRow
+        trailing={
+          <View className="flex-row items-baseline gap-2">
+            <Text
+              variant="caption"
+              color="muted"
+            >{`+${formatHours(proposedMinutes / 60)}`}</Text>
+            <Text variant="label">
+              {formatHours(getWeekMinutes(workload) / 60)}
+            </Text>
+          </View>
+        }
+      >
+        <Text>{displayName}</Text>
+      </TrailingRow>
       <StackedBar
         maxValue={maxMinutes}
         segments={[

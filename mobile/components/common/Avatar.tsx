@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { joinClasses } from '@/utils/classNames';
 import { Text } from './Text';
 
@@ -29,6 +30,8 @@ export function Avatar({
   size = 'regular',
   square = false,
 }: AvatarProps): ReactNode {
+  // It is decorative, and large text needs the width.
+  if (useIsLargeText() && size === 'large') return null;
   return (
     <View
       aria-hidden

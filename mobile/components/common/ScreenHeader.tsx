@@ -12,7 +12,12 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MAX_FULL_SIZE_TITLE_LENGTH = 24;
+/** On a phone, a title of more than `maxLength` characters uses `longVariant`. */
+const TITLE_STYLES = {
+  tab: { variant: 'display', longVariant: 'figure', maxLength: 18 },
+  switcher: { variant: 'figure', longVariant: 'section', maxLength: 12 },
+  page: { variant: 'header', longVariant: 'title', maxLength: 24 },
+} as const;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -39,15 +44,18 @@ export function ScreenHeader({
   const { goBack } = useAppNavigation();
   const isLargeText = useIsLargeText();
   const isRoot = kind === 'root';
-  const rootVariant = onTitlePress ? 'figure' : 'display';
-  const isLongTitle = !useIsWide() && title.length > MAX_FULL_SIZE_TITLE_LENGTH;
-  const pageVariant = isLongTitle ? 'title' : 'header';
+  const isWide = useIsWide();
+  const titleStyle = isRoot
+    ? TITLE_STYLES[onTitlePress ? 'switcher' : 'tab']
+    : TITLE_STYLES.page;
+  const isLongTitle = !isWide && title.length > titleStyle.maxLength;
   const heading = (
     <Text
-      variant={isRoot ? rootVariant : pageVariant}
+      variant={isLongTitle ? titleStyle.longVariant : titleStyle.variant}
       role="heading"
       aria-level={1}
-      numberOfLines={onTitlePress ? 1 : 3}
+      maxFontSizeMultiplier={isRoot ? 1.2 : 1.5}
+      numberOfLines={onTitlePress ? 2 : 3}
       className="shrink"
     >
       {title}

@@ -8,7 +8,10 @@ import {
   type IconName,
   type Tone,
 } from '@/components/common';
-import { useAppNavigation, useMembership } from '@/hooks';
+import { useAppNavigation, useFontScale, useMembership } from '@/hooks';
+
+/** Above it, a one-word label no longer fits half of a small phone. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
 interface Shortcut {
   label: string;
@@ -101,11 +104,12 @@ const SHORTCUTS: Shortcut[] = [
 ];
 
 export function Shortcuts(): ReactNode {
+  const columnCount = useFontScale() > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
   const { role } = useMembership();
   const { openDestination } = useAppNavigation();
   return (
     <Section title="Shortcuts">
-      <Grid columns={2}>
+      <Grid columns={columnCount}>
         {SHORTCUTS.filter(({ roles }) => roles.includes(role)).map(
           ({ label, icon, tone, destination }) => (
             <Tile

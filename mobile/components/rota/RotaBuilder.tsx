@@ -9,7 +9,7 @@ import {
   WeekSwitcher,
 } from '@/components/common';
 import { ActionSheet, OptionPicker, type Option } from '@/components/modals';
-import { useIsWide, useToast } from '@/hooks';
+import { useIsPhoneLandscape, useIsWide, useToast } from '@/hooks';
 import { useRotaFill } from '@/hooks/useRotaFill';
 import { useRotaQuery } from '@/hooks/useRotaQuery';
 import type { RotaSelection } from '@/hooks/useRotaSelection';
@@ -47,6 +47,7 @@ export function RotaBuilder({
 }: RotaBuilderProps): ReactNode {
   const { location, weekStart, selectWeek } = selection;
   const isWide = useIsWide();
+  const isPhoneLandscape = useIsPhoneLandscape();
   const { showToast } = useToast();
   const [modal, setModal] = useState<OpenRotaModal>();
   const [outcome, setOutcome] = useState<Outcome>();
@@ -117,7 +118,7 @@ export function RotaBuilder({
             />
             {isWide && (
               <View className="flex-row gap-2">
-                {actionButtons}
+                {!isPhoneLandscape && actionButtons}
                 <IconButton
                   filled
                   icon="more-horizontal"
@@ -127,7 +128,7 @@ export function RotaBuilder({
               </View>
             )}
           </View>
-          {hasShifts && <RotaTotals rota={rota} />}
+          {hasShifts && !isPhoneLandscape && <RotaTotals rota={rota} />}
           {!hasShifts && !isWide && query.data !== undefined && (
             <View className="flex-row flex-wrap gap-2">{actionButtons}</View>
           )}

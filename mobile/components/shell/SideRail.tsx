@@ -18,7 +18,7 @@ import {
   Touchable,
 } from '@/components/common';
 import { useRegistry } from '@/contexts/RegistryContext';
-import { useAppNavigation, useMembership } from '@/hooks';
+import { useAppNavigation, useIsLargeText, useMembership } from '@/hooks';
 import { joinClasses } from '@/utils/classNames';
 import { formatBadgeCount } from '@/utils/format';
 import { Logo } from './Logo';
@@ -72,6 +72,7 @@ function RailButton({
 export function SideRail({ state }: { state: NavigationState }): ReactNode {
   const [tabsRoute, pageRoute] = state.routes;
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const membership = useMembership();
   const { menu } = useRegistry();
   const { navigate } = useAppNavigation();
@@ -113,7 +114,7 @@ export function SideRail({ state }: { state: NavigationState }): ReactNode {
       }}
     >
       <ScrollView
-        className="w-[216px]"
+        className={isLargeText ? 'w-[280px]' : 'w-[216px]'}
         contentContainerClassName="grow gap-4 p-3"
       >
         <View className="flex-row items-center gap-2.5 px-2 pb-1 pt-3.5">

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, Icon, Text, Touchable } from '@/components/common';
+import { useIsPhoneLandscape } from '@/hooks';
+import { joinClasses } from '@/utils/classNames';
 import { getTabLabel, useTabItems, type TabItem } from './useTabItems';
 
 /** With the 60-point buttons this makes the bar 80 points high on a phone without a home bar. */
@@ -15,13 +17,19 @@ function TabButton({
   onPress,
 }: TabItem): ReactNode {
   const badgeCount = useBadgeCount();
+  const isCompact = useIsPhoneLandscape();
   return (
     <Touchable
       role="tab"
       aria-label={getTabLabel(label, badgeCount)}
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-h-[60px] flex-1 items-center gap-1 pt-3"
+      className={joinClasses(
+        'flex-1 items-center',
+        isCompact
+          ? 'min-h-11 flex-row justify-center gap-4'
+          : 'min-h-[60px] gap-1 pt-3',
+      )}
     >
       <View>
         <Icon
@@ -52,6 +60,7 @@ export function TabBar({
   focusedName: string | undefined;
 }): ReactNode {
   const insets = useSafeAreaInsets();
+  const minBottomPadding = useIsPhoneLandscape() ? 0 : MIN_BOTTOM_PADDING;
   const items = useTabItems(focusedName);
   return (
     <View
@@ -59,7 +68,7 @@ export function TabBar({
       aria-label="Main"
       className="flex-row border-t border-border bg-card"
       style={{
-        paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING),
+        paddingBottom: Math.max(insets.bottom, minBottomPadding),
         paddingLeft: insets.left,
         paddingRight: insets.right,
       }}

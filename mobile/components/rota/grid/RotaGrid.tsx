@@ -15,6 +15,7 @@ import { useFontScale, useIsWide } from '@/hooks';
 import { getToday } from '@/utils/format';
 import { DayHeaderRow } from './DayHeaderRow';
 import { DragPreview } from './DragPreview';
+import { getDayWidth } from './dayWidth';
 import { GridContext, type GridSettings } from './GridContext';
 import type { GridRow } from './gridRows';
 import { MAX_LABEL_SCALE } from './PinnedCell';
@@ -61,15 +62,16 @@ export function RotaGrid({
   const labelWidth =
     (isWide ? WIDE_LABEL_WIDTH : NARROW_LABEL_WIDTH) *
     Math.min(fontScale, MAX_LABEL_SCALE);
-  const dayWidth = Math.max(
+  const dayWidth = getDayWidth(
+    viewportWidth - labelWidth,
     MIN_DAY_WIDTH * fontScale,
-    (viewportWidth - labelWidth) / 7,
   );
   const today = getToday(settings.timeZone);
 
   function scrollToToday(): void {
     if (hasScrolledToToday.current) return;
-    hasScrolledToToday.current = true;
+    // `dayWidth` is provisional until the viewport is measured.
+    hasScrolledToToday.current = viewportWidth > 0;
     const dayIndex = Math.max(0, listWeekDates(weekStart).indexOf(today));
     scrollViewRef.current?.scrollTo({
       x: dayIndex * dayWidth,
