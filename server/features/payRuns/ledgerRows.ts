@@ -34,6 +34,10 @@ export function selectSettledLines(
   )`;
 }
 
+function selectNoShowIds(orgId: string): RawBuilder<string> {
+  return sql`(select id from assignments where org_id = ${orgId} and no_show)`;
+}
+
 /** Approved timesheets that no run of `kind` has taken, no-shows included. Each kind has a partial index. */
 function matchUnsettled(kind: RunKind): RawBuilder<boolean> {
   return kind === 'pay'
@@ -52,12 +56,16 @@ export function selectLedgerRows(
 ): RawBuilder<LedgerRow> {
   const isSettled = sql`${sql.ref(SETTLEMENT_COLUMNS[kind].runId)} is not null`;
   const isDue = sql.ref(SETTLEMENT_COLUMNS[kind].due);
+  // Each OFFSET 0 forces a look-up by key. With plain joins the planner reads the organisation's whole history.
   const timesheets = sql`
-    select id, shift_id, member_id, week_start, no_show, rate_snapshot, unit_snapshot, pricing_snapshot,
-      timesheets.start, timesheets."end", timesheets.break_minutes, ${isSettled} as is_settled
-    from timesheets join assignments using (org_id, id)
+    select assignments.*, id, start, "end", break_minutes, ${isSettled} as is_settled
+    from timesheets
+    cross join lateral (
+      select shift_id, member_id, week_start, no_show, rate_snapshot, unit_snapshot, pricing_snapshot
+      from assignments where org_id = ${orgId} and id = timesheets.id
+      offset 0
+    ) assignments
     where org_id = ${orgId}`;
-  // The array and OFFSET 0 make this a look-up for each worker's week, whatever the planner estimates.
   const restOfWeeks = sql`
     union all ${timesheets} and ${isSettled} and not ${isDue} and not no_show and id = any (array(
       select timesheet_id from (select distinct member_id, week_start from due) weeks
@@ -67,12 +75,11 @@ export function selectLedgerRows(
         offset 0
       ) lines
     ))`;
-  // A plain join to shifts would read every shift of the organisation.
   return sql`
     with due as (
       ${timesheets} and ${matchUnsettled(kind)} and shift_date between ${from} and ${to} and not no_show
       union all ${timesheets} and ${isSettled} and ${isDue} and not no_show
-      union all ${timesheets} and ${isSettled} and no_show
+      union all ${timesheets} and ${isSettled} and id = any (array${selectNoShowIds(orgId)})
     )
     select assignments.*, shifts.date, display_name, locations.name as location_name, jobs.name as job_name,
       case when is_settled then ${selectSettledLines(orgId, kind)} end as settled_lines
@@ -92,11 +99,6 @@ export function getBacklog(
   kind: RunKind,
   period: DateRange,
 ): Promise<RunPreview['backlog']> {
-  const noShowIds = db
-    .selectFrom('assignments')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where(sql.ref<boolean>('noShow'));
   return db
     .selectFrom('timesheets')
     .select([
@@ -106,6 +108,6 @@ export function getBacklog(
     .where('orgId', '=', orgId)
     .where(matchUnsettled(kind))
     .where('shiftDate', '<', period.from)
-    .where('id', 'not in', noShowIds)
+    .where('id', 'not in', selectNoShowIds(orgId))
     .executeTakeFirstOrThrow();
 }

@@ -46,7 +46,7 @@ export function serialiseRows<Row extends object>(
 
 function populateRecordSet<Row>(
   table: keyof DB,
-  json: string,
+  json: string | Buffer,
 ): RawBuilder<Row> {
   return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${json})`;
 }
@@ -64,7 +64,7 @@ export function buildJsonInsert<Table extends keyof DB>(
   db: Database,
   table: Table,
   columns: readonly string[],
-  json: string,
+  json: string | Buffer,
 ): InsertQueryBuilder<DB, Table, InsertResult> {
   const columnList = sql.join(columns.map((column) => sql.ref(column)));
   return db

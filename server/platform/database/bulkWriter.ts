@@ -7,14 +7,15 @@ import type { DB } from './schema.generated';
 
 /** Serialising more rows than this at once would block the event loop. */
 const CHUNK_SIZE = 2000;
-/** Bounds memory. It is about 100,000 lines of a pay run. */
-const MAX_STATEMENT_LENGTH = 48_000_000;
+/** Bounds memory. It is about 50,000 lines of a pay run. */
+const MAX_STATEMENT_BYTES = 24_000_000;
 
 /** Collects rows as JSON text, and inserts them as `buildBulkInsert` does. Call `flush` last. */
 export class BulkWriter<Table extends keyof DB> {
   private readonly columns = new Set<string>();
-  private chunks: string[] = [];
-  private textLength = 0;
+  /** Together, a JSON array without its closing bracket. */
+  private chunks: Buffer[] = [];
+  private byteCount = 0;
 
   constructor(
     private readonly db: Database,
@@ -25,18 +26,19 @@ export class BulkWriter<Table extends keyof DB> {
     for (const chunk of splitIntoChunks(rows, CHUNK_SIZE)) {
       if (this.chunks.length > 0) await setImmediate();
       for (const column of listColumns(chunk)) this.columns.add(column);
-      const arrayElements = serialiseRows(chunk).slice(1, -1);
-      this.chunks.push(arrayElements);
-      this.textLength += arrayElements.length;
-      if (this.textLength >= MAX_STATEMENT_LENGTH) await this.flush();
+      const prefix = this.chunks.length === 0 ? '[' : ',';
+      const bytes = Buffer.from(prefix + serialiseRows(chunk).slice(1, -1));
+      this.chunks.push(bytes);
+      this.byteCount += bytes.length;
+      if (this.byteCount >= MAX_STATEMENT_BYTES) await this.flush();
     }
   }
 
   async flush(): Promise<void> {
     if (this.chunks.length === 0) return;
-    const json = `[${this.chunks.join(',')}]`;
+    const json = Buffer.concat([...this.chunks, Buffer.from(']')]);
     this.chunks = [];
-    this.textLength = 0;
+    this.byteCount = 0;
     await buildJsonInsert(
       this.db,
       this.table,
