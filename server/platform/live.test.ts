@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@rotaloom/core/rules/time';
 import { createAgency, createUser } from '@rotaloom/test/agency';
 import { connectLiveClient } from '@rotaloom/test/live';
@@ -9,6 +10,7 @@ import {
 } from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { expect, test } from 'vitest';
+import { closeServices, openServices } from './services';
 
 const server = await startTestServer();
 
@@ -111,3 +113,24 @@ test('the nightly job closes the socket of an expired session', async () => {
   await server.runNightlyJob();
   await expect.poll(() => socket.connected).toBe(false);
 });
+
+// An event for 500 members exceeds a NOTIFY payload, so the adapter relays it in two statements.
+test.each([1, 500])(
+  'a process relays its last event, for %i members, before it closes',
+  async (memberCount) => {
+    const { admin } = await createAgency(server);
+    const { topics } = await connectLiveClient(admin);
+    const otherIds = Array.from({ length: memberCount - 1 }, () =>
+      randomUUID(),
+    );
+    const services = await openServices(server.services.settings, server.clock);
+
+    services.live.publishToAudience(
+      { memberIds: [admin.id, ...otherIds], locationIds: [] },
+      ['payRuns'],
+    );
+    await closeServices(services);
+
+    await expect.poll(() => topics).toContain('payRuns');
+  },
+);

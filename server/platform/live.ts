@@ -187,6 +187,7 @@ export function createLiveServer({
     },
     close: async () => {
       await io.sockets.adapter.close();
+      await listenerPool.waitUntilIdle();
       listenerPool.releaseListeners();
     },
   };

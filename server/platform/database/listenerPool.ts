@@ -1,7 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import type pg from 'pg';
 
 interface ListenerPool extends pg.Pool {
   releaseListeners(): void;
+  /** Resolves once the adapter has no query in progress. `pool.end` would drop one that awaits a connection. */
+  waitUntilIdle(): Promise<void>;
 }
 
 /**
@@ -28,9 +31,26 @@ export function createListenerPool(
     return client;
   }
 
+  const pendingQueries = new Set<Promise<unknown>>();
+
+  function runQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+    const query = pool.query(text, values);
+    pendingQueries.add(query);
+    return query.finally(() => pendingQueries.delete(query));
+  }
+
+  async function waitUntilIdle(): Promise<void> {
+    do {
+      await Promise.allSettled(pendingQueries);
+      // A large event takes a second query, which starts once the first has resolved.
+      await setImmediate();
+    } while (pendingQueries.size > 0);
+  }
+
   return Object.assign(Object.create(pool), {
     connect: connectListener,
-    query: pool.query.bind(pool),
+    query: runQuery,
+    waitUntilIdle,
     releaseListeners: () => listeners.forEach(releaseListener),
   });
 }
