@@ -10,6 +10,8 @@ import type { Services } from '../../platform/services';
 // the transaction that inserts its upload takes it off that list, so no failure leaves it behind.
 
 const UPLOAD_TIMEOUT_MS = HOUR_MS;
+/** Half the job's interval, so that runs over a long list do not overlap and occupy every job slot. */
+const MAX_SWEEP_DURATION_MS = 30_000;
 /** The `deleteAfter` of a file whose deletion has started, which can no longer be retained. */
 const DELETION_STARTED = '1970-01-01T00:00:00.000Z';
 
@@ -94,21 +96,28 @@ export async function deleteFileIfOrphaned(
 }
 
 /** Stops at the first failure, because a stalled store would cost a timeout for every file. */
-export async function deleteOrphanFiles(services: Services): Promise<void> {
-  const orphans = await services.db
+export async function deleteOrphanFiles(
+  services: Services,
+  shutdownSignal?: AbortSignal,
+): Promise<void> {
+  const { db, clock } = services;
+  const deadline = addMilliseconds(clock.getNow(), MAX_SWEEP_DURATION_MS);
+  const orphans = await db
     .selectFrom('orphanFiles')
     .select(['orgId', 'fileId'])
-    .where('deleteAfter', '<=', services.clock.getNow())
+    .where('deleteAfter', '<=', clock.getNow())
     // A file that can never be deleted must not always precede the others.
     .orderBy(sql`random()`)
     .execute();
   for (const orphan of orphans) {
+    if (shutdownSignal?.aborted || clock.getNow() >= deadline) return;
     if (!(await deleteFileIfOrphaned(services, orphan))) return;
   }
 }
 
 export const deleteOrphanFilesHandler = defineTaskHandler(
   defineTask('delete_orphan_files', z.object({})),
-  deleteOrphanFiles,
+  (services, _payload, shutdownSignal) =>
+    deleteOrphanFiles(services, shutdownSignal),
   { intervalMinutes: 1 },
 );
