@@ -15,6 +15,7 @@ import type { MemberContext } from '../../platform/actions/context';
 import { updateRecords } from '../../platform/actions/records';
 import { matchAnyId } from '../../platform/database/bulk';
 import { ApiError, ConflictError, NotFoundError } from '../../platform/errors';
+import { visitRows } from '../../platform/visitRows';
 import {
   selectAssignments,
   type AssignmentRow,
@@ -118,12 +119,12 @@ export async function acceptOffersForMembers(
 
   const accepted: (Offer & { snapshot: AssignmentSnapshot })[] = [];
   const skipped: SkippedItem[] = [];
-  for (const offer of offers) {
+  await visitRows(offers, (offer) => {
     const result = planAcceptance(context, batch, offer);
     if (result instanceof ApiError)
       skipped.push(toSkippedAssignment(offer.shift, offer.memberId, result));
     else accepted.push({ ...offer, snapshot: result });
-  }
+  });
 
   await updateRecords(
     context,
