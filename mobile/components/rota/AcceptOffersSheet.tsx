@@ -88,8 +88,8 @@ export function AcceptOffersSheet({
             <Checkbox
               label={`All ${members.items.length} listed`}
               value={selectedMembers.length === members.items.length}
-              onChange={(isTicked) =>
-                setChosenIds(isTicked ? listMemberIds(members.items) : [])
+              onChange={(isChecked) =>
+                setChosenIds(isChecked ? listMemberIds(members.items) : [])
               }
             />
           )

@@ -5,6 +5,7 @@ import type { RecentTime } from '@rotaloom/core/contract/shifts';
 import { getLocalClockTime } from '@rotaloom/core/rules/time';
 import { assertManagesLocations } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
+import { selectTimeZone } from '../../platform/actions/organisationQuery';
 import { fetchPage } from '../../platform/database/pagination';
 import { getManagedRota } from '../booking/rotaSummaries';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
@@ -19,11 +20,11 @@ async function getLocationTimeZone(
 ): Promise<string> {
   const { timeZone } = await db
     .selectFrom('locations')
-    .select('timeZone')
+    .select(selectTimeZone(organisation).as('timeZone'))
     .where('orgId', '=', orgId)
     .where('id', '=', locationId)
     .executeTakeFirstOrThrow();
-  return timeZone ?? organisation.timeZone;
+  return timeZone;
 }
 
 export async function listShifts(

@@ -102,6 +102,20 @@ describe('creating a shift', () => {
   });
 });
 
+test("recent shift times are in the location's zone", async () => {
+  const timeZone = 'Pacific/Auckland';
+  const { id: locationId } = await createLocation(agency, { timeZone });
+  await createShift(agency, {
+    locationId,
+    timeZone,
+    start: '2028-01-02T11:30:00Z',
+  });
+  const { body } = await agency.admin.get(
+    `/locations/${locationId}/recent-shift-times`,
+  );
+  expect(body.times).toMatchObject([{ start: '00:30' }]);
+});
+
 describe('editing a shift', () => {
   test('a new time returns an accepted assignment to offered', async () => {
     const { shift } = await createAcceptedAssignment(agency, worker);

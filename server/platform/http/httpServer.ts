@@ -21,7 +21,7 @@ import { registerSecurityHeaders } from './securityHeaders';
 
 // Long enough for a 10 MB upload over a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
-// A stalled download holds a database cursor, so a silent socket is closed.
+// A stalled download holds a temporary file and a download slot, so a silent socket is closed.
 const IDLE_SOCKET_TIMEOUT_MS = 150_000;
 
 async function registerPlugins(app: FastifyInstance): Promise<void> {

@@ -151,8 +151,8 @@ export function drawBlocks(
       style,
       box.width,
     )) {
-      const spareWidth = box.width - sumBy(runs, (run) => run.width);
-      let x = align === 'right' ? box.x + spareWidth : box.x;
+      const remainingWidth = box.width - sumBy(runs, (run) => run.width);
+      let x = align === 'right' ? box.x + remainingWidth : box.x;
       for (const run of runs) {
         drawRun(pdf, run, style, { x, y: top + height * BASELINE_FRACTION });
         x += run.width;
