@@ -95,6 +95,8 @@ export async function listBookingRisks(
     cursor,
     sortKeys: [
       ['risks.start', 'timestamptz'],
+      // With shifts_by_start, a page stops at its last shift instead of reading all that start then.
+      ['risks.shiftId', 'uuid'],
       ['risks.assignmentId', 'uuid'],
     ],
   });
