@@ -49,7 +49,8 @@ export class CamelCaseResultPlugin extends CamelCasePlugin {
     const emptyRow: UnknownRow = Object.fromEntries(
       columns.map(({ name }) => [name, null]),
     );
-    const rows = result.rows.map((sqlRow) => {
+    // V8 allocates pg's array in the old generation, so rows left in it would survive every minor GC.
+    const rows = result.rows.splice(0).map((sqlRow) => {
       const row = { ...emptyRow };
       for (const { sqlName, name } of columns) row[name] = sqlRow[sqlName];
       return row;

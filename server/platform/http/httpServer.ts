@@ -11,11 +11,10 @@ import {
 import { NotFoundError } from '../errors';
 import type { Services } from '../services';
 import { registerAppLinks } from './appLinks';
-import { dispatchRequest } from './dispatch';
 import { handleError, MAX_BODY_BYTES } from './errorHandler';
 import { buildOpenApiDocument } from './openApi';
+import { registerRoutes } from './registerRoutes';
 import { registerRequestRateLimit } from './requestRate';
-import { sendResponse, type HttpResponse } from './response';
 import type { Route } from './route';
 import { registerSecurityHeaders } from './securityHeaders';
 
@@ -49,32 +48,6 @@ function acceptEmptyJsonBody(app: FastifyInstance): void {
     { parseAs: 'string' },
     (request, body, done) => parseJson(request, body || '{}', done),
   );
-}
-
-function registerRoutes(
-  app: FastifyInstance,
-  services: Services,
-  routes: Route[],
-): void {
-  const pendingResponses = new Set<Promise<HttpResponse>>();
-  // Fastify waits only for open connections, but a handler outlives a client that disconnects.
-  app.addHook('onClose', () => Promise.allSettled(pendingResponses));
-
-  for (const route of routes) {
-    app.route({
-      method: route.endpoint.method,
-      url: route.endpoint.path,
-      handler: async (request, reply) => {
-        const response = dispatchRequest(services, route, request);
-        pendingResponses.add(response);
-        try {
-          return sendResponse(reply, await response);
-        } finally {
-          pendingResponses.delete(response);
-        }
-      },
-    });
-  }
 }
 
 export async function createHttpServer(
