@@ -2,9 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { matchAnyId } from '../../platform/database/bulk';
 
 /** A table expression of each job with `lineageIds`: its own id and its ancestors', padded with nulls. */
-export function selectJobLineages(
-  orgId: string,
-): RawBuilder<{
+export function selectJobLineages(orgId: string): RawBuilder<{
   jobId: string;
   lineageIds: (string | null)[];
   archived: boolean;
