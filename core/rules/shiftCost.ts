@@ -1,4 +1,3 @@
-import { groupByKey } from '../collections';
 import { multiplyMoney, subtractMoney, sumMoney, type Money } from './money';
 import { allocateOvertime, priceOvertime, type MemberWork } from './overtime';
 import {
@@ -59,26 +58,29 @@ export function sumCostings(costings: readonly Costing[]): Costing {
   };
 }
 
+/** The accepted assignments of one shift that have the same snapshot. */
+export interface SnapshotGroup extends AssignmentSnapshot {
+  workerCount: number;
+}
+
 /**
  * Sums over the headcount: the snapshot for each accepted assignment and the current
- * terms for the remainder. `assignments` may have any status. A cancelled shift costs nothing.
+ * terms for the remainder. A cancelled shift costs nothing.
  */
 export function priceShift(
   pricing: Pricing,
   shift: ShiftScope & WorkPeriod & { headcount: number; cancelled?: boolean },
-  assignments: readonly PricedAssignment[],
+  snapshotGroups: readonly SnapshotGroup[],
 ): Costing {
   if (shift.cancelled) return sumCostings([]);
-  const acceptedTerms = assignments
-    .filter((assignment) => assignment.status === 'accepted')
-    .map(getSnapshotTerms)
-    .filter((terms) => terms !== null);
-  // Most of a shift's workers accepted the same terms, which are then priced once.
-  const costings = Array.from(
-    groupByKey(acceptedTerms, (terms) => JSON.stringify(terms)).values(),
-    (group) => calculateCosting(group[0], shift, group.length),
-  );
-  const remainingCount = shift.headcount - acceptedTerms.length;
+  const costings: Costing[] = [];
+  let remainingCount = shift.headcount;
+  for (const group of snapshotGroups) {
+    const snapshotTerms = getSnapshotTerms(group);
+    if (!snapshotTerms) continue;
+    costings.push(calculateCosting(snapshotTerms, shift, group.workerCount));
+    remainingCount -= group.workerCount;
+  }
   const terms = remainingCount > 0 ? getCurrentTerms(pricing, shift) : null;
   if (terms) costings.push(calculateCosting(terms, shift, remainingCount));
   return sumCostings(costings);

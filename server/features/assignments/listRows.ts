@@ -5,6 +5,7 @@ import {
   ACTIVE_ASSIGNMENT_STATUSES,
   ASSIGNMENT_STATUSES,
 } from '@rotaloom/core/rules/assignments';
+import type { AssignmentSnapshot } from '@rotaloom/core/rules/payTerms';
 import type { Instant } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
@@ -30,7 +31,8 @@ import {
   type AssignmentRecord,
 } from '../booking/assignmentRows';
 
-export type ListRow = AssignmentRecord & { shift: LocatedShift };
+export type ListRow = AssignmentRecord &
+  AssignmentSnapshot & { shift: LocatedShift };
 
 type Period = AssignmentQuery['when'];
 
@@ -71,7 +73,7 @@ function selectListRows(
         .on('locations.orgId', '=', orgId)
         .onRef('locations.id', '=', 'locationId'),
     )
-    .select(ASSIGNMENT_RECORD_COLUMNS)
+    .select([...ASSIGNMENT_RECORD_COLUMNS, 'pricingSnapshot'])
     .select((eb) =>
       jsonBuildObject({
         id: eb.ref('shiftId'),

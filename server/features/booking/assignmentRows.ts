@@ -56,7 +56,7 @@ export function matchVisibleToAssignee(): RawBuilder<boolean> {
     and (assignments.status <> 'cancelled' or assignments.offered_at is not null))`;
 }
 
-/** What a response and pricing need. Long lists select only these, because parsing instants is slow. */
+/** What a response needs. Long lists select only these, because parsing instants is slow. */
 const RECORD_FIELDS = [
   'id',
   'orgId',
@@ -64,7 +64,6 @@ const RECORD_FIELDS = [
   'memberId',
   'status',
   'unitSnapshot',
-  'pricingSnapshot',
   'reason',
   'noShow',
 ] as const;

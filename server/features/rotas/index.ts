@@ -9,8 +9,9 @@ import { createRota } from './createRotas';
 import { addStaffedShifts, type FillResult } from './fillRotas';
 import { applyTemplate, copyLastWeek } from './fillSources';
 import { publishRotas } from './publishRotas';
-import { listRotas, loadRotaDetail } from './queries';
+import { listRotas } from './queries';
 import { removeDraftShifts } from './removeShifts';
+import { getRotaDetail } from './rotaDetail';
 
 async function fillRota(
   context: MemberContext,
@@ -20,7 +21,7 @@ async function fillRota(
   await lockStructureShared(context);
   const rota = await getManagedRota(context, rotaId);
   const result = await addShifts(rota);
-  return { ...(await loadRotaDetail(context, rota)), ...result };
+  return { ...(await getRotaDetail(context, rotaId)), ...result };
 }
 
 export const rotasFeature: Feature = {
@@ -28,17 +29,17 @@ export const rotasFeature: Feature = {
     defineRoute(rotaEndpoints.list, (context, { query }) =>
       listRotas(context, query),
     ),
-    defineRoute(rotaEndpoints.get, async (context, { params }) =>
-      loadRotaDetail(context, await getManagedRota(context, params.id)),
+    defineRoute(rotaEndpoints.get, (context, { params }) =>
+      getRotaDetail(context, params.id),
     ),
-    defineRoute(rotaEndpoints.create, async (context, { body }) =>
-      loadRotaDetail(context, await createRota(context, body)),
-    ),
+    defineRoute(rotaEndpoints.create, async (context, { body }) => {
+      const { id } = await createRota(context, body);
+      return getRotaDetail(context, id);
+    }),
     defineRoute(rotaEndpoints.publish, async (context, { params }) => {
       await getManagedRota(context, params.id);
       const result = await publishRotas(context, [params.id]);
-      const publishedRota = await getManagedRota(context, params.id);
-      return { ...(await loadRotaDetail(context, publishedRota)), ...result };
+      return { ...(await getRotaDetail(context, params.id)), ...result };
     }),
     defineRoute(rotaEndpoints.copyLastWeek, (context, { params, body }) =>
       fillRota(context, params.id, (rota) =>
@@ -64,7 +65,7 @@ export const rotasFeature: Feature = {
       async (context, { params, body }) => {
         const rota = await getManagedRota(context, params.id);
         await removeDraftShifts(context, rota.id, body.shiftIds);
-        return loadRotaDetail(context, rota);
+        return getRotaDetail(context, rota.id);
       },
     ),
   ],

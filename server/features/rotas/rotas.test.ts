@@ -7,6 +7,7 @@ import { grantDocument, requireComplianceType } from '@rotaloom/test/documents';
 import { listNotificationTexts } from '@rotaloom/test/notifications';
 import { createLocation } from '@rotaloom/test/people';
 import {
+  acceptAssignment,
   assignMember,
   createAcceptedAssignment,
   createPublishedShift,
@@ -77,6 +78,30 @@ describe('cost', () => {
       cost: '200.00',
       shifts: [{ assignments: [{ rateSnapshot: '12.00' }] }],
     });
+  });
+
+  test('workers on one shift are each costed at the rate that they accepted', async () => {
+    const { shift } = await createAcceptedAssignment(agency, worker, {
+      headcount: 3,
+    });
+    await agency.admin.patch(`/jobs/${agency.jobId}`, { payRate: '13.00' });
+    for (const colleague of [
+      await agency.addMember(),
+      await agency.addMember(),
+    ])
+      await acceptAssignment(
+        colleague,
+        await assignMember(agency, shift, colleague),
+      );
+    await agency.admin.patch(`/jobs/${agency.jobId}`, { payRate: '20.00' });
+    expect((await getRota(agency, shift.rotaId)).cost).toBe('304.00');
+  });
+
+  test('the rate of a worker who dropped out is ignored', async () => {
+    const { id, shift } = await createAcceptedAssignment(agency, worker);
+    await worker.post(`/assignments/${id}/decline`, { reason: 'Ill' });
+    await agency.admin.patch(`/jobs/${agency.jobId}`, { payRate: '13.00' });
+    expect((await getRota(agency, shift.rotaId)).cost).toBe('104.00');
   });
 
   test('five 9-hour shifts at a multiplier of 1.5 show 30.00 of overtime beside the cost', async () => {

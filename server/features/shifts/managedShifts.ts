@@ -35,6 +35,7 @@ interface Staffing {
   pricing: Pricing;
   getRequirements: RequirementLookup;
   assignmentsByShiftId: ReadonlyMap<string, StaffingRow['assignments']>;
+  snapshotGroupsByShiftId: ReadonlyMap<string, StaffingRow['snapshotGroups']>;
   assigneesById: ReadonlyMap<
     string,
     { displayName: string; coverage: ReadonlyMap<string, PlainDate> }
@@ -43,13 +44,23 @@ interface Staffing {
 
 export function toStaffing(
   context: OrganisationContext,
-  { pricing, requirements, assignments, assignees }: StaffingRow,
+  {
+    pricing,
+    requirements,
+    assignments,
+    snapshotGroups,
+    assignees,
+  }: StaffingRow,
 ): Staffing {
   return {
     now: context.now,
     pricing: toPricing(pricing),
     getRequirements: createRequirementLookup(context, requirements),
     assignmentsByShiftId: groupByKey(assignments, ({ shiftId }) => shiftId),
+    snapshotGroupsByShiftId: groupByKey(
+      snapshotGroups,
+      ({ shiftId }) => shiftId,
+    ),
     assigneesById: new Map(
       assignees.map(({ id, displayName, coverage }) => [
         id,
@@ -78,7 +89,7 @@ export async function loadStaffing(
 function listManagedAssignments(
   shift: UnstaffedShift,
   { now, getRequirements, assignmentsByShiftId, assigneesById }: Staffing,
-): (StaffingRow['assignments'][number] & ManagedAssignment)[] {
+): ManagedAssignment[] {
   const isUpcoming = shift.end > now;
   const requirements = {
     date: shift.date,
@@ -107,19 +118,19 @@ export function addStaffing(
   shift: UnstaffedShift,
   staffing: Staffing,
 ): ManagedShift {
-  const { pricing } = staffing;
-  const assignments = listManagedAssignments(shift, staffing);
+  const { pricing, snapshotGroupsByShiftId } = staffing;
+  const snapshotGroups = snapshotGroupsByShiftId.get(shift.id) ?? [];
   const effectiveRate = getEffectiveRate(
     pricing.jobTree,
     shift.jobId,
     shift.date,
   );
-  return Object.assign(shift, priceShift(pricing, shift, assignments), {
+  return Object.assign(shift, priceShift(pricing, shift, snapshotGroups), {
     jobRate: effectiveRate && {
       amount: effectiveRate.rate,
       unit: effectiveRate.unit,
     },
-    assignments,
+    assignments: listManagedAssignments(shift, staffing),
   });
 }
 

@@ -1,3 +1,4 @@
+import type { SnapshotGroup } from '@rotaloom/core/rules/shiftCost';
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import {
   sql,
@@ -33,6 +34,7 @@ export interface StaffingRow {
       Selectable<Assignments>,
       'overrideReason' | 'overrideTypeIds' | 'unqualifiedReason'
     >)[];
+  snapshotGroups: (SnapshotGroup & { shiftId: string })[];
   assignees: {
     id: string;
     displayName: string;
@@ -90,6 +92,24 @@ export function selectStaffing(
           .orderBy('createdAt')
           .orderBy('id'),
       ).as('assignments'),
+      selectJsonArray(
+        eb
+          .selectFrom('scopedAssignments')
+          .select([
+            'shiftId',
+            sql<string>`rate_snapshot::text`.as('rateSnapshot'),
+            'unitSnapshot',
+            'pricingSnapshot',
+            sql<number>`count(*)`.as('workerCount'),
+          ])
+          .where('status', '=', 'accepted')
+          .groupBy([
+            'shiftId',
+            'rateSnapshot',
+            'unitSnapshot',
+            'pricingSnapshot',
+          ]),
+      ).as('snapshotGroups'),
       selectJsonArray(
         eb
           .selectFrom('members')

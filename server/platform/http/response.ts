@@ -23,7 +23,7 @@ export function createJsonResponse(
   return {
     status,
     headers: { 'content-type': `${mediaType}; charset=utf-8` },
-    body,
+    body: Buffer.from(body),
   };
 }
 
