@@ -416,7 +416,7 @@ test('the repricing preview warns of pay under the minimum wage', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a changed pay code is saved', async () => {
+test('only a changed pay code is saved', async () => {
   const payCodes = {
     basic: '1',
     uplift: '2',
@@ -430,9 +430,8 @@ test('a changed pay code is saved', async () => {
   await renderScreen(<PayCodesScreen />, { api });
   fireEvent.changeText(await screen.findByLabelText('Overtime'), 'OT');
   await pressButton('Save');
-  expect(api.listRequests(payCodeEndpoints.update)).toMatchObject([
-    { body: { ...payCodes, overtime: 'OT' } },
-  ]);
+  const [{ body }] = api.listRequests(payCodeEndpoints.update);
+  expect(body).toEqual({ overtime: 'OT' });
 });
 
 test('choosing a total switches the charts to it', async () => {

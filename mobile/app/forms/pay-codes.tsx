@@ -11,7 +11,13 @@ import {
   Text,
   TextField,
 } from '@/components/common';
-import { useApiForm, useApiMutation, useApiQuery } from '@/hooks';
+import {
+  useApiForm,
+  useApiMutation,
+  useApiQuery,
+  useAppNavigation,
+  useEditBaseline,
+} from '@/hooks';
 
 const TITLE = 'Pay codes';
 const LINE_LABELS: Record<LineKind, string> = {
@@ -26,10 +32,13 @@ function PayCodesForm({ payCodes }: { payCodes: PayCodes }): ReactNode {
   const updatePayCodes = useApiMutation(payCodeEndpoints.update, {
     successMessage: 'Pay codes saved',
   });
+  const { goBack } = useAppNavigation();
+  const pickChanges = useEditBaseline(payCodes);
   const form = useApiForm({
     schema: payCodeEndpoints.update.body,
     defaultValues: payCodes,
-    onSubmit: (body) => updatePayCodes.mutateAsync({ body }),
+    onSubmit: (values) =>
+      updatePayCodes.mutateAsync({ body: pickChanges(values) }).then(goBack),
   });
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Save">
