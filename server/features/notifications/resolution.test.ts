@@ -205,6 +205,17 @@ describe('a notification becomes read when', () => {
 });
 
 describe('a notification stays unread while', () => {
+  it('its document is uploaded but another is still rejected', async () => {
+    const first = await assignDocument(agency, worker, { name: 'DBS' });
+    const second = await assignDocument(agency, worker, { name: 'First aid' });
+    const upload = await submitUpload(worker, second.id);
+    await manager.post(`/uploads/${upload.id}/reject`, { reason: 'Blurred' });
+    const { after } = await trackReadValues(worker, 'document_requested', () =>
+      submitUpload(worker, first.id),
+    );
+    expect(after).toEqual([false, false]);
+  });
+
   it('one of its offers is unanswered', async () => {
     const shift = await createShift(agency);
     const offer = await assignMember(agency, shift, worker);

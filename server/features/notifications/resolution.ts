@@ -50,9 +50,9 @@ function listPendingRules(now: SqlValue<Instant>): PendingRule[] {
     'uploads',
     sql`document_id = ref_id and uploaded_at > notifications.created_at`,
   );
-  const hasMissingDocument = matchAnyRow(
+  const hasOutstandingDocument = matchAnyRow(
     'documents',
-    sql`member_id = notifications.member_id and required and status = 'missing'`,
+    sql`member_id = notifications.member_id and required and status in ('missing', 'rejected', 'expired')`,
   );
   // One notification can cover several rows. They share its timestamp, since one action wrote them all.
   return [
@@ -93,7 +93,7 @@ function listPendingRules(now: SqlValue<Instant>): PendingRule[] {
     [['swap_pending_approval'], matchSwap(now, 'pending_manager')],
     [
       ['document_requested'],
-      sql`not ${hasLaterUpload} or ${hasMissingDocument}`,
+      sql`not ${hasLaterUpload} or ${hasOutstandingDocument}`,
     ],
     [
       ['document_rejected', 'document_expiring', 'document_expired'],
