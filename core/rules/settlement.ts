@@ -92,19 +92,11 @@ export function listDueLines(
     const minutes = sumBy(lines, ({ minutes }) => minutes);
     const amount = sumMoney(lines.map(({ amount }) => amount));
     if (minutes === 0 && amount === ZERO_MONEY) return [];
-    const { timesheetId, accountId, kind, description, rate, multiplier } =
-      line;
-    const adjustment = settledIds.has(timesheetId);
-    return {
-      timesheetId,
-      accountId,
-      kind,
-      description,
-      rate,
-      multiplier,
+    const { timesheetId, accountId } = line;
+    return Object.assign(toLedgerLine(line, timesheetId, accountId), {
       minutes,
       amount,
-      adjustment,
-    };
+      adjustment: settledIds.has(timesheetId),
+    });
   });
 }

@@ -4,9 +4,10 @@ import {
   MINUTE_MS,
   type Instant,
 } from '@rotaloom/core/rules/time';
-import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Actor, Organisation } from './actions/context';
 import type { Database } from './database/connection';
+import { selectLinkedIds } from './database/memberLinks';
 import {
   prepareQuery,
   type Placeholders,
@@ -36,16 +37,6 @@ export function matchUnexpiredSession(
 ): RawBuilder<boolean> {
   return sql<boolean>`(sessions.last_used_at > ${now}::timestamptz - interval ${sql.lit(SESSION_IDLE_TIMEOUT)}
     and sessions.created_at > ${now}::timestamptz - interval ${sql.lit(SESSION_LIFETIME)})`;
-}
-
-/** The `locationIds` column, for a query on `members`. */
-export function selectLocationIds(): AliasedRawBuilder<
-  string[],
-  'locationIds'
-> {
-  return sql<string[]>`array(
-    select location_id from member_locations where org_id = members.org_id and member_id = members.id
-  )`.as('locationIds');
 }
 
 async function recordSessionUse(
@@ -99,7 +90,7 @@ const fetchMemberSession = prepareQuery(
         'members.id as memberId',
         'members.role',
         'members.displayName',
-        selectLocationIds(),
+        selectLinkedIds('locationIds'),
       ])
       .where('sessions.tokenHash', '=', tokenHash)
       .where(matchUnexpiredSession(now))

@@ -3,7 +3,7 @@ import {
   type MemberStatus,
 } from '@rotaloom/core/rules/permissions';
 import type { Actor, MemberContext } from '../../platform/actions/context';
-import { selectLocationIds } from '../../platform/authentication';
+import { selectLinkedIds } from '../../platform/database/memberLinks';
 import { matchAnyId } from '../../platform/database/bulk';
 import { ForbiddenError, NotFoundError } from '../../platform/errors';
 
@@ -17,7 +17,13 @@ export function listOwners(
 ): Promise<DocumentOwner[]> {
   return db
     .selectFrom('members')
-    .select(['id', 'role', 'status', 'displayName', selectLocationIds()])
+    .select([
+      'id',
+      'role',
+      'status',
+      'displayName',
+      selectLinkedIds('locationIds'),
+    ])
     .where('orgId', '=', orgId)
     .where(matchAnyId('id', memberIds))
     .execute();

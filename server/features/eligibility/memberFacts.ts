@@ -8,25 +8,16 @@ import {
   getWeekIndex,
   toWeeklyRange,
 } from '@rotaloom/core/rules/workingTime';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { QueryContext } from '../../platform/actions/context';
 import { prepareOrganisationQuery } from '../../platform/actions/organisationQuery';
 import { matchAnyId } from '../../platform/database/bulk';
 import { selectJsonArray } from '../../platform/database/json';
+import { selectLinkedIds } from '../../platform/database/memberLinks';
 import type { Placeholders } from '../../platform/database/preparedQuery';
 import { getBookingWindow, selectBookings, toBooking } from './bookings';
 import { selectCoverage } from './coverage';
 import { loadWeekTotals } from './workload';
-
-function selectLinkedIds(
-  table: 'memberJobs' | 'memberLocations' | 'locationBars',
-  column: string,
-): RawBuilder<string[]> {
-  // pg parses JSON much faster than a PostgreSQL array.
-  return sql<string[]>`to_json(array(
-    select ${sql.ref(column)} from ${sql.table(table)} where org_id = members.org_id and member_id = members.id
-  ))`;
-}
 
 /** The interval is the window of the bookings. */
 interface MemberValues extends Interval {
@@ -46,9 +37,9 @@ const fetchMembers = prepareOrganisationQuery(
         'optedOut',
         'unavailable',
         sql<PlainDate>`coalesce(joined_at, created_at)::date`.as('joinedOn'),
-        selectLinkedIds('memberJobs', 'jobId').as('jobIds'),
-        selectLinkedIds('memberLocations', 'locationId').as('locationIds'),
-        selectLinkedIds('locationBars', 'locationId').as('barredLocationIds'),
+        selectLinkedIds('jobIds'),
+        selectLinkedIds('locationIds'),
+        selectLinkedIds('barredLocationIds'),
         selectCoverage(),
         selectBookings(scope, { start, end }).as('bookings'),
         selectJsonArray(

@@ -5,7 +5,7 @@ import type {
   OrganisationContext,
 } from '../../platform/actions/context';
 import type { NewNotification } from '../../platform/actions/notifications';
-import { selectLocationIds } from '../../platform/authentication';
+import { selectLinkedIds } from '../../platform/database/memberLinks';
 
 /** The organisation's active Admins and Managers. */
 export function loadManagers({
@@ -14,7 +14,7 @@ export function loadManagers({
 }: OrganisationContext): Promise<Actor[]> {
   return db
     .selectFrom('members')
-    .select(['id', 'role', 'displayName', selectLocationIds()])
+    .select(['id', 'role', 'displayName', selectLinkedIds('locationIds')])
     .where('orgId', '=', orgId)
     .where('role', '<>', sql.lit('worker'))
     .where('status', '=', sql.lit('active'))

@@ -5,7 +5,7 @@ import type {
   MemberContext,
   OrganisationContext,
 } from '../../platform/actions/context';
-import { selectLocationIds } from '../../platform/authentication';
+import { selectLinkedIds } from '../../platform/database/memberLinks';
 import { matchAnyId } from '../../platform/database/bulk';
 import type { DB, Members } from '../../platform/database/schema.generated';
 import { ForbiddenError, NotFoundError } from '../../platform/errors';
@@ -22,12 +22,7 @@ export function selectMemberRows({
   return db
     .selectFrom('members')
     .selectAll()
-    .select([
-      selectLocationIds(),
-      sql<string[]>`array(
-        select job_id from member_jobs where org_id = members.org_id and member_id = members.id
-      )`.as('jobIds'),
-    ])
+    .select([selectLinkedIds('locationIds'), selectLinkedIds('jobIds')])
     .where('orgId', '=', orgId);
 }
 

@@ -17,7 +17,7 @@ import type {
   UserContext,
 } from '../../platform/actions/context';
 import { runInOrganisation } from '../../platform/actions/organisationAction';
-import { selectLocationIds } from '../../platform/authentication';
+import { selectLinkedIds } from '../../platform/database/memberLinks';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
 import { NotFoundError } from '../../platform/errors';
@@ -48,7 +48,7 @@ export function selectMemberships({
       'members.displayName',
       'members.role',
       'members.status',
-      selectLocationIds(),
+      selectLinkedIds('locationIds'),
     ])
     .where('members.userId', '=', userId);
 }
