@@ -1,25 +1,13 @@
-import { LIVE_PATH } from '@rotaloom/core/contract/live';
 import type { ScriptClient } from '@rotaloom/dev/scriptClient';
-import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
+import { connectSocket } from './liveSocket';
 
-/** Connects as the app does, for the length of the current test, and collects the topics received. */
-export async function connectLiveClient({
-  baseUrl,
-  credentials,
-}: ScriptClient) {
-  const socket = io(baseUrl, {
-    path: LIVE_PATH,
-    transports: ['websocket'],
-    auth: credentials,
-    reconnection: false,
-    forceNew: true,
-  });
-  onTestFinished(() => void socket.close());
+/** Connects for the length of the current test, and collects the topics received. */
+export async function connectLiveClient(client: ScriptClient) {
   const topics: string[] = [];
-  socket.on('changed', (changedTopics) => topics.push(...changedTopics));
-  await new Promise((resolve, reject) =>
-    socket.on('connect', () => resolve(null)).on('connect_error', reject),
+  const socket = await connectSocket(client, (changedTopics) =>
+    topics.push(...changedTopics),
   );
+  onTestFinished(() => void socket.close());
   return { socket, topics };
 }
