@@ -9,7 +9,7 @@ import {
   type Application,
 } from '@rotaloom/server/application';
 import { createSession } from '@rotaloom/server/features/auth/sessions';
-import { createReadContext } from '@rotaloom/server/platform/actions/transaction';
+import { runTransaction } from '@rotaloom/server/platform/actions/transaction';
 import type { Database } from '@rotaloom/server/platform/database/connection';
 import type { Settings } from '@rotaloom/server/platform/settings';
 import { AdjustableClock } from '../adjustableClock';
@@ -50,7 +50,9 @@ function createDemoContext(
         .execute();
     },
     async signIn(email, organisationId) {
-      const { token } = await createSession(createReadContext(services), email);
+      const { token } = await runTransaction(services, (context) =>
+        createSession(context, email),
+      );
       return new ScriptClient(url, { token, organisationId });
     },
   };

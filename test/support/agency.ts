@@ -8,7 +8,7 @@ import {
 import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
 import { ScriptClient } from '@rotaloom/dev/scriptClient';
 import { createSession } from '@rotaloom/server/features/auth/sessions';
-import { createReadContext } from '@rotaloom/server/platform/actions/transaction';
+import { runTransaction } from '@rotaloom/server/platform/actions/transaction';
 import type { Services } from '@rotaloom/server/platform/services';
 
 export interface ServerHandle {
@@ -39,9 +39,8 @@ export async function createUser(
   email = generateEmail(),
   organisationId?: string,
 ): Promise<TestUser> {
-  const { token, userId } = await createSession(
-    createReadContext(services),
-    email,
+  const { token, userId } = await runTransaction(services, (context) =>
+    createSession(context, email),
   );
   return Object.assign(new ScriptClient(url, { token, organisationId }), {
     email,

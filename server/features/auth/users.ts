@@ -2,7 +2,10 @@ import { removeDuplicates } from '@rotaloom/core/collections';
 import type { Context } from '../../platform/actions/context';
 import { buildBulkInsert } from '../../platform/database/bulk';
 
-/** Returns the user id of each normalised address, creating the users that do not exist yet. */
+/**
+ * Returns the user id of each normalised address, creating the users that do not exist yet.
+ * Reference them in the same transaction, because the nightly job deletes unreferenced users.
+ */
 export async function upsertUsers(
   { db, now }: Context,
   emails: readonly string[],
