@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastOutlet } from '@/components/common/ToastOutlet';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import { AuthProvider } from '@/contexts/AuthContext';
+import { LayoutSizeProvider } from '@/contexts/LayoutSizeContext';
 import { ModalQueueProvider } from '@/contexts/ModalQueueContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { StartRouteProvider } from '@/contexts/StartRouteContext';
@@ -25,7 +26,9 @@ export function RootProviders({
               <ErrorBoundary>
                 <StartRouteProvider>
                   <ModalQueueProvider>
-                    <AuthProvider>{children}</AuthProvider>
+                    <LayoutSizeProvider>
+                      <AuthProvider>{children}</AuthProvider>
+                    </LayoutSizeProvider>
                   </ModalQueueProvider>
                 </StartRouteProvider>
               </ErrorBoundary>

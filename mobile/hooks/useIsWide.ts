@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useLayoutSize } from '@/contexts/LayoutSizeContext';
 import { WIDE_BREAKPOINT } from '@/theme/tokens';
 
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_BREAKPOINT;
+  return useLayoutSize().width >= WIDE_BREAKPOINT;
 }

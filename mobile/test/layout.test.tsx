@@ -6,19 +6,33 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import { Dimensions, TextInput } from 'react-native';
 import { createRegistry } from '@/app/navigation/registry';
 import { ComplianceScreen } from '@/app/pages/compliance';
 import { PeopleScreen } from '@/app/tabs/people';
-import { Grid, Screen, Text } from '@/components/common';
+import {
+  Button,
+  Grid,
+  RowCard,
+  Screen,
+  SplitView,
+  Text,
+} from '@/components/common';
 import { Sheet } from '@/components/modals';
 import { abbreviateName } from '@/components/rota/grid/abbreviateName';
 import { getDayWidth } from '@/components/rota/grid/dayWidth';
-import { useIsExtraWide } from '@/hooks';
+import { useDisclosure, useIsExtraWide } from '@/hooks';
 import { SCREEN_PATHS } from '../../test/browser/screenPaths';
-import { renderScreen } from './renderScreen';
-import { createSampleApi } from './sampleData';
+import { renderApp } from './renderApp';
+import {
+  createMembership,
+  pressButton,
+  renderScreen,
+  seedSignedInDevice,
+} from './renderScreen';
+import { createSampleApi, SAMPLE_ID } from './sampleData';
 
 function setWindow(width: number, fontScale = 1): void {
   Dimensions.set({ window: { width, height: 800, scale: 1, fontScale } });
@@ -117,6 +131,80 @@ it('keeps the input of a docked sheet when a tablet rotates', async () => {
 
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Side door');
 });
+
+describe('resizing the window under an open sheet', () => {
+  function NotesButton() {
+    const sheet = useDisclosure();
+    return (
+      <>
+        <Button label="Add notes" onPress={sheet.open} />
+        {sheet.isOpen && (
+          <Sheet title="Shift" onClose={sheet.close}>
+            <TextInput aria-label="Notes" />
+          </Sheet>
+        )}
+      </>
+    );
+  }
+
+  const splitView = (
+    <SplitView
+      list={null}
+      detail={<NotesButton />}
+      placeholder={{ icon: 'user', title: 'Shift', message: 'Choose one.' }}
+    />
+  );
+
+  it.each([
+    {
+      owner: 'table row',
+      element: <RowCard title="Elm House" actions={<NotesButton />} />,
+    },
+    { owner: 'detail pane', element: splitView },
+  ])('keeps the input of a sheet that a $owner owns', async ({ element }) => {
+    setWindow(1210);
+    await renderScreen(element);
+    await pressButton('Add notes');
+    fireEvent.changeText(await screen.findByLabelText('Notes'), 'Side door');
+
+    act(() => setWindow(834));
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Side door');
+  });
+
+  it('changes the layout when the sheet closes', async () => {
+    setWindow(1210);
+    await renderScreen(splitView);
+    await pressButton('Add notes');
+    act(() => setWindow(834));
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Add notes')).toBeNull();
+  });
+});
+
+it.each([
+  { role: 'admin', path: `people/${SAMPLE_ID}`, expected: /^People/ },
+  { role: 'admin', path: `pay-runs/${SAMPLE_ID}`, expected: /^Pay runs/ },
+  { role: 'admin', path: 'reports', expected: /^Reports/ },
+  { role: 'admin', path: 'locations', expected: /^More/ },
+  { role: 'worker', path: `shifts/${SAMPLE_ID}`, expected: /^Shifts/ },
+] as const)(
+  'selects $expected in the side rail when the $role opens a link to $path',
+  async ({ role, path, expected }) => {
+    setWindow(1440);
+    const api = createSampleApi();
+    await seedSignedInDevice(api, createMembership({ role }));
+
+    renderApp({ api }, path);
+
+    const rail = within(await screen.findByLabelText('Main'));
+    expect(rail.getByRole('tab', { selected: true })).toHaveAccessibleName(
+      expected,
+    );
+  },
+);
 
 it.each([
   { availableWidth: 1050, dayCount: 7 },

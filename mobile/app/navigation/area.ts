@@ -3,7 +3,7 @@ import type { NotificationKind } from '@rotaloom/core/contract/notificationKinds
 import type { Role } from '@rotaloom/core/rules/permissions';
 import type { ComponentType } from 'react';
 import type { IconName, Tone } from '@/components/common';
-import type { Destination, TabName } from './routes';
+import type { Destination, RouteName, TabName } from './routes';
 
 export interface TabScreen {
   component: ComponentType;
@@ -17,6 +17,8 @@ export interface PageScreen {
   /** The browser tab's title. */
   title: string;
   access: MemberAccess;
+  /** The side rail's item that this page belongs to, if it is not More. */
+  railItem?: RouteName;
 }
 
 export const MENU_GROUPS = [

@@ -3,6 +3,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastOutlet } from '@/components/common/ToastOutlet';
+import {
+  LayoutSizeProvider,
+  useLayoutLock,
+} from '@/contexts/LayoutSizeContext';
 import { joinClasses } from '@/utils/classNames';
 import { ModalWindow } from './ModalWindow';
 
@@ -23,6 +27,8 @@ export function ModalFrame({
 }: ModalFrameProps): ReactNode {
   // A link or the browser's Back button can change the route while a modal is open.
   const isRouteFocused = useIsFocused();
+  // Crossing a breakpoint can unmount the component that owns this modal, and its input with it.
+  useLayoutLock(isRouteFocused);
   const insets = useSafeAreaInsets();
   return (
     <ModalWindow label={label} visible={isRouteFocused} onClose={onClose}>
@@ -44,7 +50,7 @@ export function ModalFrame({
           onAccessibilityEscape={onClose}
           className={joinClasses('flex-1', className)}
         >
-          {children}
+          <LayoutSizeProvider>{children}</LayoutSizeProvider>
         </View>
       </KeyboardAvoidingView>
       <ToastOutlet />

@@ -1,13 +1,12 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentLayoutContext } from '@/components/common/contentLayout';
 import { Entrance } from '@/components/common/Entrance';
 import { IconButton } from '@/components/common/IconButton';
 import { InputScrollView } from '@/components/common/InputScrollView';
 import { Text } from '@/components/common/Text';
-import { useIsWide } from '@/hooks/useIsWide';
-import { GUTTER } from '@/theme/tokens';
+import { GUTTER, WIDE_BREAKPOINT } from '@/theme/tokens';
 import { joinClasses } from '@/utils/classNames';
 import { DockedPanel } from './DockedPanel';
 import { ModalFrame } from './ModalFrame';
@@ -46,7 +45,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   // Fixed at mount, because changing the frame on rotation would discard the children's input.
   const [isDocked] = useState(docked);
-  const isWide = useIsWide() || isDocked;
+  // Not `useIsWide`, which is locked while this sheet is open.
+  const isWide = useWindowDimensions().width >= WIDE_BREAKPOINT || isDocked;
   const insets = useSafeAreaInsets();
   const bottomSheetStyle: ViewStyle = {
     width: '100%',

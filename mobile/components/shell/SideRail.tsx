@@ -8,6 +8,7 @@ import { ROLE_LABELS } from '@rotaloom/core/text/roles';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Registry } from '@/app/navigation/registry';
 import type { RouteName } from '@/app/navigation/routes';
 import {
   Avatar,
@@ -68,26 +69,36 @@ function RailButton({
   );
 }
 
+function getSelectedName(
+  { routes: [tabsRoute, pageRoute] }: NavigationState,
+  pages: Registry['pages'],
+): string {
+  const tabName =
+    (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home';
+  const page = pages.find(({ name }) => name === pageRoute?.name);
+  if (!page) return tabName;
+  if (SHORTCUT_NAMES.some((name) => name === page.name)) return page.name;
+  // A link opens its page over Home, wherever the page belongs.
+  return tabName === 'Home' ? (page.railItem ?? 'More') : tabName;
+}
+
 /** `state` is the root stack's: the tabs, then any pages pushed over them. */
 export function SideRail({ state }: { state: NavigationState }): ReactNode {
-  const [tabsRoute, pageRoute] = state.routes;
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const membership = useMembership();
-  const { menu } = useRegistry();
+  const { menu, pages } = useRegistry();
   const { navigate } = useAppNavigation();
   const navigation = useNavigation();
-  const tabName =
-    (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home';
-  // A link or a shortcut opens a page over Home, although the page is listed under More.
-  const tabs = useTabItems(pageRoute && tabName === 'Home' ? 'More' : tabName);
+  const selectedName = getSelectedName(state, pages);
+  const tabs = useTabItems(selectedName);
   const shortcuts = SHORTCUT_NAMES.flatMap((name) =>
     menu.filter(({ destination }) => destination.name === name),
   ).map(({ title, icon, destination }): TabItem => ({
     label: title,
     icon,
     useBadgeCount: () => 0,
-    isSelected: destination.name === pageRoute?.name,
+    isSelected: destination.name === selectedName,
     // Replaces the open pages, so that the stack does not grow all day.
     onPress: () =>
       navigation.dispatch(

@@ -35,12 +35,14 @@ export const coverArea: Area<CoverRoutes> = {
       path: 'auto-fill',
       title: 'Auto-fill',
       access: 'manager',
+      railItem: 'Rota',
     },
     AutoFillRun: {
       component: getOfficeScreen('AutoFillRunScreen'),
       path: 'auto-fill/:autoFillId',
       title: 'Auto-fill',
       access: 'manager',
+      railItem: 'Rota',
     },
     Availability: {
       component: AvailabilityScreen,

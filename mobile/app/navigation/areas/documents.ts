@@ -35,18 +35,21 @@ export const documentsArea: Area<DocumentsRoutes> = {
       path: 'documents/:documentId',
       title: 'Document',
       access: 'member',
+      railItem: 'Documents',
     },
     Upload: {
       component: UploadScreen,
       path: 'documents/:documentId/upload',
       title: 'Upload',
       access: 'member',
+      railItem: 'Documents',
     },
     ReviewUpload: {
       component: getOfficeScreen('ReviewUploadScreen'),
       path: 'uploads/:uploadId',
       title: 'Review a document',
       access: 'manager',
+      railItem: 'Approvals',
     },
     Compliance: {
       component: getOfficeScreen('ComplianceScreen'),

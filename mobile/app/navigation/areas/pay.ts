@@ -38,6 +38,7 @@ export const payArea: Area<PayRoutes> = {
       path: 'timesheets/:timesheetId',
       title: 'Timesheet',
       access: 'member',
+      railItem: 'Timesheets',
     },
     PayRuns: {
       component: getOfficeScreen('PayRunsScreen'),
@@ -50,6 +51,7 @@ export const payArea: Area<PayRoutes> = {
       path: 'pay-runs/:runId',
       title: 'Pay run',
       access: 'admin',
+      railItem: 'PayRuns',
     },
     ChargeRuns: {
       component: getOfficeScreen('ChargeRunsScreen'),

@@ -25,12 +25,14 @@ export const peopleArea: Area<PeopleRoutes> = {
       path: 'people/:memberId',
       title: 'Person',
       access: 'manager',
+      railItem: 'People',
     },
     InvitePerson: {
       component: getOfficeScreen('InvitePersonScreen'),
       path: 'invite',
       title: 'Invite',
       access: 'admin',
+      railItem: 'People',
     },
     Locations: {
       component: getOfficeScreen('LocationsScreen'),

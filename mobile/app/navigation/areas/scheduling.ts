@@ -21,12 +21,14 @@ export const schedulingArea: Area<SchedulingRoutes> = {
       path: 'templates',
       title: 'Templates',
       access: 'manager',
+      railItem: 'Rota',
     },
     TemplateDetail: {
       component: getOfficeScreen('TemplateDetailScreen'),
       path: 'templates/:templateId',
       title: 'Template',
       access: 'manager',
+      railItem: 'Rota',
     },
   },
   menu: [

@@ -34,6 +34,7 @@ export const workerArea: Area<WorkerRoutes> = {
       path: 'shifts/:shiftId',
       title: 'Shift detail',
       access: 'member',
+      railItem: 'Shifts',
     },
   },
   notifications: {
