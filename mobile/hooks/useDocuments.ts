@@ -1,4 +1,3 @@
-import { complianceTypeEndpoints } from '@rotaloom/core/contract/complianceTypes';
 import {
   documentEndpoints,
   type DocumentAssignment,
@@ -6,7 +5,6 @@ import {
 import { uploadEndpoints, type Upload } from '@rotaloom/core/contract/uploads';
 import { isUploadDue } from '@rotaloom/core/rules/documents';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Option } from '@/components/modals';
 import { useAllPages, usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 interface ReviewQueue extends PagedQuery<Upload> {
@@ -33,9 +31,4 @@ export function useReviewQueue(): ReviewQueue {
   }
 
   return { ...queue, getNextId };
-}
-
-export function useComplianceTypeOptions(): Option[] {
-  const { data: types = [] } = useAllPages(complianceTypeEndpoints.list, {});
-  return types.map(({ id, name }) => ({ value: id, label: name }));
 }

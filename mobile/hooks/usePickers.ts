@@ -1,3 +1,4 @@
+import { complianceTypeEndpoints } from '@rotaloom/core/contract/complianceTypes';
 import { jobEndpoints, type Job } from '@rotaloom/core/contract/jobs';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import {
@@ -5,7 +6,7 @@ import {
   type MemberQuery,
 } from '@rotaloom/core/contract/members';
 import { ROLE_LABELS } from '@rotaloom/core/text/roles';
-import type { SelectOptions } from '@/components/common';
+import type { QueryState, SelectOptions } from '@/components/common';
 import type { Option } from '@/components/modals';
 import {
   useAllPages,
@@ -13,12 +14,14 @@ import {
   useMembership,
   usePagedOptions,
 } from '@/hooks';
-import { describeError } from '@/services/apiErrors';
 import { formatRate } from '@/utils/format';
 
 // Each hook returns props to spread on a SelectField, MultiSelectField or SelectInput.
 
-type LoadedPicker = SelectOptions & { options: Option[] };
+type LoadedPicker = SelectOptions & {
+  options: Option[];
+  optionsQuery: QueryState;
+};
 
 export function toNamedOption({
   id,
@@ -30,14 +33,8 @@ export function toNamedOption({
   return { value: id, label: name };
 }
 
-function getEmptyMessage(
-  { isPending, error }: { isPending: boolean; error: Error | null },
-  pluralName: string,
-): string {
-  if (error) return describeError(error);
-  return isPending
-    ? `Loading ${pluralName}…`
-    : `There are no ${pluralName} yet. An Admin adds them under More.`;
+function getEmptyMessage(pluralName: string): string {
+  return `There are no ${pluralName} yet. An Admin adds them under More.`;
 }
 
 /** The unarchived locations that the member can act on. */
@@ -50,8 +47,9 @@ export function useLocationPicker(): LoadedPicker {
       ...toNamedOption(location),
       description: location.addressText,
     })),
+    optionsQuery: locations,
     icon: 'map-pin',
-    emptyMessage: getEmptyMessage(locations, 'locations'),
+    emptyMessage: getEmptyMessage('locations'),
   };
 }
 
@@ -70,8 +68,19 @@ export function useJobPicker(isDisabled?: (job: Job) => boolean): LoadedPicker {
       indent: job.depth - 1,
       disabled: isDisabled?.(job),
     })),
+    optionsQuery: tree,
     icon: 'briefcase',
-    emptyMessage: getEmptyMessage(tree, 'jobs'),
+    emptyMessage: getEmptyMessage('jobs'),
+  };
+}
+
+export function useComplianceTypePicker(): LoadedPicker {
+  const types = useAllPages(complianceTypeEndpoints.list, {});
+  return {
+    options: (types.data ?? []).map(toNamedOption),
+    optionsQuery: types,
+    icon: 'shield',
+    emptyMessage: getEmptyMessage('compliance types'),
   };
 }
 

@@ -35,14 +35,14 @@ import {
   useIsWide,
   useRouteParams,
 } from '@/hooks';
-import { useComplianceTypeOptions } from '@/hooks/useDocuments';
+import { useComplianceTypePicker } from '@/hooks/usePickers';
 
 export function ComplianceScreen(): ReactNode {
   const params = useRouteParams<'Compliance'>();
   const { navigate, setParams } = useAppNavigation();
   const isWide = useIsWide();
   const requestSheet = useDisclosure();
-  const typeOptions = useComplianceTypeOptions();
+  const typePicker = useComplianceTypePicker();
   const [scope, setScope] = useState<ComplianceScope>({});
   const [selectedId, setSelectedId] = useState<string>();
   const { data: summary } = useApiQuery(
@@ -67,7 +67,7 @@ export function ComplianceScreen(): ReactNode {
       <FilterPill
         label="Type"
         allLabel="All types"
-        options={typeOptions}
+        {...typePicker}
         value={scope.typeId}
         onChange={(typeId) => setScope({ ...scope, typeId })}
       />

@@ -104,7 +104,7 @@ export function CoverBoardScreen(): ReactNode {
             <FilterPill
               label="Job"
               allLabel="All jobs"
-              options={jobPicker.options}
+              {...jobPicker}
               value={scope.jobId}
               onChange={(jobId) => setScope({ ...scope, jobId })}
             />

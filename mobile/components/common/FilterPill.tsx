@@ -4,15 +4,15 @@ import {
   OptionPicker,
   type Option,
   type OptionSource,
+  type OptionSourceProps,
 } from '@/components/modals/OptionPicker';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { Pill } from './Pills';
 
-interface FilterPillProps {
+interface FilterPillProps extends OptionSourceProps {
   label: string;
   /** The option that clears the filter, such as "All locations". */
   allLabel: string;
-  options: OptionSource;
   value: string | undefined;
   onChange: (value: string | undefined) => void;
 }
@@ -31,6 +31,7 @@ export function FilterPill({
   label,
   allLabel,
   options,
+  optionsQuery,
   value,
   onChange,
 }: FilterPillProps): ReactNode {
@@ -62,6 +63,7 @@ export function FilterPill({
         <OptionPicker
           title={label}
           options={prependOption({ value: '', label: allLabel }, options)}
+          optionsQuery={optionsQuery}
           selectedValues={[value ?? '']}
           onSelect={selectOption}
           onClose={picker.close}

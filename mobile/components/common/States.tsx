@@ -78,12 +78,14 @@ export function LoadingState(): ReactNode {
   );
 }
 
+export interface QueryState<Data = unknown> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: {
-    data: Data | undefined;
-    error: Error | null;
-    refetch: () => unknown;
-  };
+  query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 }
 

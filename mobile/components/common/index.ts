@@ -41,6 +41,7 @@ export {
   LoadingState,
   QueryView,
   type EmptyStateProps,
+  type QueryState,
 } from './States';
 export { Text } from './Text';
 export { Tile } from './Tile';

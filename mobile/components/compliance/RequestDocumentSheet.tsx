@@ -7,8 +7,11 @@ import { MultiSelectField, SelectField } from '@/components/common';
 import { FormSheet } from '@/components/modals';
 import { describePeople } from '@/components/people/peopleText';
 import { useApiForm, useApiMutation, useHasAccess, useToast } from '@/hooks';
-import { useComplianceTypeOptions } from '@/hooks/useDocuments';
-import { useLocationPicker, useMemberPicker } from '@/hooks/usePickers';
+import {
+  useComplianceTypePicker,
+  useLocationPicker,
+  useMemberPicker,
+} from '@/hooks/usePickers';
 
 interface RequestDocumentSheetProps {
   /** The people who start selected. */
@@ -21,7 +24,7 @@ export function RequestDocumentSheet({
   onClose,
 }: RequestDocumentSheetProps): ReactNode {
   const { showToast } = useToast();
-  const typeOptions = useComplianceTypeOptions();
+  const typePicker = useComplianceTypePicker();
   const memberPicker = useMemberPicker(
     useHasAccess('admin') ? {} : { role: 'worker' },
   );
@@ -53,9 +56,7 @@ export function RequestDocumentSheet({
         control={form.control}
         name="typeId"
         label="Document"
-        icon="file-text"
-        options={typeOptions}
-        emptyMessage="An Admin adds these under Compliance types."
+        {...typePicker}
       />
       <MultiSelectField
         control={form.control}

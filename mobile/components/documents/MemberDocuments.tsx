@@ -19,7 +19,7 @@ import {
   useDisclosure,
   useMembership,
 } from '@/hooks';
-import { useComplianceTypeOptions } from '@/hooks/useDocuments';
+import { useComplianceTypePicker } from '@/hooks/usePickers';
 import { describeCoverage, getDocumentBadge } from './documentText';
 import { sortByUrgency } from './sortDocuments';
 
@@ -33,8 +33,9 @@ export function MemberDocuments({ memberId }: { memberId: string }): ReactNode {
   const assignDocument = useApiMutation(documentEndpoints.assign, {
     successMessage: 'Document requested',
   });
-  const typePicker = useDisclosure();
-  const unassignedTypes = useComplianceTypeOptions().filter(
+  const pickerSheet = useDisclosure();
+  const typePicker = useComplianceTypePicker();
+  const unassignedTypes = typePicker.options.filter(
     (option) =>
       !documents.data?.some(
         (document) => document.required && document.typeId === option.value,
@@ -60,7 +61,7 @@ export function MemberDocuments({ memberId }: { memberId: string }): ReactNode {
   return (
     <Section
       title="Documents"
-      action={{ label: 'Ask for one', onPress: typePicker.open }}
+      action={{ label: 'Ask for one', onPress: pickerSheet.open }}
     >
       <QueryView query={documents}>
         {(items) =>
@@ -73,16 +74,17 @@ export function MemberDocuments({ memberId }: { memberId: string }): ReactNode {
           )
         }
       </QueryView>
-      {typePicker.isOpen && (
+      {pickerSheet.isOpen && (
         <OptionPicker
           title="Ask for a document"
           options={unassignedTypes}
+          optionsQuery={typePicker.optionsQuery}
           selectedValues={[]}
           emptyMessage="There is nothing more to ask for. An Admin can add a type under Compliance types."
           onSelect={({ value }) =>
             assignDocument.mutate({ body: { memberId, typeId: value } })
           }
-          onClose={typePicker.close}
+          onClose={pickerSheet.close}
         />
       )}
     </Section>

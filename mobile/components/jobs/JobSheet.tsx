@@ -30,8 +30,11 @@ import {
   useMembership,
   useToast,
 } from '@/hooks';
-import { useComplianceTypeOptions } from '@/hooks/useDocuments';
-import { toNamedOption, useJobPicker } from '@/hooks/usePickers';
+import {
+  toNamedOption,
+  useComplianceTypePicker,
+  useJobPicker,
+} from '@/hooks/usePickers';
 import { getToday } from '@/utils/format';
 import { JobPayFields } from './JobPayFields';
 
@@ -94,7 +97,7 @@ export function JobSheet({
   const parentPicker = useJobPicker(
     (candidate) => !canBeParent(candidate, subtree),
   );
-  const typeOptions = useComplianceTypeOptions();
+  const typePicker = useComplianceTypePicker();
   const baseline = job
     ? promoteUpcomingRate(tree, job, getToday(timeZone))
     : { ...BLANK_JOB, parentId: initialParentId ?? null };
@@ -170,10 +173,8 @@ export function JobSheet({
         name="requiredComplianceTypeIds"
         label="Required documents"
         placeholder="None"
-        hint={getRequirementsHint(tree, parentId, typeOptions)}
-        icon="shield"
-        options={typeOptions}
-        emptyMessage="Add checks such as right to work under More, then Compliance types."
+        hint={getRequirementsHint(tree, parentId, typePicker.options)}
+        {...typePicker}
       />
       {job && (
         <SwitchField

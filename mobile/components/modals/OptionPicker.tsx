@@ -4,7 +4,12 @@ import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { PagedList, VirtualList } from '@/components/common/PagedList';
 import { SearchBox } from '@/components/common/SearchBox';
-import { EmptyState, type EmptyStateProps } from '@/components/common/States';
+import {
+  EmptyState,
+  QueryView,
+  type EmptyStateProps,
+  type QueryState,
+} from '@/components/common/States';
 import { Text } from '@/components/common/Text';
 import { CheckMark } from '@/components/common/Toggles';
 import { Touchable } from '@/components/common/Touchable';
@@ -34,6 +39,12 @@ export interface PagedOptions {
 
 export type OptionSource = readonly Option[] | PagedOptions;
 
+export interface OptionSourceProps {
+  options: OptionSource;
+  /** The query that an array of `options` comes from. The picker shows its loading and error states. */
+  optionsQuery?: QueryState;
+}
+
 export function listLoadedOptions(source: OptionSource): readonly Option[] {
   return 'query' in source ? source.query.items : source;
 }
@@ -45,9 +56,8 @@ function filterOptions(options: readonly Option[], search: string): Option[] {
   );
 }
 
-interface OptionPickerProps {
+interface OptionPickerProps extends OptionSourceProps {
   title: string;
-  options: OptionSource;
   selectedValues: readonly string[];
   /** Keeps the picker open, and calls `onSelect` for each option that is toggled. */
   multiple?: boolean;
@@ -59,6 +69,7 @@ interface OptionPickerProps {
 export function OptionPicker({
   title,
   options,
+  optionsQuery,
   selectedValues,
   multiple,
   emptyMessage = 'There is nothing to choose from yet.',
@@ -165,7 +176,11 @@ export function OptionPicker({
       }
       footer={multiple && <Button label="Done" onPress={closePicker} />}
     >
-      {renderOptions()}
+      {optionsQuery ? (
+        <QueryView query={optionsQuery}>{renderOptions}</QueryView>
+      ) : (
+        renderOptions()
+      )}
     </Sheet>
   );
 }

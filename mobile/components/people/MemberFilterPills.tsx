@@ -36,7 +36,7 @@ export function MemberFilterPills({
       name: 'locationId',
       label: 'Location',
       allLabel: 'All locations',
-      options: locationPicker.options,
+      ...locationPicker,
     },
     {
       name: 'role',

@@ -25,7 +25,7 @@ function ClientLocations({ client }: { client: Client }): ReactNode {
   const picker = useDisclosure();
   const [removedLocation, setRemovedLocation] =
     useState<Client['locations'][number]>();
-  const { data: locations = [] } = useAllPages(locationEndpoints.list, {
+  const locations = useAllPages(locationEndpoints.list, {
     query: { archived: false },
   });
   const updateLocation = useApiMutation(locationEndpoints.update);
@@ -53,9 +53,10 @@ function ClientLocations({ client }: { client: Client }): ReactNode {
       {picker.isOpen && (
         <OptionPicker
           title="Add a location"
-          options={locations
+          options={(locations.data ?? [])
             .filter(({ clientId }) => clientId === null)
             .map(toNamedOption)}
+          optionsQuery={locations}
           selectedValues={[]}
           emptyMessage="Every location has a client. Add a new one under Locations."
           onSelect={({ value }) =>

@@ -19,13 +19,14 @@ export function ClientField<Values extends FieldValues, Output>({
   placeholder = 'No client',
   ...fieldProps
 }: ClientFieldProps<Values, Output>): ReactNode {
-  const { data: clients = [] } = useAllPages(clientEndpoints.list, {});
+  const clients = useAllPages(clientEndpoints.list, {});
   return (
     <SelectField
       {...fieldProps}
       label={label}
       placeholder={placeholder}
-      options={clients.map(toNamedOption)}
+      options={(clients.data ?? []).map(toNamedOption)}
+      optionsQuery={clients}
       icon="tag"
       emptyMessage="There are no clients yet. Add them under More."
       clearable

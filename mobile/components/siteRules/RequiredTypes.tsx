@@ -8,6 +8,7 @@ import {
   MenuGroup,
   MenuRow,
   MultiSelectField,
+  QueryView,
   Section,
   Text,
 } from '@/components/common';
@@ -18,7 +19,7 @@ import {
   useDisclosure,
   useHasAccess,
 } from '@/hooks';
-import { useComplianceTypeOptions } from '@/hooks/useDocuments';
+import { useComplianceTypePicker } from '@/hooks/usePickers';
 
 function RequiredTypesSheet({
   rules,
@@ -27,7 +28,7 @@ function RequiredTypesSheet({
   rules: SiteRules;
   onClose: () => void;
 }): ReactNode {
-  const typeOptions = useComplianceTypeOptions();
+  const typePicker = useComplianceTypePicker();
   const updateRules = useApiMutation(siteRuleEndpoints.update, {
     successMessage: 'Site rules saved',
   });
@@ -54,9 +55,7 @@ function RequiredTypesSheet({
         name="requiredComplianceTypeIds"
         label="Required here"
         hint="Shifts already booked without one are flagged, not cancelled."
-        icon="shield"
-        options={typeOptions}
-        emptyMessage="Add a type under Compliance types first."
+        {...typePicker}
         clearable
       />
     </FormSheet>
@@ -66,7 +65,8 @@ function RequiredTypesSheet({
 export function RequiredTypes({ rules }: { rules: SiteRules }): ReactNode {
   const sheet = useDisclosure();
   const canEdit = useHasAccess('admin');
-  const requiredTypes = useComplianceTypeOptions().filter(({ value }) =>
+  const { options, optionsQuery } = useComplianceTypePicker();
+  const requiredTypes = options.filter(({ value }) =>
     rules.requiredComplianceTypeIds.includes(value),
   );
   const hasTypes = rules.requiredComplianceTypeIds.length > 0;
@@ -79,11 +79,20 @@ export function RequiredTypes({ rules }: { rules: SiteRules }): ReactNode {
         {!canEdit && ' An Admin can change this.'}
       </Text>
       {hasTypes && (
-        <MenuGroup>
-          {requiredTypes.map(({ value, label }) => (
-            <MenuRow key={value} icon="shield" tone="success" title={label} />
-          ))}
-        </MenuGroup>
+        <QueryView query={optionsQuery}>
+          {() => (
+            <MenuGroup>
+              {requiredTypes.map(({ value, label }) => (
+                <MenuRow
+                  key={value}
+                  icon="shield"
+                  tone="success"
+                  title={label}
+                />
+              ))}
+            </MenuGroup>
+          )}
+        </QueryView>
       )}
       {canEdit && (
         <Button

@@ -4,7 +4,7 @@ import {
   listLoadedOptions,
   OptionPicker,
   type Option,
-  type OptionSource,
+  type OptionSourceProps,
 } from '@/components/modals/OptionPicker';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useField, type FieldProps } from '@/hooks/useField';
@@ -13,8 +13,7 @@ import { PickerButton, type FieldFrameProps } from './FieldFrame';
 
 const MAX_LISTED_LABELS = 3;
 
-export interface SelectOptions {
-  options: OptionSource;
+export interface SelectOptions extends OptionSourceProps {
   /** Labels for initial values that a paged source may not have loaded. */
   initialOptions?: readonly Option[];
   placeholder?: string;
@@ -53,6 +52,7 @@ export function SelectInput({
   onChange,
   multiple,
   options,
+  optionsQuery,
   initialOptions = [],
   placeholder = 'Choose',
   clearable,
@@ -88,6 +88,7 @@ export function SelectInput({
         <OptionPicker
           title={buttonProps.label}
           options={options}
+          optionsQuery={optionsQuery}
           selectedValues={values}
           multiple={multiple}
           emptyMessage={emptyMessage}
