@@ -22,3 +22,37 @@ export async function sendDuringWrite<Response>(
     });
   return response;
 }
+
+/**
+ * Runs `runFirst` up to its write to `table`, and `runSecond` until it is blocked too, before either commits.
+ * An action writes its audit entries last, so by default the first holds all of its locks.
+ */
+export async function runOverlapping<First, Second>(
+  { services }: ServerHandle,
+  runFirst: () => Promise<First>,
+  runSecond: () => Promise<Second>,
+  table = 'audit_entries',
+): Promise<[First, Second]> {
+  const blockedBackends = sql`
+    select pid from pg_stat_activity
+    where datname = current_database() and backend_type = 'client backend' and wait_event_type = 'Lock'
+  `;
+  const waitUntilBlocked = (backendCount: number) =>
+    expect
+      .poll(async () => (await blockedBackends.execute(services.db)).rows)
+      .toHaveLength(backendCount);
+
+  const { results } = await services.db
+    .transaction()
+    .execute(async (transaction) => {
+      await sql`lock table ${sql.table(table)} in share mode`.execute(
+        transaction,
+      );
+      const first = runFirst();
+      await waitUntilBlocked(1);
+      const second = runSecond();
+      await waitUntilBlocked(2);
+      return { results: Promise.all([first, second]) };
+    });
+  return results;
+}
