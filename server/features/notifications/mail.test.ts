@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@rotaloom/core/rules/time';
 import { createAgency } from '@rotaloom/test/agency';
+import { runOverlapping } from '@rotaloom/test/concurrency';
 import {
   assignMember,
   createAcceptedAssignment,
@@ -9,6 +10,7 @@ import {
 } from '@rotaloom/test/scheduling';
 import { startTestServer } from '@rotaloom/test/testServer';
 import { beforeEach, expect, test } from 'vitest';
+import { composeMailHandler } from './mail';
 
 const server = await startTestServer();
 let agency;
@@ -132,5 +134,23 @@ test('switching push off marks the notification and keeps the mail', async () =>
   expect(await deliverMail()).toHaveLength(1);
   expect((await worker.get('/notifications')).body.items).toMatchObject([
     { push: false },
+  ]);
+});
+
+test('mail that is being composed during its recipient’s removal is not sent', async () => {
+  await createOfferedAssignment(agency, worker);
+  await runOverlapping(
+    server,
+    () =>
+      composeMailHandler.run(
+        server.services,
+        { orgId: agency.id, includeBatched: true },
+        new AbortController().signal,
+      ),
+    () => agency.admin.delete(`/members/${worker.id}`),
+    'mail_outbox',
+  );
+  expect(await deliverMail()).toMatchObject([
+    { subject: 'Shifts cancelled – Harbour Care' },
   ]);
 });

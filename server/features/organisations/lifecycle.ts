@@ -9,6 +9,7 @@ import type {
 } from '../../platform/actions/context';
 import { consumeRateLimit } from '../../platform/actions/rateLimit';
 import { InvalidInputError } from '../../platform/errors';
+import { discardUnsentMail } from '../../platform/mail/outbox';
 import { insertFirstAdmin } from '../members/creation';
 import { assertActiveAdminRemains, lockAdmins } from '../members/lastAdmin';
 import { getMembership, runAsMember } from './memberships';
@@ -56,6 +57,7 @@ export async function closeOrganisation(
     .set({ closedAt: now })
     .where('id', '=', orgId)
     .execute();
+  await discardUnsentMail(context);
   context.recordAudit({ action: 'organisation.closed' });
   context.runAfterCommit(() => services.live.disconnectOrganisation(orgId));
   return {

@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@rotaloom/core/rules/time';
-import { createAgency, generateEmail } from '@rotaloom/test/agency';
+import { createAgency, createUser, generateEmail } from '@rotaloom/test/agency';
 import { inviteMember } from '@rotaloom/test/people';
 import { startTestServer } from '@rotaloom/test/testServer';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { deliverMailHandler } from './delivery';
+import { SMTP_CONNECTION_COUNT } from './mailer';
 
 const server = await startTestServer({ LOG_LEVEL: 'silent' });
 const { mailer, pool } = server.services;
@@ -78,4 +79,50 @@ test('a message accepted during a database outage is not sent again', async () =
   server.clock.advanceTime(MINUTE_MS);
   await deliverOutbox();
   expect(server.mail.listMessagesTo(recipient)).toHaveLength(1);
+});
+
+describe('a leased message that waits for a connection', () => {
+  beforeEach(async () => {
+    const agency = await createAgency(server);
+    for (let index = 0; index < SMTP_CONNECTION_COUNT; index++)
+      await inviteMember(agency);
+  });
+
+  /** Holds the batch's first messages until `sendRequest` has completed. */
+  function deliverOutboxDuring(sendRequest: () => Promise<unknown>) {
+    let response: Promise<unknown> | undefined;
+    vi.spyOn(mailer, 'sendPooled').mockImplementation(async (message) => {
+      response ??= sendRequest();
+      await response;
+      await sendPooled(message);
+    });
+    return deliverOutbox();
+  }
+
+  test('is not sent after its recipient deletes their account', async () => {
+    const agency = await createAgency(server);
+    const user = await createUser(server);
+    await inviteMember(agency, { email: user.email });
+    await deliverOutboxDuring(() => user.delete('/me'));
+    expect(server.mail.listMessagesTo(user.email)).toEqual([]);
+  });
+
+  test('is not sent after its organisation is closed', async () => {
+    const agency = await createAgency(server);
+    const email = generateEmail();
+    await inviteMember(agency, { email });
+    await deliverOutboxDuring(() =>
+      agency.admin.post('/organisation/close', { name: 'Harbour Care' }),
+    );
+    expect(server.mail.listMessagesTo(email)).toEqual([]);
+  });
+
+  test('is sent after another organisation is closed', async () => {
+    const { admin } = await createAgency(server);
+    const recipient = await enqueueMessage();
+    await deliverOutboxDuring(() =>
+      admin.post('/organisation/close', { name: 'Harbour Care' }),
+    );
+    expect(server.mail.listMessagesTo(recipient)).toHaveLength(1);
+  });
 });

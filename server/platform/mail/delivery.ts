@@ -85,12 +85,26 @@ async function deferMessage(
     .execute();
 }
 
+async function isInOutbox(
+  { db }: Services,
+  { orgId, id }: OutboxMessage,
+): Promise<boolean> {
+  const row = await db
+    .selectFrom('mailOutbox')
+    .select('id')
+    .where((eb) => eb.and({ orgId, id }))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** Returns false if the mail server is unavailable, which leaves the message in the outbox. */
 async function deliverMessage(
   services: Services,
   message: OutboxMessage,
   shutdownSignal: AbortSignal,
 ): Promise<boolean> {
+  // A removal, an erasure or a closing may have deleted it since its batch was leased.
+  if (!(await isInOutbox(services, message))) return true;
   try {
     await services.mailer.sendPooled(message);
   } catch (error) {
