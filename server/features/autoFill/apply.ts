@@ -8,6 +8,7 @@ import {
 } from '@rotaloom/core/text/eligibilityText';
 import { describeCount, describeDate } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../platform/actions/context';
+import { lockStructureShared } from '../../platform/actions/structureLock';
 import { ConflictError } from '../../platform/errors';
 import { createAssignmentsWherePossible } from '../booking/createAssignments';
 import { lockAssignments, lockMembersAndShifts } from '../booking/locks';
@@ -86,6 +87,7 @@ export async function applyRun(
   context: MemberContext,
   runId: string,
 ): Promise<SkippedItem[]> {
+  await lockStructureShared(context);
   const run = await getManagedRun(context, runId, { forUpdate: true });
   assertRunStatus(run, 'ready');
   const proposals = await selectProposalRows(context, runId)

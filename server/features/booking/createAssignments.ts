@@ -1,5 +1,6 @@
 import { describeList } from '@rotaloom/core/text/messageFormat';
 import type { OrganisationContext } from '../../platform/actions/context';
+import { lockStructureShared } from '../../platform/actions/structureLock';
 import { insertRows } from '../../platform/database/bulkWriter';
 import type { AssignmentRow } from './assignmentRows';
 import { lockMembersAndShifts } from './locks';
@@ -84,6 +85,7 @@ function recordCreation(
  * Locks, checks headcount and eligibility, and creates the assignments that pass.
  * It audits and notifies drafts and offers. An accepted assignment has many causes
  * (a swap, a claim, a phone call), so its caller does that.
+ * A caller that locks rows beforehand calls `lockStructureShared` before it does.
  */
 export async function createAssignmentsWherePossible(
   context: OrganisationContext,
@@ -92,6 +94,7 @@ export async function createAssignmentsWherePossible(
 ): Promise<{ created: AssignmentRow[]; skipped: SkippedRequest[] }> {
   if (requests.length === 0) return { created: [], skipped: [] };
   const shiftIds = requests.map((request) => request.shiftId);
+  await lockStructureShared(context);
   await lockMembersAndShifts(context, {
     memberIds: requests.map((request) => request.memberId),
     shiftIds,

@@ -3,6 +3,7 @@ import type { Claim } from '@rotaloom/core/contract/openShifts';
 import type { Assignment } from '@rotaloom/core/contract/shiftRecords';
 import { indexById } from '@rotaloom/core/collections';
 import type { MemberContext } from '../../platform/actions/context';
+import { lockStructureShared } from '../../platform/actions/structureLock';
 import { ConflictError, NotFoundError } from '../../platform/errors';
 import { assertQuoteUnchanged } from '../board/quotes';
 import { createAssignment } from '../booking/createAssignments';
@@ -61,6 +62,7 @@ export async function claimShift(
   const { actor } = context;
   // Read before locking, since every claimant waits for the shift's lock.
   const managers = await loadManagers(context);
+  await lockStructureShared(context);
   await lockMembersAndShifts(context, {
     memberIds: [actor.id],
     shiftIds: [shiftId],

@@ -2,6 +2,7 @@ import type { Claim } from '@rotaloom/core/contract/openShifts';
 import { canManageLocation } from '@rotaloom/core/rules/permissions';
 import { assertManagesLocation } from '../../platform/actions/authorisation';
 import type { MemberContext } from '../../platform/actions/context';
+import { lockStructureShared } from '../../platform/actions/structureLock';
 import {
   ConflictError,
   ForbiddenError,
@@ -68,6 +69,7 @@ export async function approveClaim(
   context: MemberContext,
   claimId: string,
 ): Promise<Claim> {
+  await lockStructureShared(context);
   const lockedClaim = await lockClaim(context, claimId);
   const { memberId, shift } = lockedClaim;
   assertManagesLocation(context, shift.locationId);

@@ -2,6 +2,7 @@ import { getRequired } from '@rotaloom/core/collections';
 import type { SkippedItem } from '@rotaloom/core/contract/rotas';
 import { describeDate } from '@rotaloom/core/text/messageFormat';
 import type { OrganisationContext } from '../../platform/actions/context';
+import { lockStructureShared } from '../../platform/actions/structureLock';
 import { matchAnyId } from '../../platform/database/bulk';
 import {
   selectAssignments,
@@ -95,6 +96,7 @@ export async function publishRotas(
   context: OrganisationContext,
   rotaIds: readonly string[],
 ): Promise<PublishResult> {
+  await lockStructureShared(context);
   const draftRotas = (await lockRotas(context, rotaIds)).filter(
     (rota) => rota.status === 'draft',
   );

@@ -1,6 +1,7 @@
 import type { SeenTerms } from '@rotaloom/core/contract/assignments';
 import { listSwapPartyIds } from '@rotaloom/core/rules/swaps';
 import type { MemberContext } from '../../platform/actions/context';
+import { lockStructureShared } from '../../platform/actions/structureLock';
 import { InvalidInputError } from '../../platform/errors';
 import { assertQuoteUnchanged } from '../board/quotes';
 import { enforceSelfApprovalRule } from '../managers/selfApproval';
@@ -29,6 +30,7 @@ export async function acceptSwap(
   seen: SeenTerms | undefined,
 ): Promise<SwapWithShifts> {
   const { actor, organisation } = context;
+  await lockStructureShared(context);
   const offer = await lockSwap(context, swapId);
   assertActionAllowed(context, offer, 'accept');
   const swap = await updateSwap(context, swapId, {
@@ -58,6 +60,7 @@ export async function approveSwap(
   context: MemberContext,
   swapId: string,
 ): Promise<SwapWithShifts> {
+  await lockStructureShared(context);
   const swap = await lockSwap(context, swapId);
   assertManagesSwap(context, swap);
   await enforceSelfApprovalRule(context, {

@@ -1,7 +1,7 @@
 import { acquireNamedLock, acquireSharedNamedLock } from '../database/locks';
 import type { OrganisationContext } from './context';
 
-// The structure is what a new shift is validated against: jobs, time zones and the currency.
+// The structure is what a shift or an assignment is validated against: jobs, time zones and the currency.
 
 /** Held while the structure changes. */
 export function lockStructure({
@@ -11,7 +11,7 @@ export function lockStructure({
   return acquireNamedLock(db, `structure ${orgId}`);
 }
 
-/** Held while shifts are created or edited, so that the structure cannot change beneath them. */
+/** Held while shifts are created, edited, assigned or published. Take it before any row lock. */
 export function lockStructureShared({
   db,
   orgId,
