@@ -8,6 +8,7 @@ import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { MemberContext } from '../../platform/actions/context';
 import { lockRecord } from '../../platform/actions/records';
 import { isConstraintViolation } from '../../platform/database/constraints';
+import { acquireNamedLock } from '../../platform/database/locks';
 import { countRows } from '../../platform/database/pagination';
 import { ConflictError } from '../../platform/errors';
 import { setRequiringJobs } from '../jobs/requiredTypes';
@@ -39,6 +40,8 @@ export async function createComplianceType(
   }: ComplianceTypeFields & { id?: string },
 ): Promise<ComplianceType> {
   const { db, orgId } = context;
+  // Serialises the count. It comes before the structure lock.
+  await acquireNamedLock(db, `compliance_types:${orgId}`);
   const typeCount = await countRows(
     db,
     db.selectFrom('complianceTypes').select('id').where('orgId', '=', orgId),

@@ -1,5 +1,7 @@
 import { auditEndpoints } from '@rotaloom/core/contract/audit';
+import { MAX_COMPLIANCE_TYPES } from '@rotaloom/core/contract/complianceTypes';
 import { createAgency } from '@rotaloom/test/agency';
+import { runOverlapping } from '@rotaloom/test/concurrency';
 import {
   assignDocument,
   createComplianceType,
@@ -116,4 +118,21 @@ test("clearing a type's jobIds keeps the job's other requirements", async () => 
     { name: 'DBS', jobIds },
     { name: 'First aid', jobIds: [] },
   ]);
+});
+
+test('two concurrent new types cannot exceed the limit', async () => {
+  const { id: orgId, admin } = await createAgency(server);
+  const rows = Array.from({ length: MAX_COMPLIANCE_TYPES - 1 }, (_, index) => ({
+    orgId,
+    name: `Type ${index}`,
+    warnDays: 30,
+  }));
+  await server.db.insertInto('complianceTypes').values(rows).execute();
+  expect(
+    await runOverlapping(
+      server,
+      () => admin.post('/compliance-types', { name: 'First aid' }),
+      () => admin.post('/compliance-types', { name: 'Food hygiene' }),
+    ),
+  ).toMatchObject([{ status: 201 }, { body: { code: 'too_many_types' } }]);
 });

@@ -99,8 +99,9 @@ export async function planMemberImport(
 
   return {
     async applyChanges() {
-      await saveNewRecords(context, rowContext.resolvers);
+      // Types come first, because their lock precedes the structure lock that new jobs take.
       await saveNewTypes(context, rowContext);
+      await saveNewRecords(context, rowContext.resolvers);
       await saveInBatches(context, changes, (batch) =>
         saveMembers(context, batch, options.activate ?? false),
       );
