@@ -14,6 +14,8 @@ export const PAY_AUDIT_TEMPLATES = {
     '{actor} repriced the charge for {member} on {shift}',
   'timesheet.clocked_in': '{actor} clocked in at {time} on {shift}',
   'timesheet.clocked_out': '{actor} clocked out at {time} on {shift}',
+  'timesheet.cleared':
+    '{actor} removed the clock-in of {member} by changing {shift}',
   'timesheet.entered': '{actor} entered {times} for {shift}',
   'timesheet.corrected':
     '{actor} corrected the hours of {member} on {shift} from {previousTimes} to {times}',

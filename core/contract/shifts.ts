@@ -160,7 +160,7 @@ export const shiftEndpoints = {
     path: '/shifts/:id',
     summary: 'Edit a shift',
     access: 'manager',
-    topics: ['shifts', 'swaps'],
+    topics: ['shifts', 'swaps', 'timesheets'],
     params: idParamsSchema,
     body: shiftChangesSchema,
     response: managedShiftSchema,

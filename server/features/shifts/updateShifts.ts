@@ -24,6 +24,7 @@ import {
 import { refreshQualifications } from '../compliance/qualifications';
 import { resetAnnouncements } from '../openShifts/announcements';
 import { loadPricing } from '../pricing/loadPricing';
+import { deleteFutureClockIns } from '../timesheets/futureClockIns';
 import { announceRevision } from './announceRevision';
 import { refreshBoard } from './board';
 import {
@@ -200,12 +201,10 @@ export async function updateShifts(
   const revisions = await planShiftEdits(context, edits);
   if (revisions.length === 0) return;
 
-  await cancelLiveSwaps(
-    context,
-    listAcceptedAssignments(revisions.filter(hasNewTerms)).map(
-      (assignment) => assignment.id,
-    ),
-  );
+  const revisedAssignmentIds = listAcceptedAssignments(
+    revisions.filter(hasNewTerms),
+  ).map((assignment) => assignment.id);
+  await cancelLiveSwaps(context, revisedAssignmentIds);
   await updateAssignments(
     context,
     listAcceptedAssignments(
@@ -221,6 +220,7 @@ export async function updateShifts(
     },
   );
   await saveRevisions(context, revisions);
+  await deleteFutureClockIns(context, revisedAssignmentIds);
   await refreshQualifications(
     context,
     revisions

@@ -45,7 +45,7 @@ export type TimesheetSelect<Row> = SelectQueryBuilderWithLeftJoin<
 >;
 
 export const WORKED_START = sql<Instant>`coalesce(timesheets.start, assignments.start)`;
-// A shift can be moved earlier after an early clock-in, so the end is clamped to the start.
+// A clock-in can be later than an entered end, so the end is clamped to the start.
 export const WORKED_END = sql<Instant>`greatest(coalesce(timesheets."end", assignments."end"), timesheets.start)`;
 export const WORKED_BREAK = sql<number>`coalesce(timesheets.break_minutes, assignments.break_minutes)`;
 const SOURCE = sql<TimesheetSource>`coalesce(timesheets.source, 'planned')`;
