@@ -15,6 +15,7 @@ import {
   selectFromDocuments,
   type DocumentTables,
 } from '../compliance/documentQuery';
+import { matchSelfApprovalRule } from '../managers/selfApproval';
 import { assertDocumentAccess } from './access';
 import { getFileKey } from './storage';
 
@@ -50,18 +51,14 @@ export function selectUploads(context: MemberContext): UploadQuery {
     ]);
 }
 
-/** An Admin's own uploads are left to another Admin, if there is one. */
 function selectReviewableUploads(
   context: MemberContext,
   status: UploadStatus | undefined,
 ): UploadQuery {
-  const { orgId, actor } = context;
   const query = selectUploads(context)
     .where('members.status', '<>', 'removed')
     .where(matchManagedMember(context))
-    .where(sql<boolean>`(members.id <> ${actor.id} or not exists (
-      select from members where org_id = ${orgId} and role = 'admin' and status = 'active' and id <> ${actor.id}
-    ))`);
+    .where(matchSelfApprovalRule(context, ['members.id']));
   return status ? query.where('uploads.status', '=', status) : query;
 }
 

@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from 'kysely';
 import type { Actor, MemberContext } from '../../platform/actions/context';
 import { ForbiddenError } from '../../platform/errors';
 import { loadManagers } from './recipients';
@@ -32,4 +33,24 @@ export async function enforceSelfApprovalRule(
     memberId: context.actor.id,
     details: { subjectName },
   });
+}
+
+/**
+ * The SQL form of `enforceSelfApprovalRule`, for approval queues. With `locationIds`, a Manager of
+ * all of them can approve. Without it only an Admin can, as for another Admin's documents.
+ */
+export function matchSelfApprovalRule(
+  { orgId, actor }: MemberContext,
+  memberIdColumns: readonly string[],
+  locationIds?: RawBuilder<string[]>,
+): RawBuilder<boolean> {
+  const memberIds = sql.join(memberIdColumns.map((column) => sql.ref(column)));
+  const managesLocations = locationIds
+    ? sql`${locationIds} <@ array(select location_id from member_locations where org_id = ${orgId} and member_id = approvers.id)`
+    : sql.lit(false);
+  return sql`(${actor.id} not in (${memberIds}) or not exists (
+    select from members approvers
+    where approvers.org_id = ${orgId} and approvers.role <> 'worker' and approvers.status = 'active'
+      and approvers.id not in (${memberIds}) and (approvers.role = 'admin' or ${managesLocations})
+  ))`;
 }

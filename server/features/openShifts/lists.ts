@@ -27,6 +27,7 @@ import {
   toVisiblePay,
 } from '../booking/shiftSummaries';
 import { evaluatePair, loadEligibilityFacts } from '../eligibility/facts';
+import { matchSelfApprovalRule } from '../managers/selfApproval';
 import { loadPricing } from '../pricing/loadPricing';
 import {
   matchCurrentClaim,
@@ -92,6 +93,13 @@ function selectPendingClaims(
     .where('claims.orgId', '=', orgId)
     .where('claims.status', '=', sql.lit('pending'))
     .where(matchManagedLocation(context, 'shifts.locationId'))
+    .where(
+      matchSelfApprovalRule(
+        context,
+        ['claims.memberId'],
+        sql`array[shifts.location_id]`,
+      ),
+    )
     .where(matchCurrentClaim(now));
 }
 

@@ -17,6 +17,7 @@ import {
   MAX_BOARD_SIZE,
 } from '../board/assignableShifts';
 import { loadShiftSummaries } from '../booking/shiftSummaries';
+import { matchSelfApprovalRule } from '../managers/selfApproval';
 import { loadPricing } from '../pricing/loadPricing';
 import { loadSwapImpacts } from './impact';
 import { toSwap } from './responses';
@@ -86,16 +87,25 @@ function fetchOwnPage(
 
 /** The location conditions are the SQL form of `canManageSwap`. */
 function selectSwapApprovals(context: MemberContext): SwapSelect {
+  const fromReturnShift = sql`from assignments
+    join shifts on shifts.org_id = assignments.org_id and shifts.id = assignments.shift_id
+    where assignments.org_id = swaps.org_id and assignments.id = swaps.return_assignment_id`;
   return selectSwaps(context)
     .where('swaps.status', '=', sql.lit('pending_manager'))
     .where('swaps.expiresAt', '>', context.now)
     .where(matchManagedLocation(context, 'swaps.locationId'))
-    .where(sql<boolean>`(swaps.return_assignment_id is null or exists (
-      select from assignments
-      join shifts on shifts.org_id = assignments.org_id and shifts.id = assignments.shift_id
-      where assignments.org_id = swaps.org_id and assignments.id = swaps.return_assignment_id
-        and ${matchManagedLocation(context, 'shifts.locationId')}
-    ))`);
+    .where(
+      sql<boolean>`(swaps.return_assignment_id is null or exists (
+      select ${fromReturnShift} and ${matchManagedLocation(context, 'shifts.locationId')}
+    ))`,
+    )
+    .where(
+      matchSelfApprovalRule(
+        context,
+        ['swaps.fromMemberId', 'swaps.toMemberId'],
+        sql`(swaps.location_id || array(select shifts.location_id ${fromReturnShift}))`,
+      ),
+    );
 }
 
 function fetchApprovalsPage(

@@ -23,6 +23,7 @@ import {
 } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
 import { ForbiddenError, NotFoundError } from '../../platform/errors';
+import { matchSelfApprovalRule } from '../managers/selfApproval';
 import { getMember } from '../members/queries';
 import { loadConflicts, type Absence } from './conflicts';
 
@@ -73,19 +74,24 @@ function selectManagedTimeOff(
     .where(matchManagedMember(context));
 }
 
+function selectTimeOffApprovals(context: MemberContext): TimeOffSelect {
+  return selectManagedTimeOff(context, 'pending').where(
+    matchSelfApprovalRule(context, ['timeOff.memberId']),
+  );
+}
+
 export function countTimeOffApprovals(context: MemberContext): Promise<number> {
-  return countRows(context.db, selectManagedTimeOff(context, 'pending'));
+  return countRows(context.db, selectTimeOffApprovals(context));
 }
 
 async function listApprovals(
   context: MemberContext,
   cursor: string | undefined,
 ): Promise<Page<TimeOff>> {
-  const page = await fetchPage(
-    context.db,
-    selectManagedTimeOff(context, 'pending'),
-    { cursor, sortKeys: SORT_KEYS },
-  );
+  const page = await fetchPage(context.db, selectTimeOffApprovals(context), {
+    cursor,
+    sortKeys: SORT_KEYS,
+  });
   const listConflicts = await loadConflicts(context, page.items);
   return {
     ...page,
