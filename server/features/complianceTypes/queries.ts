@@ -19,9 +19,10 @@ function selectComplianceTypes({
     .selectFrom('complianceTypes')
     .selectAll()
     .select([
+      // pg parses JSON much faster than a PostgreSQL array.
       sql<
         string[]
-      >`array(select job_id from job_compliance_types where ${isOfType} order by job_id)`.as(
+      >`to_json(array(select job_id from job_compliance_types where ${isOfType} order by job_id))`.as(
         'jobIds',
       ),
       sql<number>`(select count(*) from location_compliance_types where ${isOfType})`.as(

@@ -27,9 +27,10 @@ function selectJobs({
     .selectFrom('jobs')
     .selectAll()
     .select(
-      sql<string[]>`array(
+      // pg parses JSON much faster than a PostgreSQL array.
+      sql<string[]>`to_json(array(
         select type_id from job_compliance_types where org_id = jobs.org_id and job_id = jobs.id
-      )`.as('requiredComplianceTypeIds'),
+      ))`.as('requiredComplianceTypeIds'),
     )
     .where('orgId', '=', orgId);
 }

@@ -21,6 +21,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       foreign key (org_id, location_id) references locations on delete cascade,
       constraint rotas_unique_week unique (org_id, week_start, location_id)
     );
+    create index rotas_by_location on rotas (org_id, location_id, week_start);
 
     -- location_id and week_start repeat the rota's, which never change.
     -- date is the local date of start at the location.
