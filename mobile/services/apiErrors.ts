@@ -48,6 +48,10 @@ export function hasErrorStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.problem.status === status;
 }
 
+export function isServerError(error: unknown): boolean {
+  return error instanceof ApiError && error.problem.status >= 500;
+}
+
 /** The record does not exist or the user may not see it, so cached data must not be shown. */
 export function isUnavailable(error: unknown): boolean {
   return hasErrorStatus(error, 403) || hasErrorStatus(error, 404);

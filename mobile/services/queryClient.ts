@@ -74,6 +74,13 @@ export async function invalidateTopics(
   await queryClient.invalidateQueries({ predicate: isAffected });
 }
 
+export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false },
+  );
+}
+
 export function invalidateMemberships(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({ meta }) =>

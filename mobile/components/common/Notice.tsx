@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { useFontScale } from '@/hooks/useFontScale';
 import { TONE_CLASSES, type Tone } from '@/theme/tones';
 import { joinClasses } from '@/utils/classNames';
+import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   info: 'info',
@@ -20,6 +22,8 @@ interface NoticeProps extends PropsWithChildren {
   title?: string;
   tone?: Tone;
   icon?: IconName;
+  /** A text button after the message. */
+  action?: Action;
 }
 
 /** An inline message on a tint. `children` go below it. */
@@ -28,6 +32,7 @@ export function Notice({
   title,
   tone = 'neutral',
   icon = TONE_ICONS[tone],
+  action,
   children,
 }: NoticeProps): ReactNode {
   const iconSize = 16 * useFontScale();
@@ -51,6 +56,16 @@ export function Notice({
           ) : null}
           <Text color={tone}>{message}</Text>
         </View>
+        {action && (
+          <Touchable
+            onPress={() => action.onPress()}
+            className="-my-3 -mr-3 min-h-11 justify-center px-3"
+          >
+            <Text variant="label" color={tone} className="underline">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
       {children}
     </View>

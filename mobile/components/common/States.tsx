@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useReportErrorMessage } from '@/contexts/RouteStatusContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import {
   ConnectionError,
@@ -8,6 +9,7 @@ import {
 } from '@/services/apiErrors';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useRetryAction } from './RetryNotice';
 import { Text } from './Text';
 
 export interface EmptyStateProps {
@@ -51,6 +53,8 @@ export function ErrorState({
   error: unknown;
   onRetry: () => unknown;
 }): ReactNode {
+  const retryAction = useRetryAction(onRetry);
+  useReportErrorMessage();
   const message = describeError(error);
   if (isUnavailable(error))
     return <EmptyState icon="slash" title="Not available" message={message} />;
@@ -60,7 +64,7 @@ export function ErrorState({
       icon={isConnectionError ? 'wifi-off' : 'alert-circle'}
       title={isConnectionError ? 'Can’t reach Rotaloom' : 'Couldn’t load this'}
       message={message}
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={retryAction}
     />
   );
 }

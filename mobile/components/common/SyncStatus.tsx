@@ -2,13 +2,12 @@ import {
   getLocalClockTime,
   getLocalDate,
   toInstant,
-  type Instant,
 } from '@rotaloom/core/rules/time';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useLastUpdated } from '@/contexts/LastUpdatedContext';
+import { ScrollView, View } from 'react-native';
 import { useQueue } from '@/contexts/QueueContext';
+import { useRouteStatus } from '@/contexts/RouteStatusContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQueuedActions } from '@/hooks/useQueuedAction';
 import type { QueuedAction } from '@/services/actionQueue';
@@ -16,6 +15,7 @@ import { joinClasses } from '@/utils/classNames';
 import { formatDateTime, getDeviceTimeZone, getToday } from '@/utils/format';
 import { Button, ButtonRow } from './Button';
 import { Notice } from './Notice';
+import { useRetryAction } from './RetryNotice';
 
 const STALLED_MESSAGE =
   'The server keeps failing on this. Anything you did after it is waiting.';
@@ -48,7 +48,8 @@ function FailedActionNotice({ action }: { action: QueuedAction }): ReactNode {
   );
 }
 
-function formatUpdateTime(instant: Instant): string {
+function formatUpdateTime(updatedAtMs: number): string {
+  const instant = toInstant(updatedAtMs);
   const timeZone = getDeviceTimeZone();
   return getLocalDate(instant, timeZone) === getToday(timeZone)
     ? getLocalClockTime(instant, timeZone)
@@ -56,31 +57,50 @@ function formatUpdateTime(instant: Instant): string {
 }
 
 function OfflineNotice({ unsentCount }: { unsentCount: number }): ReactNode {
-  const lastUpdatedMs = useLastUpdated();
+  const { lastUpdatedMs } = useRouteStatus();
   const parts = ['Offline'];
   if (lastUpdatedMs)
-    parts.push(`last updated ${formatUpdateTime(toInstant(lastUpdatedMs))}`);
+    parts.push(`last updated ${formatUpdateTime(lastUpdatedMs)}`);
   if (unsentCount > 0)
     parts.push(`${describeCount(unsentCount, 'action')} to send`);
   return <Notice tone="warning" icon="wifi-off" message={parts.join(' · ')} />;
 }
 
-/** The offline notice, and the oldest queued action that failed. */
+function FailedQueryNotice(): ReactNode {
+  const { lastUpdatedMs, silentFailure } = useRouteStatus();
+  const retryAction = useRetryAction();
+  const message =
+    silentFailure === 'refetch' && lastUpdatedMs
+      ? `Couldn’t refresh · last updated ${formatUpdateTime(lastUpdatedMs)}`
+      : 'Some of this didn’t load';
+  return <Notice tone="warning" message={message} action={retryAction} />;
+}
+
+/** Why the screen's data may be stale or incomplete, and the oldest queued action that failed. */
 export function SyncStatus({ className }: { className: string }): ReactNode {
   const isOnline = useIsOnline();
   const actions = useQueuedActions();
   const failedAction = actions.find(({ status }) => status !== 'pending');
-  if (isOnline && !failedAction) return null;
+  const { silentFailure } = useRouteStatus();
+  if (isOnline && !silentFailure && !failedAction) return null;
   return (
-    <View aria-live="polite" className={joinClasses('gap-2 pt-3', className)}>
-      {!isOnline && (
-        <OfflineNotice
-          unsentCount={
-            actions.filter(({ status }) => status !== 'rejected').length
-          }
-        />
-      )}
-      {failedAction && <FailedActionNotice action={failedAction} />}
-    </View>
+    // With large text the notices can be taller than the screen.
+    <ScrollView
+      className="max-h-[45%] shrink-0 grow-0"
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View aria-live="polite" className={joinClasses('gap-2 pt-3', className)}>
+        {!isOnline && (
+          <OfflineNotice
+            unsentCount={
+              actions.filter(({ status }) => status !== 'rejected').length
+            }
+          />
+        )}
+        {isOnline && silentFailure && <FailedQueryNotice />}
+        {failedAction && <FailedActionNotice action={failedAction} />}
+      </View>
+    </ScrollView>
   );
 }

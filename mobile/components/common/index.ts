@@ -30,6 +30,7 @@ export { PagedList, VirtualList } from './PagedList';
 export { Pill, PillRow, PillTabs, type PillOption } from './Pills';
 export { ProgressBar } from './ProgressBar';
 export { QueryScreen } from './QueryScreen';
+export { RetryNotice } from './RetryNotice';
 export { RowCard } from './RowCard';
 export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';

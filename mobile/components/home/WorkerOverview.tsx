@@ -15,7 +15,7 @@ import { AssignmentCard } from '@/components/myShifts/AssignmentCard';
 import { SwapCard } from '@/components/swaps/SwapCard';
 import { useAppNavigation, useNow } from '@/hooks';
 import { useBoard } from '@/hooks/useBoard';
-import { useDueDocumentCount } from '@/hooks/useDocuments';
+import { useDueDocumentCount, useMyDocuments } from '@/hooks/useDocuments';
 import {
   useMyAssignments,
   usePendingOfferCount,
@@ -30,7 +30,8 @@ export function WorkerOverview(): ReactNode {
   const assignments = useMyAssignments('upcoming');
   const pendingOfferCount = usePendingOfferCount();
   const incomingSwaps = useIncomingSwaps();
-  const { openShiftCount, boardSwapCount = 0 } = useBoard();
+  const { openShiftCount, boardSwapCount } = useBoard();
+  const documents = useMyDocuments();
   const dueDocumentCount = useDueDocumentCount();
   // An offline copy can hold shifts that have since ended.
   const upcoming = assignments.items.filter(({ shift }) => shift.end > now);
@@ -85,20 +86,22 @@ export function WorkerOverview(): ReactNode {
         />
         <Figure
           value={
-            openShiftCount === undefined ? '–' : openShiftCount + boardSwapCount
+            openShiftCount === undefined || boardSwapCount === undefined
+              ? '–'
+              : openShiftCount + boardSwapCount
           }
           label="On the board"
           tone="accent"
           onPress={() => navigate('Board', { tab: 'available' })}
         />
         <Figure
-          value={dueDocumentCount}
+          value={documents.data ? dueDocumentCount : '–'}
           label="To upload"
           tone="danger"
           onPress={() => navigate('Documents')}
         />
       </Grid>
-      {(nextAssignment || !needsResponse) && (
+      {(nextAssignment || !needsResponse || !assignments.hasData) && (
         <Section
           title={
             nextAssignment && nextAssignment.shift.start <= now
@@ -112,10 +115,10 @@ export function WorkerOverview(): ReactNode {
       )}
       {needsResponse && (
         <Section title="Needs your answer">
-          <AcceptAllButton />
           {incomingSwaps.slice(0, MAX_VISIBLE_COUNT).map((swap) => (
             <SwapCard key={swap.id} swap={swap} showDate />
           ))}
+          <AcceptAllButton />
           {offers.slice(0, MAX_VISIBLE_COUNT).map(renderAssignment)}
           {offers.length > MAX_VISIBLE_COUNT && (
             <Button

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ContextType, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { LastUpdatedProvider } from '@/contexts/LastUpdatedContext';
+import { RouteStatusProvider } from '@/contexts/RouteStatusContext';
 import { ScreenKindContext } from '@/contexts/ScreenKindContext';
 import { useAppNavigation } from '@/hooks';
 import { joinClasses } from '@/utils/classNames';
@@ -21,7 +21,7 @@ export function RouteFrame({
     <View className={joinClasses('flex-1', !isFocused && 'web:invisible')}>
       <ScreenKindContext value={kind}>
         <ErrorBoundary onGoBack={kind === 'page' ? goBack : undefined}>
-          <LastUpdatedProvider>{children}</LastUpdatedProvider>
+          <RouteStatusProvider>{children}</RouteStatusProvider>
         </ErrorBoundary>
       </ScreenKindContext>
     </View>

@@ -1,0 +1,81 @@
+import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
+import { documentEndpoints } from '@rotaloom/core/contract/documents';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createPage, type FakeApiClient } from './fakeApiClient';
+import { renderApp } from './renderApp';
+import {
+  createMembership,
+  pressButton,
+  seedSignedInDevice,
+} from './renderScreen';
+import { createSampleApi } from './sampleData';
+
+const SERVER_ERROR = { status: 500 };
+const PARTIAL_FAILURE_TEXT = 'Some of this didn’t load';
+
+async function openWorkerHome(api: FakeApiClient) {
+  const membership = createMembership({ role: 'worker' });
+  const subscribe = jest.fn().mockReturnValue(() => undefined);
+  await seedSignedInDevice(api, membership);
+  renderApp({ api, live: { subscribe } });
+  return {
+    emitReconnect: () => act(() => subscribe.mock.lastCall[1].onConnect()),
+  };
+}
+
+function getDocumentFigure() {
+  return screen.getByRole('button', { name: /To upload/ });
+}
+
+describe('when a secondary query fails,', () => {
+  function createApi(): FakeApiClient {
+    return createSampleApi().stubError(documentEndpoints.list, SERVER_ERROR);
+  }
+
+  test('its figure shows a dash instead of 0', async () => {
+    await openWorkerHome(createApi());
+    await screen.findByText(PARTIAL_FAILURE_TEXT);
+    expect(getDocumentFigure()).toHaveTextContent(/^–/);
+  });
+
+  test('a successful Retry removes the notice', async () => {
+    const api = createApi();
+    await openWorkerHome(api);
+    await screen.findByText(PARTIAL_FAILURE_TEXT);
+    api.stubResponse(documentEndpoints.list, createPage([]));
+    await pressButton('Retry');
+    await waitFor(() => expect(getDocumentFigure()).toHaveTextContent(/^0/));
+    expect(screen.queryByText(PARTIAL_FAILURE_TEXT)).toBeNull();
+  });
+
+  test('an error state on the same screen replaces the notice', async () => {
+    await openWorkerHome(
+      createApi().stubError(assignmentEndpoints.list, SERVER_ERROR),
+    );
+    await screen.findByText('Couldn’t load this');
+    expect(screen.queryByText(PARTIAL_FAILURE_TEXT)).toBeNull();
+  });
+
+  test("the Retry of another query's error state refetches it too", async () => {
+    const api = createApi().stubError(assignmentEndpoints.list, SERVER_ERROR);
+    await openWorkerHome(api);
+    await screen.findByText('Couldn’t load this');
+    api.stubResponse(documentEndpoints.list, createPage([]));
+    await pressButton('Retry');
+    await waitFor(() => expect(getDocumentFigure()).toHaveTextContent(/^0/));
+  });
+});
+
+test('a failed refetch shows the age of the cached data', async () => {
+  const api = createSampleApi().stubResponse(
+    documentEndpoints.list,
+    createPage([]),
+  );
+  const { emitReconnect } = await openWorkerHome(api);
+  await waitFor(() => expect(getDocumentFigure()).toHaveTextContent(/^0/));
+  api.stubError(documentEndpoints.list, SERVER_ERROR);
+  emitReconnect();
+  expect(
+    await screen.findByText(/^Couldn’t refresh · last updated \d\d:\d\d$/),
+  ).toBeOnTheScreen();
+});
