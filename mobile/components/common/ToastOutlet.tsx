@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOutletToast, useToast } from '@/contexts/ToastContext';
+import { TONE_CLASSES } from '@/theme/tones';
+import { joinClasses } from '@/utils/classNames';
 import { Button } from './Button';
 import { Entrance } from './Entrance';
 import { Icon } from './Icon';
@@ -25,7 +27,11 @@ export function ToastOutlet(): ReactNode {
       <Entrance key={message} from="top" style={{ maxWidth: '100%' }}>
         <View
           role="alert"
-          className="min-h-12 max-w-[480px] flex-row items-center gap-3 rounded-xl border border-border-strong bg-card px-4 shadow-lg"
+          className={joinClasses(
+            'min-h-12 max-w-[480px] flex-row items-center gap-3 rounded-xl border border-l-4 border-border-strong px-4 shadow-lg',
+            TONE_CLASSES[tone].edge,
+            tone === 'danger' ? 'bg-danger-tint' : 'bg-card',
+          )}
         >
           <Icon name={TONE_ICONS[tone]} color={`${tone}-text`} />
           <Text weight="medium" className="shrink py-3">
