@@ -120,6 +120,27 @@ describe('organisations', () => {
     expect(await screen.findByText('Your access has ended')).toBeOnTheScreen();
   });
 
+  test('the account rows are hidden while the memberships load', async () => {
+    const api = createApi().stubHandler(
+      organisationEndpoints.listMemberships,
+      () => new Promise(() => undefined),
+    );
+    await openSignedIn('', { api });
+    await screen.findByText('Your organisations');
+    expect(screen.queryByText('Sign out')).toBeNull();
+  });
+
+  test('a closed organisation shows its deadline for reopening', async () => {
+    await openSignedIn('', {
+      api: createApi([
+        { ...membership, role: 'admin', closedAt: '2027-01-08T09:00:00.000Z' },
+      ]),
+    });
+    expect(
+      await screen.findByText('Admin · reopen before 7 February 2027'),
+    ).toBeOnTheScreen();
+  });
+
   test('Join opens the organisation', async () => {
     const api = createApi([{ ...membership, status: 'invited' }]).stubHandler(
       organisationEndpoints.join,

@@ -49,7 +49,7 @@ export function OrganisationsScreen(): ReactNode {
           items.length === 0 ? (
             <EmptyState
               icon="briefcase"
-              title="Welcome to Rotaloom"
+              title={hasLostAccess ? 'No organisations' : 'Welcome to Rotaloom'}
               message={`If you run an agency, set it up here. If you work for one, ask them to invite ${email}.`}
               action={createAction}
             />
@@ -74,10 +74,10 @@ export function OrganisationsScreen(): ReactNode {
           )
         }
       </QueryView>
-      {!currentMembership && (
+      {!currentMembership && !memberships.isPending && (
         <MenuGroup title="Account">
           <SignOutRow />
-          <DeleteAccountRow />
+          {memberships.data && <DeleteAccountRow />}
         </MenuGroup>
       )}
     </Screen>

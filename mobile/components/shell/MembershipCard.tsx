@@ -1,8 +1,9 @@
 import {
   organisationEndpoints,
+  REOPEN_WINDOW_DAYS,
   type Membership,
 } from '@rotaloom/core/contract/organisations';
-import { getLocalDate } from '@rotaloom/core/rules/time';
+import { addDays, getLocalDate } from '@rotaloom/core/rules/time';
 import { ROLE_LABELS } from '@rotaloom/core/text/roles';
 import type { ReactNode } from 'react';
 import {
@@ -73,7 +74,7 @@ export function MembershipCard({
       <Text color="muted" className="-mt-1.5">
         {ROLE_LABELS[role]}
         {closedAt &&
-          ` · closed on ${formatDate(getLocalDate(closedAt, timeZone))}`}
+          ` · reopen before ${formatDate(addDays(getLocalDate(closedAt, timeZone), REOPEN_WINDOW_DAYS))}`}
       </Text>
     </Card>
   );
