@@ -53,7 +53,8 @@ export function useBoard(): Board {
   const boardSwaps = useSwaps('board');
   const ownSwaps = useSwaps('mine');
   const incomingSwaps = useIncomingSwaps();
-  const queries = [openShifts, boardSwaps];
+  const mergedQueries = [openShifts, boardSwaps];
+  const queries = [...mergedQueries, ownSwaps];
   const mergedEntries = mergeByStart([
     {
       entries: openShifts.items.map((shift) => ({
@@ -78,12 +79,11 @@ export function useBoard(): Board {
       total: undefined,
       isPending: queries.some((query) => query.isPending),
       hasData: queries.every((query) => query.hasData),
-      error: openShifts.error ?? boardSwaps.error,
-      hasMore: queries.some((query) => query.hasMore),
-      isLoadingMore: queries.some((query) => query.isLoadingMore),
-      loadMore: () => queries.forEach((query) => query.loadMore()),
-      refetch: () =>
-        Promise.all([...queries, ownSwaps].map((query) => query.refetch())),
+      error: openShifts.error ?? boardSwaps.error ?? ownSwaps.error,
+      hasMore: mergedQueries.some((query) => query.hasMore),
+      isLoadingMore: mergedQueries.some((query) => query.isLoadingMore),
+      loadMore: () => mergedQueries.forEach((query) => query.loadMore()),
+      refetch: () => Promise.all(queries.map((query) => query.refetch())),
     },
     openShiftCount: openShifts.total,
     boardSwapCount: boardSwaps.total,

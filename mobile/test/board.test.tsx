@@ -9,7 +9,7 @@ import { ApprovalsScreen } from '@/app/tabs/approvals';
 import { BoardScreen } from '@/app/tabs/board';
 import { OpenShiftControls } from '@/components/openShifts/OpenShiftControls';
 import { OpenWeekSheet } from '@/components/openShifts/OpenWeekSheet';
-import { createPage, FakeApiClient } from './fakeApiClient';
+import { createApiError, createPage, FakeApiClient } from './fakeApiClient';
 import { createMembership, renderScreen } from './renderScreen';
 import { buildShift, buildSwap, TEST_PAY } from './shiftFixtures';
 
@@ -50,6 +50,31 @@ describe('Board', () => {
       'Swap',
       'Open shift',
     ]);
+  });
+
+  it('shows an error instead of an empty board when the incoming swaps fail to load', async () => {
+    const api = createApi({}).stubHandler(swapEndpoints.list, ({ query }) =>
+      swapEndpoints.list.query.parse(query).view === 'mine'
+        ? Promise.reject(createApiError({ status: 500 }))
+        : createPage([]),
+    );
+    await renderScreen(<BoardScreen />, { api, role: 'worker' });
+    expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+  });
+
+  it('labels a proposed trade as a trade', async () => {
+    const trade = buildSwap({
+      status: 'pending_target',
+      fromMemberId: memberId,
+      toMemberId: 'target',
+      returnAssignmentId: 'return',
+      returnShift: { ...buildShift(2), ...TEST_PAY },
+    });
+    await renderScreen(<BoardScreen />, {
+      api: createApi({ mine: [trade] }),
+      role: 'worker',
+    });
+    expect(await screen.findByText('Trade offered')).toBeOnTheScreen();
   });
 
   it('omits a swap that starts after the loaded page of open shifts', async () => {

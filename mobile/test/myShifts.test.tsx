@@ -2,9 +2,15 @@ import {
   assignmentEndpoints,
   type AssignmentWithShift,
 } from '@rotaloom/core/contract/assignments';
-import { shiftEndpoints } from '@rotaloom/core/contract/shifts';
+import {
+  shiftEndpoints,
+  type ShiftDetail,
+} from '@rotaloom/core/contract/shifts';
 import { swapEndpoints } from '@rotaloom/core/contract/swaps';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { ShiftDetailScreen } from '@/app/pages/shift-detail';
 import { MyShiftsScreen } from '@/app/tabs/shifts';
 import { createPage, FakeApiClient } from './fakeApiClient';
@@ -13,6 +19,14 @@ import { buildAssignment, TEST_PAY } from './shiftFixtures';
 
 const offer = buildAssignment('offered');
 const booking = buildAssignment('accepted');
+const shiftDetail: ShiftDetail = {
+  ...booking.shift,
+  ...TEST_PAY,
+  rotaStatus: 'published',
+  addressText: '4 Elm Road',
+  assignment: booking,
+  colleagues: [{ displayName: 'Ben Costa', jobName: 'Carer' }],
+};
 
 function createApi(assignment: AssignmentWithShift): FakeApiClient {
   return new FakeApiClient()
@@ -111,17 +125,77 @@ describe('My shifts', () => {
   });
 });
 
+describe('My shifts in a wide window', () => {
+  const phoneWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 1440 } }));
+  afterAll(() => Dimensions.set({ window: phoneWindow }));
+
+  it('clears the selected shift when the period changes', async () => {
+    await renderMyShifts(
+      createApi(booking).stubHandler(assignmentEndpoints.list, ({ query }) =>
+        createPage(
+          assignmentEndpoints.list.query.parse(query).when === 'past'
+            ? []
+            : [booking],
+        ),
+      ),
+    );
+    await pressButton(/22:00–06:00/);
+    fireEvent.press(screen.getByRole('tab', { name: 'Past' }));
+    await screen.findByText('No past shifts');
+    expect(screen.queryByText('Shift detail')).toBeNull();
+  });
+});
+
 describe('Shift detail', () => {
+  it('states the part of the pay that is above the hourly rate', async () => {
+    await renderShiftDetail(createApi({ ...booking, pay: '120.00' }));
+    expect(
+      await screen.findByText('Pay includes an uplift of £24.00'),
+    ).toBeOnTheScreen();
+  });
+
+  it('states no uplift for a shift at the hourly rate', async () => {
+    await renderShiftDetail();
+    await screen.findByText('£96.00');
+    expect(screen.queryByText(/uplift/)).toBeNull();
+  });
+
+  it('offers no Clock in while the clock state loads', async () => {
+    const shift = { ...booking.shift, start: new Date().toISOString() };
+    await renderShiftDetail(
+      createApi({ ...booking, shift }).stubHandler(
+        timesheetEndpoints.listCurrent,
+        () => new Promise(() => undefined),
+      ),
+    );
+    await screen.findByText('Use the side door');
+    expect(screen.queryByText('Clock in')).toBeNull();
+  });
+
+  it('warns that an offline decline does not reach the manager yet', async () => {
+    const { api } = await renderShiftDetail();
+    await pressButton('Can’t make it');
+    api.isOffline = true;
+    act(() => onlineManager.setOnline(false));
+    expect(
+      await screen.findByText(/won’t hear until you reconnect/),
+    ).toBeOnTheScreen();
+  });
+
+  it('loads a failed address on Retry', async () => {
+    const { api } = await renderShiftDetail(
+      createApi(booking).stubError(shiftEndpoints.get, { status: 503 }),
+    );
+    await screen.findByText('Couldn’t load the address and colleagues');
+    api.stubResponse(shiftEndpoints.get, shiftDetail);
+    await pressButton('Retry');
+    expect(await screen.findByText('4 Elm Road')).toBeOnTheScreen();
+  });
+
   it('shows the address and colleagues', async () => {
     await renderShiftDetail(
-      createApi(booking).stubResponse(shiftEndpoints.get, {
-        ...booking.shift,
-        ...TEST_PAY,
-        rotaStatus: 'published',
-        addressText: '4 Elm Road',
-        assignment: booking,
-        colleagues: [{ displayName: 'Ben Costa', jobName: 'Carer' }],
-      }),
+      createApi(booking).stubResponse(shiftEndpoints.get, shiftDetail),
     );
     expect(await screen.findByText('4 Elm Road')).toBeOnTheScreen();
     expect(screen.getByText('Ben Costa')).toBeOnTheScreen();
@@ -130,10 +204,7 @@ describe('Shift detail', () => {
   it('omits the colleague list for a former assignee', async () => {
     await renderShiftDetail(
       createApi(booking).stubResponse(shiftEndpoints.get, {
-        ...booking.shift,
-        ...TEST_PAY,
-        rotaStatus: 'published',
-        addressText: '4 Elm Road',
+        ...shiftDetail,
         assignment: buildAssignment('cancelled'),
         colleagues: [],
       }),

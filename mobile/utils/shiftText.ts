@@ -22,7 +22,7 @@ export function formatEndDay({
   const endDate = getLocalDate(end, timeZone);
   return endDate === date
     ? undefined
-    : `ends ${formatDate(endDate, 'weekday')}`;
+    : `ends\u00a0${formatDate(endDate, 'weekday')}`;
 }
 
 /** "Carer · £13.10/h · £104.80" */

@@ -45,6 +45,11 @@ export function MyShiftsScreen(): ReactNode {
     },
   };
 
+  function selectPeriod(value: Period): void {
+    setPeriod(value);
+    setPressedShiftId(undefined);
+  }
+
   function openShift(shiftId: string): void {
     if (isWide) setPressedShiftId(shiftId);
     else navigate('ShiftDetail', { shiftId });
@@ -67,7 +72,7 @@ export function MyShiftsScreen(): ReactNode {
             <PillTabs
               options={PERIOD_OPTIONS}
               value={period}
-              onChange={setPeriod}
+              onChange={selectPeriod}
             />
           }
         >

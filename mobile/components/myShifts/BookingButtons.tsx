@@ -4,7 +4,7 @@ import {
 } from '@rotaloom/core/contract/assignments';
 import { hasSwapNotice, SWAP_NOTICE_HOURS } from '@rotaloom/core/rules/swaps';
 import type { ReactNode } from 'react';
-import { Button, ButtonRow, Text } from '@/components/common';
+import { Button, ButtonRow, Notice, Text } from '@/components/common';
 import { ReasonDialog } from '@/components/modals';
 import { SwapSheet } from '@/components/swaps/SwapSheet';
 import {
@@ -13,6 +13,7 @@ import {
   usePendingAction,
   useQueuedAction,
 } from '@/hooks';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLiveSwap } from '@/hooks/useSwaps';
 import { formatShiftTime } from '@/utils/shiftText';
 
@@ -38,6 +39,7 @@ export function BookingButtons({
   const declineShift = useQueuedAction(assignmentEndpoints.decline);
   const reasonDialog = useDisclosure();
   const swapSheet = useDisclosure();
+  const isOnline = useIsOnline();
   const liveSwap = useLiveSwap(id);
   const hasNotice = hasSwapNotice(shift.start, useNow());
   const description = formatShiftTime(shift);
@@ -77,7 +79,15 @@ export function BookingButtons({
             )
           }
           onClose={reasonDialog.close}
-        />
+        >
+          {!isOnline && (
+            <Notice
+              tone="warning"
+              icon="wifi-off"
+              message="You’re offline, so they won’t hear until you reconnect. If the shift is soon, phone them too."
+            />
+          )}
+        </ReasonDialog>
       )}
     </>
   );

@@ -6,6 +6,7 @@ import {
   MenuRow,
   Notice,
   QueryView,
+  RetryNotice,
   Screen,
   Section,
   Text,
@@ -53,7 +54,7 @@ function ColleagueList({
   return (
     <Section title="Also on this shift">
       {colleagues.length === 0 ? (
-        <Text color="muted">Nobody else so far.</Text>
+        <Text color="muted">Nobody else is booked.</Text>
       ) : (
         <MenuGroup>
           {colleagues.map(({ displayName, jobName }, index) => (
@@ -114,6 +115,9 @@ export function ShiftDetailView({ shiftId }: { shiftId: string }): ReactNode {
               ) : null}
             </MenuGroup>
             <ColleagueList colleagues={colleagues} />
+            {detail.error && addressText === undefined && (
+              <RetryNotice message="Couldn’t load the address and colleagues" />
+            )}
           </>
         )}
       </QueryView>

@@ -1,4 +1,10 @@
 import type { LocatedShift } from '@rotaloom/core/contract/shiftRecords';
+import {
+  calculateHourlyAmount,
+  compareMoney,
+  subtractMoney,
+  type Money,
+} from '@rotaloom/core/rules/money';
 import { getPaidMinutes } from '@rotaloom/core/rules/pricing';
 import { getLocalClockTime } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
@@ -27,14 +33,26 @@ interface ShiftOverviewProps {
   badge?: BadgeProps;
 }
 
+/** The part of `pay` above `rate` × paid time, or null if there is none. */
+function getUpliftAmount(
+  shift: LocatedShift,
+  { rate, unit, pay }: VisiblePay,
+): Money | null {
+  if (unit !== 'hour' || rate === null || pay === null) return null;
+  const basicPay = calculateHourlyAmount(rate, getPaidMinutes(shift), '1');
+  return compareMoney(pay, basicPay) > 0 ? subtractMoney(pay, basicPay) : null;
+}
+
 /** The card at the top of Shift detail: when the shift is, and what it pays. */
 export function ShiftOverview({
   shift,
-  terms: { rate, unit, pay },
+  terms,
   badge,
 }: ShiftOverviewProps): ReactNode {
   const { currency } = useMembership();
   const { start, timeZone, breakMinutes } = shift;
+  const { rate, unit, pay } = terms;
+  const upliftAmount = getUpliftAmount(shift, terms);
   const endDay = formatEndDay(shift);
   const differsFromDeviceTime =
     getLocalClockTime(start, timeZone) !==
@@ -57,6 +75,12 @@ export function ShiftOverview({
         <DetailRow
           icon="coffee"
           text={`${formatDuration(breakMinutes)} unpaid break`}
+        />
+      )}
+      {upliftAmount !== null && (
+        <DetailRow
+          icon="trending-up"
+          text={`Pay includes an uplift of ${formatMoney(upliftAmount, currency)}`}
         />
       )}
       {rate !== null && pay !== null && (

@@ -21,6 +21,17 @@ interface SwapPresentation {
   isInitiator: boolean;
 }
 
+function getStatusBadge(
+  { status, returnShift }: Swap,
+  isInitiator: boolean,
+): BadgeProps {
+  if (isInitiator && status === 'open')
+    return { label: 'On the board', tone: 'accent' };
+  if (returnShift && status === 'pending_target')
+    return { label: 'Trade offered', tone: 'accent' };
+  return SWAP_BADGES[status];
+}
+
 function useSwapPresentation(storedSwap: Swap): SwapPresentation {
   const { memberId } = useMembership();
   const now = useNow();
@@ -28,12 +39,8 @@ function useSwapPresentation(storedSwap: Swap): SwapPresentation {
   const swap = { ...storedSwap, status: resolveSwapStatus(storedSwap, now) };
   const actions = pendingBadge ? [] : listSwapActions(swap, memberId, now);
   const isInitiator = memberId === swap.fromMemberId;
-  const statusBadge: BadgeProps =
-    isInitiator && swap.status === 'open'
-      ? { label: 'On the board', tone: 'accent' }
-      : SWAP_BADGES[swap.status];
   return {
-    badge: pendingBadge ?? statusBadge,
+    badge: pendingBadge ?? getStatusBadge(swap, isInitiator),
     description: describeSwap(swap, memberId),
     buttons: actions.length > 0 && (
       <SwapButtons swap={swap} actions={actions} />

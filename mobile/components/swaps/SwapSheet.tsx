@@ -67,6 +67,7 @@ export function SwapSheet({
                 tone="accent"
                 title="Post to the board"
                 subtitle="Any colleague who can work it may take it"
+                actionIcon="send"
                 onPress={() => offerShift()}
               />
             </MenuGroup>

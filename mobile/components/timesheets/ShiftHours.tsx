@@ -52,6 +52,9 @@ function AcceptedShiftHours({ assignment }: ShiftHoursProps): ReactNode {
   const direction = getNextDirection(state, now);
   const isFinished = clockedOutAt !== null || state.plannedEnd <= now;
 
+  // The initial state would offer Clock in to someone who has already clocked in.
+  if (current.isPending) return null;
+
   if (state.hasUnsentEvent && clockedInAt && clockedOutAt) {
     return (
       <Card
