@@ -70,18 +70,32 @@ export function Sheet({
     >
       <View className="flex-row items-start gap-2 pl-5 pr-2.5 pt-3">
         <View className="flex-1 pt-2">
-          <Text variant="header" role="heading" aria-level={2}>
+          <Text
+            variant="header"
+            role="heading"
+            aria-level={2}
+            numberOfLines={2}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text color="muted" maxFontSizeMultiplier={1.4} className="pb-1.5">
+            <Text
+              color="muted"
+              maxFontSizeMultiplier={1.4}
+              numberOfLines={3}
+              className="pb-1.5"
+            >
               {subtitle}
             </Text>
           ) : null}
         </View>
         <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
       </View>
-      {toolbar ? <View className="gap-2 px-5 pt-2">{toolbar}</View> : null}
+      {toolbar ? (
+        <View className="gap-2 border-b border-border px-5 py-2">
+          {toolbar}
+        </View>
+      ) : null}
       <ContentLayoutContext value={CONTENT_LAYOUT}>
         {scroll ? (
           <InputScrollView

@@ -13,7 +13,13 @@ import { CandidateDialog } from './CandidateDialog';
 import { CandidateRow } from './CandidateRow';
 import { countVacancies } from './shiftStatus';
 
-export function AssignTab({ shift }: { shift: ManagedShiftDetail }): ReactNode {
+export function AssignTab({
+  shift,
+  header,
+}: {
+  shift: ManagedShiftDetail;
+  header: ReactNode;
+}): ReactNode {
   const { showError } = useToast();
   const { assignMember } = useShiftEditing();
   const [search, setSearch] = useState('');
@@ -64,6 +70,7 @@ export function AssignTab({ shift }: { shift: ManagedShiftDetail }): ReactNode {
         }
         header={
           <>
+            {header}
             <AssigneeList
               title="On this shift"
               shift={shift}

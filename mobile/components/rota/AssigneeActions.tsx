@@ -4,8 +4,9 @@ import type {
   ManagedShiftDetail,
 } from '@rotaloom/core/contract/shifts';
 import { hasWorkStarted } from '@rotaloom/core/rules/assignments';
+import { getLocalClockTime } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
-import { IconButton } from '@/components/common';
+import { IconButton, Notice } from '@/components/common';
 import { ConfirmDialog, ReasonDialog } from '@/components/modals';
 import { useApiMutation, useDisclosure, useNow, useToast } from '@/hooks';
 import { useShiftEditing } from '@/hooks/useShiftEditing';
@@ -95,7 +96,7 @@ export function UnassignButton({
   shift,
   assignment,
 }: AssigneeProps): ReactNode {
-  const { displayName, status } = assignment;
+  const { displayName, status, clockedInAt } = assignment;
   const dialog = useDisclosure();
   const { showError } = useToast();
   const { cancelAssignment } = useShiftEditing();
@@ -129,7 +130,14 @@ export function UnassignButton({
           confirmLabel="Mark no-show"
           onConfirm={unassignMember}
           onClose={dialog.close}
-        />
+        >
+          {clockedInAt ? (
+            <Notice
+              tone="warning"
+              message={`They clocked in at ${getLocalClockTime(clockedInAt, shift.timeZone)}.`}
+            />
+          ) : null}
+        </ReasonDialog>
       )}
       {dialog.isOpen && !isNoShow && (
         <UnassignDialog

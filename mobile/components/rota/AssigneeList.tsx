@@ -60,11 +60,11 @@ function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
   const { navigate } = useAppNavigation();
   const isActive = isActiveAssignment(assignment);
   const actions = isActive && (
-    <View className="-mr-2.5 flex-row">
-      <CallButton displayName={displayName} phone={phone} />
+    <View className="-mx-2.5 flex-row">
       {status !== 'accepted' && shift.rotaStatus === 'published' && (
         <AcceptForButton shift={shift} assignment={assignment} />
       )}
+      <CallButton displayName={displayName} phone={phone} />
       <UnassignButton shift={shift} assignment={assignment} />
     </View>
   );
@@ -78,17 +78,15 @@ function AssigneeRow({ shift, assignment }: AssigneeProps): ReactNode {
       >
         <Avatar name={displayName} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-            <Text variant="label" className="shrink">
-              {displayName}
-            </Text>
+          <Text variant="label">{displayName}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
             <Badge {...getAssignmentBadge(assignment)} />
+            {isActive && phone ? (
+              <Text variant="caption" color="muted">
+                {phone}
+              </Text>
+            ) : null}
           </View>
-          {isActive && phone ? (
-            <Text variant="caption" color="muted">
-              {phone}
-            </Text>
-          ) : null}
           {status === 'accepted' && (
             <ClockStatus shift={shift} assignment={assignment} />
           )}

@@ -85,15 +85,52 @@ export function ShiftActions({
   );
 }
 
+function ShiftCostCard({ shift }: { shift: ManagedShiftDetail }): ReactNode {
+  const { currency } = useMembership();
+  const { breakMinutes, jobRate, cost, charge, margin } = shift;
+  return (
+    <Card>
+      <ValueRow
+        label="Paid time"
+        value={formatDuration(getPaidMinutes(shift))}
+      />
+      {breakMinutes > 0 && (
+        <ValueRow label="Unpaid break" value={formatDuration(breakMinutes)} />
+      )}
+      <ValueRow
+        label="Rate"
+        value={
+          jobRate
+            ? formatRate(jobRate.amount, jobRate.unit, currency)
+            : 'No pay rate'
+        }
+      />
+      <ValueRow
+        label={`Cost for ${describeCount(shift.headcount, 'place')}`}
+        value={formatMoney(cost, currency)}
+      />
+      {charge !== null && (
+        <ValueRow
+          label="Charge to client"
+          value={formatMoney(charge, currency)}
+        />
+      )}
+      {margin !== null && (
+        <ValueRow label="Margin" value={formatMoney(margin, currency)} />
+      )}
+    </Card>
+  );
+}
+
 export function ShiftDetailsTab({
   shift,
+  header,
 }: {
   shift: ManagedShiftDetail;
+  header: ReactNode;
 }): ReactNode {
-  const { currency } = useMembership();
   const now = useNow();
-  const { assignments, notes, breakMinutes, jobRate, cost, charge, margin } =
-    shift;
+  const { assignments, notes } = shift;
   const canPostToBoard =
     shift.end > now &&
     shift.rotaStatus === 'published' &&
@@ -105,6 +142,7 @@ export function ShiftDetailsTab({
 
   return (
     <>
+      {header}
       {shift.cancelled && (
         <Notice tone="warning" message="This shift was cancelled." />
       )}
@@ -120,36 +158,7 @@ export function ShiftDetailsTab({
         assignments={formerAssignments}
       />
       {canPostToBoard && <OpenShiftControls shift={shift} />}
-      <Card>
-        <ValueRow
-          label="Paid time"
-          value={formatDuration(getPaidMinutes(shift))}
-        />
-        {breakMinutes > 0 && (
-          <ValueRow label="Unpaid break" value={formatDuration(breakMinutes)} />
-        )}
-        <ValueRow
-          label="Rate"
-          value={
-            jobRate
-              ? formatRate(jobRate.amount, jobRate.unit, currency)
-              : 'No pay rate'
-          }
-        />
-        <ValueRow
-          label={`Cost for ${describeCount(shift.headcount, 'place')}`}
-          value={formatMoney(cost, currency)}
-        />
-        {charge !== null && (
-          <ValueRow
-            label="Charge to client"
-            value={formatMoney(charge, currency)}
-          />
-        )}
-        {margin !== null && (
-          <ValueRow label="Margin" value={formatMoney(margin, currency)} />
-        )}
-      </Card>
+      {!shift.cancelled && <ShiftCostCard shift={shift} />}
       <AuditHistory shiftId={shift.id} />
     </>
   );

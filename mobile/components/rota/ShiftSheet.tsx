@@ -13,10 +13,11 @@ import {
   EmptyState,
   PillTabs,
   QueryView,
+  TrailingRow,
   type PillOption,
 } from '@/components/common';
 import { Sheet } from '@/components/modals';
-import { useApiQuery } from '@/hooks';
+import { useApiQuery, useIsLargeText, useIsPhoneLandscape } from '@/hooks';
 import { hasErrorStatus } from '@/services/apiErrors';
 import { formatDate, formatTimeRange } from '@/utils/format';
 import { AssignTab } from './AssignTab';
@@ -48,17 +49,14 @@ function getDefaultTab(shift: ManagedShiftDetail): ShiftTab {
 
 function ShiftHeading({ shift }: { shift: ManagedShiftDetail }): ReactNode {
   return (
-    <View className="-mt-2 gap-1">
+    <View className="-mt-1 gap-1">
       <DetailRow
         icon="clock"
         text={`${formatDate(shift.date, 'heading')}, ${formatTimeRange(shift, shift.timeZone)}`}
       />
-      <View className="flex-row items-center justify-between gap-2">
-        <View className="shrink">
-          <DetailRow icon="map-pin" text={shift.locationName} />
-        </View>
-        <Badge {...getShiftBadge(shift)} />
-      </View>
+      <TrailingRow trailing={<Badge {...getShiftBadge(shift)} />}>
+        <DetailRow icon="map-pin" text={shift.locationName} />
+      </TrailingRow>
     </View>
   );
 }
@@ -71,6 +69,10 @@ export function ShiftSheet({
   onClose,
 }: ShiftSheetProps): ReactNode {
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
+  const isPhoneLandscape = useIsPhoneLandscape();
+  // A fixed heading would otherwise leave the tab too little height.
+  const isHeadingFixed = !isLargeText && !isPhoneLandscape;
   const query = useApiQuery(shiftEndpoints.get, { params: { id: shiftId } });
   const isRemoved = hasErrorStatus(query.error, 404);
   const shift =
@@ -90,7 +92,6 @@ export function ShiftSheet({
     if (tab === 'details')
       return <ShiftActions shift={shift} onRemoved={onClose} />;
     return (
-      tab === 'assign' &&
       countVacancies(shift) === 0 && <Button label="Done" onPress={onClose} />
     );
   }
@@ -104,10 +105,11 @@ export function ShiftSheet({
           message="You do not manage this location."
         />
       );
+    const header = !isHeadingFixed && <ShiftHeading shift={shift} />;
     return tab === 'assign' ? (
-      <AssignTab shift={shift} />
+      <AssignTab shift={shift} header={header} />
     ) : (
-      <ShiftDetailsTab shift={shift} />
+      <ShiftDetailsTab shift={shift} header={header} />
     );
   }
 
@@ -117,12 +119,13 @@ export function ShiftSheet({
     <Sheet
       title={shift?.jobName ?? 'Shift'}
       docked={docked}
-      scroll={tab !== 'assign'}
+      // Full height while loading too, so that the sheet does not jump.
+      scroll={tab !== 'assign' && !query.isPending}
       onClose={onClose}
       toolbar={
         shift && (
           <>
-            <ShiftHeading shift={shift} />
+            {isHeadingFixed && <ShiftHeading shift={shift} />}
             {!shift.cancelled && (
               <PillTabs options={TABS} value={tab} onChange={setSelectedTab} />
             )}
