@@ -1,5 +1,6 @@
 import { documentEndpoints } from '@rotaloom/core/contract/documents';
 import { memberEndpoints } from '@rotaloom/core/contract/members';
+import { FlashList } from '@shopify/flash-list';
 import {
   act,
   fireEvent,
@@ -23,6 +24,7 @@ import {
 import { Sheet } from '@/components/modals';
 import { abbreviateName } from '@/components/rota/grid/abbreviateName';
 import { getDayWidth } from '@/components/rota/grid/dayWidth';
+import { ShiftSheet } from '@/components/rota/ShiftSheet';
 import { useDisclosure, useIsExtraWide } from '@/hooks';
 import { SCREEN_PATHS } from '../../test/browser/screenPaths';
 import { renderApp } from './renderApp';
@@ -32,6 +34,7 @@ import {
   renderScreen,
   seedSignedInDevice,
 } from './renderScreen';
+import { createRotaApi, TEST_SHIFT } from './rotaFixtures';
 import { createSampleApi, SAMPLE_ID } from './sampleData';
 
 function setWindow(width: number, fontScale = 1): void {
@@ -217,5 +220,41 @@ it.each([
     expect(availableWidth / getDayWidth(availableWidth, 100)).toBeCloseTo(
       dayCount,
     );
+  },
+);
+
+it.each([
+  { fontScale: 1, headingCount: 0 },
+  { fontScale: 2, headingCount: 1 },
+])(
+  "has $headingCount shift headings in the shift sheet's scrolling list at font scale $fontScale",
+  async ({ fontScale, headingCount }) => {
+    setWindow(360, fontScale);
+    await renderScreen(
+      <ShiftSheet shiftId={TEST_SHIFT.id} onClose={jest.fn()} />,
+      { api: createRotaApi() },
+    );
+    await screen.findByText(TEST_SHIFT.locationName);
+
+    const list = within(screen.UNSAFE_getByType(FlashList));
+    expect(list.queryAllByText(TEST_SHIFT.locationName)).toHaveLength(
+      headingCount,
+    );
+  },
+);
+
+it.each([
+  { fontScale: 1, layout: 'rows' },
+  { fontScale: 1.5, layout: 'cards' },
+])(
+  'uses $layout on a tablet at font scale $fontScale',
+  async ({ fontScale, layout }) => {
+    function LayoutName() {
+      return <Text>{useIsExtraWide() ? 'rows' : 'cards'}</Text>;
+    }
+    setWindow(1366, fontScale);
+    await renderScreen(<LayoutName />);
+
+    expect(screen.getByText(layout)).toBeOnTheScreen();
   },
 );

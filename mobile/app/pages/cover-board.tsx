@@ -22,7 +22,7 @@ import {
   useApiQuery,
   useAppNavigation,
   useDisclosure,
-  useIsWide,
+  useIsExtraWide,
   usePagedQuery,
   useRouteParams,
 } from '@/hooks';
@@ -52,7 +52,7 @@ export function CoverBoardScreen(): ReactNode {
     { query: scope },
     { keepPrevious: true },
   );
-  const ShiftItem = useIsWide() ? CoverRow : CoverCard;
+  const ShiftItem = useIsExtraWide() ? CoverRow : CoverCard;
   const isFiltered = [issue, ...Object.values(scope)].some(Boolean);
 
   function clearFilters(): void {

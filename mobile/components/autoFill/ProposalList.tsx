@@ -15,7 +15,7 @@ import {
 import {
   useApiMutation,
   useDebouncedValue,
-  useIsWide,
+  useIsExtraWide,
   usePagedQuery,
 } from '@/hooks';
 import { joinClasses } from '@/utils/classNames';
@@ -30,7 +30,9 @@ function ProposalRow({
 }): ReactNode {
   const { shiftId, memberId, displayName, dropped, timeZone } = proposal;
   const update = useApiMutation(autoFillEndpoints.updateProposal);
-  const detailVariant = useIsWide() ? 'body' : 'caption';
+  const hasColumns = useIsExtraWide();
+  const detailVariant = hasColumns ? 'body' : 'caption';
+  const columnClassName = hasColumns ? 'flex-1' : undefined;
   const actionLabel = dropped ? 'Put back' : 'Drop';
   return (
     <View
@@ -46,7 +48,7 @@ function ProposalRow({
             accessibilityLabel={`${actionLabel} ${displayName}, ${formatInterval(proposal, timeZone)}`}
             variant={dropped ? 'tinted' : 'secondary'}
             size="small"
-            className="wide:w-24"
+            className="wide:min-w-24"
             disabled={update.isPending}
             onPress={() =>
               update.mutate({
@@ -57,20 +59,26 @@ function ProposalRow({
           />
         }
       >
-        <View className="wide:flex-row wide:items-center wide:gap-3">
+        <View
+          className={hasColumns ? 'flex-row items-center gap-3' : undefined}
+        >
           <Text
             variant="label"
             color={dropped ? 'muted' : 'foreground'}
-            className={joinClasses('wide:w-56', dropped && 'line-through')}
+            className={joinClasses(columnClassName, dropped && 'line-through')}
           >
             {displayName}
           </Text>
           <Text
             variant={detailVariant}
             color="muted"
-            className="wide:flex-1"
+            className={columnClassName}
           >{`${formatTimeRange(proposal, timeZone)} · ${proposal.jobName}`}</Text>
-          <Text variant={detailVariant} color="muted" className="wide:w-56">
+          <Text
+            variant={detailVariant}
+            color="muted"
+            className={columnClassName}
+          >
             {proposal.locationName}
           </Text>
         </View>

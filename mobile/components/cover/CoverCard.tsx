@@ -101,7 +101,7 @@ export function CoverCard({
   );
 }
 
-/** The card as one line, for a wide window. */
+/** The card as one line, for an extra-wide window. */
 export function CoverRow({
   shift,
   onOpen,
@@ -121,7 +121,9 @@ export function CoverRow({
           <Badge {...badge} />
         </Touchable>
         {shift.vacancyCount > 0 && (
-          <VacancyButtons shift={shift} onAssign={onOpen} />
+          <View>
+            <VacancyButtons shift={shift} onAssign={onOpen} />
+          </View>
         )}
       </View>
       <FlaggedAssignments shift={shift} />

@@ -74,7 +74,7 @@ export function FlaggedAssignmentRow({
 }): ReactNode {
   const isDropout = assignment.issue === 'dropout';
   const actions = !isDropout && (
-    <View className="flex-row">
+    <View className="flex-row items-center">
       <CallButton {...assignment} />
       {assignment.unqualifiedReason ? (
         <ReleaseButton assignment={assignment} />

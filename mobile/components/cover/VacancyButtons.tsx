@@ -30,7 +30,7 @@ export function VacancyButtons({
   }
 
   return (
-    <View className="wide:w-72">
+    <View className="max-w-full wide:min-w-72 wide:self-start">
       <ButtonRow>
         <Button
           {...getSecondaryAction()}
