@@ -1,22 +1,20 @@
 import { indexById } from '@rotaloom/core/collections';
-import { jobEndpoints } from '@rotaloom/core/contract/jobs';
+import { jobEndpoints, type Job } from '@rotaloom/core/contract/jobs';
 import {
   templateEndpoints,
   type Template,
 } from '@rotaloom/core/contract/templates';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import {
-  Button,
-  ButtonRow,
   DetailRow,
   EmptyState,
+  IconButton,
   QueryView,
   RowCard,
   Screen,
 } from '@/components/common';
-import { ConfirmDialog } from '@/components/modals';
+import { ActionSheet, ConfirmDialog } from '@/components/modals';
 import {
   describeSlots,
   describeWeekdays,
@@ -35,10 +33,14 @@ import {
 } from '@/hooks';
 import { formatDuration } from '@/utils/format';
 
-function PatternList({ template }: { template: Template }): ReactNode {
-  const jobsById = indexById(
-    useApiQuery(jobEndpoints.getTree, {}).data?.jobs ?? [],
-  );
+function PatternList({
+  template,
+  jobs,
+}: {
+  template: Template;
+  jobs: readonly Job[];
+}): ReactNode {
+  const jobsById = indexById(jobs);
   const [editedPattern, setEditedPattern] = useState<SlotPattern>();
   return (
     <>
@@ -85,6 +87,7 @@ function TemplateActions({
   template: Template;
 }): ReactNode {
   const { goBack } = useAppNavigation();
+  const menu = useDisclosure();
   const renameSheet = useDisclosure();
   const deleteDialog = useDisclosure();
   const update = useApiMutation(templateEndpoints.update);
@@ -93,14 +96,27 @@ function TemplateActions({
   });
   return (
     <>
-      <ButtonRow>
-        <Button
-          label="Delete"
-          variant="dangerTinted"
-          onPress={deleteDialog.open}
+      <IconButton
+        filled
+        icon="more-horizontal"
+        label="Template actions"
+        onPress={menu.open}
+      />
+      {menu.isOpen && (
+        <ActionSheet
+          title="Template actions"
+          actions={[
+            { title: 'Rename', icon: 'edit-2', onPress: renameSheet.open },
+            {
+              title: 'Delete',
+              icon: 'trash-2',
+              tone: 'danger',
+              onPress: deleteDialog.open,
+            },
+          ]}
+          onClose={menu.close}
         />
-        <Button label="Rename" variant="secondary" onPress={renameSheet.open} />
-      </ButtonRow>
+      )}
       {renameSheet.isOpen && (
         <TemplateNameSheet
           title="Rename template"
@@ -128,6 +144,7 @@ export function TemplateDetailScreen(): ReactNode {
   const query = useApiQuery(templateEndpoints.get, {
     params: { id: templateId },
   });
+  const jobTree = useApiQuery(jobEndpoints.getTree, {});
   const addSheet = useDisclosure();
 
   return (
@@ -137,6 +154,7 @@ export function TemplateDetailScreen(): ReactNode {
         query.data &&
         `${query.data.locationName} · ${describeSlots(query.data.slots)}`
       }
+      action={query.data && <TemplateActions template={query.data} />}
       onRefresh={query.refetch}
       addAction={query.data && { label: 'Add shift', onPress: addSheet.open }}
     >
@@ -154,10 +172,9 @@ export function TemplateDetailScreen(): ReactNode {
                 }}
               />
             )}
-            <PatternList template={template} />
-            <View className="wide:self-end">
-              <TemplateActions template={template} />
-            </View>
+            <QueryView query={jobTree}>
+              {({ jobs }) => <PatternList template={template} jobs={jobs} />}
+            </QueryView>
             {addSheet.isOpen && (
               <SlotPatternSheet template={template} onClose={addSheet.close} />
             )}

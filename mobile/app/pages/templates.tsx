@@ -1,3 +1,4 @@
+import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { templateEndpoints } from '@rotaloom/core/contract/templates';
 import { useState, type ReactNode } from 'react';
 import {
@@ -8,26 +9,41 @@ import {
   Screen,
 } from '@/components/common';
 import { LocationFilter } from '@/components/locations/LocationFilter';
+import { NoLocationState } from '@/components/locations/NoLocationState';
 import { NewTemplateSheet } from '@/components/templates/NewTemplateSheet';
 import { describeSlots } from '@/components/templates/slotPatterns';
-import { useAppNavigation, useDisclosure, usePagedQuery } from '@/hooks';
-import { useLocationPicker } from '@/hooks/usePickers';
+import {
+  useAllPages,
+  useAppNavigation,
+  useDisclosure,
+  usePagedQuery,
+} from '@/hooks';
 
 export function TemplatesScreen(): ReactNode {
   const { navigate } = useAppNavigation();
   const sheet = useDisclosure();
-  const { options: locationOptions } = useLocationPicker();
+  const { data: locations } = useAllPages(locationEndpoints.list, {
+    query: { archived: false },
+  });
   const [locationId, setLocationId] = useState<string>();
   const templates = usePagedQuery(templateEndpoints.list, {
     query: { locationId },
   });
+  const onlyLocation = locations?.length === 1 ? locations[0] : undefined;
 
+  if (locations?.length === 0)
+    return (
+      <Screen title="Templates">
+        <NoLocationState />
+      </Screen>
+    );
   return (
     <Screen
       title="Templates"
       scroll={false}
       toolbar={
-        locationOptions.length > 1 && (
+        locations &&
+        locations.length > 1 && (
           <PillRow>
             <LocationFilter locationId={locationId} onChange={setLocationId} />
           </PillRow>
@@ -56,7 +72,12 @@ export function TemplatesScreen(): ReactNode {
           action: { label: 'Create a template', onPress: sheet.open },
         }}
       />
-      {sheet.isOpen && <NewTemplateSheet onClose={sheet.close} />}
+      {sheet.isOpen && (
+        <NewTemplateSheet
+          initialLocationId={locationId ?? onlyLocation?.id}
+          onClose={sheet.close}
+        />
+      )}
     </Screen>
   );
 }

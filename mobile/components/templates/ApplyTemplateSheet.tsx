@@ -43,16 +43,18 @@ export function ApplyTemplateSheet({
       subtitle={location.name}
       onClose={onClose}
       footer={
-        <Button
-          label="Manage templates"
-          variant="secondary"
-          onPress={openTemplates}
-        />
+        <>
+          <FormError
+            message={apply.error ? describeError(apply.error) : undefined}
+          />
+          <Button
+            label="Manage templates"
+            variant="secondary"
+            onPress={openTemplates}
+          />
+        </>
       }
     >
-      <FormError
-        message={apply.error ? describeError(apply.error) : undefined}
-      />
       <QueryView query={query}>
         {(templates) =>
           templates.length === 0 ? (
@@ -75,6 +77,10 @@ export function ApplyTemplateSheet({
                       label="Apply"
                       accessibilityLabel={`Apply ${name}`}
                       loading={apply.isPending && apply.variables === id}
+                      disabled={
+                        slots.length === 0 ||
+                        (apply.isPending && apply.variables !== id)
+                      }
                       onPress={() => apply.mutate(id)}
                     />
                   }

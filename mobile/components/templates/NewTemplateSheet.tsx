@@ -6,8 +6,10 @@ import { useApiForm, useApiMutation, useAppNavigation } from '@/hooks';
 import { useLocationPicker } from '@/hooks/usePickers';
 
 export function NewTemplateSheet({
+  initialLocationId = '',
   onClose,
 }: {
+  initialLocationId?: string;
   onClose: () => void;
 }): ReactNode {
   const { navigate } = useAppNavigation();
@@ -15,7 +17,7 @@ export function NewTemplateSheet({
   const create = useApiMutation(templateEndpoints.create);
   const form = useApiForm({
     schema: templateEndpoints.create.body,
-    defaultValues: { name: '', locationId: '' },
+    defaultValues: { name: '', locationId: initialLocationId },
     async onSubmit(body) {
       const { id } = await create.mutateAsync({ body });
       onClose();

@@ -4,14 +4,14 @@ import {
   type TemplateSlot,
 } from '@rotaloom/core/contract/templates';
 import type { ReactNode } from 'react';
-import { Button, WeekdaysField } from '@/components/common';
-import { FormSheet } from '@/components/modals';
+import { WeekdaysField } from '@/components/common';
+import { DeleteButton, FormSheet } from '@/components/modals';
 import {
   DEFAULT_SHIFT_VALUES,
   shiftFormSchema,
 } from '@/components/rota/shiftForm';
 import { ShiftPatternFields } from '@/components/rota/ShiftFormFields';
-import { useApiForm, useApiMutation, useToast } from '@/hooks';
+import { useApiForm, useApiMutation } from '@/hooks';
 import { getPatternKey, toSlots, type SlotPattern } from './slotPatterns';
 
 interface SlotPatternSheetProps {
@@ -26,7 +26,6 @@ export function SlotPatternSheet({
   pattern,
   onClose,
 }: SlotPatternSheetProps): ReactNode {
-  const { showError } = useToast();
   const update = useApiMutation(templateEndpoints.update);
 
   async function replaceSlots(newSlots: TemplateSlot[]): Promise<void> {
@@ -58,11 +57,11 @@ export function SlotPatternSheet({
         <WeekdaysField control={form.control} name="weekdays" label="Days" />
       </ShiftPatternFields>
       {pattern && (
-        <Button
-          label="Remove from template"
-          variant="dangerTinted"
-          disabled={update.isPending}
-          onPress={() => replaceSlots([]).catch(showError)}
+        <DeleteButton
+          label="Delete from template"
+          recordName="this shift"
+          message="It is removed from the template on all of its days. Rotas keep their shifts."
+          onDelete={() => replaceSlots([])}
         />
       )}
     </FormSheet>

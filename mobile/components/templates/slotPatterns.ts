@@ -59,6 +59,7 @@ export function describeWeekdays(weekdays: readonly number[]): string {
 
 /** "14 shifts · 21 places" */
 export function describeSlots(slots: readonly TemplateSlot[]): string {
+  if (slots.length === 0) return 'No shifts';
   const headcount = sumBy(slots, (slot) => slot.headcount);
   return `${describeCount(slots.length, 'shift')} · ${describeCount(headcount, 'place')}`;
 }

@@ -52,6 +52,7 @@ export async function listTemplates(
   return fetchPage(context.db, query, {
     cursor,
     sortKeys: [
+      ['locations.name', 'text'],
       ['templates.name', 'text'],
       ['templates.id', 'uuid'],
     ],

@@ -54,6 +54,19 @@ test('renaming a template keeps a concurrent change to its slots', async () => {
   });
 });
 
+test('templates are listed by location, then by name', async () => {
+  const oakLodge = await createLocation(agency, { name: 'Oak Lodge' });
+  for (const locationId of [oakLodge.id, agency.locationId])
+    for (const name of ['Nights', 'Days'])
+      await agency.admin.post('/templates', { locationId, name });
+  expect((await agency.admin.get('/templates')).body.items).toMatchObject([
+    { locationName: 'Elm House', name: 'Days' },
+    { locationName: 'Elm House', name: 'Nights' },
+    { locationName: 'Oak Lodge', name: 'Days' },
+    { locationName: 'Oak Lodge', name: 'Nights' },
+  ]);
+});
+
 test('a deleted template is no longer listed', async () => {
   await agency.admin.delete(`/templates/${(await postTemplate()).body.id}`);
   expect((await agency.admin.get('/templates')).body.items).toEqual([]);
