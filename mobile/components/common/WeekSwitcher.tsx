@@ -80,7 +80,7 @@ export function WeekSwitcher({
                 onPress={calendar.close}
               />
               <Button
-                label="This week"
+                label="Go to today"
                 variant="tinted"
                 onPress={() => selectWeek(getWeekStart(today))}
               />

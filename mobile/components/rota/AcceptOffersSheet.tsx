@@ -67,17 +67,23 @@ export function AcceptOffersSheet({
       scroll={false}
       onClose={onClose}
       footer={
-        <Button
-          label={`Accept ${describeCount(assignmentIds.length, 'shift')}`}
-          disabled={assignmentIds.length === 0}
-          loading={acceptMany.isPending}
-          onPress={() =>
-            acceptMany.mutate(
-              { body: { assignmentIds } },
-              { onSuccess: reportResult },
-            )
-          }
-        />
+        members.items.length > 0 && (
+          <Button
+            label={
+              assignmentIds.length > 0
+                ? `Accept ${describeCount(assignmentIds.length, 'shift')}`
+                : 'Accept'
+            }
+            disabled={assignmentIds.length === 0}
+            loading={acceptMany.isPending}
+            onPress={() =>
+              acceptMany.mutate(
+                { body: { assignmentIds } },
+                { onSuccess: reportResult },
+              )
+            }
+          />
+        )
       }
     >
       <PagedList

@@ -24,7 +24,7 @@ interface AddShiftSheetProps {
 }
 
 export function AddShiftSheet({
-  week: { location, weekStart },
+  week: { location, weekStart, rota },
   cell,
   onAdd,
   onClose,
@@ -57,7 +57,7 @@ export function AddShiftSheet({
   return (
     <FormSheet
       title="Add shift"
-      subtitle={`${memberId ? `For ${cell.group.title}` : location.name} · ${formatWeek(weekStart)}`}
+      subtitle={`${formatWeek(weekStart)} · ${memberId ? `For ${cell.group.title}` : location.name}`}
       form={form}
       submitLabel={dayCount > 1 ? `Add ${dayCount} shifts` : 'Add shift'}
       onClose={onClose}
@@ -65,7 +65,10 @@ export function AddShiftSheet({
       <ShiftPatternFields form={form} locationId={location.id}>
         <WeekdaysField control={form.control} name="weekdays" label="Days" />
       </ShiftPatternFields>
-      <ShiftOfferFields form={form} />
+      <ShiftOfferFields
+        form={form}
+        isPublished={rota?.status === 'published'}
+      />
     </FormSheet>
   );
 }

@@ -1,16 +1,19 @@
 import { addDays, type PlainDate } from '@rotaloom/core/rules/time';
 import { useState, type ReactNode } from 'react';
-import { Switch } from '@/components/common';
+import { Notice, Switch } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
 import type { RotaFill } from '@/hooks/useRotaFill';
 import { formatWeek } from '@/utils/format';
 
 export function CopyWeekDialog({
   weekStart,
+  isPublished,
   onCopy,
   onClose,
 }: {
   weekStart: PlainDate;
+  /** Whether any rota that receives the shifts is published. */
+  isPublished: boolean;
   onCopy: RotaFill['copyLastWeek'];
   onClose: () => void;
 }): ReactNode {
@@ -29,6 +32,12 @@ export function CopyWeekDialog({
         value={withPeople}
         onChange={setWithPeople}
       />
+      {isPublished && withPeople && (
+        <Notice
+          tone="warning"
+          message="On a published rota people get their offers at once."
+        />
+      )}
     </ConfirmDialog>
   );
 }

@@ -108,7 +108,7 @@ export function EditShiftSheet({
   return (
     <FormSheet
       title="Edit shift"
-      subtitle={`${shift.jobName} · ${formatInterval(shift, shift.timeZone)}`}
+      subtitle={`${formatInterval(shift, shift.timeZone)} · ${shift.jobName}`}
       form={form}
       submitLabel={hasSeenConflict ? 'Save mine anyway' : 'Save'}
       onClose={onClose}
@@ -135,7 +135,10 @@ export function EditShiftSheet({
           hint="Either way, everyone on the shift is told."
         />
       )}
-      <ShiftOfferFields form={form} />
+      <ShiftOfferFields
+        form={form}
+        isPublished={shift.rotaStatus === 'published'}
+      />
     </FormSheet>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Badge, Button, Notice } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
 import { describePeople } from '@/components/people/peopleText';
-import { useApiMutation } from '@/hooks';
+import { useApiMutation, useIsLargeText } from '@/hooks';
 import { formatWeek } from '@/utils/format';
 import { countVacancies } from './shiftStatus';
 import type { Outcome } from './SkippedDialog';
@@ -25,12 +25,16 @@ export function PublishButton({
   onPress: () => void;
 }): ReactNode {
   const recipientCount = countRecipients(rota);
+  const isLargeText = useIsLargeText();
+  const label = recipientCount > 0 ? `Publish to ${recipientCount}` : 'Publish';
   if (rota.status === 'published' && recipientCount === 0)
     return <Badge label="Published" tone="success" />;
   return (
     <Button
       size="small"
-      label={recipientCount > 0 ? `Publish to ${recipientCount}` : 'Publish'}
+      // With large text the count would leave no width for the location's name.
+      label={isLargeText ? 'Publish' : label}
+      accessibilityLabel={label}
       onPress={onPress}
     />
   );

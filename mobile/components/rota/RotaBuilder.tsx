@@ -9,7 +9,12 @@ import {
   WeekSwitcher,
 } from '@/components/common';
 import { ActionSheet, OptionPicker, type Option } from '@/components/modals';
-import { useIsPhoneLandscape, useIsWide, useToast } from '@/hooks';
+import {
+  useIsLargeText,
+  useIsPhoneLandscape,
+  useIsWide,
+  useToast,
+} from '@/hooks';
 import { useRotaFill } from '@/hooks/useRotaFill';
 import { useRotaQuery } from '@/hooks/useRotaQuery';
 import type { RotaSelection } from '@/hooks/useRotaSelection';
@@ -47,6 +52,7 @@ export function RotaBuilder({
 }: RotaBuilderProps): ReactNode {
   const { location, weekStart, selectWeek } = selection;
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const isPhoneLandscape = useIsPhoneLandscape();
   const { showToast } = useToast();
   const [modal, setModal] = useState<OpenRotaModal>();
@@ -57,6 +63,8 @@ export function RotaBuilder({
   const fill = useRotaFill(week, reportOutcome);
   const actions = useRotaActions(week, (name) => setModal({ name }));
   const hasShifts = rota !== null && rota.shifts.length > 0;
+  // The actions would treat a week that failed to load as empty.
+  const showsActions = query.data !== undefined || !query.error;
   const closeModal = (): void => setModal(undefined);
 
   function reportOutcome(result: Outcome): void {
@@ -91,7 +99,7 @@ export function RotaBuilder({
           {rota?.status === 'draft' && lastChange?.rotaId === rota.id && (
             <UndoButton change={lastChange} onUndone={onUndone} />
           )}
-          {isWide && (
+          {isWide && showsActions && (
             <Button
               size="small"
               variant="tinted"
@@ -116,9 +124,9 @@ export function RotaBuilder({
               timeZone={location.effectiveTimeZone}
               onChange={(date) => selectWeek({ weekStart: date })}
             />
-            {isWide && (
+            {isWide && showsActions && (
               <View className="flex-row gap-2">
-                {!isPhoneLandscape && actionButtons}
+                {!isPhoneLandscape && !isLargeText && actionButtons}
                 <IconButton
                   filled
                   icon="more-horizontal"
@@ -135,9 +143,9 @@ export function RotaBuilder({
         </View>
       }
       addAction={
-        isWide
-          ? undefined
-          : { label: 'Rota actions', onPress: () => setModal({ name: 'menu' }) }
+        !isWide && showsActions
+          ? { label: 'Rota actions', onPress: () => setModal({ name: 'menu' }) }
+          : undefined
       }
     >
       <QueryView query={query}>

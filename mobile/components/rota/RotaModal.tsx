@@ -49,6 +49,7 @@ export function RotaModal({
       return (
         <CopyWeekDialog
           weekStart={weekStart}
+          isPublished={rota?.status === 'published'}
           onCopy={fill.copyLastWeek}
           onClose={onClose}
         />

@@ -46,7 +46,9 @@ export function RotaTotals({ rota }: { rota: RotaDetail }): ReactNode {
   if (isLargeText)
     return (
       <PillRow>
-        <View className="flex-row gap-5">{figures}</View>
+        <View tabIndex={0} className="flex-row gap-5">
+          {figures}
+        </View>
       </PillRow>
     );
   return <Grid columns={figures.length}>{figures}</Grid>;

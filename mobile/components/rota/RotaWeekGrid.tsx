@@ -8,7 +8,14 @@ import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
 import { addLocalDays } from '@rotaloom/core/rules/shiftTiming';
 import { countDaysBetween } from '@rotaloom/core/rules/time';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Icon, QueryView, Text, Touchable } from '@/components/common';
+import {
+  EmptyState,
+  Icon,
+  QueryView,
+  Text,
+  Touchable,
+} from '@/components/common';
+import { NoJobState } from '@/components/jobs/NoJobState';
 import { ConfirmDialog } from '@/components/modals';
 import { useApiQuery, useMembership, usePreference, useToast } from '@/hooks';
 import type { RotaWeek } from '@/hooks/useRotaQuery';
@@ -112,6 +119,7 @@ export function RotaWeekGrid({
     else moveShift(drop).catch(showError);
   }
 
+  if (jobs?.length === 0) return <NoJobState />;
   return (
     <>
       <QueryView query={jobTree}>
@@ -124,6 +132,15 @@ export function RotaWeekGrid({
             timeZone={timeZone}
             corner={
               <GroupingButton grouping={grouping} onChange={setGrouping} />
+            }
+            footer={
+              !rota?.shifts.length && (
+                <EmptyState
+                  icon="calendar"
+                  title="No shifts this week"
+                  message="Add one with a plus, copy last week or apply a template."
+                />
+              )
             }
             onDropShift={handleDrop}
           />

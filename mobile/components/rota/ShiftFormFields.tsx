@@ -6,6 +6,7 @@ import {
 } from '@rotaloom/core/contract/shifts';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import {
   FieldFrame,
   Grid,
@@ -17,7 +18,7 @@ import {
   TimeField,
 } from '@/components/common';
 import { OpenModePicker } from '@/components/openShifts/OpenModePicker';
-import { useApiQuery, useField } from '@/hooks';
+import { useApiQuery, useField, useIsWide } from '@/hooks';
 import { useJobPicker } from '@/hooks/usePickers';
 import type { ShiftForm } from './shiftForm';
 
@@ -28,6 +29,7 @@ export function ShiftPatternFields({
   children,
 }: PropsWithChildren<{ form: ShiftForm; locationId: string }>): ReactNode {
   const { control } = form;
+  const isWide = useIsWide();
   const jobPicker = useJobPicker();
   const [start, end] = useWatch({ control, name: ['start', 'end'] });
   const recentTimes =
@@ -42,22 +44,27 @@ export function ShiftPatternFields({
       });
   }
 
+  const timePills = recentTimes.map((time) => (
+    <Pill
+      key={`${time.start} ${time.end}`}
+      label={`${time.start}–${time.end}`}
+      selected={time.start === start && time.end === end}
+      onPress={() => selectTime(time)}
+    />
+  ));
+
   return (
     <>
       <SelectField control={control} name="jobId" label="Job" {...jobPicker} />
       {children}
       {recentTimes.length > 0 && (
         <FieldFrame label="Recent times">
-          <PillRow>
-            {recentTimes.map((time) => (
-              <Pill
-                key={`${time.start} ${time.end}`}
-                label={`${time.start}–${time.end}`}
-                selected={time.start === start && time.end === end}
-                onPress={() => selectTime(time)}
-              />
-            ))}
-          </PillRow>
+          {/* A mouse cannot scroll a PillRow. */}
+          {isWide ? (
+            <View className="flex-row flex-wrap gap-x-2">{timePills}</View>
+          ) : (
+            <PillRow>{timePills}</PillRow>
+          )}
         </FieldFrame>
       )}
       <Grid columns={2}>
@@ -90,13 +97,19 @@ export function ShiftPatternFields({
 
 export function ShiftOfferFields({
   form: { control },
+  isPublished,
 }: {
   form: ShiftForm;
+  isPublished: boolean;
 }): ReactNode {
   const openMode = useField(control, 'open');
   return (
     <>
-      <FieldFrame label="Post to the board once published">
+      <FieldFrame
+        label={
+          isPublished ? 'Post to the board' : 'Post to the board once published'
+        }
+      >
         <OpenModePicker value={openMode.value} onChange={openMode.onChange} />
       </FieldFrame>
       <TextField

@@ -26,9 +26,11 @@ export function useRotaActions(
 ): RotaAction[] {
   const { navigate } = useAppNavigation();
   const hasShifts = rota?.shifts.some((shift) => !shift.cancelled) ?? false;
-  const hasVacancies =
-    rota?.shifts.some((shift) => countVacancies(shift) > 0) ?? false;
   const now = useNow();
+  const hasVacancies =
+    rota?.shifts.some(
+      (shift) => shift.end > now && countVacancies(shift) > 0,
+    ) ?? false;
   const hasOffers =
     rota?.shifts.some(
       ({ end, assignments }) =>

@@ -67,6 +67,9 @@ export function WeekActions({
       {copyDialog.isOpen && (
         <CopyWeekDialog
           weekStart={weekStart}
+          isPublished={selectedWeeks.some(
+            ({ status }) => status === 'published',
+          )}
           onCopy={copyLastWeek}
           onClose={copyDialog.close}
         />

@@ -36,6 +36,8 @@ interface RotaGridProps extends Pick<
   weekStart: PlainDate;
   /** Fills the cell above the label column. */
   corner: ReactNode;
+  /** Follows the last row, and stays in view while the days scroll. */
+  footer: ReactNode;
   onDropShift: (drop: ShiftDrop) => void;
   onRefresh: () => Promise<unknown>;
 }
@@ -45,6 +47,7 @@ export function RotaGrid({
   rows,
   weekStart,
   corner,
+  footer,
   onDropShift,
   onRefresh,
   ...settings
@@ -122,7 +125,19 @@ export function RotaGrid({
                 paddingBottom: isWide ? 0 : bottomPadding,
               }}
               maintainVisibleContentPosition={{ disabled: true }}
-              ListFooterComponent={<Divider />}
+              ListFooterComponent={
+                <>
+                  <Divider />
+                  <Animated.View
+                    style={{
+                      width: viewportWidth,
+                      transform: [{ translateX: scrollX }],
+                    }}
+                  >
+                    {footer}
+                  </Animated.View>
+                </>
+              }
               refreshControl={refreshControl}
             />
           </View>
