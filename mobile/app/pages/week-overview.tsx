@@ -4,6 +4,7 @@ import {
   type LocationWeek,
 } from '@rotaloom/core/contract/weekOverview';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   Checkbox,
   Figure,
@@ -68,6 +69,7 @@ export function WeekOverviewScreen(): ReactNode {
       <VirtualList
         items={weeks}
         getKey={({ locationId }) => locationId}
+        onRefresh={query.refetch}
         header={
           <>
             <WeekFigures weeks={weeks} />
@@ -105,13 +107,18 @@ export function WeekOverviewScreen(): ReactNode {
       title="Week overview"
       scroll={false}
       toolbar={
-        <WeekSwitcher
-          weekStart={weekStart}
-          onChange={(value) => setParams<'WeekOverview'>({ weekStart: value })}
-        />
+        <View className="wide:self-start">
+          <WeekSwitcher
+            weekStart={weekStart}
+            onChange={(value) =>
+              setParams<'WeekOverview'>({ weekStart: value })
+            }
+          />
+        </View>
       }
       footer={
-        query.data && (
+        query.data &&
+        query.data.length > 0 && (
           <WeekActions weekStart={weekStart} selectedWeeks={selectedWeeks} />
         )
       }

@@ -4,9 +4,24 @@ import { Text, type Tone } from '@/components/common';
 import { countFilledSlots } from './locationWeeks';
 import { Legend, StackedBar } from './StackedBar';
 
-export function FillSummary({ week }: { week: FillCounts }): ReactNode {
-  const { headcount, acceptedCount, offeredCount, draftCount } = week;
+export function FillText({ week }: { week: FillCounts }): ReactNode {
+  const { headcount } = week;
   const filledCount = countFilledSlots(week);
+  return (
+    <Text color="muted">
+      {`${filledCount} of ${headcount} filled`}
+      {filledCount < headcount && (
+        <Text
+          weight="semibold"
+          color="accent"
+        >{` · ${headcount - filledCount} open`}</Text>
+      )}
+    </Text>
+  );
+}
+
+export function FillBar({ week }: { week: FillCounts }): ReactNode {
+  const { headcount, acceptedCount, offeredCount, draftCount } = week;
   const segments: { label: string; value: number; tone: Tone }[] = [
     {
       label: `${acceptedCount} accepted`,
@@ -18,17 +33,17 @@ export function FillSummary({ week }: { week: FillCounts }): ReactNode {
   ];
   return (
     <>
-      <Text color="muted">
-        {`${filledCount} of ${headcount} filled`}
-        {filledCount < headcount && (
-          <Text
-            weight="semibold"
-            color="accent"
-          >{` · ${headcount - filledCount} open`}</Text>
-        )}
-      </Text>
       <StackedBar segments={segments} maxValue={headcount} />
       <Legend entries={segments.filter(({ value }) => value > 0)} />
+    </>
+  );
+}
+
+export function FillSummary({ week }: { week: FillCounts }): ReactNode {
+  return (
+    <>
+      <FillText week={week} />
+      <FillBar week={week} />
     </>
   );
 }

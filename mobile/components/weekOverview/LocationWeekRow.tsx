@@ -1,8 +1,8 @@
 import type { LocationWeek } from '@rotaloom/core/contract/weekOverview';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Checkbox, Text, type BadgeProps } from '@/components/common';
-import { FillSummary } from './FillSummary';
+import { Checkbox, RowCard, Text, type BadgeProps } from '@/components/common';
+import { FillBar, FillText } from './FillSummary';
 
 const STATUS_BADGES = {
   empty: { label: 'Not started', tone: 'warning' },
@@ -32,7 +32,7 @@ export function LocationWeekRow({
         value={selected}
         onChange={onToggle}
       />
-      <Card
+      <RowCard
         testID="location-week"
         className="flex-1"
         tone={badge.tone}
@@ -41,15 +41,16 @@ export function LocationWeekRow({
         onPress={onPress}
       >
         {week.status ? (
-          <FillSummary week={week} />
+          <FillText week={week} />
         ) : (
           <Text color="muted">
             {week.hasPreviousShifts
               ? 'No shifts yet. Last week’s can be copied.'
-              : 'No shifts yet.'}
+              : 'No shifts yet. Open the rota to add some.'}
           </Text>
         )}
-      </Card>
+        {week.status && <FillBar week={week} />}
+      </RowCard>
     </View>
   );
 }
