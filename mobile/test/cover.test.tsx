@@ -148,6 +148,16 @@ it('publishes only the selected locations of the week overview', async () => {
   });
 });
 
+it('has no week actions without a location', async () => {
+  const api = new FakeApiClient().stubResponse(
+    weekOverviewEndpoints.list,
+    createPage([]),
+  );
+  await renderScreen(<WeekOverviewScreen />, { api });
+  await screen.findByText('Add a location first');
+  expect(screen.queryByText('Copy last week')).toBeNull();
+});
+
 it("keeps the other weekdays when one weekday's availability is saved", async () => {
   const fridayPeriod = { weekday: 5, start: '18:00', end: '23:00' };
   const api = new FakeApiClient().stubResponse(memberEndpoints.get, {
@@ -231,6 +241,55 @@ describe('auto-fill', () => {
     await expectRequest(api, autoFillEndpoints.create, {
       body: { weekStart: '2027-01-11', locationIds: ['Oak'] },
     });
+  });
+
+  it.each([
+    { headcount: 0, title: 'No shifts to fill' },
+    { headcount: 4, title: 'Nothing to fill' },
+  ])(
+    'says "$title" for a headcount of $headcount with no vacancy',
+    async ({ headcount, title }) => {
+      const api = new FakeApiClient().stubResponse(
+        weekOverviewEndpoints.list,
+        createPage([
+          { ...buildLocationWeek('Elm'), headcount, upcomingVacancyCount: 0 },
+        ]),
+      );
+      await renderScreen(<AutoFillScreen />, { api });
+      expect(await screen.findByText(title)).toBeOnTheScreen();
+    },
+  );
+
+  it('asks before applying a plan to a published rota', async () => {
+    const api = new FakeApiClient()
+      .stubResponse(autoFillEndpoints.get, READY_RUN)
+      .stubResponse(
+        weekOverviewEndpoints.list,
+        createPage([{ ...buildLocationWeek('Elm'), status: 'published' }]),
+      );
+    await renderScreen(<AutoFillRunScreen />, { api, params });
+    await pressText('Apply 5');
+    expect(await screen.findByText('Send offers now?')).toBeOnTheScreen();
+  });
+
+  it('cannot apply a plan while the status of its rotas is unknown', async () => {
+    const api = new FakeApiClient()
+      .stubResponse(autoFillEndpoints.get, READY_RUN)
+      .stubError(weekOverviewEndpoints.list, { status: 500 });
+    await renderScreen(<AutoFillRunScreen />, { api, params });
+    await screen.findByText('Places filled');
+    expect(screen.queryByText('Apply 5')).toBeNull();
+  });
+
+  it('can publish a draft rota that has no draft left from the run', async () => {
+    const api = new FakeApiClient()
+      .stubResponse(autoFillEndpoints.get, { ...READY_RUN, status: 'applied' })
+      .stubResponse(
+        weekOverviewEndpoints.list,
+        createPage([buildLocationWeek('Elm')]),
+      );
+    await renderScreen(<AutoFillRunScreen />, { api, params });
+    expect(await screen.findByText('Publish 1 rota')).toBeOnTheScreen();
   });
 
   it('cancels a run in progress', async () => {

@@ -12,6 +12,7 @@ import {
 import { PlanActions } from '@/components/autoFill/PlanActions';
 import { PlanPreview } from '@/components/autoFill/PlanPreview';
 import { EndedRun, RunProgress } from '@/components/autoFill/RunStates';
+import { useRunWeeks } from '@/components/autoFill/useRunWeeks';
 import { QueryView, Screen } from '@/components/common';
 import { SkippedDialog } from '@/components/rota/SkippedDialog';
 import { useApiQuery, useRouteParams } from '@/hooks';
@@ -48,11 +49,16 @@ export function AutoFillRunScreen(): ReactNode {
     },
   );
   const run = query.data;
+  const weeks = useRunWeeks(run);
 
   function renderFooter(): ReactNode {
-    if (run?.status === 'ready')
-      return <PlanActions run={run} onApplied={setSkipped} />;
-    return run?.status === 'applied' && <AppliedActions run={run} />;
+    // Without `weeks` it is unknown whether applying sends offers, or what is left to publish.
+    if (!run || !weeks) return null;
+    if (run.status === 'ready')
+      return <PlanActions run={run} weeks={weeks} onApplied={setSkipped} />;
+    return (
+      run.status === 'applied' && <AppliedActions run={run} weeks={weeks} />
+    );
   }
 
   return (

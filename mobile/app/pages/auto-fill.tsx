@@ -1,17 +1,14 @@
 import { sumBy } from '@rotaloom/core/collections';
 import { weekOverviewEndpoints } from '@rotaloom/core/contract/weekOverview';
-import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import { RecentRuns } from '@/components/autoFill/RecentRuns';
+import { ScopeSummary } from '@/components/autoFill/ScopeSummary';
 import {
   Button,
-  Card,
-  DetailRow,
   FormCard,
   QueryView,
   Screen,
   SelectInput,
-  Text,
   WeekSwitcher,
 } from '@/components/common';
 import { useAllPages, useAppNavigation, useRouteParams } from '@/hooks';
@@ -19,35 +16,8 @@ import { useLocationPicker } from '@/hooks/usePickers';
 import { useStartAutoFill } from '@/hooks/useStartAutoFill';
 import { useWeekParam } from '@/hooks/useWeekParam';
 
-function ScopeSummary({ vacancyCount }: { vacancyCount: number }): ReactNode {
-  if (vacancyCount === 0)
-    return (
-      <Card tone="neutral" title="No open places">
-        <Text color="muted">
-          Add shifts to the rota first, or choose another week.
-        </Text>
-      </Card>
-    );
-  return (
-    <Card tone="accent" title={describeCount(vacancyCount, 'open place')}>
-      <DetailRow
-        icon="zap"
-        text="Covers as many hours as it can, then keeps overtime low and shares the hours evenly."
-      />
-      <DetailRow
-        icon="shield"
-        text="Keeps to documents, time off, availability, rest and weekly limits."
-      />
-      <DetailRow
-        icon="eye"
-        text="Nothing changes until you have seen the plan and applied it."
-      />
-    </Card>
-  );
-}
-
 export function AutoFillScreen(): ReactNode {
-  const { setParams } = useAppNavigation();
+  const { navigate, setParams } = useAppNavigation();
   const params = useRouteParams<'AutoFill'>();
   const weekStart = useWeekParam(params?.weekStart);
   const [locationIds, setLocationIds] = useState(
@@ -58,11 +28,12 @@ export function AutoFillScreen(): ReactNode {
     query: { weekStart },
   });
   const { startAutoFill, isStarting } = useStartAutoFill();
+  const selectedWeeks = (weeks.data ?? []).filter(
+    ({ locationId }) =>
+      locationIds.length === 0 || locationIds.includes(locationId),
+  );
   const vacancyCount = sumBy(
-    (weeks.data ?? []).filter(
-      ({ locationId }) =>
-        locationIds.length === 0 || locationIds.includes(locationId),
-    ),
+    selectedWeeks,
     (week) => week.upcomingVacancyCount,
   );
 
@@ -99,9 +70,19 @@ export function AutoFillScreen(): ReactNode {
         />
       </FormCard>
       <QueryView query={weeks}>
-        {() => <ScopeSummary vacancyCount={vacancyCount} />}
+        {() => (
+          <>
+            <ScopeSummary
+              hasShifts={selectedWeeks.some((week) => week.headcount > 0)}
+              vacancyCount={vacancyCount}
+              onOpenRota={() =>
+                navigate('Rota', { weekStart, locationId: locationIds[0] })
+              }
+            />
+            <RecentRuns weekStart={weekStart} />
+          </>
+        )}
       </QueryView>
-      <RecentRuns weekStart={weekStart} />
     </Screen>
   );
 }

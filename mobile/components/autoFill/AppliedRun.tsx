@@ -2,12 +2,13 @@ import {
   autoFillEndpoints,
   type AutoFillDetail,
 } from '@rotaloom/core/contract/autoFills';
+import type { LocationWeek } from '@rotaloom/core/contract/weekOverview';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { Button, ButtonRow, EmptyState } from '@/components/common';
+import { needsPublishing } from '@/components/weekOverview/locationWeeks';
 import { PublishWeekButton } from '@/components/weekOverview/PublishWeekButton';
 import { useApiMutation, useAppNavigation } from '@/hooks';
-import { useRunWeeks } from './useRunWeeks';
 
 export function AppliedSummary({ run }: { run: AutoFillDetail }): ReactNode {
   const { navigate } = useAppNavigation();
@@ -44,21 +45,29 @@ export function AppliedSummary({ run }: { run: AutoFillDetail }): ReactNode {
   );
 }
 
-export function AppliedActions({ run }: { run: AutoFillDetail }): ReactNode {
+export function AppliedActions({
+  run,
+  weeks,
+}: {
+  run: AutoFillDetail;
+  weeks: readonly LocationWeek[];
+}): ReactNode {
   const { navigate } = useAppNavigation();
   const undo = useApiMutation(autoFillEndpoints.undo);
-  const weeks = useRunWeeks(run);
-  if (run.draftCount === 0)
+  const canUndo = run.draftCount > 0;
+  if (!canUndo && !weeks.some(needsPublishing))
     return <Button label="Done" onPress={() => navigate('Home')} />;
   return (
     <ButtonRow>
-      <Button
-        label="Undo"
-        icon="rotate-ccw"
-        variant="secondary"
-        loading={undo.isPending}
-        onPress={() => undo.mutate({ params: { id: run.id } })}
-      />
+      {canUndo && (
+        <Button
+          label="Undo"
+          icon="rotate-ccw"
+          variant="secondary"
+          loading={undo.isPending}
+          onPress={() => undo.mutate({ params: { id: run.id } })}
+        />
+      )}
       <PublishWeekButton weekStart={run.weekStart} weeks={weeks} />
     </ButtonRow>
   );

@@ -3,24 +3,29 @@ import {
   type AutoFillDetail,
 } from '@rotaloom/core/contract/autoFills';
 import type { SkippedItem } from '@rotaloom/core/contract/rotas';
+import type { LocationWeek } from '@rotaloom/core/contract/weekOverview';
 import type { ReactNode } from 'react';
 import { Button, ButtonRow } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
 import { useApiMutation, useAppNavigation, useDisclosure } from '@/hooks';
 import { formatNumber } from '@/utils/format';
-import { useRunWeeks } from './useRunWeeks';
 
 interface PlanActionsProps {
   run: AutoFillDetail;
+  weeks: readonly LocationWeek[];
   onApplied: (skipped: SkippedItem[]) => void;
 }
 
-export function PlanActions({ run, onApplied }: PlanActionsProps): ReactNode {
+export function PlanActions({
+  run,
+  weeks,
+  onApplied,
+}: PlanActionsProps): ReactNode {
   const { goBack } = useAppNavigation();
   const confirmDialog = useDisclosure();
   const cancel = useApiMutation(autoFillEndpoints.cancel);
   const apply = useApiMutation(autoFillEndpoints.apply);
-  const sendsOffers = useRunWeeks(run).some(
+  const sendsOffers = weeks.some(
     (week) => week.status === 'published' && week.upcomingVacancyCount > 0,
   );
   const input = { params: { id: run.id } };

@@ -1,8 +1,9 @@
 import type { AutoFillTotals } from '@rotaloom/core/contract/autoFills';
 import { useState, type ReactNode } from 'react';
-import { EmptyState, PillTabs } from '@/components/common';
+import { PillTabs } from '@/components/common';
 import { PlanTotals } from './PlanTotals';
 import { ProposalList } from './ProposalList';
+import { NothingToFillState } from './ScopeSummary';
 import { UnfilledShiftList } from './UnfilledShiftList';
 import { WorkloadList } from './WorkloadList';
 
@@ -22,14 +23,7 @@ export function PlanPreview({
   const [tab, setTab] = useState<keyof typeof LISTS>(
     totals.proposalCount > 0 ? 'proposals' : 'unfilled',
   );
-  if (totals.assignedCount === totals.headcount)
-    return (
-      <EmptyState
-        icon="check-circle"
-        title="Nothing to fill"
-        message="Every shift that has not started yet is full."
-      />
-    );
+  if (totals.assignedCount === totals.headcount) return <NothingToFillState />;
 
   const List = LISTS[tab];
   return (

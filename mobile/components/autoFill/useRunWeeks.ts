@@ -5,13 +5,15 @@ import {
 } from '@rotaloom/core/contract/weekOverview';
 import { useAllPages } from '@/hooks';
 
-/** The current state of the rotas that a run covers. */
-export function useRunWeeks({
-  weekStart,
-  locationIds,
-}: AutoFill): LocationWeek[] {
-  const { data: weeks = [] } = useAllPages(weekOverviewEndpoints.list, {
-    query: { weekStart },
-  });
-  return weeks.filter(({ locationId }) => locationIds.includes(locationId));
+/** The current state of the rotas that `run` covers, or undefined until it has loaded. */
+export function useRunWeeks(
+  run: AutoFill | undefined,
+): LocationWeek[] | undefined {
+  const { data: weeks } = useAllPages(
+    weekOverviewEndpoints.list,
+    run ? { query: { weekStart: run.weekStart } } : null,
+  );
+  return weeks?.filter(({ locationId }) =>
+    run?.locationIds.includes(locationId),
+  );
 }
