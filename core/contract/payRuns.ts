@@ -6,6 +6,7 @@ import {
   createTextSchema,
   idParamsSchema,
   idSchema,
+  searchSchema,
 } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import { priceLineSchema } from './payFields';
@@ -62,7 +63,10 @@ const runLineSchema = priceLineSchema.extend({
   /** Null for holiday pay, which belongs to no shift. */
   date: z.string().nullable(),
   locationName: z.string().nullable(),
+  memberName: z.string().nullable(),
 });
+
+const runAccountQuerySchema = pageQuerySchema.extend({ q: searchSchema });
 
 const payrollFormatSchema = z
   .enum(['csv', 'xlsx', 'sage'], 'Choose csv, xlsx or sage')
@@ -86,6 +90,7 @@ export type RunTotals = z.output<typeof runTotalsSchema>;
 export type Run = z.output<typeof runSchema>;
 export type RunPreview = z.output<typeof runPreviewSchema>;
 export type RunAccount = z.output<typeof runAccountSchema>;
+export type RunAccountQuery = z.output<typeof runAccountQuerySchema>;
 export type RunLine = z.output<typeof runLineSchema>;
 export type PayrollFormat = z.output<typeof payrollFormatSchema>;
 export type ChargeExportQuery = z.output<typeof chargeExportQuerySchema>;
@@ -105,7 +110,7 @@ const listRuns = {
 const getRun = { ...readRuns, params: idParamsSchema, response: runSchema };
 const listAccounts = {
   ...getRun,
-  query: pageQuerySchema,
+  query: runAccountQuerySchema,
   response: createPageSchema(runAccountSchema),
 };
 const previewRun = {

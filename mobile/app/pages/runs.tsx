@@ -21,7 +21,7 @@ import {
   useRouteParams,
 } from '@/hooks';
 import { useFormatMoney } from '@/hooks/useFormatMoney';
-import { formatDateRange, formatHours } from '@/utils/format';
+import { formatDate, formatDateRange, formatHours } from '@/utils/format';
 
 function RunsScreen({ kind }: { kind: RunKind }): ReactNode {
   const text = RUN_TEXT[kind];
@@ -50,6 +50,7 @@ function RunsScreen({ kind }: { kind: RunKind }): ReactNode {
           <PagedList
             query={runs}
             getKey={({ id }) => id}
+            getSectionTitle={({ to }) => formatDate(to, 'monthYear')}
             renderItem={(run) => (
               <Card
                 tone="success"
@@ -89,7 +90,7 @@ function RunsScreen({ kind }: { kind: RunKind }): ReactNode {
       placeholder={{
         icon: 'download',
         title: 'Totals and files',
-        message: 'They show here once you have made a run.',
+        message: 'A run’s totals and files show here.',
       }}
     />
   );

@@ -23,6 +23,8 @@ interface ListProps<Item> {
   header?: ReactNode;
   /** No gap between rows and small headings, for rows that are not cards. */
   dense?: boolean;
+  /** Makes the list a tab stop, so that a keyboard can scroll rows that hold no control. */
+  focusable?: boolean;
 }
 
 interface VirtualListProps<Item> extends ListProps<Item> {
@@ -41,6 +43,7 @@ export function VirtualList<Item>({
   header,
   footer,
   dense,
+  focusable,
   onEndReached,
   onRefresh,
 }: VirtualListProps<Item>): ReactNode {
@@ -71,6 +74,7 @@ export function VirtualList<Item>({
     <FlashList
       data={items}
       keyExtractor={getKey}
+      tabIndex={focusable ? 0 : undefined}
       renderItem={({ item, index }) => (
         // The key stops a recycled cell from carrying one item's state to another.
         <View

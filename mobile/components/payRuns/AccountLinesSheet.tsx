@@ -20,8 +20,13 @@ interface AccountLinesSheetProps {
   onClose: () => void;
 }
 
-function getSectionTitle({ date, locationName }: RunLine): string {
-  return date ? `${formatDate(date, 'short')} · ${locationName}` : 'Whole run';
+function describeShift(
+  kind: RunKind,
+  { date, locationName, memberName }: RunLine,
+): string {
+  if (!date) return 'Whole run';
+  const shiftText = `${formatDate(date, 'short')} · ${locationName}`;
+  return kind === 'charge' ? `${memberName} · ${shiftText}` : shiftText;
 }
 
 export function AccountLinesSheet({
@@ -47,8 +52,9 @@ export function AccountLinesSheet({
       <PagedList
         query={lines}
         dense
+        focusable
         getKey={({ sequence }) => String(sequence)}
-        getSectionTitle={getSectionTitle}
+        getSectionTitle={(line) => describeShift(kind, line)}
         renderItem={(line) => (
           <View className="py-1">
             <PayLines lines={[line]} />

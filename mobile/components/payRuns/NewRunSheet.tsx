@@ -101,6 +101,7 @@ export function NewRunSheet({
   return (
     <FormSheet
       title={RUN_TEXT[kind].newTitle}
+      subtitle="A run cannot be undone."
       form={form}
       submitLabel="Lock hours"
       submitDisabled={period && !previewQuery.data?.accountCount}
@@ -133,8 +134,7 @@ export function NewRunSheet({
       )}
       {period && <QueryView query={previewQuery}>{renderPreview}</QueryView>}
       <Text variant="caption" color="muted">
-        A run cannot be undone. A later correction becomes an adjustment in the
-        next one.
+        A later correction becomes an adjustment in the next run.
       </Text>
     </FormSheet>
   );

@@ -22,8 +22,8 @@ export function PayWeekButton({
       <Button
         label="Make a pay run"
         icon="send"
-        variant="tinted"
         size="small"
+        className="wide:self-end"
         onPress={sheet.open}
       />
       {sheet.isOpen && (

@@ -12,11 +12,17 @@ import {
   PagedList,
   QueryView,
   Screen,
+  SearchBox,
   Text,
   Touchable,
   TrailingRow,
 } from '@/components/common';
-import { useApiQuery, useMembership, usePagedQuery } from '@/hooks';
+import {
+  useApiQuery,
+  useDebouncedValue,
+  useMembership,
+  usePagedQuery,
+} from '@/hooks';
 import {
   formatDate,
   formatDateRange,
@@ -28,6 +34,8 @@ import { RunDownloadButton } from './RunDownloadButton';
 import { RUN_TEXT } from './runText';
 import { RunTotalsCard } from './RunTotalsCard';
 
+const MAX_ACCOUNTS_WITHOUT_SEARCH = 10;
+
 interface RunDetailsProps {
   kind: RunKind;
   runId: string;
@@ -38,9 +46,13 @@ export function RunDetails({ kind, runId }: RunDetailsProps): ReactNode {
   const endpoints = RUN_ENDPOINTS_BY_KIND[kind];
   const { timeZone, currency } = useMembership();
   const runQuery = useApiQuery(endpoints.get, { params: { id: runId } });
-  const accounts = usePagedQuery(endpoints.listAccounts, {
-    params: { id: runId },
-  });
+  const [search, setSearch] = useState('');
+  const q = useDebouncedValue(search);
+  const accounts = usePagedQuery(
+    endpoints.listAccounts,
+    { params: { id: runId }, query: { q } },
+    { keepPrevious: true },
+  );
   const [openAccount, setOpenAccount] = useState<RunAccount>();
   const run = runQuery.data;
 
@@ -92,16 +104,29 @@ export function RunDetails({ kind, runId }: RunDetailsProps): ReactNode {
             query={accounts}
             dense
             header={
-              <RunTotalsCard
-                kind={kind}
-                totals={totals}
-                actions={<RunDownloadButton kind={kind} runId={runId} />}
-              />
+              <>
+                <RunTotalsCard
+                  kind={kind}
+                  totals={totals}
+                  actions={<RunDownloadButton kind={kind} runId={runId} />}
+                />
+                {totals.accountCount > MAX_ACCOUNTS_WITHOUT_SEARCH && (
+                  <SearchBox
+                    label={`Search ${text.accountsTitle.toLowerCase()}`}
+                    value={search}
+                    onChange={setSearch}
+                  />
+                )}
+              </>
             }
             getKey={({ id }) => id}
             getSectionTitle={() => text.accountsTitle}
             renderItem={renderAccount}
-            empty={text.empty}
+            empty={{
+              icon: 'search',
+              title: 'No matches',
+              message: `Try another name or ${text.referenceName}.`,
+            }}
           />
         )}
       </QueryView>

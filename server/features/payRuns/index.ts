@@ -31,7 +31,7 @@ function defineRunRoutes(kind: RunKind): Route[] {
       getRun(context, kind, params.id),
     ),
     defineRoute(endpoints.listAccounts, (context, { params, query }) =>
-      listRunAccounts(context, kind, params.id, query.cursor),
+      listRunAccounts(context, kind, params.id, query),
     ),
   ];
 }

@@ -3,6 +3,7 @@ import type {
   PayCodes,
   Run,
   RunAccount,
+  RunAccountQuery,
   RunLine,
 } from '@rotaloom/core/contract/payRuns';
 import type { RunKind } from '@rotaloom/core/rules/settlement';
@@ -10,6 +11,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { MemberContext } from '../../platform/actions/context';
 import { fetchPage } from '../../platform/database/pagination';
 import type { DB } from '../../platform/database/schema.generated';
+import { matchSearchText } from '../../platform/database/search';
 import { NotFoundError } from '../../platform/errors';
 
 type RunRow = Run & { payCodes: PayCodes };
@@ -62,10 +64,13 @@ export async function listRunAccounts(
   context: MemberContext,
   kind: RunKind,
   runId: string,
-  cursor: string | undefined,
+  { cursor, q }: RunAccountQuery,
 ): Promise<Page<RunAccount>> {
   await getRun(context, kind, runId);
-  return fetchPage(context.db, selectRunAccounts(context, runId), {
+  const query = selectRunAccounts(context, runId).where(
+    matchSearchText(['name', 'reference'], q),
+  );
+  return fetchPage(context.db, query, {
     cursor,
     sortKeys: [
       ['name', 'text'],
