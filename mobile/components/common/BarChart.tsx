@@ -14,14 +14,14 @@ interface Bar {
 
 interface BarChartProps {
   bars: readonly Bar[];
-  /** The value of a full-width bar. Defaults to the largest value. */
+  /** The value of a full-width bar. Defaults to the largest absolute value. */
   maxValue?: number;
 }
 
-/** Bars are horizontal, so long labels and large text fit on a phone. */
+/** Bars are horizontal, so long labels and large text fit on a phone. A negative value has the danger tone. */
 export function BarChart({
   bars,
-  maxValue = Math.max(...bars.map(({ value }) => value)),
+  maxValue = Math.max(...bars.map(({ value }) => Math.abs(value))),
 }: BarChartProps): ReactNode {
   return (
     <View className="gap-3">
@@ -32,9 +32,12 @@ export function BarChart({
             <View
               className={joinClasses(
                 'h-full rounded',
-                TONE_CLASSES[tone].solid,
+                TONE_CLASSES[value < 0 ? 'danger' : tone].solid,
               )}
-              style={{ width: `${value > 0 ? (100 * value) / maxValue : 0}%` }}
+              testID="bar"
+              style={{
+                width: `${value === 0 ? 0 : (100 * Math.abs(value)) / maxValue}%`,
+              }}
             />
           </View>
         </View>

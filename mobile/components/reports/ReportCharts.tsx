@@ -24,6 +24,7 @@ function formatMetric(
   figures: ReportFigures,
   currency: string,
 ): string {
+  if (figures.headcount + figures.filledCount === 0) return 'No shifts';
   const value = metric.getValue(figures);
   return value === null ? 'None' : metric.formatValue(value, currency);
 }
