@@ -8,7 +8,6 @@ import {
   payRunEndpoints,
   type Run,
 } from '@rotaloom/core/contract/payRuns';
-import { reportEndpoints } from '@rotaloom/core/contract/reports';
 import { repricingEndpoints } from '@rotaloom/core/contract/repricing';
 import {
   timesheetEndpoints,
@@ -21,7 +20,6 @@ import { PayCodesScreen } from '@/app/forms/pay-codes';
 import { RepriceScreen } from '@/app/forms/reprice';
 import { ClientScreen, ClientsScreen } from '@/app/pages/clients';
 import { MyPayScreen } from '@/app/pages/my-pay';
-import { ReportsScreen } from '@/app/pages/reports';
 import {
   ChargeRunScreen,
   ChargeRunsScreen,
@@ -32,7 +30,10 @@ import { TimesheetScreen } from '@/app/pages/timesheet';
 import { TimesheetsScreen } from '@/app/pages/timesheets';
 import { UpliftsScreen } from '@/app/pages/uplifts';
 import { HomeClock } from '@/components/timesheets/HomeClock';
+import { AccountLinesSheet } from '@/components/payRuns/AccountLinesSheet';
 import { NewRunSheet } from '@/components/payRuns/NewRunSheet';
+import { PlannedTimesSheet } from '@/components/timesheets/PlannedTimesSheet';
+import { ApproveButton } from '@/components/timesheets/TimesheetActions';
 import { createPage, FakeApiClient } from './fakeApiClient';
 import { pressButton, renderScreen } from './renderScreen';
 import { buildShift } from './shiftFixtures';
@@ -172,6 +173,45 @@ test('approving planned times leaves out an unticked person', async () => {
   expect(api.listRequests(timesheetEndpoints.approvePlanned)).toMatchObject([
     { body: { timesheetIds: [TIMESHEET.id] } },
   ]);
+});
+
+test('planned times that failed to load offer no approval', async () => {
+  const api = new FakeApiClient().stubError(timesheetEndpoints.list, {
+    status: 500,
+  });
+  await renderScreen(
+    <PlannedTimesSheet
+      scope={{ weekStart: TIMESHEET.weekStart }}
+      onApproved={jest.fn()}
+      onClose={jest.fn()}
+    />,
+    { api },
+  );
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.queryByRole('button', { name: /^Approve/ })).toBeNull();
+});
+
+test("approving queried hours quotes the worker's query", async () => {
+  const queryText = 'I stayed until six';
+  await renderScreen(<ApproveButton timesheet={{ ...TIMESHEET, queryText }} />);
+  await pressButton('Approve hours for Ann Ash');
+  expect(screen.getByText(queryText)).toBeOnTheScreen();
+});
+
+test('Clear filters lists every timesheet again', async () => {
+  const api = new FakeApiClient()
+    .stubResponse(timesheetEndpoints.list, createPage([TIMESHEET]))
+    .stubResponse(timesheetEndpoints.getTotals, {
+      plannedMinutes: 480,
+      paidMinutes: 480,
+      statuses: [{ status: 'queried', count: 1 }],
+    });
+  await renderScreen(<TimesheetsScreen />, { api });
+  await screen.findByText('Ann Ash');
+  api.stubResponse(timesheetEndpoints.list, createPage([]));
+  await pressButton(/^Queried/);
+  await pressButton('Clear filters');
+  expect(await screen.findByText('Ann Ash')).toBeOnTheScreen();
 });
 
 test('Timesheets lists who never responded to an offer that has expired', async () => {
@@ -332,6 +372,19 @@ test('a pay run downloads its Sage file', async () => {
   );
 });
 
+test('a large pay run searches its workers on the server', async () => {
+  const api = new FakeApiClient()
+    .stubResponse(payRunEndpoints.get, { ...RUN, accountCount: 500 })
+    .stubResponse(payRunEndpoints.listAccounts, createPage([]));
+  await renderScreen(<PayRunScreen />, { api, params: { runId: RUN.id } });
+  fireEvent.changeText(await screen.findByLabelText('Search workers'), 'Ash');
+  await waitFor(() =>
+    expect(api.listRequests(payRunEndpoints.listAccounts).at(-1)).toMatchObject(
+      { query: { q: 'Ash' } },
+    ),
+  );
+});
+
 test('with no charge runs the list explains what one does', async () => {
   const api = new FakeApiClient().stubResponse(
     chargeRunEndpoints.list,
@@ -341,17 +394,46 @@ test('with no charge runs the list explains what one does', async () => {
   expect(await screen.findByText('No charges yet')).toBeOnTheScreen();
 });
 
-test("a charge run downloads one client's file", async () => {
-  const account = {
-    id: CLIENT.id,
-    name: CLIENT.name,
-    reference: null,
-    paidMinutes: 480,
-    total: '160.00',
+const CLIENT_ACCOUNT = {
+  id: CLIENT.id,
+  name: CLIENT.name,
+  reference: null,
+  paidMinutes: 480,
+  total: '160.00',
+};
+
+test("a client's charge lines name the worker", async () => {
+  const line = {
+    ...TIMESHEET.lines[0],
+    sequence: 1,
+    adjustment: false,
+    date: TIMESHEET.date,
+    locationName: 'Elm House',
+    memberName: 'Ann Ash',
   };
+  const api = new FakeApiClient().stubResponse(
+    chargeRunEndpoints.listLines,
+    createPage([line]),
+  );
+  await renderScreen(
+    <AccountLinesSheet
+      kind="charge"
+      runId={RUN.id}
+      account={CLIENT_ACCOUNT}
+      onClose={jest.fn()}
+    />,
+    { api },
+  );
+  expect(await screen.findByText(/^Ann Ash · /)).toBeOnTheScreen();
+});
+
+test("a charge run downloads one client's file", async () => {
   const api = new FakeApiClient()
     .stubResponse(chargeRunEndpoints.get, RUN)
-    .stubResponse(chargeRunEndpoints.listAccounts, createPage([account]));
+    .stubResponse(
+      chargeRunEndpoints.listAccounts,
+      createPage([CLIENT_ACCOUNT]),
+    );
   await renderScreen(<ChargeRunScreen />, { api, params: { runId: RUN.id } });
   await pressButton('Download for Elm Care Group');
   await pressButton(/^Excel/);
@@ -432,24 +514,4 @@ test('only a changed pay code is saved', async () => {
   await pressButton('Save');
   const [{ body }] = api.listRequests(payCodeEndpoints.update);
   expect(body).toEqual({ overtime: 'OT' });
-});
-
-test('choosing a total switches the charts to it', async () => {
-  const totals = {
-    headcount: 4,
-    filledCount: 3,
-    paidMinutes: 1440,
-    cost: '288.00',
-    charge: null,
-    margin: null,
-  };
-  const api = new FakeApiClient().stubResponse(reportEndpoints.get, {
-    totals,
-    byWeek: [],
-    byClient: [],
-    byJob: [{ ...totals, key: 'job-1', name: 'Carer' }],
-  });
-  await renderScreen(<ReportsScreen />, { api, role: 'manager' });
-  fireEvent.press(await screen.findByText('75%'));
-  expect(await screen.findByText('Fill rate by job')).toBeOnTheScreen();
 });

@@ -109,7 +109,7 @@ test('a manager resolves a query by correcting the hours', async ({
 
   await openApp(page, admin, TIMESHEETS_PATH);
   await pressButton(page, /^Ann Ash/);
-  await pressButton(page, 'Correct');
+  await pressButton(page, 'Edit hours');
   await page.getByLabel('Finished').fill('18:00');
   await page.getByLabel('Reason').fill('Confirmed with the home');
   await pressButton(page, 'Save hours');

@@ -86,6 +86,13 @@ export function TimesheetsScreen(): ReactNode {
     label: 'See the week before',
     onPress: () => showWeek(addDays(weekStart, -7)),
   };
+  const clearFiltersAction = {
+    label: 'Clear filters',
+    onPress() {
+      setStatus(undefined);
+      setSearch('');
+    },
+  };
   const statuses = STATUS_ORDER.filter(
     (option) => option === status || countTimesheets(totals, option) > 0,
   );
@@ -162,7 +169,7 @@ export function TimesheetsScreen(): ReactNode {
         )}
         empty={
           status || q
-            ? NO_MATCHES
+            ? { ...NO_MATCHES, action: clearFiltersAction }
             : { ...EMPTY_WEEK, action: previousWeekAction }
         }
       />

@@ -1,7 +1,7 @@
 import { isHourlyLine, type PriceLine } from '@rotaloom/core/rules/pricing';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/common';
+import { Text, TrailingRow } from '@/components/common';
 import { useFormatMoney } from '@/hooks/useFormatMoney';
 import { formatDuration } from '@/utils/format';
 
@@ -22,8 +22,11 @@ export function PayLines({ lines }: PayLinesProps): ReactNode {
   }
 
   return lines.map((line, index) => (
-    <View key={index} accessible className="flex-row gap-4">
-      <View className="flex-1">
+    <View key={index} accessible>
+      <TrailingRow
+        alignTop
+        trailing={<Text variant="label">{formatAmount(line.amount)}</Text>}
+      >
         <Text>
           {line.adjustment
             ? `Adjustment: ${line.description}`
@@ -34,8 +37,7 @@ export function PayLines({ lines }: PayLinesProps): ReactNode {
             {formatCalculation(line)}
           </Text>
         )}
-      </View>
-      <Text variant="label">{formatAmount(line.amount)}</Text>
+      </TrailingRow>
     </View>
   ));
 }

@@ -34,6 +34,7 @@ export function PlannedTimesSheet({
   });
   const approvePlanned = useApiMutation(timesheetEndpoints.approvePlanned);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const hasRows = timesheets.items.length > 0;
   const timesheetIds = timesheets.items
     .map(({ id }) => id)
     .filter((id) => !excludedIds.includes(id));
@@ -52,27 +53,31 @@ export function PlannedTimesSheet({
       scroll={false}
       onClose={onClose}
       footer={
-        <Button
-          label={`Approve ${describeCount(timesheetIds.length, 'timesheet')}`}
-          disabled={timesheetIds.length === 0}
-          loading={approvePlanned.isPending}
-          onPress={() =>
-            approvePlanned.mutate(
-              { body: { timesheetIds } },
-              { onSuccess: onApproved },
-            )
-          }
-        />
+        hasRows && (
+          <Button
+            label={`Approve ${describeCount(timesheetIds.length, 'timesheet')}`}
+            disabled={timesheetIds.length === 0}
+            loading={approvePlanned.isPending}
+            onPress={() =>
+              approvePlanned.mutate(
+                { body: { timesheetIds } },
+                { onSuccess: onApproved },
+              )
+            }
+          />
+        )
       }
     >
       <PagedList
         query={timesheets}
         dense
         header={
-          <Notice
-            tone="warning"
-            message="Nothing was clocked or entered for these shifts. Untick anyone you are not sure turned up."
-          />
+          hasRows && (
+            <Notice
+              tone="warning"
+              message="Nothing was clocked or entered for these shifts. Untick anyone you are not sure turned up."
+            />
+          )
         }
         getKey={({ id }) => id}
         getSectionTitle={({ date }) => formatDate(date, 'heading')}

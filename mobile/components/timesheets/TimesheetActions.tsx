@@ -5,6 +5,7 @@ import {
 } from '@rotaloom/core/contract/timesheets';
 import type { ReactNode } from 'react';
 import { Button, ButtonRow } from '@/components/common';
+import { ReasonQuote } from '@/components/documents/ReasonQuote';
 import { ReasonDialog } from '@/components/modals';
 import { useApiMutation, useDisclosure } from '@/hooks';
 import { formatDate } from '@/utils/format';
@@ -96,6 +97,7 @@ export function ApproveButton({
         <ReasonDialog
           title="Approve without a change?"
           message={`${displayName} queried these hours. Say why they stand.`}
+          hint="They will see this."
           confirmLabel="Approve"
           onConfirm={(reason) =>
             approve
@@ -103,7 +105,9 @@ export function ApproveButton({
               .then(onDone)
           }
           onClose={replyDialog.close}
-        />
+        >
+          <ReasonQuote reason={queryText} />
+        </ReasonDialog>
       )}
     </>
   );
@@ -166,7 +170,11 @@ export function ManagerTimesheetActions({
     <>
       <ButtonRow>
         <NoShowButton timesheet={timesheet} onDone={onDone} />
-        <Button label="Correct" variant="secondary" onPress={hoursSheet.open} />
+        <Button
+          label="Edit hours"
+          variant="secondary"
+          onPress={hoursSheet.open}
+        />
       </ButtonRow>
       {isAwaitingApproval(timesheet) && (
         <ApproveButton timesheet={timesheet} onDone={onDone} />

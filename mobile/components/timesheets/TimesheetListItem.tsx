@@ -6,6 +6,7 @@ import {
   Badge,
   Card,
   DetailRow,
+  Grid,
   Text,
   TONE_CLASSES,
   Touchable,
@@ -35,7 +36,7 @@ interface CellProps {
 
 function Cell({ caption, value, isHighlighted }: CellProps): ReactNode {
   return (
-    <View className="flex-1">
+    <View>
       <Text variant="caption" color="muted">
         {caption}
       </Text>
@@ -46,28 +47,29 @@ function Cell({ caption, value, isHighlighted }: CellProps): ReactNode {
   );
 }
 
-function TimeCells({ timesheet }: { timesheet: Timesheet }): ReactNode {
+function PlannedCell({ timesheet }: { timesheet: Timesheet }): ReactNode {
+  return (
+    <Cell
+      caption="Planned"
+      value={formatTimeRange(getPlannedPeriod(timesheet), timesheet.timeZone)}
+    />
+  );
+}
+
+function WorkedCell({ timesheet }: { timesheet: Timesheet }): ReactNode {
   const { timeZone, source, status, start } = timesheet;
+  if (source === 'planned')
+    return <Cell caption="Worked" value="Not recorded" />;
   const workedTimes =
     status === 'in_progress'
       ? `From ${getLocalClockTime(start, timeZone)}`
       : formatTimeRange(timesheet, timeZone);
   return (
-    <>
-      <Cell
-        caption="Planned"
-        value={formatTimeRange(getPlannedPeriod(timesheet), timeZone)}
-      />
-      {source === 'planned' ? (
-        <Cell caption="Worked" value="Not recorded" />
-      ) : (
-        <Cell
-          caption={describeSource(timesheet)}
-          value={workedTimes}
-          isHighlighted={status === 'differing'}
-        />
-      )}
-    </>
+    <Cell
+      caption={describeSource(timesheet)}
+      value={workedTimes}
+      isHighlighted={status === 'differing'}
+    />
   );
 }
 
@@ -81,6 +83,12 @@ function PayCell({ timesheet }: { timesheet: Timesheet }): ReactNode {
       value={formatAmount(timesheet.pay)}
     />
   );
+}
+
+function QueryRow({ queryText }: Pick<Timesheet, 'queryText'>): ReactNode {
+  return queryText ? (
+    <DetailRow icon="help-circle" tone="danger" text={queryText} />
+  ) : null;
 }
 
 function TimesheetTableRow({
@@ -105,9 +113,15 @@ function TimesheetTableRow({
             variant="caption"
             color="muted"
           >{`${timesheet.locationName} · ${timesheet.jobName}`}</Text>
+          <QueryRow queryText={timesheet.queryText} />
         </View>
-        <TimeCells timesheet={timesheet} />
-        <PayCell timesheet={timesheet} />
+        <View className="flex-[3]">
+          <Grid columns={3}>
+            <PlannedCell timesheet={timesheet} />
+            <WorkedCell timesheet={timesheet} />
+            <PayCell timesheet={timesheet} />
+          </Grid>
+        </View>
         <View className="w-24 flex-row">
           <Badge {...badge} />
         </View>
@@ -133,29 +147,24 @@ function TimesheetCard({
       badge={badge}
       onPress={onPress}
       actions={
-        <View className="flex-row items-center gap-3">
+        <Grid columns={2}>
           <PayCell timesheet={timesheet} />
           {isAwaitingApproval(timesheet) && (
-            <View className="flex-1">
-              <ApproveButton timesheet={timesheet} compact />
-            </View>
+            <ApproveButton timesheet={timesheet} compact />
           )}
-        </View>
+        </Grid>
       }
     >
       <DetailRow
         icon="map-pin"
         text={`${timesheet.locationName} · ${timesheet.jobName}`}
       />
-      {timesheet.queryText && (
-        <DetailRow
-          icon="help-circle"
-          tone="danger"
-          text={timesheet.queryText}
-        />
-      )}
-      <View className="flex-row gap-3 pt-1">
-        <TimeCells timesheet={timesheet} />
+      <QueryRow queryText={timesheet.queryText} />
+      <View className="pt-1">
+        <Grid columns={2}>
+          <PlannedCell timesheet={timesheet} />
+          <WorkedCell timesheet={timesheet} />
+        </Grid>
       </View>
     </Card>
   );

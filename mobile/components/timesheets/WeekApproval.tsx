@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { Button, Figure, Grid, Notice } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
 import { useApiMutation, useDisclosure, useIsWide, useToast } from '@/hooks';
-import { formatDate, formatHours } from '@/utils/format';
+import { formatDate, formatHours, formatNumber } from '@/utils/format';
 import { countPendingTimesheets, countTimesheets } from './counts';
 import { PlannedTimesSheet } from './PlannedTimesSheet';
 
@@ -24,6 +24,8 @@ function SkippedNotice({ skipped }: Pick<BulkApproval, 'skipped'>): ReactNode {
       ({ displayName, date, detail }) =>
         `${displayName}, ${formatDate(date, 'short')}: ${detail}`,
     );
+  const unlistedCount = skipped.length - lines.length;
+  if (unlistedCount > 0) lines.push(`and ${formatNumber(unlistedCount)} more`);
   return (
     <Notice
       tone="warning"
