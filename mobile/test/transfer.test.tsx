@@ -39,16 +39,20 @@ const PREVIEW: ImportResult = {
   unknownNames: [],
 };
 
-async function chooseFile(
-  overrides: Partial<ImportResult> = {},
-  sizeBytes = 100,
-) {
+function stubPickedFile(sizeBytes = 100) {
   jest.mocked(pickFile).mockResolvedValue({
     uri: 'file:///staff.csv',
     name: 'staff.csv',
     mimeType: 'text/csv',
     sizeBytes,
   });
+}
+
+async function chooseFile(
+  overrides: Partial<ImportResult> = {},
+  sizeBytes?: number,
+) {
+  stubPickedFile(sizeBytes);
   const api = new FakeApiClient()
     .stubResponse(importEndpoints.members, { ...PREVIEW, ...overrides })
     .stubResponse(memberEndpoints.countUnsentInvitations, { unsentCount: 2 });
@@ -127,6 +131,30 @@ describe('Import', () => {
     const api = await chooseFile({}, MAX_IMPORT_BYTES + 1);
     expect(await screen.findByText(/The limit is 10 MB/)).toBeOnTheScreen();
     expect(api.listRequests(importEndpoints.members)).toEqual([]);
+  });
+
+  test('asks for another file when the server cannot read this one', async () => {
+    stubPickedFile();
+    const api = new FakeApiClient().stubError(importEndpoints.locations, {
+      status: 400,
+      detail: 'This file is empty.',
+    });
+    await renderScreen(<ImportScreen />, { api });
+    await pressButton('Choose file');
+    await screen.findByText('This file is empty.');
+    expect(
+      screen.getByRole('button', { name: 'Choose file' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('does not offer to add an unknown job while the existing jobs have failed to load', async () => {
+    const api = await chooseFile({
+      unknownNames: [{ type: 'job', name: 'Cook', rowCount: 2 }],
+    });
+    api.isOffline = true;
+    await pressButton('Fix Cook');
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(screen.queryByText('Add it as a new job')).toBeNull();
   });
 
   test('keeps the file for a retry when the connection is lost', async () => {

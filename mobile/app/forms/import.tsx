@@ -8,13 +8,13 @@ import { View } from 'react-native';
 import { FormCard, PillTabs, Screen, Switch, Text } from '@/components/common';
 import { ColumnsCard } from '@/components/imports/ColumnsCard';
 import { FileCard, SampleCard } from '@/components/imports/FileCard';
-import { ImportFooter } from '@/components/imports/ImportFooter';
 import {
   describeRecordCount,
   KIND_DETAILS,
 } from '@/components/imports/importKinds';
 import { ImportPreview } from '@/components/imports/ImportPreview';
 import { ImportProgress } from '@/components/imports/ImportProgress';
+import { ImportStatus } from '@/components/imports/ImportStatus';
 import { ImportSummary } from '@/components/imports/ImportSummary';
 import { useImportSession } from '@/components/imports/useImportSession';
 import { useAppNavigation, useRouteParams } from '@/hooks';
@@ -58,7 +58,23 @@ export function ImportScreen(): ReactNode {
     );
   }
 
-  if (result && session.isImported) {
+  const status = (
+    <ImportStatus
+      kind={kind}
+      session={session}
+      onConfirm={() => session.confirmImport({ activate: shouldActivate })}
+    />
+  );
+
+  if (!result) {
+    return (
+      <Screen title={title} width="narrow">
+        <FileCard session={session}>{status}</FileCard>
+      </Screen>
+    );
+  }
+
+  if (session.isImported) {
     return (
       <Screen title={title} width="narrow">
         <ImportSummary
@@ -70,7 +86,7 @@ export function ImportScreen(): ReactNode {
     );
   }
 
-  if (result && pending && !pending.dryRun) {
+  if (pending && !pending.dryRun) {
     return (
       <Screen title={title} width="narrow">
         <FormCard title={file.name}>
@@ -85,46 +101,33 @@ export function ImportScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      title={title}
-      footer={
-        <ImportFooter
-          kind={kind}
-          session={session}
-          onConfirm={() => session.confirmImport({ activate: shouldActivate })}
-        />
-      }
-    >
+    <Screen title={title} footer={status}>
       <View className="gap-3 wide:flex-row wide:items-start">
         <View className="gap-3 wide:w-2/5">
           <FileCard session={session} />
-          {result && (
-            <ColumnsCard
-              layout={result}
-              mapping={options.mapping}
-              canCreateComplianceType={kind === 'members'}
-              onChange={(mapping) => updatePreview({ mapping })}
-            />
-          )}
+          <ColumnsCard
+            layout={result}
+            mapping={options.mapping}
+            canCreateComplianceType={kind === 'members'}
+            onChange={(mapping) => updatePreview({ mapping })}
+          />
         </View>
-        {result && (
-          <View className="gap-3 wide:flex-1">
-            <ImportPreview kind={kind} result={result} session={session}>
-              {kind === 'members' &&
-                result.created > 0 &&
-                result.problemCount === 0 && (
-                  <FormCard>
-                    <Switch
-                      label="Activate the new workers"
-                      hint="Book them today, before they have the app. Nobody is e-mailed until you send the invitations."
-                      value={shouldActivate}
-                      onChange={setShouldActivate}
-                    />
-                  </FormCard>
-                )}
-            </ImportPreview>
-          </View>
-        )}
+        <View className="gap-3 wide:flex-1">
+          <ImportPreview kind={kind} result={result} session={session}>
+            {kind === 'members' &&
+              result.created > 0 &&
+              result.problemCount === 0 && (
+                <FormCard>
+                  <Switch
+                    label="Activate the new workers"
+                    hint="Book them today, before they have the app. Nobody is e-mailed until you send the invitations."
+                    value={shouldActivate}
+                    onChange={setShouldActivate}
+                  />
+                </FormCard>
+              )}
+          </ImportPreview>
+        </View>
       </View>
     </Screen>
   );

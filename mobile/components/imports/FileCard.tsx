@@ -2,7 +2,7 @@ import {
   importEndpoints,
   type ImportKind,
 } from '@rotaloom/core/contract/imports';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Button,
@@ -14,13 +14,18 @@ import {
   Icon,
   SelectInput,
   Text,
+  TrailingRow,
 } from '@/components/common';
 import { DownloadButton } from '@/components/exports/DownloadButton';
 import { useToast } from '@/hooks';
 import { KIND_DETAILS } from './importKinds';
 import type { ImportSession } from './useImportSession';
 
-export function FileCard({ session }: { session: ImportSession }): ReactNode {
+/** `children` go below the chosen file's name. */
+export function FileCard({
+  session,
+  children,
+}: PropsWithChildren<{ session: ImportSession }>): ReactNode {
   const { showError } = useToast();
   const { file, result } = session;
   const chooseFile = (): void => void session.chooseFile().catch(showError);
@@ -32,7 +37,9 @@ export function FileCard({ session }: { session: ImportSession }): ReactNode {
           <View className="mb-1 h-14 w-14 items-center justify-center rounded-full bg-info-tint">
             <Icon name="upload" size={24} color="info-text" />
           </View>
-          <Text variant="section">Choose a spreadsheet</Text>
+          <Text variant="section" className="text-center">
+            Choose a spreadsheet
+          </Text>
           <Text color="muted" className="text-center">
             Excel, CSV or TSV, up to 10 MB. You see a preview before anything is
             saved.
@@ -46,19 +53,24 @@ export function FileCard({ session }: { session: ImportSession }): ReactNode {
 
   return (
     <FormCard>
-      <View className="flex-row items-center gap-3">
-        <Icon name="file-text" size={24} color="info-text" />
-        <Text variant="title" numberOfLines={2} className="flex-1">
-          {file.name}
-        </Text>
-        <Button
-          label="Change"
-          accessibilityLabel="Change file"
-          variant="secondary"
-          size="small"
-          onPress={chooseFile}
-        />
-      </View>
+      <TrailingRow
+        trailing={
+          <Button
+            label="Change"
+            accessibilityLabel="Change file"
+            variant="secondary"
+            size="small"
+            onPress={chooseFile}
+          />
+        }
+      >
+        <View className="flex-row items-center gap-3">
+          <Icon name="file-text" size={24} color="info-text" />
+          <Text variant="title" numberOfLines={3} className="flex-1">
+            {file.name}
+          </Text>
+        </View>
+      </TrailingRow>
       {result?.sheetName && result.sheetNames.length > 1 ? (
         <SelectInput
           label="Sheet"
@@ -70,6 +82,7 @@ export function FileCard({ session }: { session: ImportSession }): ReactNode {
           onChange={([sheetName]) => session.updatePreview({ sheetName })}
         />
       ) : null}
+      {children}
     </FormCard>
   );
 }

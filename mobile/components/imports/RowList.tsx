@@ -57,6 +57,7 @@ export function RowListSheet({
     <Sheet title={title} subtitle={subtitle} scroll={false} onClose={onClose}>
       <VirtualList
         dense
+        focusable
         items={[...entries.entries()]}
         getKey={([index]) => String(index)}
         renderItem={([, entry]) => <EntryRow entry={entry} />}

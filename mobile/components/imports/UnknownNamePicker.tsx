@@ -47,6 +47,7 @@ export function UnknownNamePicker({
     <OptionPicker
       title={`Which ${type} is “${name}”?`}
       options={options}
+      optionsQuery={pickers[type].optionsQuery}
       selectedValues={[]}
       onSelect={({ value }) =>
         onReplace(value === OMIT_OPTION.value ? null : value)

@@ -9,7 +9,7 @@ import type { SaveProgress } from '@rotaloom/core/contract/live';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useApi } from '@/hooks';
-import { describeError } from '@/services/apiErrors';
+import { describeError, hasErrorStatus } from '@/services/apiErrors';
 import { pickFile, type PickedFile } from '@/services/filePicker';
 import { subscribeToImportProgress } from '@/services/importProgress';
 import { invalidateTopics } from '@/services/queryClient';
@@ -57,6 +57,15 @@ export function useImportSession(kind: ImportKind): ImportSession {
   const [state, setState] = useState<SessionState>({ options: {} });
   const latestRequestId = useRef(0);
 
+  /** Returns to the first step, unless `file` has a preview whose options can still be changed. */
+  function discardUnreadFile(file: PickedFile): void {
+    setState((current) =>
+      current.file === file && !current.result
+        ? { ...current, file: undefined }
+        : current,
+    );
+  }
+
   async function sendFile(
     file: PickedFile,
     options: ImportOptions,
@@ -98,6 +107,8 @@ export function useImportSession(kind: ImportKind): ImportSession {
       updateState({ result, isImported, pending: undefined });
     } catch (error) {
       updateState({ errorMessage: describeError(error), pending: undefined });
+      if (hasErrorStatus(error, 400) || hasErrorStatus(error, 413))
+        discardUnreadFile(file);
     } finally {
       unsubscribe();
     }

@@ -6,7 +6,7 @@ import { describeRecordCount } from './importKinds';
 import { ImportProgress } from './ImportProgress';
 import type { ImportSession } from './useImportSession';
 
-interface ImportFooterProps {
+interface ImportStatusProps {
   kind: ImportKind;
   session: ImportSession;
   onConfirm: () => void;
@@ -25,11 +25,12 @@ function findBlockingReason({
     : null;
 }
 
-export function ImportFooter({
+/** The progress or failure of the preview, or else the button that confirms it. */
+export function ImportStatus({
   kind,
   session,
   onConfirm,
-}: ImportFooterProps): ReactNode {
+}: ImportStatusProps): ReactNode {
   const { pending, result, errorMessage } = session;
   if (pending)
     return <ImportProgress pending={pending} serverStep="Checking every row" />;
