@@ -65,6 +65,7 @@ export function AuditTrailScreen(): ReactNode {
           />
           <FilterPill
             label="Done by"
+            keepsLabel
             allLabel="Anyone"
             options={memberOptions}
             value={filter.actorId}
@@ -72,6 +73,7 @@ export function AuditTrailScreen(): ReactNode {
           />
           <FilterPill
             label="About"
+            keepsLabel
             allLabel="Anyone"
             options={memberOptions}
             value={filter.memberId}
@@ -108,7 +110,8 @@ export function AuditTrailScreen(): ReactNode {
         empty={{
           icon: 'list',
           title: 'No changes match',
-          message: 'Clear a filter or widen the dates.',
+          message: 'Try fewer filters or wider dates.',
+          action: { label: 'Clear filters', onPress: () => setFilter({}) },
         }}
       />
     </Screen>

@@ -13,6 +13,8 @@ interface FilterPillProps extends OptionSourceProps {
   label: string;
   /** The option that clears the filter, such as "All locations". */
   allLabel: string;
+  /** Keeps `label` before the selected option, for filters that share their options. */
+  keepsLabel?: boolean;
   value: string | undefined;
   onChange: (value: string | undefined) => void;
 }
@@ -32,6 +34,7 @@ export function FilterPill({
   allLabel,
   options,
   optionsQuery,
+  keepsLabel,
   value,
   onChange,
 }: FilterPillProps): ReactNode {
@@ -42,6 +45,7 @@ export function FilterPill({
     [...listLoadedOptions(options), pickedOption].find(
       (option) => option?.value === value,
     )?.label;
+  const fullLabel = selectedLabel ? `${label}: ${selectedLabel}` : label;
 
   function selectOption(option: Option): void {
     setPickedOption(option);
@@ -51,10 +55,8 @@ export function FilterPill({
   return (
     <>
       <Pill
-        label={selectedLabel || label}
-        accessibilityLabel={
-          selectedLabel ? `${label}: ${selectedLabel}` : label
-        }
+        label={keepsLabel ? fullLabel : selectedLabel || label}
+        accessibilityLabel={fullLabel}
         icon="chevron-down"
         selected={Boolean(value)}
         onPress={picker.open}
