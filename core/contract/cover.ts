@@ -117,7 +117,7 @@ export const coverEndpoints = {
     method: 'GET',
     path: '/members/:id/unqualified-shifts',
     summary:
-      "List a person's coming shifts, at one's locations, whose job or location they no longer have",
+      "List a person's coming shifts, at one's locations, whose job or location they no longer have, or that pass their weekly cap",
     access: 'manager',
     topics: ['shifts', 'members', 'jobs'],
     params: idParamsSchema,
@@ -128,7 +128,7 @@ export const coverEndpoints = {
     method: 'POST',
     path: '/members/:id/unqualified-shifts/release',
     summary:
-      "Take a person off the coming shifts, at one's locations, whose job or location they no longer have",
+      "Take a person off the coming shifts, at one's locations, whose job or location they no longer have, or that pass their weekly cap",
     access: 'manager',
     topics: ['shifts', 'swaps'],
     params: idParamsSchema,

@@ -11,8 +11,8 @@ export const ROTA_STATUSES = ['draft', 'published'] as const;
 
 const payUnitSchema = z.enum(PAY_UNITS);
 
-/** Which of the shift's job and location its assignee no longer has. */
-export const unqualifiedReasonSchema = z.enum(['job', 'location']);
+/** The assignee no longer has the shift's job or location, or the shift passes their lowered weekly cap. */
+export const unqualifiedReasonSchema = z.enum(['job', 'location', 'hours']);
 export type UnqualifiedReason = z.output<typeof unqualifiedReasonSchema>;
 
 const shiftSchema = z.object({

@@ -98,6 +98,19 @@ export function sumCappedMinutes(
   );
 }
 
+/** The periods that end past the weekly cap, counting each week in time order. */
+export function listPeriodsOverCap<Period extends BookedPeriod>(
+  periods: readonly Period[],
+  maxWeeklyMinutes: number,
+): Period[] {
+  return periods.filter(({ startMs, weekIndex }) => {
+    const countedPeriods = periods.filter(
+      (period) => period.startMs <= startMs,
+    );
+    return sumCappedMinutes(countedPeriods, weekIndex) > maxWeeklyMinutes;
+  });
+}
+
 /** Negative when the periods overlap, and zero when they touch. */
 export function getGapMinutes(
   first: BookedPeriod,

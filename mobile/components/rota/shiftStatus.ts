@@ -30,6 +30,7 @@ const STATUS_PRECEDENCE = ['draft', 'offered'] as const;
 const UNQUALIFIED_TEXTS: Record<UnqualifiedReason, string> = {
   job: 'No longer has this job',
   location: 'No longer based at this location',
+  hours: 'Over their weekly hours limit',
 };
 
 export function isAtRisk({

@@ -16,6 +16,7 @@ import {
   getManagedShiftSummary,
   type ShiftSummary,
 } from '../booking/shiftSummaries';
+import { refreshExistingCapFlags } from '../compliance/weeklyCaps';
 import { refreshBoard } from '../shifts/board';
 import { lockVisibleAssignment } from './lockedAssignment';
 import { enforceNoSelfApproval, recordManagerBooking } from './managerBooking';
@@ -43,6 +44,7 @@ async function markNoShow(
   const { memberId } = assignment;
   const changes = { status: 'cancelled', noShow: true, reason } as const;
   await updateAssignments(context, [assignment], changes);
+  await refreshExistingCapFlags(context, [memberId]);
   context.recordAudit({
     action: 'assignment.no_show',
     memberId,

@@ -47,6 +47,7 @@ function toAssignmentRow(
     overrideTypeIds: overriddenTypes.map((type) => type.id),
     reason: null,
     unqualifiedReason: null,
+    overWeeklyCap: false,
     noShow: false,
     createdAt: now,
     offeredAt: status === 'draft' ? null : now,

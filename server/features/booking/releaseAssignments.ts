@@ -8,6 +8,7 @@ import type { Updateable } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import type { Assignments } from '../../platform/database/schema.generated';
+import { refreshExistingCapFlags } from '../compliance/weeklyCaps';
 import type { AssignmentRow } from './assignmentRows';
 import { cancelLiveSwaps } from './liveSwaps';
 import {
@@ -68,6 +69,10 @@ export async function releaseAssignments(
   );
   const changes = { status, reason, respondedAt: context.now };
   await updateAssignments(context, assignments, changes);
+  await refreshExistingCapFlags(
+    context,
+    assignments.map((row) => row.memberId),
+  );
   await cancelLiveSwaps(
     context,
     assignments.filter((row) => row.status === 'accepted').map((row) => row.id),

@@ -18,20 +18,24 @@ interface UnqualifiedRisk extends Risk {
   unqualifiedReason: UnqualifiedReason;
 }
 
-function matchUpcomingAssignment(now: Instant): RawBuilder<boolean> {
+/** Needs `assignments` in the query. A lost job or location outranks the weekly cap. */
+export const STORED_UNQUALIFIED_REASON = sql<UnqualifiedReason | null>`
+  coalesce(assignments.unqualified_reason::text, case when assignments.over_weekly_cap then 'hours' end)`;
+
+export function matchUpcomingAssignment(now: Instant): RawBuilder<boolean> {
   return sql`(assignments."end" > ${now} and assignments.status in (${sql.join(ACTIVE_ASSIGNMENT_STATUSES)}))`;
 }
 
-/** Upcoming assignments whose member no longer has the shift's job or location. */
+/** Upcoming assignments whose member no longer has the shift's job or location, or is over their weekly cap. */
 export function matchUnqualified(now: Instant): RawBuilder<boolean> {
-  return sql`(assignments.unqualified_reason is not null and ${matchUpcomingAssignment(now)})`;
+  return sql`((assignments.unqualified_reason is not null or assignments.over_weekly_cap) and ${matchUpcomingAssignment(now)})`;
 }
 
 /** The stored reason, or null once the assignment is past or inactive. */
 export function selectUnqualifiedReason(
   now: Instant,
 ): RawBuilder<UnqualifiedReason | null> {
-  return sql`case when ${matchUnqualified(now)} then assignments.unqualified_reason end`;
+  return sql`case when ${matchUpcomingAssignment(now)} then ${STORED_UNQUALIFIED_REASON} end`;
 }
 
 function describeReasons(risks: readonly UnqualifiedRisk[]): string {

@@ -8,7 +8,10 @@ import { selectAssignments } from '../booking/assignmentRows';
 import { lockAssignments } from '../booking/locks';
 import { releaseAssignments } from '../booking/releaseAssignments';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
-import { matchUnqualified } from '../compliance/qualifications';
+import {
+  matchUnqualified,
+  STORED_UNQUALIFIED_REASON,
+} from '../compliance/qualifications';
 import { getVisibleMember } from '../members/queries';
 import { refreshBoard } from '../shifts/board';
 
@@ -25,7 +28,7 @@ export async function listUnqualifiedShifts(
         .on('assignments.orgId', '=', orgId)
         .onRef('assignments.shiftId', '=', 'shifts.id'),
     )
-    .select('unqualifiedReason')
+    .select(STORED_UNQUALIFIED_REASON.as('unqualifiedReason'))
     .where('memberId', '=', memberId)
     .where(matchUnqualified(now))
     .where(matchManagedLocation(context, 'shifts.locationId'))

@@ -18,8 +18,8 @@ import type { Actor, MemberContext } from '../../platform/actions/context';
 import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { updateRecords } from '../../platform/actions/records';
 import { ForbiddenError } from '../../platform/errors';
+import { refreshCapFlags } from '../compliance/weeklyCaps';
 import { changeAddresses } from './addresses';
-import { alertExceededCaps } from './hoursAlerts';
 import { assertActiveAdminRemains } from './lastAdmin';
 import { assertLinksExist, replaceLinks } from './links';
 import { loadMembersForUpdate, type MemberRow } from './queries';
@@ -72,12 +72,6 @@ function assertRevisionAllowed(actor: Actor, revision: MemberRevision): void {
 function isDepartingAdmin(revision: MemberRevision): boolean {
   return (
     revision.before.role === 'admin' && hasChanged(revision, ['role', 'email'])
-  );
-}
-
-function hasLowerCap({ before, after }: MemberRevision): boolean {
-  return (
-    (after.maxWeeklyHours ?? Infinity) < (before.maxWeeklyHours ?? Infinity)
   );
 }
 
@@ -135,9 +129,9 @@ export async function saveRevisions(
     context,
     revisions.filter((revision) => hasChanged(revision, ['email'])),
   );
-  await alertExceededCaps(
+  await refreshCapFlags(
     context,
-    revisions.filter(hasLowerCap).map(({ after }) => after.id),
+    listChangedMembers(['maxWeeklyHours']).map((member) => member.id),
   );
 
   for (const revision of revisions) recordRevision(context, revision);

@@ -2,9 +2,11 @@ import { describeInterval } from '@rotaloom/core/text/messageFormat';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { matchAnyId } from '../../platform/database/bulk';
 import { ConflictError, NotFoundError } from '../../platform/errors';
-import { lockMembersAndShifts } from '../booking/locks';
+import { selectActiveAssignments } from '../booking/assignmentRows';
+import { lockAssignments } from '../booking/locks';
 import { lockRotas } from '../booking/rotaSummaries';
 import { selectShiftSummaries } from '../booking/shiftSummaries';
+import { refreshExistingCapFlags } from '../compliance/weeklyCaps';
 
 /** Deletes shifts, and their drafts, that no worker has seen. */
 export async function removeDraftShifts(
@@ -25,12 +27,20 @@ export async function removeDraftShifts(
     );
   }
 
-  await lockMembersAndShifts(context, { shiftIds });
+  const drafts = await lockAssignments(
+    context,
+    selectActiveAssignments(context).where(matchAnyId('shiftId', shiftIds)),
+    { shiftIds },
+  );
   await context.db
     .deleteFrom('shifts')
     .where('orgId', '=', context.orgId)
     .where(matchAnyId('id', shiftIds))
     .execute();
+  await refreshExistingCapFlags(
+    context,
+    drafts.map((draft) => draft.memberId),
+  );
   for (const shift of shifts) {
     const { id: shiftId, locationId, jobId, timeZone } = shift;
     context.recordAudit({

@@ -1,3 +1,4 @@
+import type { UnqualifiedReason } from '@rotaloom/core/contract/shiftRecords';
 import type { SnapshotGroup } from '@rotaloom/core/rules/shiftCost';
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import {
@@ -19,6 +20,7 @@ import {
   ASSIGNMENT_RECORD_COLUMNS,
   type AssignmentRecord,
 } from '../booking/assignmentRows';
+import { STORED_UNQUALIFIED_REASON } from '../compliance/qualifications';
 import { selectCoverage } from '../eligibility/coverage';
 import {
   selectRequirements,
@@ -30,10 +32,9 @@ export interface StaffingRow {
   pricing: PricingRow;
   requirements: RequirementRow[];
   assignments: (AssignmentRecord &
-    Pick<
-      Selectable<Assignments>,
-      'overrideReason' | 'overrideTypeIds' | 'unqualifiedReason'
-    >)[];
+    Pick<Selectable<Assignments>, 'overrideReason' | 'overrideTypeIds'> & {
+      unqualifiedReason: UnqualifiedReason | null;
+    })[];
   snapshotGroups: (SnapshotGroup & { shiftId: string })[];
   assignees: {
     id: string;
@@ -88,7 +89,11 @@ export function selectStaffing(
         eb
           .selectFrom('scopedAssignments as assignments')
           .select(ASSIGNMENT_RECORD_COLUMNS)
-          .select(['overrideReason', 'overrideTypeIds', 'unqualifiedReason'])
+          .select([
+            'overrideReason',
+            'overrideTypeIds',
+            STORED_UNQUALIFIED_REASON.as('unqualifiedReason'),
+          ])
           .orderBy('createdAt')
           .orderBy('id'),
       ).as('assignments'),

@@ -15,6 +15,7 @@ import { cancelLiveSwaps } from '../booking/liveSwaps';
 import { lockAssignments } from '../booking/locks';
 import { updateAssignments } from '../booking/releaseAssignments';
 import { loadShiftSummaries } from '../booking/shiftSummaries';
+import { refreshExistingCapFlags } from '../compliance/weeklyCaps';
 import { createIneligibleError } from '../eligibility/errors';
 import {
   evaluatePair,
@@ -221,10 +222,14 @@ export async function updateShifts(
   );
   await saveRevisions(context, revisions);
   await deleteFutureClockIns(context, revisedAssignmentIds);
+  const assignments = revisions.flatMap((revision) => revision.assignments);
+  await refreshExistingCapFlags(
+    context,
+    assignments.map((assignment) => assignment.memberId),
+  );
   await refreshQualifications(
     context,
-    revisions
-      .flatMap((revision) => revision.assignments)
+    assignments
       .filter((assignment) => assignment.unqualifiedReason !== null)
       .map((assignment) => assignment.memberId),
   );

@@ -1,10 +1,12 @@
 import { isAssigned } from '@rotaloom/core/rules/eligibilityFacts';
+import { listSwapPartyIds } from '@rotaloom/core/rules/swaps';
 import type { Evaluation } from '@rotaloom/core/text/eligibilityText';
 import type { MemberContext } from '../../platform/actions/context';
 import { ConflictError } from '../../platform/errors';
 import { createAssignments } from '../booking/createAssignments';
 import { updateAssignments } from '../booking/releaseAssignments';
 import type { ShiftSummary } from '../booking/shiftSummaries';
+import { refreshExistingCapFlags } from '../compliance/weeklyCaps';
 import { createIneligibleError } from '../eligibility/errors';
 import {
   evaluatePair,
@@ -95,4 +97,5 @@ export async function applyTransfers(
       accept: true,
     })),
   );
+  await refreshExistingCapFlags(context, listSwapPartyIds(swap));
 }

@@ -56,6 +56,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     -- week_start, start, "end" and break_minutes follow the shift through the foreign key.
     -- offered_at stays null on a draft that is cancelled, which its member never sees.
     -- unqualified_reason is derived from the member's jobs and locations by refreshQualifications.
+    -- over_weekly_cap is derived from the member's cap and other assignments by refreshCapFlags.
     create table assignments (
       org_id uuid not null,
       id uuid not null default gen_random_uuid(),
@@ -73,6 +74,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       override_type_ids uuid[] not null default '{}',
       reason text,
       unqualified_reason unqualified_reason,
+      over_weekly_cap boolean not null default false,
       no_show boolean not null default false,
       created_at timestamptz not null,
       offered_at timestamptz,
@@ -90,7 +92,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index assignments_by_member on assignments (org_id, member_id, start, id);
     create index assignments_by_start on assignments (org_id, start);
     create index assignments_offered on assignments (org_id, start) where status = 'offered';
-    create index assignments_unqualified on assignments (org_id) where unqualified_reason is not null;
+    create index assignments_unqualified on assignments (org_id) where unqualified_reason is not null or over_weekly_cap;
     create unique index assignments_one_per_member on assignments (org_id, shift_id, member_id)
       where status in ('draft', 'offered', 'accepted');
 
