@@ -136,6 +136,7 @@ function notifyManagersOfDecline(
   return notifyManagers(context, [shift.locationId], {
     kind: 'shift_declined',
     refId: shift.id,
+    trackedIds: [shift.id],
     text: appendReason(
       `${context.actor.displayName} ${verb} ${describeShift(shift)}.`,
       reason,

@@ -19,7 +19,7 @@ function describeOffers(
 /** Audits each offer, and sends each member one notification however many they have. */
 export function announceOffers(
   context: OrganisationContext,
-  offers: readonly { memberId: string; shiftId: string }[],
+  offers: readonly { id: string; memberId: string; shiftId: string }[],
   shiftsById: ReadonlyMap<string, ShiftSummary>,
   kind: 'shift_offered' | 'rota_published',
 ): void {
@@ -37,6 +37,7 @@ export function announceOffers(
       kind,
       refId: kind === 'rota_published' ? firstShift.rotaId : firstShift.id,
       text: describeOffers(shifts, context.now),
+      trackedIds: memberOffers.map((offer) => offer.id),
     });
     for (const { id: shiftId, locationId } of shifts) {
       context.recordAudit({

@@ -11,6 +11,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import { selectTimeZone } from '../../platform/actions/organisationQuery';
 import { matchAnyId } from '../../platform/database/bulk';
+import type { SqlValue } from '../../platform/database/preparedQuery';
 import { selectJobLineages } from './requirements';
 import { notifyManagersOfRisks, type Risk } from './riskAlerts';
 
@@ -22,12 +23,14 @@ interface UnqualifiedRisk extends Risk {
 export const STORED_UNQUALIFIED_REASON = sql<UnqualifiedReason | null>`
   coalesce(assignments.unqualified_reason::text, case when assignments.over_weekly_cap then 'hours' end)`;
 
-export function matchUpcomingAssignment(now: Instant): RawBuilder<boolean> {
+export function matchUpcomingAssignment(
+  now: SqlValue<Instant>,
+): RawBuilder<boolean> {
   return sql`(assignments."end" > ${now} and assignments.status in (${sql.join(ACTIVE_ASSIGNMENT_STATUSES)}))`;
 }
 
 /** Upcoming assignments whose member no longer has the shift's job or location, or is over their weekly cap. */
-export function matchUnqualified(now: Instant): RawBuilder<boolean> {
+export function matchUnqualified(now: SqlValue<Instant>): RawBuilder<boolean> {
   return sql`((assignments.unqualified_reason is not null or assignments.over_weekly_cap) and ${matchUpcomingAssignment(now)})`;
 }
 
@@ -75,9 +78,9 @@ export async function refreshQualifications(
       update assignments set unqualified_reason = current_reason
       from evaluated
       where org_id = ${orgId} and assignments.id = evaluated.id and current_reason is distinct from previous_reason
-      returning member_id, location_id, status, start, "end", unqualified_reason, previous_reason
+      returning assignments.id as assignment_id, member_id, location_id, status, start, "end", unqualified_reason, previous_reason
     )
-    select member_id, location_id, start, "end", unqualified_reason, display_name as member_name,
+    select assignment_id, member_id, location_id, start, "end", unqualified_reason, display_name as member_name,
       locations.name as location_name, ${selectTimeZone(organisation)} as time_zone
     from changed
     join members on members.org_id = ${orgId} and members.id = member_id

@@ -43,6 +43,7 @@ async function recordNewRisks(
 
 export type Risk = Pick<
   BookingRiskRow,
+  | 'assignmentId'
   | 'memberId'
   | 'memberName'
   | 'locationId'
@@ -83,6 +84,7 @@ export async function notifyManagersOfRisks<RiskType extends Risk>(
       memberId: firstAlert.recipientId,
       kind,
       refId: firstAlert.memberId,
+      trackedIds: memberAlerts.map((alert) => alert.assignmentId),
       text: `${describeBookings(firstAlert, laterAlerts.length)} ${describeCause(memberAlerts)}.`,
       mentionedMemberIds: [firstAlert.memberId],
     });

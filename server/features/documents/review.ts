@@ -117,7 +117,13 @@ export async function approveUpload(
     refId: upload.documentAssignmentId,
     text: `Your ${upload.typeName} was approved.${validity}`,
   });
-  return saveReview(context, upload, { status: 'approved', expiresOn });
+  const approvedUpload = await saveReview(context, upload, {
+    status: 'approved',
+    expiresOn,
+  });
+  // Deletes the alerts that this upload resolves.
+  await alertBookingRisks(context, owner.id);
+  return approvedUpload;
 }
 
 export async function rejectUpload(

@@ -49,7 +49,7 @@ export function listAlertRecipientIds(
 export async function notifyManagers(
   context: MemberContext,
   locationIds: readonly string[],
-  notification: Pick<NewNotification, 'kind' | 'refId' | 'text'>,
+  notification: Pick<NewNotification, 'kind' | 'refId' | 'text' | 'trackedIds'>,
 ): Promise<void> {
   const actorId = context.actor.id;
   const managers = await loadManagers(context);

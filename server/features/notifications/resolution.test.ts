@@ -1,12 +1,18 @@
 import type { NotificationKind } from '@rotaloom/core/contract/notificationKinds';
 import { notificationEndpoints } from '@rotaloom/core/contract/notifications';
+import type { Assignment } from '@rotaloom/core/contract/shiftRecords';
 import { MINUTE_MS } from '@rotaloom/core/rules/time';
 import {
   createAgency,
   type Agency,
   type TestMember,
 } from '@rotaloom/test/agency';
-import { assignDocument, submitUpload } from '@rotaloom/test/documents';
+import {
+  assignDocument,
+  grantDocument,
+  requireComplianceType,
+  submitUpload,
+} from '@rotaloom/test/documents';
 import { createTimesheet } from '@rotaloom/test/pay';
 import {
   acceptAssignment,
@@ -61,6 +67,14 @@ async function trackReadValues(
   return { before, after: await listReadValues() };
 }
 
+function updateWorker(changes: object) {
+  return agency.admin.patch(`/members/${worker.id}`, changes);
+}
+
+function cancelAssignment({ id }: Assignment) {
+  return agency.admin.post(`/assignments/${id}/cancel`);
+}
+
 describe('a notification becomes read when', () => {
   it('its offer is accepted', async () => {
     const offer = await createOfferedAssignment(agency, worker);
@@ -96,6 +110,19 @@ describe('a notification becomes read when', () => {
   it('its vacancy is filled', async () => {
     const { id, shift } = await createOfferedAssignment(agency, worker);
     await worker.post(`/assignments/${id}/decline`);
+    expect(
+      await trackReadValues(manager, 'shift_declined', () =>
+        assignMember(agency, shift, colleague),
+      ),
+    ).toEqual(RESOLVED);
+  });
+
+  it('its vacancy from time off is filled', async () => {
+    const { shift } = await createAcceptedAssignment(agency, worker);
+    await approveTimeOff(
+      agency.admin,
+      await createTimeOff(worker, { from: shift.date }),
+    );
     expect(
       await trackReadValues(manager, 'shift_declined', () =>
         assignMember(agency, shift, colleague),
@@ -232,6 +259,16 @@ describe('a notification stays unread while', () => {
     ).toEqual(UNRESOLVED);
   });
 
+  it('it only reports a first-come claim', async () => {
+    await claimShift(
+      worker,
+      await createPublishedShift(agency, { open: 'first_come' }),
+    );
+    expect(
+      await trackReadValues(manager, 'shift_claimed', server.runNightlyJob),
+    ).toEqual(UNRESOLVED);
+  });
+
   it('it is pending during the nightly job', async () => {
     await createOfferedAssignment(agency, worker);
     expect(
@@ -240,9 +277,155 @@ describe('a notification stays unread while', () => {
   });
 });
 
-describe('a resolved notification', () => {
+describe('an "Open shifts" notification', () => {
+  function trackOpenShifts(action: () => Promise<unknown>) {
+    return trackReadValues(worker, 'shifts_opened', action);
+  }
+
+  it.each(['first_come', 'manager_picks'] as const)(
+    'becomes read when its recipient claims a %s shift',
+    async (open) => {
+      const shift = await createPublishedShift(agency, { open, headcount: 2 });
+      expect(await trackOpenShifts(() => claimShift(worker, shift))).toEqual(
+        RESOLVED,
+      );
+    },
+  );
+
+  it('becomes read when its shift is filled', async () => {
+    const shift = await createPublishedShift(agency, { open: 'first_come' });
+    expect(await trackOpenShifts(() => claimShift(colleague, shift))).toEqual(
+      RESOLVED,
+    );
+  });
+
+  it('becomes read when its shift leaves the board', async () => {
+    const { id } = await createPublishedShift(agency, { open: 'first_come' });
+    expect(
+      await trackOpenShifts(() =>
+        manager.patch(`/shifts/${id}`, { open: 'no' }),
+      ),
+    ).toEqual(RESOLVED);
+  });
+
+  it('stays unread while one of its shifts is open', async () => {
+    const shift = await createShift(agency, { open: 'first_come' });
+    await createShift(agency, { open: 'first_come', start: LATER_START });
+    await publishRota(agency, shift.rotaId);
+    expect(await trackOpenShifts(() => claimShift(colleague, shift))).toEqual(
+      UNRESOLVED,
+    );
+  });
+});
+
+describe.each([
+  {
+    kind: 'booking_at_risk',
+    cause: 'a lost job',
+    async createRisk() {
+      await updateWorker({ jobIds: [] });
+      return () => updateWorker({ jobIds: [agency.jobId] });
+    },
+  },
+  {
+    kind: 'booking_at_risk',
+    cause: 'a revoked document',
+    async createRisk() {
+      const { id: typeId } = await requireComplianceType(server, agency);
+      const { documentId, uploadId } = await grantDocument(server, agency, {
+        memberId: worker.id,
+        typeId,
+      });
+      await agency.admin.post(`/uploads/${uploadId}/revoke`, {
+        reason: 'Withdrawn',
+      });
+      return async () => {
+        const { id } = await submitUpload(worker, documentId);
+        return agency.admin.post(`/uploads/${id}/approve`);
+      };
+    },
+  },
+  {
+    kind: 'hours_exceeded',
+    cause: 'a lowered cap',
+    async createRisk() {
+      await updateWorker({ maxWeeklyHours: 4 });
+      return () => updateWorker({ maxWeeklyHours: 16 });
+    },
+  },
+] as const)('an alert of $cause', ({ kind, createRisk }) => {
+  let firstAssignment: Assignment;
+  let secondAssignment: Assignment;
+  let removeCause: () => Promise<unknown>;
+
   beforeEach(async () => {
-    await createAcceptedAssignment(agency, worker);
+    firstAssignment = await createAcceptedAssignment(agency, worker);
+    secondAssignment = await createAcceptedAssignment(agency, worker, {
+      start: LATER_START,
+    });
+    removeCause = await createRisk();
+  });
+
+  it('becomes read when the cause is removed', async () => {
+    expect(await trackReadValues(manager, kind, removeCause)).toEqual(RESOLVED);
+  });
+
+  it('stays unread while one of its assignments remains', async () => {
+    expect(
+      await trackReadValues(manager, kind, () =>
+        cancelAssignment(firstAssignment),
+      ),
+    ).toEqual(UNRESOLVED);
+  });
+
+  it('becomes read when its last assignment is cancelled', async () => {
+    await cancelAssignment(firstAssignment);
+    expect(
+      await trackReadValues(manager, kind, () =>
+        cancelAssignment(secondAssignment),
+      ),
+    ).toEqual(RESOLVED);
+  });
+});
+
+describe('notifications created at the same instant', () => {
+  it('resolve separately for two offers', async () => {
+    const offer = await createOfferedAssignment(agency, worker);
+    await createOfferedAssignment(agency, worker, { start: LATER_START });
+    const { after } = await trackReadValues(worker, 'shift_offered', () =>
+      acceptAssignment(worker, offer),
+    );
+    expect(after).toEqual([false, true]);
+  });
+
+  it('resolve separately for two vacancies', async () => {
+    const offer = await createOfferedAssignment(agency, worker);
+    const laterOffer = await createOfferedAssignment(agency, worker, {
+      start: LATER_START,
+    });
+    await worker.post(`/assignments/${offer.id}/decline`);
+    await worker.post(`/assignments/${laterOffer.id}/decline`);
+    const { after } = await trackReadValues(manager, 'shift_declined', () =>
+      assignMember(agency, offer.shift, colleague),
+    );
+    expect(after).toEqual([false, true]);
+  });
+});
+
+describe('a resolved notification', () => {
+  let assignment: Assignment;
+
+  beforeEach(async () => {
+    assignment = await createAcceptedAssignment(agency, worker);
+  });
+
+  it('stays read when its shift is offered again', async () => {
+    const { after } = await trackReadValues(worker, 'shift_offered', () =>
+      manager.patch(`/shifts/${assignment.shiftId}`, {
+        start: '2027-01-12T10:00:00.000Z',
+      }),
+    );
+    expect(after).toEqual([true]);
   });
 
   it('leaves the unread count', async () => {

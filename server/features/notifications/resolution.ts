@@ -4,7 +4,11 @@ import type { Instant } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import type { SqlValue } from '../../platform/database/preparedQuery';
-import { selectVacancyCount } from '../openShifts/vacancies';
+import {
+  matchUnqualified,
+  matchUpcomingAssignment,
+} from '../compliance/qualifications';
+import { matchFillableShift } from '../openShifts/vacancies';
 
 // A notification that asks for an action counts as read once that action is no longer needed.
 // This is evaluated on reading, so no action that resolves a subject has to update notifications.
@@ -17,6 +21,20 @@ function matchAnyRow(
 ): RawBuilder<boolean> {
   // OFFSET 0 keeps this a look-up by key. As a hashed subplan it would read the whole table.
   return sql`exists (select from ${sql.table(table)} where org_id = notifications.org_id and ${condition} offset 0)`;
+}
+
+function matchTrackedRow(
+  table: 'assignments' | 'shifts' | 'claims',
+  condition: RawBuilder<unknown>,
+): RawBuilder<boolean> {
+  // The inner OFFSET 0 hides `condition` from the scan, so that only the primary key can serve it.
+  return sql`exists (
+    select from unnest(notifications.tracked_ids) as tracked_id,
+    lateral (
+      select * from ${sql.table(table)} where org_id = notifications.org_id and id = tracked_id offset 0
+    ) as ${sql.table(table)}
+    where ${condition}
+  )`;
 }
 
 function matchOwnAssignment(
@@ -42,9 +60,11 @@ function matchSwap(
 function listPendingRules(now: SqlValue<Instant>): PendingRule[] {
   const isRespondent = sql`notifications.member_id =
     case when return_assignment_id is null then to_member_id else from_member_id end`;
-  const hasVacancy = matchAnyRow(
-    'shifts',
-    sql`id = shift_id and not cancelled and ${selectVacancyCount()} > 0`,
+  const isClaimedByRecipient = sql`${matchOwnAssignment(sql`shift_id = shifts.id and status = 'accepted'`)}
+    or ${matchAnyRow('claims', sql`shift_id = shifts.id and member_id = notifications.member_id and status = 'pending'`)}`;
+  const lacksDocument = matchAnyRow(
+    'bookingRiskAlerts',
+    sql`assignment_id = assignments.id`,
   );
   const hasLaterUpload = matchAnyRow(
     'uploads',
@@ -54,12 +74,13 @@ function listPendingRules(now: SqlValue<Instant>): PendingRule[] {
     'documents',
     sql`member_id = notifications.member_id and required and status in ('missing', 'rejected', 'expired')`,
   );
-  // One notification can cover several rows. They share its timestamp, since one action wrote them all.
   return [
     [
       ['rota_published', 'shift_offered'],
-      matchOwnAssignment(
-        sql`status = 'offered' and offered_at = notifications.created_at`,
+      // An assignment that is offered again has a newer notification.
+      matchTrackedRow(
+        'assignments',
+        sql`status = 'offered' and offered_at <= notifications.created_at`,
       ),
     ],
     [
@@ -70,19 +91,23 @@ function listPendingRules(now: SqlValue<Instant>): PendingRule[] {
       ['shift_changed'],
       sql`not ${matchOwnAssignment(sql`shift_id = ref_id and responded_at > notifications.created_at`)}`,
     ],
+    [['shift_declined'], matchTrackedRow('shifts', matchFillableShift(now))],
     [
-      ['shift_declined'],
-      matchAnyRow(
-        'assignments',
-        sql`member_id = mentioned_member_ids[1] and responded_at = notifications.created_at and ${hasVacancy}`,
-      ),
+      ['shifts_opened'],
+      sql`${matchTrackedRow('shifts', sql`open <> 'no' and ${matchFillableShift(now)}`)}
+        and not ${matchTrackedRow('shifts', isClaimedByRecipient)}`,
     ],
+    // A first-come claim tracks nothing, and stays unread.
     [
       ['shift_claimed'],
-      sql`not ${matchAnyRow(
-        'claims',
-        sql`shift_id = ref_id and member_id = actor_id and created_at = notifications.created_at and status <> 'pending'`,
-      )}`,
+      sql`not ${matchTrackedRow('claims', sql`status <> 'pending'`)}`,
+    ],
+    [
+      ['booking_at_risk', 'hours_exceeded'],
+      matchTrackedRow(
+        'assignments',
+        sql`${matchUnqualified(now)} or (${matchUpcomingAssignment(now)} and ${lacksDocument})`,
+      ),
     ],
     [
       ['shift_reminder'],

@@ -116,6 +116,7 @@ export async function announceOpenShifts(
       memberId,
       kind: 'shifts_opened',
       refId: firstShift.rotaId,
+      trackedIds: assignableShifts.map((shift) => shift.id),
       text: describeOpenShifts(firstShift, assignableShifts),
     });
     notifiedCount++;

@@ -102,6 +102,7 @@ export async function claimShift(
       memberId,
       kind: 'shift_claimed',
       refId: shiftId,
+      trackedIds: isFirstCome ? [] : [result.id],
       text: `${actor.displayName} has ${isFirstCome ? 'taken' : 'asked for'} ${describeShift(shift)}.`,
       mentionedMemberIds: [actor.id],
     });

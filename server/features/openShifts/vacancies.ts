@@ -1,6 +1,7 @@
 import { ACTIVE_ASSIGNMENT_STATUSES } from '@rotaloom/core/rules/assignments';
 import type { Instant } from '@rotaloom/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
+import type { SqlValue } from '../../platform/database/preparedQuery';
 import {
   createShiftCancelledError,
   createShiftEndedError,
@@ -18,7 +19,9 @@ export function selectVacancyCount(): RawBuilder<number> {
 }
 
 /** A shift that has started can still be filled, as after a sick call. */
-export function matchFillableShift(now: Instant): RawBuilder<boolean> {
+export function matchFillableShift(
+  now: SqlValue<Instant>,
+): RawBuilder<boolean> {
   return sql<boolean>`(not shifts.cancelled and shifts."end" > ${now} and ${selectVacancyCount()} > 0)`;
 }
 

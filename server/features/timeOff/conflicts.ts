@@ -104,6 +104,7 @@ async function alertOtherManagers(
       memberId: recipientId,
       kind: 'shift_declined',
       refId: first.shift.id,
+      trackedIds: [first, ...others].map(({ shift }) => shift.id),
       text: `${displayName} has time off and can no longer work ${describeShift(first.shift)}${remainder}.`,
       mentionedMemberIds: [memberId],
     });

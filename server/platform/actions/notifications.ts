@@ -16,6 +16,8 @@ export interface NewNotification {
   text: string;
   /** Every other person whom `text` names, so that erasure can find it. */
   mentionedMemberIds?: string[];
+  /** The assignments, shifts or claim, by kind, whose state decides when it counts as read. */
+  trackedIds?: string[];
   /** False keeps it in the app only. */
   mail?: boolean;
 }

@@ -42,6 +42,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       execute function reject_audit_change();
 
     -- mentioned_member_ids lets erasure find the texts that name a person.
+    -- tracked_ids are the assignments, shifts or claim whose state resolves the notification.
     -- actor_id is the member whose mail quota the notification counts against.
     create table notifications (
       org_id uuid not null,
@@ -52,6 +53,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ref_id uuid not null,
       text text not null,
       mentioned_member_ids uuid[],
+      tracked_ids uuid[],
       read boolean not null default false,
       push boolean not null,
       mail_pending boolean not null,
