@@ -23,6 +23,7 @@ export function CancelTimeOffButton({
 }: {
   timeOff: TimeOff;
 }): ReactNode {
+  const isOwn = useMembership().memberId === timeOff.memberId;
   const dialog = useDisclosure();
   const cancel = useApiMutation(timeOffEndpoints.cancel, {
     successMessage: 'Time off cancelled',
@@ -41,7 +42,7 @@ export function CancelTimeOffButton({
       />
       {dialog.isOpen && (
         <ConfirmDialog
-          title={`${label}?`}
+          title={isOwn ? `${label}?` : `${label} for ${timeOff.displayName}?`}
           message={
             isPending
               ? `The request for ${dates} will no longer wait for approval.`

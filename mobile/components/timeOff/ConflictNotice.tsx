@@ -1,3 +1,4 @@
+import { groupByKey } from '@rotaloom/core/collections';
 import type { TimeOffConflict } from '@rotaloom/core/contract/timeOff';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
@@ -18,12 +19,14 @@ export function ConflictNotice({
   conflicts,
 }: ConflictNoticeProps): ReactNode {
   if (conflicts.length === 0) return null;
-  const lines = conflicts
-    .slice(0, MAX_LISTED_COUNT)
-    .map(
-      (conflict) =>
-        `${formatInterval(conflict, conflict.timeZone)} · ${conflict.locationName}`,
-    );
+  const conflictsByLocation = groupByKey(
+    conflicts.slice(0, MAX_LISTED_COUNT),
+    ({ locationName }) => locationName,
+  );
+  const lines = [...conflictsByLocation].flatMap(([locationName, shifts]) => [
+    `At ${locationName}:`,
+    ...shifts.map((shift) => `• ${formatInterval(shift, shift.timeZone)}`),
+  ]);
   if (conflicts.length > MAX_LISTED_COUNT)
     lines.push(`and ${conflicts.length - MAX_LISTED_COUNT} more`);
   return (

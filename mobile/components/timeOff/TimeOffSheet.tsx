@@ -6,6 +6,7 @@ import {
   ChoiceField,
   DateField,
   Grid,
+  RetryNotice,
   SelectField,
   TextField,
 } from '@/components/common';
@@ -74,7 +75,7 @@ export function TimeOffSheet({
     from,
     to,
   }).data;
-  const { data } = useApiQuery(
+  const { data, error } = useApiQuery(
     timeOffEndpoints.listConflicts,
     selectedId && dates ? { params: { id: selectedId }, query: dates } : null,
   );
@@ -108,6 +109,9 @@ export function TimeOffSheet({
           minDate={from || undefined}
         />
       </Grid>
+      {!data && error && (
+        <RetryNotice message="Couldn’t check for booked shifts" />
+      )}
       <ConflictNotice
         titlePrefix={isOwn ? 'If approved, you come off' : 'This frees'}
         conflicts={data?.conflicts ?? []}
