@@ -98,14 +98,20 @@ export function ComplianceScreen(): ReactNode {
     <Screen
       title="Compliance"
       action={
-        <ExportButton
-          label="Export compliance"
-          endpoint={exportEndpoints.compliance}
-          getInput={(format) => ({ query: { ...scope, status, format } })}
-        />
+        tab === 'documents' && (
+          <ExportButton
+            label="Export compliance"
+            endpoint={exportEndpoints.compliance}
+            getInput={(format) => ({ query: { ...scope, status, format } })}
+          />
+        )
       }
       scroll={false}
-      addAction={{ label: 'Ask for a document', onPress: requestSheet.open }}
+      addAction={
+        tab === 'documents'
+          ? { label: 'Ask for a document', onPress: requestSheet.open }
+          : undefined
+      }
       toolbar={
         <PillTabs
           value={tab}
@@ -122,7 +128,15 @@ export function ComplianceScreen(): ReactNode {
       }
     >
       {tab === 'risks' ? (
-        <BookingRiskList scope={scope} header={filters} />
+        <BookingRiskList
+          scope={scope}
+          header={
+            <>
+              <UnrequiredTypesNotice />
+              {filters}
+            </>
+          }
+        />
       ) : (
         <ComplianceDocumentList
           filter={{ ...scope, status }}

@@ -79,7 +79,10 @@ export function BookingRiskList({
       empty={{
         icon: 'shield',
         title: 'No shifts at risk',
-        message: 'Everyone who is booked has valid documents on the day.',
+        message:
+          scope.typeId || scope.locationId
+            ? 'None match these filters. Clear them to check every shift.'
+            : 'Everyone who is booked has valid documents on the day.',
       }}
     />
   );

@@ -101,7 +101,7 @@ export function ComplianceTypeSheet({
         <DeleteButton
           label="Delete this type"
           recordName={type.name}
-          message="No job or location will require it, and nobody will be asked for it."
+          message="No job or location will require it, and nobody will be asked for it. A type that has uploads cannot be deleted."
           onDelete={() =>
             deleteType.mutateAsync({ params: { id: type.id } }).then(onClose)
           }
