@@ -16,6 +16,7 @@ import { JobsScreen } from '@/app/pages/jobs';
 import { LocationsScreen } from '@/app/pages/locations';
 import { PersonDetailScreen } from '@/app/pages/person-detail';
 import { SetupScreen } from '@/app/pages/setup';
+import { SiteRulesScreen } from '@/app/pages/site-rules';
 import { PeopleScreen } from '@/app/tabs/people';
 import { createPage, FakeApiClient } from './fakeApiClient';
 import { CARE, ELM_HOUSE, SUPPORT_WORKER, TOM } from './peopleFixtures';
@@ -59,6 +60,20 @@ test('a location shows its address and active workers', async () => {
 
   expect(await screen.findByText('14 Elm Grove')).toBeOnTheScreen();
   expect(screen.getByText('28 active workers')).toBeOnTheScreen();
+});
+
+test('site rules name the archived location that they were opened for', async () => {
+  const api = createApi().stubHandler(locationEndpoints.list, ({ query }) => {
+    const { archived = true } = query as { archived?: boolean };
+    return createPage(archived ? [{ ...ELM_HOUSE, archived }] : []);
+  });
+
+  await renderScreen(<SiteRulesScreen />, {
+    api,
+    params: { locationId: ELM_HOUSE.id },
+  });
+
+  expect(await screen.findByText('Elm House')).toBeOnTheScreen();
 });
 
 describe('Job structure', () => {

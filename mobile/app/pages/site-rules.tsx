@@ -33,9 +33,10 @@ export function SiteRulesScreen(): ReactNode {
   const params = useRouteParams<'SiteRules'>();
   const { setParams } = useAppNavigation();
   const locations = useAllPages(locationEndpoints.list, {
-    query: { archived: false },
+    query: {},
   });
-  const locationId = params?.locationId ?? locations.data?.[0]?.id;
+  const locationId =
+    params?.locationId ?? locations.data?.find(({ archived }) => !archived)?.id;
 
   return (
     <Screen title="Site rules" width="narrow">
@@ -46,7 +47,9 @@ export function SiteRulesScreen(): ReactNode {
               <SelectInput
                 label="Location"
                 icon="map-pin"
-                options={items.map(toNamedOption)}
+                options={items
+                  .filter(({ id, archived }) => !archived || id === locationId)
+                  .map(toNamedOption)}
                 values={[locationId]}
                 onChange={([selectedId]) =>
                   setParams<'SiteRules'>({ locationId: selectedId })

@@ -56,7 +56,6 @@ function RequiredTypesSheet({
         label="Required here"
         hint="Shifts already booked without one are flagged, not cancelled."
         {...typePicker}
-        clearable
       />
     </FormSheet>
   );
