@@ -30,8 +30,8 @@ export function Avatar({
   size = 'regular',
   square = false,
 }: AvatarProps): ReactNode {
-  // It is decorative, and large text needs the width.
-  if (useIsLargeText() && size === 'large') return null;
+  // A person's initials are decorative, and large text needs the width.
+  if (useIsLargeText() && !square) return null;
   return (
     <View
       aria-hidden

@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button, ButtonRow } from '@/components/common';
 import { RequestDocumentSheet } from '@/components/compliance/RequestDocumentSheet';
-import { ConfirmDialog, FormSheet } from '@/components/modals';
+import {
+  ActionSheet,
+  ConfirmDialog,
+  FormSheet,
+  type SheetAction,
+} from '@/components/modals';
 import {
   useApiForm,
   useApiMutation,
@@ -11,6 +16,7 @@ import {
   useHasAccess,
   useToast,
 } from '@/hooks';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { WorkFields } from './MemberFields';
 import { describePeople } from './peopleText';
 
@@ -89,33 +95,62 @@ export function BulkActions({ memberIds }: { memberIds: string[] }): ReactNode {
   const workSheet = useDisclosure();
   const documentSheet = useDisclosure();
   const activateDialog = useDisclosure();
+  const menu = useDisclosure();
+  // With large text, stacked buttons would leave room for one row of the list.
+  const usesMenu = useIsLargeText();
   const disabled = memberIds.length === 0;
-  return (
-    <>
+  const actions: SheetAction[] = [
+    {
+      title: 'Add jobs or locations',
+      icon: 'briefcase',
+      onPress: workSheet.open,
+    },
+    {
+      title: 'Ask for document',
+      icon: 'file-text',
+      onPress: documentSheet.open,
+    },
+  ];
+  if (isAdmin)
+    actions.push({
+      title: 'Activate',
+      icon: 'user-check',
+      onPress: activateDialog.open,
+    });
+  const [primaryButton, ...secondaryButtons] = actions.map(
+    ({ title, onPress }, index) => (
       <Button
-        label="Add jobs or locations"
+        key={title}
+        label={title}
+        variant={index === 0 ? 'primary' : 'secondary'}
         size="small"
         disabled={disabled}
-        onPress={workSheet.open}
+        onPress={onPress}
       />
-      <ButtonRow>
+    ),
+  );
+  return (
+    <>
+      {usesMenu ? (
         <Button
-          label="Ask for document"
-          variant="secondary"
+          label="Actions"
           size="small"
           disabled={disabled}
-          onPress={documentSheet.open}
+          onPress={menu.open}
         />
-        {isAdmin && (
-          <Button
-            label="Activate"
-            variant="secondary"
-            size="small"
-            disabled={disabled}
-            onPress={activateDialog.open}
-          />
-        )}
-      </ButtonRow>
+      ) : (
+        <>
+          {primaryButton}
+          <ButtonRow>{secondaryButtons}</ButtonRow>
+        </>
+      )}
+      {menu.isOpen && (
+        <ActionSheet
+          title={`${describePeople(memberIds.length)} selected`}
+          actions={actions}
+          onClose={menu.close}
+        />
+      )}
       {workSheet.isOpen && (
         <AddWorkSheet memberIds={memberIds} onClose={workSheet.close} />
       )}

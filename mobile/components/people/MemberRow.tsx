@@ -46,13 +46,13 @@ export function MemberRow({
         disabled && 'opacity-50',
       )}
     >
-      <View className="w-10 items-center">
-        {isChecked === undefined ? (
-          <Avatar name={member.displayName} />
-        ) : (
+      {isChecked === undefined ? (
+        <Avatar name={member.displayName} />
+      ) : (
+        <View className="w-10 items-center">
           <CheckMark checked={isChecked} />
-        )}
-      </View>
+        </View>
+      )}
       <View className="flex-1 gap-1">
         <View>
           <Text variant="title" numberOfLines={2}>

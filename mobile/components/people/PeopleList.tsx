@@ -21,6 +21,7 @@ import {
   usePagedQuery,
 } from '@/hooks';
 import { toggleItem } from '@/utils/toggleItem';
+import { AddTeamCard } from './AddTeamCard';
 import { BulkActions } from './BulkActions';
 import { MemberFilterPills } from './MemberFilterPills';
 import { MemberRow } from './MemberRow';
@@ -50,6 +51,12 @@ export function PeopleList({
     { keepPrevious: true },
   );
   useDefaultSelection(openMemberId, members.items[0]?.id, onOpenMember);
+  const isFiltered = Object.values(query).some(Boolean);
+  const isOnlyMember =
+    membership.role === 'admin' &&
+    !isFiltered &&
+    members.total === 1 &&
+    members.items[0]?.id === membership.memberId;
 
   function clearFilters(): void {
     setSearch('');
@@ -138,7 +145,10 @@ export function PeopleList({
         query={members}
         getKey={({ id }) => id}
         renderItem={renderMember}
-        header={!checkedIds && <UnsentInvitationsCard />}
+        header={
+          !checkedIds &&
+          (isOnlyMember ? <AddTeamCard /> : <UnsentInvitationsCard />)
+        }
         empty={{
           icon: 'search',
           title: 'Nobody found',
