@@ -213,7 +213,9 @@ test("a person's documents mark an imported check", async () => {
     documentEndpoints.list,
     createPage([document]),
   );
-  await renderScreen(<MemberDocuments memberId="member-1" />, { api });
+  await renderScreen(<MemberDocuments memberId="member-1" canRequest />, {
+    api,
+  });
   expect(await screen.findByText('No file held')).toBeOnTheScreen();
 });
 

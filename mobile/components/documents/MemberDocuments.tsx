@@ -11,6 +11,7 @@ import {
   Section,
   Text,
 } from '@/components/common';
+import { ComplianceSheetButton } from '@/components/exports/ComplianceSheetButton';
 import { OptionPicker } from '@/components/modals';
 import {
   useAllPages,
@@ -24,7 +25,13 @@ import { describeCoverage, getDocumentBadge } from './documentText';
 import { sortByUrgency } from './sortDocuments';
 
 /** The Documents section of a person's detail, for their managers. */
-export function MemberDocuments({ memberId }: { memberId: string }): ReactNode {
+export function MemberDocuments({
+  memberId,
+  canRequest,
+}: {
+  memberId: string;
+  canRequest: boolean;
+}): ReactNode {
   const { timeZone } = useMembership();
   const { navigate } = useAppNavigation();
   const documents = useAllPages(documentEndpoints.list, {
@@ -61,12 +68,19 @@ export function MemberDocuments({ memberId }: { memberId: string }): ReactNode {
   return (
     <Section
       title="Documents"
-      action={{ label: 'Ask for one', onPress: pickerSheet.open }}
+      action={
+        canRequest && documents.data
+          ? { label: 'Ask for one', onPress: pickerSheet.open }
+          : undefined
+      }
     >
       <QueryView query={documents}>
         {(items) =>
           items.length > 0 ? (
-            <MenuGroup>{sortByUrgency(items).map(renderDocument)}</MenuGroup>
+            <>
+              <MenuGroup>{sortByUrgency(items).map(renderDocument)}</MenuGroup>
+              <ComplianceSheetButton memberId={memberId} />
+            </>
           ) : (
             <Text color="muted">
               Their jobs and locations need no documents.

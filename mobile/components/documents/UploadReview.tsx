@@ -4,6 +4,7 @@ import { z } from 'zod';
 import {
   Button,
   ButtonRow,
+  Card,
   DateField,
   FormCard,
   FormError,
@@ -11,6 +12,7 @@ import {
   QueryView,
   Screen,
   Section,
+  Text,
 } from '@/components/common';
 import { ReasonDialog } from '@/components/modals';
 import {
@@ -108,7 +110,19 @@ function ReviewForm({
         </>
       }
     >
-      <StoredFile upload={upload} preview />
+      {upload.mime === 'application/pdf' ? (
+        <Card
+          tone="warning"
+          title="Sent as a PDF"
+          actions={<StoredFile upload={upload} preview={false} />}
+        >
+          <Text color="muted">
+            Open it, and check the name and dates before you decide.
+          </Text>
+        </Card>
+      ) : (
+        <StoredFile upload={upload} preview />
+      )}
       <FormCard>
         <DateField
           control={form.control}
@@ -124,7 +138,7 @@ function ReviewForm({
         <ReasonDialog
           title={`Reject ${typeName}?`}
           hint={`${memberName} will see this, so say what to fix.`}
-          placeholder="The date is cut off. Please retake the photo."
+          placeholder="For example: the date is cut off"
           confirmLabel="Reject"
           destructive
           onConfirm={(reason) =>

@@ -26,7 +26,12 @@ export function FormButtons({
       <FormError message={form.errorMessage} />
       <ButtonRow>
         {onCancel && (
-          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            disabled={form.isSubmitting}
+            onPress={onCancel}
+          />
         )}
         <Button
           label={submitLabel}

@@ -12,18 +12,27 @@ export const STATUS_BADGES: Record<MemberStatus, BadgeProps> = {
   removed: { label: 'Removed', tone: 'neutral' },
 };
 
+const UNSENT_INVITATION_BADGE: BadgeProps = {
+  label: 'Not yet invited',
+  tone: 'warning',
+};
+
 export function MemberBadges({
-  member: { role, status, complianceStatus },
+  member: { role, status, complianceStatus, invitationSentAt },
 }: {
   member: Member;
 }): ReactNode {
+  const statusBadge =
+    status === 'invited' && invitationSentAt === null
+      ? UNSENT_INVITATION_BADGE
+      : STATUS_BADGES[status];
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <Badge
         label={ROLE_LABELS[role]}
         tone={role === 'worker' ? 'neutral' : 'info'}
       />
-      {status !== 'active' && <Badge {...STATUS_BADGES[status]} />}
+      {status !== 'active' && <Badge {...statusBadge} />}
       {status !== 'removed' && <ComplianceBadge status={complianceStatus} />}
     </View>
   );

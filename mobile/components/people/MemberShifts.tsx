@@ -4,24 +4,37 @@ import {
   type AssignmentWithShift,
 } from '@rotaloom/core/contract/assignments';
 import { useState, type ReactNode } from 'react';
-import { Card, DetailRow, ExpandableList, Section } from '@/components/common';
+import {
+  Card,
+  DetailRow,
+  EmptyState,
+  ExpandableList,
+  Section,
+} from '@/components/common';
 import { ShiftSheet } from '@/components/rota/ShiftSheet';
 import { getAssignmentBadge } from '@/components/rota/shiftStatus';
 import { usePagedQuery } from '@/hooks';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { formatInterval } from '@/utils/format';
 
 type Period = AssignmentQuery['when'];
 
-function ShiftRows({
-  memberId,
-  when,
-}: {
-  memberId: string;
-  when: Period;
-}): ReactNode {
-  const assignments = usePagedQuery(assignmentEndpoints.list, {
+function useMemberAssignments(
+  memberId: string,
+  when: Period,
+): PagedQuery<AssignmentWithShift> {
+  return usePagedQuery(assignmentEndpoints.list, {
     query: { memberId, when, activeOnly: when === 'upcoming' },
   });
+}
+
+function ShiftRows({
+  assignments,
+  emptyMessage,
+}: {
+  assignments: PagedQuery<AssignmentWithShift>;
+  emptyMessage: string;
+}): ReactNode {
   const [openShiftId, setOpenShiftId] = useState<string>();
 
   function renderShift({
@@ -49,7 +62,7 @@ function ShiftRows({
     <>
       <ExpandableList
         query={assignments}
-        emptyMessage={`No ${when} shifts.`}
+        emptyMessage={emptyMessage}
         expandLabel="Show more shifts"
       >
         {(items) => items.map(renderShift)}
@@ -66,14 +79,26 @@ function ShiftRows({
 }
 
 export function MemberShifts({ memberId }: { memberId: string }): ReactNode {
+  const upcoming = useMemberAssignments(memberId, 'upcoming');
+  const past = useMemberAssignments(memberId, 'past');
+  if (upcoming.total === 0 && past.total === 0)
+    return (
+      <EmptyState
+        icon="calendar"
+        title="No shifts yet"
+        message="Shifts that you assign to them on the rota show here."
+      />
+    );
   return (
     <>
       <Section title="Upcoming">
-        <ShiftRows memberId={memberId} when="upcoming" />
+        <ShiftRows assignments={upcoming} emptyMessage="No upcoming shifts." />
       </Section>
-      <Section title="Past">
-        <ShiftRows memberId={memberId} when="past" />
-      </Section>
+      {(upcoming.hasData || past.hasData) && (
+        <Section title="Past">
+          <ShiftRows assignments={past} emptyMessage="No past shifts." />
+        </Section>
+      )}
     </>
   );
 }

@@ -14,7 +14,6 @@ import {
   Section,
 } from '@/components/common';
 import { MemberDocuments } from '@/components/documents/MemberDocuments';
-import { ComplianceSheetButton } from '@/components/exports/ComplianceSheetButton';
 import { MemberTimeOff } from '@/components/timeOff/MemberTimeOff';
 import { useApiQuery, useDisclosure, useMembership } from '@/hooks';
 import { CallButton } from './CallButton';
@@ -41,10 +40,10 @@ function TabContent({ tab, member }: { tab: Tab; member: Member }): ReactNode {
       return <MemberShifts memberId={member.id} />;
     case 'documents':
       return (
-        <>
-          <MemberDocuments memberId={member.id} />
-          <ComplianceSheetButton memberId={member.id} />
-        </>
+        <MemberDocuments
+          memberId={member.id}
+          canRequest={member.status !== 'removed'}
+        />
       );
     case 'availability':
       return (
@@ -111,7 +110,9 @@ function PersonScreen({
         />
       }
     >
-      <UnqualifiedShiftsCard member={member} />
+      {(tab === 'details' || tab === 'shifts') && (
+        <UnqualifiedShiftsCard member={member} />
+      )}
       <TabContent tab={tab} member={member} />
       {editSheet.isOpen && (
         <EditMemberSheet

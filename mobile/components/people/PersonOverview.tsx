@@ -1,16 +1,22 @@
 import type { Member } from '@rotaloom/core/contract/members';
 import { getLocalDate } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
-import { Avatar, Card, DetailRow, FormCard } from '@/components/common';
+import {
+  Avatar,
+  ButtonRow,
+  Card,
+  DetailRow,
+  FormCard,
+} from '@/components/common';
 import { useMembership } from '@/hooks';
 import { formatDate } from '@/utils/format';
 import {
   InvitationCard,
   RemovedCard,
-  RemoveMemberButton,
   SendInvitationButton,
 } from './MemberAccessActions';
 import { MemberBadges } from './MemberBadges';
+import { RemoveMemberButton } from './RemoveMemberButton';
 import { WorkSummary } from './WorkSummary';
 
 function ContactCard({ member }: { member: Member }): ReactNode {
@@ -44,10 +50,12 @@ export function PersonOverview({ member }: { member: Member }): ReactNode {
       <WorkSummary member={member} />
       {role === 'admin' && status !== 'removed' && (
         <FormCard title="Access">
-          {status === 'active' && id !== viewerId && (
-            <SendInvitationButton member={member} />
-          )}
-          <RemoveMemberButton member={member} />
+          <ButtonRow>
+            {status === 'active' && id !== viewerId && (
+              <SendInvitationButton member={member} />
+            )}
+            <RemoveMemberButton member={member} />
+          </ButtonRow>
         </FormCard>
       )}
     </>

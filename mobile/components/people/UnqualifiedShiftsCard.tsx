@@ -9,9 +9,9 @@ import { describeRisk } from '@/components/rota/shiftStatus';
 import { useApiMutation, useApiQuery, useDisclosure, useToast } from '@/hooks';
 import { formatShiftTime } from '@/utils/shiftText';
 
-const MAX_LISTED_SHIFTS = 5;
+const MAX_LISTED_SHIFTS = 3;
 
-/** Renders nothing while the member has the job and location of every coming shift. */
+/** Renders nothing while none of the member's coming shifts has an `unqualifiedReason`. */
 export function UnqualifiedShiftsCard({
   member: { id, displayName },
 }: {
@@ -46,7 +46,8 @@ export function UnqualifiedShiftsCard({
     >
       {data.items.slice(0, MAX_LISTED_SHIFTS).map((shift) => (
         <View key={shift.id}>
-          <Text>{`${formatShiftTime(shift)} · ${shift.jobName} at ${shift.locationName}`}</Text>
+          <Text weight="medium">{formatShiftTime(shift)}</Text>
+          <Text color="muted">{`${shift.jobName} · ${shift.locationName}`}</Text>
           <Text variant="caption" color="warning">
             {describeRisk(shift.unqualifiedReason)}
           </Text>

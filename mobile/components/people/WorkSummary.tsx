@@ -1,7 +1,14 @@
 import type { Member } from '@rotaloom/core/contract/members';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Divider, FormCard, Text, ValueRow } from '@/components/common';
+import {
+  Badge,
+  Divider,
+  FormCard,
+  Notice,
+  Text,
+  ValueRow,
+} from '@/components/common';
 import { formatHours } from '@/utils/format';
 
 function NameList({
@@ -25,8 +32,18 @@ function NameList({
 }
 
 export function WorkSummary({ member }: { member: Member }): ReactNode {
+  const needsJob =
+    member.role === 'worker' &&
+    member.status !== 'removed' &&
+    member.jobs.length === 0;
   return (
     <FormCard title="Work">
+      {needsJob && (
+        <Notice
+          tone="warning"
+          message="They cannot be booked until they have a job."
+        />
+      )}
       <NameList label="Qualified jobs" records={member.jobs} />
       <NameList
         label={member.role === 'manager' ? 'Manages' : 'Home locations'}
