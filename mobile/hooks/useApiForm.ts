@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import {
+  get,
   useForm,
   type DefaultValues,
   type FieldValues,
@@ -8,7 +9,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError, describeError } from '@/services/apiErrors';
-import { isFieldMounted } from './useField';
+import { isFieldMounted, listUnfocusableFields } from './useField';
 
 interface ApiFormOptions<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
@@ -44,7 +45,10 @@ export function useApiForm<
     defaultValues,
   });
   const [errorMessage, setErrorMessage] = useState<string>();
-  const { isSubmitting, isDirty } = form.formState;
+  const { isSubmitting, isDirty, errors } = form.formState;
+  const hasUnfocusableError = listUnfocusableFields(form.control).some((name) =>
+    get(errors, name),
+  );
 
   function showSubmitError(error: unknown): void {
     const fieldErrors = Object.entries(
@@ -82,5 +86,13 @@ export function useApiForm<
     void form.handleSubmit(handleValid, handleInvalid)();
   }
 
-  return { ...form, submit, isSubmitting, isDirty, errorMessage };
+  return {
+    ...form,
+    submit,
+    isSubmitting,
+    isDirty,
+    errorMessage:
+      errorMessage ??
+      (hasUnfocusableError ? 'Check the highlighted fields.' : undefined),
+  };
 }

@@ -4,7 +4,9 @@ import DateTimePicker, {
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { z } from 'zod';
 import {
+  DateField,
   DateTimeInput,
   Figure,
   SelectInput,
@@ -38,7 +40,35 @@ async function renderFilledSheet(api = new FakeApiClient()) {
   return { api, onClose };
 }
 
+function DateSheet() {
+  const form = useApiForm({
+    schema: z.object({ date: z.iso.date() }),
+    defaultValues: { date: '' },
+    onSubmit: jest.fn(),
+  });
+  return (
+    <FormSheet title="Expiry" form={form} submitLabel="Add" onClose={jest.fn()}>
+      <DateField control={form.control} name="date" label="Date" />
+    </FormSheet>
+  );
+}
+
 describe('a form', () => {
+  test('reports an invalid field that cannot take focus beside its submit button', async () => {
+    await renderScreen(<DateSheet />);
+    await pressButton('Add');
+    expect(
+      await screen.findByText('Check the highlighted fields.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('reports an invalid text field only beside that field', async () => {
+    await renderScreen(<NameSheet onClose={jest.fn()} />);
+    await pressButton('Add');
+    await screen.findByText('Enter a name');
+    expect(screen.queryByText('Check the highlighted fields.')).toBeNull();
+  });
+
   test('says "Connection needed" offline and keeps its values', async () => {
     const { api } = await renderFilledSheet();
     api.isOffline = true;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   Button,
   ChoiceField,
+  Grid,
   IconButton,
   Text,
   TimeField,
@@ -45,23 +46,23 @@ function PeriodFields({
   return (
     <View className="gap-3">
       {fields.map(({ id }, index) => (
-        <View key={id} className="flex-row items-end gap-2">
+        <View key={id} className="flex-row gap-2">
           <View className="flex-1">
-            <TimeField
-              control={control}
-              name={`periods.${index}.start`}
-              label="Can’t work from"
-            />
-          </View>
-          <View className="flex-1">
-            <TimeField
-              control={control}
-              name={`periods.${index}.end`}
-              label="Until"
-            />
+            <Grid columns={2}>
+              <TimeField
+                control={control}
+                name={`periods.${index}.start`}
+                label="Can’t work from"
+              />
+              <TimeField
+                control={control}
+                name={`periods.${index}.end`}
+                label="Until"
+              />
+            </Grid>
           </View>
           {fields.length > 1 && (
-            <View className="-ml-2 -mr-3">
+            <View className="-ml-2 -mr-3 mt-7">
               <IconButton
                 icon="trash-2"
                 label={`Remove time ${index + 1}`}

@@ -25,7 +25,9 @@ export function StepperField<Values extends FieldValues, Output>({
   max,
   step = 1,
 }: StepperFieldProps<Values, Output>): ReactNode {
-  const { value, onChange, onBlur, ref, error } = useField(control, name);
+  const { value, onChange, onBlur, ref, error } = useField(control, name, {
+    isFocusable: true,
+  });
   const count = Number(value ?? min);
 
   function stepBy(delta: number): void {

@@ -16,7 +16,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
-  const { value, ...field } = useField(control, name);
+  const { value, ...field } = useField(control, name, { isFocusable: true });
   return <Input {...inputProps} {...field} value={value ?? ''} />;
 }
 
@@ -40,7 +40,9 @@ export function NumberField<Values extends FieldValues, Output>({
   name,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
-  const { value, onChange, ...field } = useField(control, name);
+  const { value, onChange, ...field } = useField(control, name, {
+    isFocusable: true,
+  });
   // The typed text is kept so that "37." is not rewritten as "37".
   const [typedText, setTypedText] = useState('');
   return (
