@@ -1,4 +1,8 @@
-import { timeOffEndpoints } from '@rotaloom/core/contract/timeOff';
+import {
+  timeOffEndpoints,
+  type TimeOff,
+} from '@rotaloom/core/contract/timeOff';
+import type { PlainDate } from '@rotaloom/core/rules/time';
 import type { ReactNode } from 'react';
 import { PagedList, Screen } from '@/components/common';
 import {
@@ -33,6 +37,14 @@ const VIEW_TEXTS = {
   },
 };
 
+/** `records` are latest first. Those that have not started are returned soonest first. */
+function reverseUpcoming(records: TimeOff[], today: PlainDate): TimeOff[] {
+  return [
+    ...records.filter(({ from }) => from > today).reverse(),
+    ...records.filter(({ from }) => from <= today),
+  ];
+}
+
 function TimeOffListScreen({
   view,
 }: {
@@ -45,6 +57,8 @@ function TimeOffListScreen({
   const createAction = { label: createLabel, onPress: sheet.open };
   const canCancel = useCanCancelTimeOff();
   const isTeam = view === 'team';
+  const today = getToday(timeZone);
+  const items = isTeam ? records.items : reverseUpcoming(records.items, today);
   return (
     <Screen
       title={title}
@@ -53,10 +67,10 @@ function TimeOffListScreen({
       addAction={records.items.length > 0 ? createAction : undefined}
     >
       <PagedList
-        query={records}
+        query={{ ...records, items }}
         getKey={({ id }) => id}
         getSectionTitle={({ from }) =>
-          from > getToday(timeZone) ? 'Coming up' : startedHeading
+          from > today ? 'Coming up' : startedHeading
         }
         renderItem={(timeOff) => (
           <TimeOffCard
