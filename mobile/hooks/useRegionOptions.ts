@@ -1,6 +1,7 @@
 import { removeDuplicates } from '@rotaloom/core/collections';
 import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
 import { useMemo } from 'react';
+import type { QueryState } from '@/components/common';
 import type { Option } from '@/components/modals';
 import { getDeviceTimeZone } from '@/utils/format';
 import { useApiQuery } from './useApiQuery';
@@ -28,9 +29,11 @@ export function useRegionOptions({
 }): {
   timeZones: Option[];
   currencies: Option[];
+  regionQuery: QueryState;
 } {
-  const { data } = useApiQuery(organisationEndpoints.getRegionOptions, {});
-  return useMemo(
+  const regionQuery = useApiQuery(organisationEndpoints.getRegionOptions, {});
+  const { data } = regionQuery;
+  const options = useMemo(
     () => ({
       timeZones: removeDuplicates([
         getDeviceTimeZone(),
@@ -46,4 +49,5 @@ export function useRegionOptions({
     }),
     [data, timeZone, currency],
   );
+  return { ...options, regionQuery };
 }

@@ -120,6 +120,16 @@ describe('organisations', () => {
     expect(await screen.findByText('Your access has ended')).toBeOnTheScreen();
   });
 
+  test('the time zone picker shows an error when its options fail to load', async () => {
+    await openSignedIn('organisations/new', {
+      api: createApi().stubError(organisationEndpoints.getRegionOptions, {
+        status: 500,
+      }),
+    });
+    await pressButton(/^Time zone/);
+    expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+  });
+
   test('the account rows are hidden while the memberships load', async () => {
     const api = createApi().stubHandler(
       organisationEndpoints.listMemberships,

@@ -24,7 +24,7 @@ export function CreateOrganisationScreen(): ReactNode {
     timeZone: getDeviceTimeZone(),
     currency: getLocales()[0].currencyCode ?? 'GBP',
   };
-  const { timeZones, currencies } = useRegionOptions(region);
+  const { timeZones, currencies, regionQuery } = useRegionOptions(region);
   const createOrganisation = useApiMutation(organisationEndpoints.create);
   const openOrganisation = useOpenOrganisation();
   const form = useApiForm({
@@ -62,6 +62,7 @@ export function CreateOrganisationScreen(): ReactNode {
           hint="Shifts show in this zone, unless a location has its own."
           icon="globe"
           options={timeZones}
+          optionsQuery={regionQuery}
         />
         <SelectField
           control={form.control}
@@ -70,6 +71,7 @@ export function CreateOrganisationScreen(): ReactNode {
           hint="For pay rates and costs."
           icon="credit-card"
           options={currencies}
+          optionsQuery={regionQuery}
         />
       </FormCard>
       <FormCard title="You">

@@ -30,7 +30,7 @@ function OrganisationForm({
   organisation: OrganisationDetail;
 }): ReactNode {
   const { goBack } = useAppNavigation();
-  const { timeZones, currencies } = useRegionOptions(organisation);
+  const { timeZones, currencies, regionQuery } = useRegionOptions(organisation);
   const pickChanges = useEditBaseline(organisation);
   const update = useApiMutation(organisationEndpoints.update, {
     successMessage: 'Settings saved',
@@ -60,6 +60,7 @@ function OrganisationForm({
           hint="A location that already has shifts keeps its present zone."
           icon="globe"
           options={timeZones}
+          optionsQuery={regionQuery}
           initialOptions={[toTimeZoneOption(organisation.timeZone)]}
         />
         <SelectField
@@ -69,6 +70,7 @@ function OrganisationForm({
           hint="It can change until you add your first shift."
           icon="credit-card"
           options={currencies}
+          optionsQuery={regionQuery}
         />
       </FormCard>
       <FormCard title="Rotas">

@@ -32,7 +32,7 @@ export function LocationSheet({
   onClose,
 }: LocationSheetProps): ReactNode {
   const { timeZone, currency } = useMembership();
-  const { timeZones } = useRegionOptions({
+  const { timeZones, regionQuery } = useRegionOptions({
     timeZone: location?.timeZone ?? timeZone,
     currency,
   });
@@ -82,6 +82,7 @@ export function LocationSheet({
         hint="It can change until someone has worked here. Shifts keep their clock times, and people confirm them again."
         icon="globe"
         options={timeZones}
+        optionsQuery={regionQuery}
         clearable
       />
       <ClientField
