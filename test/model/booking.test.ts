@@ -5,36 +5,46 @@ import { startTestServer, TEST_START_TIME } from '../support/testServer';
 import { COMMANDS, type CommandName } from './commands';
 import { listViolations } from './invariants';
 import { createModel, type Model } from './model';
+import { RUN_COUNT, SEED, SEQUENCE_TIMEOUT_MS } from './settings';
 import { readSnapshot, type Snapshot } from './snapshot';
 
-// For a longer search: MODEL_SEED=2 MODEL_RUNS=20 npx vitest run test/model
-const SEED = Number(process.env.MODEL_SEED ?? 1);
-const RUN_COUNT = Number(process.env.MODEL_RUNS ?? 1);
 /** A run is one sequence with swap approval and one without. */
 const MIN_SEQUENCE_COUNT = 2 * RUN_COUNT;
-const MAX_SEQUENCE_COUNT = MIN_SEQUENCE_COUNT + 8;
+const MAX_SEQUENCE_COUNT = MIN_SEQUENCE_COUNT + 18;
 const STEP_COUNT = 160;
-const SEQUENCE_TIMEOUT_MS = 120_000;
 /** The clock moves from Monday into Saturday, so documents expire and the first shifts start. */
 const STEP_DURATION_MS = (5.25 * DAY_MS) / STEP_COUNT;
 
 const COMMAND_WEIGHTS: Record<CommandName, number> = {
   assignWorker: 8,
   assignWithOverride: 6,
-  publishRota: 4,
-  acceptOffer: 12,
+  assignAsAccepted: 6,
+  applyAutoFill: 1,
+  copyWeek: 2,
+  publishRota: 5,
+  acceptOffer: 10,
+  acceptOffersInBulk: 6,
+  cancelAssignment: 7,
+  recordClockIn: 3,
   declineShift: 2,
-  claimAnyShift: 8,
-  claimAsAnyWorker: 8,
+  claimAnyShift: 12,
+  claimAsAnyWorker: 12,
   approveClaim: 8,
-  offerSwap: 5,
+  withdrawClaim: 6,
+  offerSwap: 10,
   acceptSwapOffer: 6,
   tradeShifts: 12,
   approveSwap: 8,
+  rejectSwap: 5,
+  cancelShift: 1,
   editTimes: 4,
   editJob: 2,
   cancelSwap: 4,
   editHeadcount: 3,
+  moveJob: 4,
+  setQualifications: 4,
+  releaseUnqualifiedShifts: 6,
+  barWorker: 1,
   renewDocument: 6,
   revokeDocument: 2,
   expireDocuments: 1,
@@ -58,7 +68,7 @@ const commandArbitrary = fc.record({
 const stepArbitrary = fc.record({
   workerChoice: choiceArbitrary,
   shiftChoice: choiceArbitrary,
-  commands: fc.array(commandArbitrary, { minLength: 1, maxLength: 6 }),
+  commands: fc.array(commandArbitrary, { minLength: 1, maxLength: 10 }),
 });
 type Step =
   typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
@@ -74,7 +84,7 @@ async function runStep(
     snapshot,
     admin: model.agency.admin,
     worker: model.workers[workerChoice % model.workers.length]!,
-    shift: snapshot.shifts[shiftChoice % snapshot.shifts.length]!,
+    shift: snapshot.shifts[shiftChoice % model.shiftIds.length]!,
   };
   const results = await Promise.all(
     commands.map(({ name, choices }) => {

@@ -1,17 +1,21 @@
 import { uploadEndpoints, type Upload } from '@rotaloom/core/contract/uploads';
-import type { RawResponse } from '@rotaloom/dev/scriptClient';
 import type { TestMember } from '../support/agency';
+import { createPlan } from '../support/autoFill';
 import { createPdfFile } from '../support/documents';
 import {
   createInterval,
   EXPIRY_DATES,
+  SECOND_WEEK_START,
   SHIFT_DATES,
   START_HOURS,
   type Model,
 } from './model';
+import { isApplied, isAppliedToAny, readBody } from './responses';
 import type { Snapshot } from './snapshot';
 
 const MAX_REMOVED_COUNT = 2;
+const MAX_CANCELLED_COUNT = 1;
+const MAX_BAR_COUNT = 2;
 
 export interface CommandContext extends Model {
   admin: TestMember;
@@ -25,19 +29,6 @@ export interface CommandContext extends Model {
 
 /** Resolves to whether the server applied it. */
 type Command = (context: CommandContext) => Promise<boolean>;
-
-/** Returns the body of a successful response, and null if the server rejected the request. */
-async function readBody<Body = { id: string }>(
-  request: Promise<RawResponse>,
-): Promise<Body | null> {
-  const { status, body } = await request;
-  if (status >= 500) throw new Error(`Request failed with status ${status}`);
-  return status < 400 ? (body as Body) : null;
-}
-
-async function isApplied(request: Promise<RawResponse> | undefined) {
-  return request !== undefined && (await readBody(request)) !== null;
-}
 
 function getWorker({ workers }: CommandContext, memberId: string) {
   return workers.find((worker) => worker.id === memberId)!;
@@ -83,6 +74,41 @@ export const COMMANDS = {
     return assignment !== null;
   },
 
+  assignAsAccepted: ({ admin, shift, worker }) =>
+    isApplied(
+      admin.post('/assignments', {
+        shiftId: shift.id,
+        memberId: worker.id,
+        accept: true,
+      }),
+    ),
+
+  async applyAutoFill({ server, admin, shift }) {
+    const { id, proposals } = await createPlan(server, admin, {
+      weekStart: shift.weekStart,
+      locationIds: [shift.locationId],
+    });
+    return (
+      proposals.length > 0 && isApplied(admin.post(`/auto-fills/${id}/apply`))
+    );
+  },
+
+  async copyWeek({ admin, snapshot, shiftIds, locationIds }) {
+    const hasCopies = snapshot.shifts.length > shiftIds.length;
+    const body = {
+      weekStart: SECOND_WEEK_START,
+      locationIds,
+      withPeople: true,
+    };
+    return (
+      !hasCopies &&
+      isAppliedToAny(
+        admin.post('/week-overview/copy-last-week', body),
+        'createdCount',
+      )
+    );
+  },
+
   publishRota: ({ admin, shift }) =>
     isApplied(admin.post(`/rotas/${shift.rotaId}/publish`)),
 
@@ -92,6 +118,44 @@ export const COMMANDS = {
       offer &&
         getWorker(context, offer.memberId).post(
           `/assignments/${offer.id}/accept`,
+        ),
+    );
+  },
+
+  acceptOffersInBulk({ admin, snapshot }) {
+    const assignmentIds = snapshot.assignments
+      .filter(({ status }) => status === 'offered')
+      .map(({ id }) => id);
+    return isAppliedToAny(
+      admin.post('/assignments/accept', { assignmentIds }),
+      'acceptedCount',
+    );
+  },
+
+  cancelAssignment(context) {
+    const status = context.pickItem([
+      'draft',
+      'offered',
+      'accepted',
+      'accepted',
+    ])!;
+    const assignment = pickAssignment(context, status);
+    return isApplied(
+      assignment &&
+        context.admin.post(`/assignments/${assignment.id}/cancel`, {
+          reason: 'Not needed',
+        }),
+    );
+  },
+
+  // Until the shift starts, this is a clock-in dated in the future.
+  recordClockIn(context) {
+    const assignment = pickAssignment(context, 'accepted');
+    return isApplied(
+      assignment &&
+        getWorker(context, assignment.memberId).post(
+          `/assignments/${assignment.id}/clock-in`,
+          { at: assignment.shift.start },
         ),
     );
   },
@@ -116,6 +180,14 @@ export const COMMANDS = {
   approveClaim({ admin, snapshot, pickItem }) {
     const claim = pickItem(snapshot.pendingClaims);
     return isApplied(claim && admin.post(`/claims/${claim.id}/approve`));
+  },
+
+  withdrawClaim(context) {
+    const claim = context.pickItem(context.snapshot.pendingClaims);
+    return isApplied(
+      claim &&
+        getWorker(context, claim.memberId).post(`/claims/${claim.id}/withdraw`),
+    );
   },
 
   offerSwap(context) {
@@ -188,6 +260,24 @@ export const COMMANDS = {
     return isApplied(swap && context.admin.post(`/swaps/${swap.id}/approve`));
   },
 
+  rejectSwap(context) {
+    const swap = pickSwap(context, ['pending_target']);
+    return isApplied(
+      swap &&
+        getWorker(context, swap.toMemberId!).post(`/swaps/${swap.id}/reject`),
+    );
+  },
+
+  async cancelShift({ admin, snapshot, shift }) {
+    const cancelledShifts = snapshot.shifts.filter(
+      ({ cancelled }) => cancelled,
+    );
+    return (
+      cancelledShifts.length < MAX_CANCELLED_COUNT &&
+      isApplied(admin.post(`/shifts/${shift.id}/cancel`))
+    );
+  },
+
   editTimes({ admin, shift, pickItem }) {
     const interval = createInterval(
       pickItem([shift.date, ...SHIFT_DATES])!,
@@ -211,8 +301,66 @@ export const COMMANDS = {
 
   editHeadcount: ({ admin, shift, pickItem }) =>
     isApplied(
-      admin.patch(`/shifts/${shift.id}`, { headcount: pickItem([1, 2, 3]) }),
+      admin.patch(`/shifts/${shift.id}`, { headcount: pickItem([1, 2, 3, 4]) }),
     ),
+
+  moveJob: ({ admin, agency, childJobId, otherRootJobId, pickItem }) =>
+    isApplied(
+      admin.patch(`/jobs/${childJobId}`, {
+        parentId: pickItem([
+          otherRootJobId,
+          agency.jobId,
+          agency.jobId,
+          agency.jobId,
+        ]),
+      }),
+    ),
+
+  setQualifications: ({
+    admin,
+    agency,
+    worker,
+    childJobId,
+    locationIds,
+    pickItem,
+  }) =>
+    isApplied(
+      admin.patch(`/members/${worker.id}`, {
+        jobIds: [
+          pickItem([childJobId, agency.jobId, agency.jobId, agency.jobId]),
+        ],
+        locationIds: pickItem([
+          [agency.locationId],
+          locationIds,
+          locationIds,
+          locationIds,
+        ]),
+      }),
+    ),
+
+  releaseUnqualifiedShifts({ admin, snapshot, pickItem }) {
+    const assignment = pickItem(
+      snapshot.assignments.filter(({ unqualifiedReason }) => unqualifiedReason),
+    );
+    return isAppliedToAny(
+      assignment &&
+        admin.post(
+          `/members/${assignment.memberId}/unqualified-shifts/release`,
+        ),
+      'releasedCount',
+    );
+  },
+
+  async barWorker({ admin, snapshot, worker, shift }) {
+    const barCount = snapshot.members.flatMap(
+      (member) => member.barredLocationIds,
+    ).length;
+    const body = { memberId: worker.id, reason: 'At the client’s request' };
+    return (
+      barCount < MAX_BAR_COUNT &&
+      isApplied(admin.post(`/locations/${shift.locationId}/bars`, body))
+    );
+  },
 
   async renewDocument({ admin, documentIds, facts, pickItem }) {
     const input = {

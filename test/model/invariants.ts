@@ -3,6 +3,7 @@ import {
   getElapsedMinutes,
   hasOverlap,
 } from '@rotaloom/core/rules/time';
+import { canClockIn } from '@rotaloom/core/rules/timesheets';
 import { createInterval, type Facts, type Model } from './model';
 import type { ActiveAssignment, Snapshot } from './snapshot';
 
@@ -85,6 +86,25 @@ function getHighestCap({ before, after }: Transition, memberId: string) {
   );
 }
 
+function isUnstarted(
+  { now }: Snapshot,
+  { shift, timesheet }: ActiveAssignment,
+) {
+  return shift.start > now && (!timesheet || timesheet.clockAhead);
+}
+
+function findMissingQualification(
+  { jobs }: Snapshot,
+  { member, shift }: ActiveAssignment,
+) {
+  if (!member.locationIds.includes(shift.locationId)) return 'location';
+  const { parentId } = jobs.find(({ id }) => id === shift.jobId)!;
+  const hasJob = member.jobIds.some(
+    (id) => id === shift.jobId || id === parentId,
+  );
+  return hasJob ? null : 'job';
+}
+
 /** Each is true of an active assignment that breaks an invariant. */
 const VIOLATIONS: Record<
   string,
@@ -137,19 +157,37 @@ const VIOLATIONS: Record<
     );
   },
 
-  'booked during approved time off': ({ after }, { memberId, shift }) =>
-    shift.start > after.now &&
+  'booked during approved time off': ({ after }, assignment) =>
+    isUnstarted(after, assignment) &&
     after.facts.approvedTimeOff.some(
       (timeOff) =>
-        timeOff.memberId === memberId &&
-        hasOverlap(createInterval(timeOff.date, 0, 24), shift),
+        timeOff.memberId === assignment.memberId &&
+        hasOverlap(createInterval(timeOff.date, 0, 24), assignment.shift),
     ),
 
-  'booked after removal': ({ after }, { memberId, shift }) =>
-    shift.start > after.now && after.facts.removedMemberIds.has(memberId),
+  'booked after removal': ({ after }, assignment) =>
+    isUnstarted(after, assignment) &&
+    after.facts.removedMemberIds.has(assignment.memberId),
+
+  'booked while barred': ({ after }, assignment) =>
+    isUnstarted(after, assignment) &&
+    assignment.member.barredLocationIds.includes(assignment.shift.locationId),
+
+  'booked on a cancelled shift': (_, { shift }) => shift.cancelled,
+
+  'wrong job or location flag': ({ after }, assignment) =>
+    assignment.shift.end > after.now &&
+    ['job', 'location'].some(
+      (reason) =>
+        (assignment.unqualifiedReason === reason) !==
+        (findMissingQualification(after, assignment) === reason),
+    ),
+
+  'clocked in outside its window': (_, { shift, timesheet }) =>
+    timesheet !== undefined && !canClockIn(shift, timesheet.clockedInAt!),
 };
 
-export function listViolations(transition: Transition): string[] {
+function listAssignmentViolations(transition: Transition): string[] {
   return transition.after.assignments.flatMap((assignment) => {
     const { displayName } = transition.model.workers.find(
       ({ id }) => id === assignment.memberId,
@@ -161,4 +199,34 @@ export function listViolations(transition: Transition): string[] {
           `${name}: ${displayName}, ${assignment.status}, ${assignment.shift.start}`,
       );
   });
+}
+
+function listSwapViolations({
+  now,
+  liveSwaps,
+  assignments,
+}: Snapshot): string[] {
+  const acceptedIds = new Set(
+    assignments
+      .filter(({ status }) => status === 'accepted')
+      .map(({ id }) => id),
+  );
+  return liveSwaps
+    .filter(
+      ({ expiresAt, assignmentId, returnAssignmentId }) =>
+        expiresAt > now &&
+        [assignmentId, returnAssignmentId].some(
+          (id) => id && !acceptedIds.has(id),
+        ),
+    )
+    .map(
+      ({ status }) => `${status} swap of an assignment that is not accepted`,
+    );
+}
+
+export function listViolations(transition: Transition): string[] {
+  return [
+    ...listAssignmentViolations(transition),
+    ...listSwapViolations(transition.after),
+  ];
 }

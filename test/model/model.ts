@@ -15,6 +15,7 @@ import type { TestServer } from '../support/testServer';
 // London is on UTC in January, so an instant's first ten characters are its local date.
 // The shifts run from Saturday to Monday, so that some cross into the next week.
 export const SHIFT_DATES = ['2027-01-09', '2027-01-10', '2027-01-11'];
+export const SECOND_WEEK_START = '2027-01-11';
 export const EXPIRY_DATES = [
   '2027-01-06',
   '2027-01-09',
@@ -47,6 +48,11 @@ export interface Model {
   server: TestServer;
   agency: Agency;
   workers: TestMember[];
+  locationIds: string[];
+  childJobId: string;
+  /** No worker has it. It requires what the agency's job does, so a move keeps the child's requirements. */
+  otherRootJobId: string;
+  /** The initial shifts, without their copies. */
   shiftIds: string[];
   documentIds: string[];
   typeIdsByJobId: Map<string, string[]>;
@@ -84,12 +90,24 @@ export async function createModel(
   const firstAid = await requireComplianceType(server, agency, {
     jobId: childJob.id,
   });
+  const otherRootJob = await admin.call(jobEndpoints.create, {
+    body: {
+      name: 'Nurse',
+      code: 'NURSE',
+      payRate: '20.00',
+      payUnit: 'hour',
+      requiredComplianceTypeIds: [rightToWork.id],
+    },
+  });
   const locationIds = [agency.locationId, secondLocation.id];
 
   const model: Model = {
     server,
     agency,
     workers: [],
+    locationIds,
+    childJobId: childJob.id,
+    otherRootJobId: otherRootJob.id,
     shiftIds: [],
     documentIds: [],
     typeIdsByJobId: new Map([
