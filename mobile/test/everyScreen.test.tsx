@@ -17,6 +17,7 @@ import type { ReactElement } from 'react';
 import { Modal, View } from 'react-native';
 import { createRegistry } from '@/app/navigation/registry';
 import { RegistryContext } from '@/contexts/RegistryContext';
+import { REGISTERED_SCREENS } from './registeredScreens';
 import { renderScreen } from './renderScreen';
 import {
   createSample,
@@ -66,11 +67,6 @@ const SHEET_PROPS = {
   onClose: () => undefined,
 };
 
-function listScreens(role: Role) {
-  const { tabs, pages } = createRegistry(role);
-  return [...tabs, ...pages].map((route) => ({ ...route, role }));
-}
-
 /** Every exported `…Sheet` and `…Dialog` outside the kit. */
 function listSheets() {
   return readdirSync(COMPONENTS_DIRECTORY, {
@@ -87,12 +83,6 @@ function listSheets() {
         ([, name]) => ({ name, component: jest.requireActual(path)[name!] }),
       ),
     );
-}
-
-function createRouteParams(path: string) {
-  return Object.fromEntries(
-    Array.from(path.matchAll(/:(\w+)/g), ([, name]) => [name, SAMPLE_ID]),
-  );
 }
 
 /** A browser displays these strings, but a phone reports an error. */
@@ -132,16 +122,12 @@ async function listRenderErrors(
   }
 }
 
-test.each([...listScreens('admin'), ...listScreens('worker')])(
+test.each(REGISTERED_SCREENS)(
   'the screen $name renders for the role $role',
-  async ({ component: ScreenComponent, role, path }) => {
-    expect(
-      await listRenderErrors(
-        <ScreenComponent />,
-        role,
-        createRouteParams(path),
-      ),
-    ).toEqual([]);
+  async ({ component: ScreenComponent, role, params }) => {
+    expect(await listRenderErrors(<ScreenComponent />, role, params)).toEqual(
+      [],
+    );
   },
 );
 

@@ -62,9 +62,11 @@ export function createSample<Schema extends z.ZodType>(endpoint: {
   return endpoint.response.parse(createValue(endpoint.response, ''));
 }
 
-/** Responds to every GET that has no stub with a sample. */
-export function createSampleApi(): FakeApiClient {
+/** Responds to every GET that has no stub, by default with a sample. */
+export function createSampleApi(
+  respond: (endpoint: { response: z.ZodType }) => unknown = createSample,
+): FakeApiClient {
   return new FakeApiClient(({ method, response }: Endpoint) =>
-    method === 'GET' && response ? () => createSample({ response }) : undefined,
+    method === 'GET' && response ? () => respond({ response }) : undefined,
   );
 }
