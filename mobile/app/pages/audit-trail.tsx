@@ -93,6 +93,7 @@ export function AuditTrailScreen(): ReactNode {
     >
       <PagedList
         dense
+        focusable
         query={entries}
         getKey={({ id }) => id}
         getSectionTitle={({ createdAt }) =>
