@@ -1,12 +1,14 @@
 import { clientEndpoints } from '@rotaloom/core/contract/clients';
 import { complianceTypeEndpoints } from '@rotaloom/core/contract/complianceTypes';
+import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
 import { upliftEndpoints } from '@rotaloom/core/contract/uplifts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { OrganisationSettingsScreen } from '@/app/forms/organisation-settings';
 import { ComplianceTypeSheet } from '@/components/compliance/ComplianceTypeSheet';
 import { ClientSheet } from '@/components/rates/ClientSheet';
 import { UpliftSheet } from '@/components/rates/UpliftSheet';
 import { FakeApiClient } from './fakeApiClient';
-import { pressButton, renderScreen } from './renderScreen';
+import { createMembership, pressButton, renderScreen } from './renderScreen';
 
 const RECORD = { id: 'record', orgId: 'organisation', name: 'Old name' };
 const CLIENT = { ...RECORD, accountCode: null, locations: [], chargeRates: [] };
@@ -70,3 +72,23 @@ test.each([
   await waitFor(() => expect(onClose).toHaveBeenCalled());
   expect(api.listRequests(endpoint)[0]?.body).toEqual({ name: 'New name' });
 });
+
+test.each([
+  { years: '1', label: 'Save and erase older records' },
+  { years: '3', label: 'Save settings' },
+  { years: '', label: 'Save settings' },
+])(
+  'changing a retention period from 2 years to "$years" offers "$label"',
+  async ({ years, label }) => {
+    const api = new FakeApiClient().stubResponse(organisationEndpoints.get, {
+      ...createMembership({ fileRetentionYears: 2 }),
+      setup: { location: true, job: true, people: true },
+    });
+    await renderScreen(<OrganisationSettingsScreen />, { api });
+    fireEvent.changeText(
+      await screen.findByLabelText('Keep their documents for'),
+      years,
+    );
+    expect(screen.getByRole('button', { name: label })).toBeOnTheScreen();
+  },
+);

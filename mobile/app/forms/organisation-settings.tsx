@@ -3,6 +3,7 @@ import {
   type OrganisationDetail,
 } from '@rotaloom/core/contract/organisations';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   FormCard,
   FormScreen,
@@ -23,6 +24,7 @@ import {
 import { toTimeZoneOption, useRegionOptions } from '@/hooks/useRegionOptions';
 
 const TITLE = 'Organisation settings';
+const RETENTION_FIELDS = ['fileRetentionYears', 'nameRetentionYears'] as const;
 
 function OrganisationForm({
   organisation,
@@ -38,13 +40,24 @@ function OrganisationForm({
   const form = useApiForm({
     schema: organisationEndpoints.update.body,
     defaultValues: organisation,
-    onSubmit: (values) =>
-      update.mutateAsync({ body: pickChanges(values) }).then(goBack),
+    onSubmit: (settings) =>
+      update.mutateAsync({ body: pickChanges(settings) }).then(goBack),
   });
   const { control } = form;
+  const values = useWatch({ control });
+  const shortensRetention = RETENTION_FIELDS.some(
+    (name) => (values[name] ?? Infinity) < organisation[name],
+  );
 
   return (
-    <FormScreen title={TITLE} form={form} submitLabel="Save settings">
+    <FormScreen
+      title={TITLE}
+      form={form}
+      submitLabel={
+        shortensRetention ? 'Save and erase older records' : 'Save settings'
+      }
+      destructive={shortensRetention}
+    >
       <FormCard title="Your agency">
         <TextField
           control={control}
