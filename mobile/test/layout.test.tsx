@@ -1,3 +1,4 @@
+import { clientEndpoints } from '@rotaloom/core/contract/clients';
 import { documentEndpoints } from '@rotaloom/core/contract/documents';
 import { memberEndpoints } from '@rotaloom/core/contract/members';
 import { FlashList } from '@shopify/flash-list';
@@ -11,6 +12,7 @@ import {
 } from '@testing-library/react-native';
 import { Dimensions, TextInput } from 'react-native';
 import { createRegistry } from '@/app/navigation/registry';
+import { ClientsScreen } from '@/app/pages/clients';
 import { ComplianceScreen } from '@/app/pages/compliance';
 import { PeopleScreen } from '@/app/tabs/people';
 import {
@@ -27,6 +29,7 @@ import { getDayWidth } from '@/components/rota/grid/dayWidth';
 import { ShiftSheet } from '@/components/rota/ShiftSheet';
 import { useDisclosure, useIsExtraWide } from '@/hooks';
 import { SCREEN_PATHS } from '../../test/browser/screenPaths';
+import { createPage } from './fakeApiClient';
 import { renderApp } from './renderApp';
 import {
   createMembership,
@@ -117,6 +120,20 @@ it.each([
     await waitFor(() => expect(api.listRequests(endpoint)).toHaveLength(1));
   },
 );
+
+it('keeps the first client open when the list beside it changes', async () => {
+  setWindow(1440);
+  const { api } = await renderScreen(<ClientsScreen />, {
+    api: createSampleApi(),
+  });
+  await screen.findByRole('button', { name: 'Edit client' });
+
+  api.stubResponse(clientEndpoints.list, createPage([]));
+  fireEvent.changeText(screen.getByLabelText('Search clients'), 'Oak');
+  await screen.findByText('No clients match');
+
+  expect(screen.getByRole('button', { name: 'Edit client' })).toBeOnTheScreen();
+});
 
 it('keeps the input of a docked sheet when a tablet rotates', async () => {
   function NotesSheet() {

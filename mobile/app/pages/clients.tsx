@@ -1,4 +1,4 @@
-import { clientEndpoints } from '@rotaloom/core/contract/clients';
+import { clientEndpoints, type Client } from '@rotaloom/core/contract/clients';
 import { describeCount, describeList } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
 import {
@@ -19,6 +19,16 @@ import {
   usePagedQuery,
   useRouteParams,
 } from '@/hooks';
+import { useDefaultSelection } from '@/hooks/useDefaultSelection';
+
+const MAX_LISTED_LOCATIONS = 3;
+
+function describeLocations(locations: Client['locations']): string {
+  if (locations.length === 0) return 'No locations yet';
+  return locations.length > MAX_LISTED_LOCATIONS
+    ? describeCount(locations.length, 'location')
+    : describeList(locations.map(({ name }) => name));
+}
 
 export function ClientsScreen(): ReactNode {
   const [search, setSearch] = useState('');
@@ -32,7 +42,8 @@ export function ClientsScreen(): ReactNode {
   const isWide = useIsWide();
   const { navigate } = useAppNavigation();
   const [chosenId, setChosenId] = useState<string>();
-  const selectedId = isWide ? (chosenId ?? clients.items[0]?.id) : undefined;
+  useDefaultSelection(chosenId, clients.items[0]?.id, setChosenId);
+  const selectedId = isWide ? chosenId : undefined;
   const addAction = { label: 'Add client', onPress: addSheet.open };
 
   function openClient(clientId: string): void {
@@ -69,13 +80,7 @@ export function ClientsScreen(): ReactNode {
                 selected={id === selectedId}
                 onPress={() => openClient(id)}
               >
-                <DetailRow
-                  icon="map-pin"
-                  text={
-                    describeList(locations.map((location) => location.name)) ||
-                    'No locations yet'
-                  }
-                />
+                <DetailRow icon="map-pin" text={describeLocations(locations)} />
                 <DetailRow
                   icon="tag"
                   text={

@@ -21,6 +21,7 @@ import {
   useApiForm,
   useApiMutation,
   useApiQuery,
+  useAppNavigation,
   useMembership,
 } from '@/hooks';
 import { formatRate } from '@/utils/format';
@@ -65,7 +66,7 @@ function ChargeRateSheet({
   return (
     <FormSheet
       title={job.name}
-      subtitle={`${client.name} · ${describePayRate(job, currency)}`}
+      subtitle={`${describePayRate(job, currency)} · ${client.name}`}
       form={form}
       submitLabel="Save"
       onClose={onClose}
@@ -93,6 +94,7 @@ function ChargeRateSheet({
 /** The job tree with the client's own or inherited rate for each job. */
 export function ChargeRates({ client }: { client: Client }): ReactNode {
   const { currency } = useMembership();
+  const { navigate } = useAppNavigation();
   const jobsQuery = useApiQuery(jobEndpoints.getTree, {});
   const [editedJob, setEditedJob] = useState<Job>();
   const tree = buildJobTree(jobsQuery.data?.jobs ?? []);
@@ -137,10 +139,11 @@ export function ChargeRates({ client }: { client: Client }): ReactNode {
       {({ jobs }) => (
         <>
           <MenuGroup title="Charge rates">
-            {jobs.length === 0 && (
+            {jobs.every((job) => job.archived) && (
               <MenuRow
                 title="No jobs yet"
                 subtitle="Add them under Job structure first."
+                onPress={() => navigate('Jobs')}
               />
             )}
             {jobs

@@ -48,7 +48,14 @@ function ClientLocations({ client }: { client: Client }): ReactNode {
             }
           />
         ))}
-        <MenuRow icon="plus" title="Add a location" onPress={picker.open} />
+        <MenuRow
+          icon="plus"
+          title="Add a location"
+          subtitle={
+            updateLocation.isPending && !removedLocation ? 'Adding…' : undefined
+          }
+          onPress={picker.open}
+        />
       </MenuGroup>
       {picker.isOpen && (
         <OptionPicker
@@ -58,7 +65,7 @@ function ClientLocations({ client }: { client: Client }): ReactNode {
             .map(toNamedOption)}
           optionsQuery={locations}
           selectedValues={[]}
-          emptyMessage="Every location has a client. Add a new one under Locations."
+          emptyMessage="There is no location without a client. Add one under Locations."
           onSelect={({ value }) =>
             updateLocation.mutate({
               params: { id: value },
@@ -70,7 +77,7 @@ function ClientLocations({ client }: { client: Client }): ReactNode {
       )}
       {removedLocation && (
         <ConfirmDialog
-          title={`Remove ${removedLocation.name}?`}
+          title={`Remove ${removedLocation.name} from this client?`}
           message={`Shifts accepted there from now on will not be charged to ${client.name}.`}
           confirmLabel="Remove"
           destructive
