@@ -337,7 +337,7 @@ test('a new pay run reaches back to approved hours that no run has', async () =>
   );
 });
 
-test('shifts with no charge rate lead to repricing', async () => {
+test("shifts with no charge rate lead to repricing the run's period", async () => {
   const api = new FakeApiClient().stubResponse(chargeRunEndpoints.preview, {
     ...RUN_PREVIEW,
     unratedCount: 2,
@@ -347,7 +347,10 @@ test('shifts with no charge rate lead to repricing', async () => {
     { api },
   );
   await pressButton('Reprice shifts');
-  expect(onNavigate).toHaveBeenCalledWith('Reprice', undefined);
+  expect(onNavigate).toHaveBeenCalledWith('Reprice', {
+    from: '2026-12-28',
+    to: '2027-01-03',
+  });
 });
 
 test('Lock hours is disabled when there is nothing to pay', async () => {
@@ -470,6 +473,31 @@ test('a client in the list opens its page on a phone', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Client', { clientId: CLIENT.id });
 });
 
+test("a client's card counts its locations when they are many", async () => {
+  const locations = ['Ash', 'Birch', 'Elm', 'Oak'].map((name) => ({
+    id: name,
+    name,
+  }));
+  const api = new FakeApiClient().stubResponse(
+    clientEndpoints.list,
+    createPage([{ ...CLIENT, locations }]),
+  );
+  await renderScreen(<ClientsScreen />, { api });
+  expect(await screen.findByText('4 locations')).toBeOnTheScreen();
+});
+
+test('a client with no job to charge for leads to Job structure', async () => {
+  const api = new FakeApiClient()
+    .stubResponse(clientEndpoints.get, CLIENT)
+    .stubResponse(jobEndpoints.getTree, { jobs: [] });
+  const { onNavigate } = await renderScreen(<ClientScreen />, {
+    api,
+    params: { clientId: CLIENT.id },
+  });
+  await pressButton(/No jobs yet/);
+  expect(onNavigate).toHaveBeenCalledWith('Jobs', undefined);
+});
+
 test("a client's page lists its locations", async () => {
   const api = new FakeApiClient()
     .stubResponse(clientEndpoints.get, CLIENT)
@@ -479,6 +507,15 @@ test("a client's page lists its locations", async () => {
     params: { clientId: CLIENT.id },
   });
   expect(await screen.findByText('Elm House')).toBeOnTheScreen();
+});
+
+test('repricing starts with the period in its link', async () => {
+  const period = { from: '2026-11-02', to: '2026-11-08' };
+  const { api } = await renderScreen(<RepriceScreen />, { params: period });
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(api.listRequests(repricingEndpoints.preview)).toMatchObject([
+    { query: period },
+  ]);
 });
 
 test('the repricing preview warns of pay under the minimum wage', async () => {

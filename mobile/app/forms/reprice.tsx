@@ -1,3 +1,4 @@
+import { dateSchema } from '@rotaloom/core/contract/fields';
 import { repricingEndpoints } from '@rotaloom/core/contract/repricing';
 import { addDays, getWeekStart } from '@rotaloom/core/rules/time';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
@@ -42,8 +43,12 @@ export function RepriceScreen(): ReactNode {
   const { control, submit } = useApiForm({
     schema: scopeSchema,
     defaultValues: {
-      from: addDays(weekStart, -7 * DEFAULT_WEEKS_BACK),
-      to: addDays(weekStart, 7 * DEFAULT_WEEKS_AHEAD + 6),
+      from:
+        dateSchema.safeParse(params?.from).data ??
+        addDays(weekStart, -7 * DEFAULT_WEEKS_BACK),
+      to:
+        dateSchema.safeParse(params?.to).data ??
+        addDays(weekStart, 7 * DEFAULT_WEEKS_AHEAD + 6),
       jobId: params?.jobId,
     },
     onSubmit: reasonDialog.open,

@@ -79,7 +79,7 @@ export function NewRunSheet({
 
   function openRepricing(): void {
     onClose();
-    navigate('Reprice');
+    navigate('Reprice', period && extendPeriod(period));
   }
 
   function renderPreview(preview: RunPreview): ReactNode {

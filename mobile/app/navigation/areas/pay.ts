@@ -15,7 +15,7 @@ export type PayRoutes = {
   Clients: undefined;
   Client: { clientId: string };
   Uplifts: undefined;
-  Reprice: { jobId?: string } | undefined;
+  Reprice: { jobId?: string; from?: string; to?: string } | undefined;
   PayCodes: undefined;
 };
 
