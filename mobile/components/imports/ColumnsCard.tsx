@@ -12,6 +12,7 @@ import {
   Icon,
   Text,
   Touchable,
+  TrailingRow,
 } from '@/components/common';
 import { useDisclosure, useIsWide } from '@/hooks';
 import { FieldPicker } from './FieldPicker';
@@ -45,19 +46,19 @@ function ColumnRow({
         onPress={onPress}
         className="min-h-11 flex-row items-center gap-2 py-1.5"
       >
-        <View className="flex-1">
+        <TrailingRow
+          className="flex-1"
+          trailing={
+            <Text color={fieldLabel ? 'info' : 'muted'} weight="medium">
+              {fieldLabel ?? 'Left out'}
+            </Text>
+          }
+        >
           <Text variant="label">{column.header}</Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
             {column.example || 'Empty'}
           </Text>
-        </View>
-        <Text
-          color={fieldLabel ? 'info' : 'muted'}
-          weight="medium"
-          className="max-w-[45%] text-right"
-        >
-          {fieldLabel ?? 'Left out'}
-        </Text>
+        </TrailingRow>
         <Icon name="chevron-down" size={16} color="muted" />
       </Touchable>
     </View>

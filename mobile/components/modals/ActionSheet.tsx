@@ -9,6 +9,8 @@ export interface SheetAction {
   subtitle?: string;
   icon: IconName;
   tone?: Tone;
+  /** Replaces the chevron. */
+  actionIcon?: IconName;
   onPress: () => void;
 }
 

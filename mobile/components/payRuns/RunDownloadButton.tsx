@@ -44,20 +44,23 @@ export function RunDownloadButton({
       subtitle: 'Every line, as a workbook',
       icon: 'grid',
       tone: 'success',
+      actionIcon: 'download',
       onPress: () => downloadDetails('xlsx'),
     },
     {
       title: 'CSV',
       subtitle: 'Every line, for any package',
       icon: 'file-text',
+      actionIcon: 'download',
       onPress: () => downloadDetails('csv'),
     },
   ];
   const sageAction: SheetAction = {
     title: 'Sage',
     subtitle: 'Employee, payment, hours and rate',
-    icon: 'upload',
+    icon: 'credit-card',
     tone: 'accent',
+    actionIcon: 'download',
     onPress: () => payrollFile.download({ params, query: { format: 'sage' } }),
   };
 

@@ -5,11 +5,13 @@ import {
 } from '@rotaloom/core/contract/uplifts';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import {
   Grid,
   SelectField,
   Switch,
   SwitchField,
+  Text,
   TextField,
   TimeField,
   WeekdaysField,
@@ -103,17 +105,20 @@ export function UpliftSheet({ uplift, onClose }: UpliftSheetProps): ReactNode {
       />
       <Switch
         label="All day"
-        hint={
-          isAllDay ? undefined : 'Hours past midnight belong to the day before.'
-        }
+
         value={isAllDay}
         onChange={setAllDay}
       />
       {!isAllDay && (
-        <Grid columns={2}>
-          <TimeField control={control} name="start" label="From" />
-          <TimeField control={control} name="end" label="Until" />
-        </Grid>
+        <View className="gap-1.5">
+          <Grid columns={2}>
+            <TimeField control={control} name="start" label="From" />
+            <TimeField control={control} name="end" label="Until" />
+          </Grid>
+          <Text variant="caption" color="muted">
+            Hours past midnight belong to the day before.
+          </Text>
+        </View>
       )}
       <SelectField
         control={control}
