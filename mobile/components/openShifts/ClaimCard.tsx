@@ -48,6 +48,7 @@ export function ClaimCard({
               variant="secondary"
               size="small"
 
+              disabled={approveClaim.isPending}
               loading={rejectClaim.isPending}
               onPress={() => rejectClaim.mutate({ params: { id } })}
             />
@@ -56,7 +57,7 @@ export function ClaimCard({
               accessibilityLabel={`Give shift to ${displayName}`}
               size="small"
 
-              disabled={reasons.length > 0}
+              disabled={reasons.length > 0 || rejectClaim.isPending}
               loading={approveClaim.isPending}
               onPress={() => approveClaim.mutate({ params: { id } })}
             />
