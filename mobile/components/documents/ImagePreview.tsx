@@ -39,6 +39,8 @@ export function ImagePreview({
         }
         horizontal
         scrollEnabled={isZoomed}
+        // Lets the arrow keys pan the zoomed image.
+        tabIndex={isZoomed ? 0 : undefined}
         contentContainerClassName="grow justify-center"
       >
         <Image
