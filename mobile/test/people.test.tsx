@@ -18,6 +18,7 @@ import { PersonDetailScreen } from '@/app/pages/person-detail';
 import { SetupScreen } from '@/app/pages/setup';
 import { SiteRulesScreen } from '@/app/pages/site-rules';
 import { PeopleScreen } from '@/app/tabs/people';
+import { LocationSheet } from '@/components/locations/LocationSheet';
 import { createPage, FakeApiClient } from './fakeApiClient';
 import { CARE, ELM_HOUSE, SUPPORT_WORKER, TOM } from './peopleFixtures';
 import { createMembership, pressButton, renderScreen } from './renderScreen';
@@ -62,6 +63,18 @@ test('a location shows its address and active workers', async () => {
   expect(screen.getByText('28 active workers')).toBeOnTheScreen();
 });
 
+test("a location's client is named when the client list fails to load", async () => {
+  const location = {
+    ...ELM_HOUSE,
+    clientId: 'client-1',
+    clientName: 'Elmwood Care',
+  };
+
+  await renderScreen(<LocationSheet location={location} onClose={jest.fn()} />);
+
+  expect(await screen.findByText('Elmwood Care')).toBeOnTheScreen();
+});
+
 test('site rules name the archived location that they were opened for', async () => {
   const api = createApi().stubHandler(locationEndpoints.list, ({ query }) => {
     const { archived = true } = query as { archived?: boolean };
@@ -91,6 +104,14 @@ describe('Job structure', () => {
     await waitFor(() =>
       expect(screen.queryByText(/Support Worker/)).toBeNull(),
     );
+  });
+
+  test("a child job with no required documents has its parent's", async () => {
+    await renderScreen(<JobsScreen />, { api: createApi() });
+
+    await pressButton('Add a job under Care');
+
+    expect(await screen.findByText('Same as its parent')).toBeOnTheScreen();
   });
 
   test('a job is deleted after a confirmation', async () => {

@@ -70,7 +70,7 @@ export function ComplianceTypeSheet({
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Enhanced DBS"
+        placeholder="For example: Enhanced DBS"
       />
       <MultiSelectField
         control={form.control}

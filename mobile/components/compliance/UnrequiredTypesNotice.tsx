@@ -29,6 +29,7 @@ export function UnrequiredTypesNotice(): ReactNode {
         <Button
           label="Choose required documents"
           size="small"
+          className="wide:self-start"
           onPress={() => navigate('ComplianceTypes')}
         />
       )}

@@ -93,6 +93,7 @@ export function JobPayFields({ control, tree }: JobPayFieldsProps): ReactNode {
         label="Overtime multiplier (optional)"
         kind="decimal"
         prefix="×"
+        placeholder={inheritedMultiplier}
         hint={`For hours past 40 in a week. Leave blank to use × ${inheritedMultiplier}.`}
       />
       {showsUpcomingRate ? (

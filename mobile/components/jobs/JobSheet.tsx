@@ -172,7 +172,7 @@ export function JobSheet({
         control={control}
         name="requiredComplianceTypeIds"
         label="Required documents"
-        placeholder="None"
+        placeholder={parentId ? 'Same as its parent' : 'None'}
         hint={getRequirementsHint(tree, parentId, typePicker.options)}
         {...typePicker}
       />

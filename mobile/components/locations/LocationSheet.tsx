@@ -79,7 +79,11 @@ export function LocationSheet({
         name="timeZone"
         label="Time zone (optional)"
         placeholder={`The organisation’s (${toTimeZoneOption(timeZone).label})`}
-        hint="It can change until someone has worked here. Shifts keep their clock times, and people confirm them again."
+        hint={
+          location
+            ? 'It can change until someone has worked here. Shifts keep their clock times, and people confirm them again.'
+            : 'Shift times here are in this zone.'
+        }
         icon="globe"
         options={timeZones}
         optionsQuery={regionQuery}
@@ -89,6 +93,11 @@ export function LocationSheet({
         control={control}
         name="clientId"
         label="Client (optional)"
+        initialOptions={
+          location?.clientId && location.clientName
+            ? [{ value: location.clientId, label: location.clientName }]
+            : []
+        }
       />
       {location && (
         <SwitchField

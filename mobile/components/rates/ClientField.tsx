@@ -1,7 +1,7 @@
 import { clientEndpoints } from '@rotaloom/core/contract/clients';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { SelectField } from '@/components/common';
+import { SelectField, type SelectOptions } from '@/components/common';
 import { useAllPages, type FieldProps } from '@/hooks';
 import { toNamedOption } from '@/hooks/usePickers';
 
@@ -11,6 +11,7 @@ interface ClientFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   label?: string;
   placeholder?: string;
+  initialOptions?: SelectOptions['initialOptions'];
 }
 
 /** Holds a client's id, or null for none. */
