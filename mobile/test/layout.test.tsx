@@ -10,7 +10,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { Dimensions, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { createRegistry } from '@/app/navigation/registry';
 import { ClientsScreen } from '@/app/pages/clients';
 import { ComplianceScreen } from '@/app/pages/compliance';
@@ -39,10 +39,7 @@ import {
 } from './renderScreen';
 import { createRotaApi, TEST_SHIFT } from './rotaFixtures';
 import { createSampleApi, SAMPLE_ID } from './sampleData';
-
-function setWindow(width: number, fontScale = 1): void {
-  Dimensions.set({ window: { width, height: 800, scale: 1, fontScale } });
-}
+import { setWindow } from './setWindow';
 
 it('lists every registered route for the accessibility scan', () => {
   const { tabs, pages } = createRegistry('admin');

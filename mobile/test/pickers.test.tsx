@@ -2,12 +2,16 @@ import { complianceTypeEndpoints } from '@rotaloom/core/contract/complianceTypes
 import { jobEndpoints } from '@rotaloom/core/contract/jobs';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { InvitePersonScreen } from '@/app/forms/invite-person';
 import { RequestDocumentSheet } from '@/components/compliance/RequestDocumentSheet';
 import { MemberFilterPills } from '@/components/people/MemberFilterPills';
 import { FakeApiClient } from './fakeApiClient';
 import { CARE } from './peopleFixtures';
 import { pressButton, renderScreen } from './renderScreen';
+import { setWindow } from './setWindow';
+
+beforeEach(() => setWindow(360));
 
 test('a picker shows a spinner while its options load', async () => {
   const api = new FakeApiClient().stubHandler(
@@ -47,6 +51,22 @@ test('compliance types that failed to load are not reported as absent', async ()
 
   expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
 });
+
+test.each([
+  { width: 360, scrollViewCount: 1 },
+  { width: 1440, scrollViewCount: 0 },
+])(
+  'filters have $scrollViewCount scroll views at width $width',
+  async ({ width, scrollViewCount }) => {
+    setWindow(width);
+
+    await renderScreen(<MemberFilterPills filters={{}} onChange={jest.fn()} />);
+
+    expect(screen.UNSAFE_queryAllByType(ScrollView)).toHaveLength(
+      scrollViewCount,
+    );
+  },
+);
 
 test('a filter reports options that failed to load', async () => {
   const api = new FakeApiClient().stubError(locationEndpoints.list, {

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useIsLargeText } from '@/hooks/useFontScale';
+import { useIsWide } from '@/hooks/useIsWide';
 import { joinClasses } from '@/utils/classNames';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -67,8 +68,8 @@ export function Pill({
   );
 }
 
-/** A row of pills that scrolls sideways, across the gutters, when it overflows. */
-export function PillRow({
+/** Scrolls sideways, across the gutters, when it overflows. */
+function ScrollingRow({
   ref,
   children,
 }: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
@@ -83,6 +84,15 @@ export function PillRow({
     >
       {children}
     </ScrollView>
+  );
+}
+
+/** Scrolls sideways on a phone. It wraps in a wide window, because a mouse wheel does not scroll sideways. */
+export function PillRow({ children }: PropsWithChildren): ReactNode {
+  return useIsWide() ? (
+    <View className="flex-row flex-wrap gap-x-2">{children}</View>
+  ) : (
+    <ScrollingRow>{children}</ScrollingRow>
   );
 }
 
@@ -143,5 +153,5 @@ export function PillTabs<Value extends string | number>({
       ))}
     </View>
   );
-  return isWrapped ? tabs : <PillRow ref={rowRef}>{tabs}</PillRow>;
+  return isWrapped ? tabs : <ScrollingRow ref={rowRef}>{tabs}</ScrollingRow>;
 }

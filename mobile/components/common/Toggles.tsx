@@ -94,6 +94,19 @@ export function CheckMark({ checked }: { checked: boolean }): ReactNode {
   );
 }
 
+export function RadioMark({ checked }: { checked: boolean }): ReactNode {
+  return (
+    <View
+      className={joinClasses(
+        'h-[22px] w-[22px] rounded-full',
+        checked
+          ? 'border-[7px] border-primary bg-on-primary'
+          : 'border-2 border-neutral bg-transparent',
+      )}
+    />
+  );
+}
+
 export function Switch(props: ToggleProps): ReactNode {
   return (
     <ToggleRow

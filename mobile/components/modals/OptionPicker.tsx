@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { Icon } from '@/components/common/Icon';
 import { PagedList, VirtualList } from '@/components/common/PagedList';
 import { SearchBox } from '@/components/common/SearchBox';
 import {
@@ -11,7 +10,7 @@ import {
   type QueryState,
 } from '@/components/common/States';
 import { Text } from '@/components/common/Text';
-import { CheckMark } from '@/components/common/Toggles';
+import { CheckMark, RadioMark } from '@/components/common/Toggles';
 import { Touchable } from '@/components/common/Touchable';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
@@ -115,7 +114,11 @@ export function OptionPicker({
           option.disabled && 'opacity-50',
         )}
       >
-        {multiple && <CheckMark checked={isSelected} />}
+        {multiple ? (
+          <CheckMark checked={isSelected} />
+        ) : (
+          <RadioMark checked={isSelected} />
+        )}
         <View
           className="flex-1"
           style={{
@@ -129,7 +132,6 @@ export function OptionPicker({
             <Text color="muted">{option.description}</Text>
           ) : null}
         </View>
-        {!multiple && isSelected && <Icon name="check" color="info-text" />}
       </Touchable>
     );
   }

@@ -27,12 +27,6 @@ export function MemberFilterPills({
   const locationPicker = useLocationPicker();
   const pills = [
     {
-      name: 'compliance',
-      label: 'Compliance',
-      allLabel: 'Any compliance',
-      options: COMPLIANCE_STATUS_OPTIONS,
-    },
-    {
       name: 'locationId',
       label: 'Location',
       allLabel: 'All locations',
@@ -49,6 +43,12 @@ export function MemberFilterPills({
       label: 'Status',
       allLabel: 'Active and invited',
       options: STATUS_OPTIONS,
+    },
+    {
+      name: 'compliance',
+      label: 'Compliance',
+      allLabel: 'Any compliance',
+      options: COMPLIANCE_STATUS_OPTIONS,
     },
   ] as const;
 

@@ -46,7 +46,10 @@ export function RotaTotals({ rota }: { rota: RotaDetail }): ReactNode {
   if (isLargeText)
     return (
       <PillRow>
-        <View tabIndex={0} className="flex-row gap-5">
+        <View
+          tabIndex={0}
+          className="flex-row gap-5 wide:shrink wide:flex-wrap"
+        >
           {figures}
         </View>
       </PillRow>

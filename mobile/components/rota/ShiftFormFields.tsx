@@ -6,7 +6,6 @@ import {
 } from '@rotaloom/core/contract/shifts';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import {
   FieldFrame,
   Grid,
@@ -18,7 +17,7 @@ import {
   TimeField,
 } from '@/components/common';
 import { OpenModePicker } from '@/components/openShifts/OpenModePicker';
-import { useApiQuery, useField, useIsWide } from '@/hooks';
+import { useApiQuery, useField } from '@/hooks';
 import { useJobPicker } from '@/hooks/usePickers';
 import type { ShiftForm } from './shiftForm';
 
@@ -29,7 +28,6 @@ export function ShiftPatternFields({
   children,
 }: PropsWithChildren<{ form: ShiftForm; locationId: string }>): ReactNode {
   const { control } = form;
-  const isWide = useIsWide();
   const jobPicker = useJobPicker();
   const [start, end] = useWatch({ control, name: ['start', 'end'] });
   const recentTimes =
@@ -59,12 +57,7 @@ export function ShiftPatternFields({
       {children}
       {recentTimes.length > 0 && (
         <FieldFrame label="Recent times">
-          {/* A mouse cannot scroll a PillRow. */}
-          {isWide ? (
-            <View className="flex-row flex-wrap gap-x-2">{timePills}</View>
-          ) : (
-            <PillRow>{timePills}</PillRow>
-          )}
+          <PillRow>{timePills}</PillRow>
         </FieldFrame>
       )}
       <Grid columns={2}>
