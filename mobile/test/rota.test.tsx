@@ -1,13 +1,21 @@
 import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
 import { jobEndpoints } from '@rotaloom/core/contract/jobs';
 import { locationEndpoints } from '@rotaloom/core/contract/locations';
+import { openShiftEndpoints } from '@rotaloom/core/contract/openShifts';
 import { rotaEndpoints } from '@rotaloom/core/contract/rotas';
 import {
   shiftEndpoints,
   type ManagedShiftDetail,
 } from '@rotaloom/core/contract/shifts';
 import { templateEndpoints } from '@rotaloom/core/contract/templates';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { TemplateDetailScreen } from '@/app/pages/template-detail';
 import { TemplatesScreen } from '@/app/pages/templates';
 import { RotaScreen } from '@/app/tabs/rota';
@@ -76,6 +84,17 @@ describe('Rota', () => {
     );
     await screen.findByText('Couldn’t load this');
     expect(screen.queryByLabelText('Rota actions')).toBeNull();
+  });
+
+  it('keeps Retry in a scroll view, because the screen itself does not scroll', async () => {
+    await renderRota(
+      createRotaApi().stubError(rotaEndpoints.get, { status: 500 }),
+    );
+    await screen.findByText('Retry');
+    const scrollViews = screen.UNSAFE_getAllByType(ScrollView);
+    expect(scrollViews.some((view) => within(view).queryByText('Retry'))).toBe(
+      true,
+    );
   });
 
   it('needs a connection to publish', async () => {
@@ -226,6 +245,22 @@ describe('the shift sheet', () => {
     await openShiftSheet(buildClockedInShift());
     await pressButton('Mark Ann Reid as a no-show');
     expect(screen.getByText('They clocked in at 13:55.')).toBeOnTheScreen();
+  });
+
+  it('says that the claims failed to load', async () => {
+    await renderRota(
+      createRotaApi()
+        .stubResponse(shiftEndpoints.get, {
+          ...TEST_SHIFT,
+          rotaStatus: 'published',
+          open: 'manager_picks',
+        })
+        .stubError(openShiftEndpoints.listClaims, { status: 500 }),
+    );
+    await pressButton(/^22:00–06:00/);
+    expect(
+      await screen.findByText('Couldn’t load who has asked'),
+    ).toBeOnTheScreen();
   });
 
   it('shows no cost for a cancelled shift', async () => {

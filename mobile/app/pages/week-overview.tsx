@@ -123,7 +123,9 @@ export function WeekOverviewScreen(): ReactNode {
         )
       }
     >
-      <QueryView query={query}>{renderWeeks}</QueryView>
+      <QueryView scrollsError query={query}>
+        {renderWeeks}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { Button } from './Button';
-import { ErrorState, LoadingState } from './States';
+import { RetryNotice } from './RetryNotice';
+import { LoadingState } from './States';
 import { Text } from './Text';
 
 const INITIAL_ITEM_COUNT = 5;
@@ -31,8 +32,7 @@ export function ExpandableList<Item>({
   }
 
   if (query.isPending) return <LoadingState />;
-  if (!query.hasData)
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (!query.hasData) return <RetryNotice message="Couldn’t load this" />;
   if (items.length === 0) return <Text color="muted">{emptyMessage}</Text>;
   return (
     <>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useReportErrorMessage } from '@/contexts/RouteStatusContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import {
@@ -7,7 +7,7 @@ import {
   describeError,
   isUnavailable,
 } from '@/services/apiErrors';
-import { Button, type Action } from './Button';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { useRetryAction } from './RetryNotice';
 import { Text } from './Text';
@@ -16,7 +16,7 @@ export interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
-  action?: Action;
+  action?: ComponentProps<typeof Button>;
 }
 
 export function EmptyState({
@@ -90,18 +90,19 @@ export interface QueryState<Data = unknown> {
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
+  /** For a parent that does not scroll, where large text can push Retry off screen. */
+  scrollsError?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's loading or error state until it has data. Cached data survives a failed refetch. */
 export function QueryView<Data>({
   query: { data, error, refetch },
+  scrollsError,
   children,
 }: QueryViewProps<Data>): ReactNode {
   if (data !== undefined && !isUnavailable(error)) return children(data);
-  return error ? (
-    <ErrorState error={error} onRetry={refetch} />
-  ) : (
-    <LoadingState />
-  );
+  if (!error) return <LoadingState />;
+  const errorState = <ErrorState error={error} onRetry={refetch} />;
+  return scrollsError ? <ScrollView>{errorState}</ScrollView> : errorState;
 }

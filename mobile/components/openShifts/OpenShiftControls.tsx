@@ -2,27 +2,26 @@ import { openShiftEndpoints } from '@rotaloom/core/contract/openShifts';
 import type { OpenMode } from '@rotaloom/core/contract/shiftRecords';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Notice, QueryView, Text } from '@/components/common';
+import { LoadingState, Notice, RetryNotice, Text } from '@/components/common';
 import { useAllPages } from '@/hooks';
 import { ClaimCard } from './ClaimCard';
 import { OpenModePicker } from './OpenModePicker';
 import { useOpenShift } from './useOpenShift';
 
 function ShiftClaims({ shiftId }: { shiftId: string }): ReactNode {
-  const claims = useAllPages(openShiftEndpoints.listClaims, {
-    query: { shiftId },
-  });
-  return (
-    <QueryView query={claims}>
-      {(items) =>
-        items.length === 0 ? (
-          <Notice icon="inbox" message="Nobody has asked for this shift yet." />
-        ) : (
-          items.map((claim) => <ClaimCard key={claim.id} claim={claim} />)
-        )
-      }
-    </QueryView>
+  const { data: claims, isPending } = useAllPages(
+    openShiftEndpoints.listClaims,
+    {
+      query: { shiftId },
+    },
   );
+  if (isPending) return <LoadingState />;
+  if (!claims) return <RetryNotice message="Couldn’t load who has asked" />;
+  if (claims.length === 0)
+    return (
+      <Notice icon="inbox" message="Nobody has asked for this shift yet." />
+    );
+  return claims.map((claim) => <ClaimCard key={claim.id} claim={claim} />);
 }
 
 /** Posts a published shift's vacancies to the board, and lists the requests to pick from. */

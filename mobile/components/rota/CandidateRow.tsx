@@ -83,7 +83,7 @@ export function CandidateRow({
   return (
     <View
       testID="candidate"
-      className="min-h-[60px] flex-row items-center gap-3 py-2"
+      className="min-h-[60px] flex-row items-center gap-3 border-b border-border py-2"
     >
       <Avatar name={displayName} />
       <TrailingRow className="flex-1" trailing={trailing}>

@@ -137,9 +137,12 @@ export function RotaBuilder({
             )}
           </View>
           {hasShifts && !isPhoneLandscape && <RotaTotals rota={rota} />}
-          {!hasShifts && !isWide && query.data !== undefined && (
-            <View className="flex-row flex-wrap gap-2">{actionButtons}</View>
-          )}
+          {!hasShifts &&
+            !isWide &&
+            !isLargeText &&
+            query.data !== undefined && (
+              <View className="flex-row flex-wrap gap-2">{actionButtons}</View>
+            )}
         </View>
       }
       addAction={
@@ -148,7 +151,7 @@ export function RotaBuilder({
           : undefined
       }
     >
-      <QueryView query={query}>
+      <QueryView scrollsError query={query}>
         {() => (
           <RotaWeekGrid
             week={week}

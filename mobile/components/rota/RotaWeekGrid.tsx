@@ -8,6 +8,7 @@ import { isActiveAssignment } from '@rotaloom/core/rules/assignments';
 import { addLocalDays } from '@rotaloom/core/rules/shiftTiming';
 import { countDaysBetween } from '@rotaloom/core/rules/time';
 import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import {
   EmptyState,
   Icon,
@@ -119,10 +120,15 @@ export function RotaWeekGrid({
     else moveShift(drop).catch(showError);
   }
 
-  if (jobs?.length === 0) return <NoJobState />;
+  if (jobs?.length === 0)
+    return (
+      <ScrollView>
+        <NoJobState />
+      </ScrollView>
+    );
   return (
     <>
-      <QueryView query={jobTree}>
+      <QueryView scrollsError query={jobTree}>
         {() => (
           <RotaGrid
             {...gridProps}
