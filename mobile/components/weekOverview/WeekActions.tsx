@@ -5,7 +5,6 @@ import {
 import type { PlainDate } from '@rotaloom/core/rules/time';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button, ButtonRow } from '@/components/common';
 import { CopyWeekDialog } from '@/components/rota/CopyWeekDialog';
 import { SkippedDialog, type Outcome } from '@/components/rota/SkippedDialog';
@@ -40,30 +39,26 @@ export function WeekActions({
   }
 
   return (
-    <View className="gap-2 wide:flex-row">
-      <View className="wide:flex-[2]">
-        <ButtonRow>
-          <Button
-            label="Copy last week"
-            variant="secondary"
-            disabled={!selectedWeeks.some((week) => week.hasPreviousShifts)}
-            onPress={copyDialog.open}
-          />
-          <Button
-            label="Auto-fill"
-            icon="zap"
-            variant="secondary"
-            loading={isStarting}
-            disabled={selectedWeeks.every(
-              (week) => week.upcomingVacancyCount === 0,
-            )}
-            onPress={() => startAutoFill(scope)}
-          />
-        </ButtonRow>
-      </View>
-      <View className="wide:flex-1">
+    <>
+      <ButtonRow>
+        <Button
+          label="Copy last week"
+          variant="secondary"
+          disabled={!selectedWeeks.some((week) => week.hasPreviousShifts)}
+          onPress={copyDialog.open}
+        />
+        <Button
+          label="Auto-fill"
+          icon="zap"
+          variant="secondary"
+          loading={isStarting}
+          disabled={selectedWeeks.every(
+            (week) => week.upcomingVacancyCount === 0,
+          )}
+          onPress={() => startAutoFill(scope)}
+        />
         <PublishWeekButton weekStart={weekStart} weeks={selectedWeeks} />
-      </View>
+      </ButtonRow>
       {copyDialog.isOpen && (
         <CopyWeekDialog
           weekStart={weekStart}
@@ -77,6 +72,6 @@ export function WeekActions({
       {outcome && !copyDialog.isOpen && (
         <SkippedDialog {...outcome} onClose={() => setOutcome(undefined)} />
       )}
-    </View>
+    </>
   );
 }
