@@ -305,6 +305,38 @@ describe('auto-fill', () => {
     });
   });
 
+  it('starts one run when Run again is pressed twice', async () => {
+    const api = new FakeApiClient()
+      .stubResponse(autoFillEndpoints.get, { ...READY_RUN, status: 'failed' })
+      .stubHandler(autoFillEndpoints.create, () => new Promise(() => {}));
+    await renderScreen(<AutoFillRunScreen />, { api, params });
+    await pressText('Run again');
+    fireEvent.press(await screen.findByRole('button', { busy: true }));
+    await expectRequest(api, autoFillEndpoints.create, {
+      body: { locationIds: READY_RUN.locationIds },
+    });
+  });
+
+  it("states a person's proposed overtime in words", async () => {
+    const api = new FakeApiClient()
+      .stubResponse(autoFillEndpoints.get, READY_RUN)
+      .stubResponse(
+        autoFillEndpoints.listWorkloads,
+        createPage([
+          {
+            memberId: TOM.id,
+            displayName: TOM.displayName,
+            existingMinutes: 2040,
+            proposedMinutes: 480,
+            overtimeMinutes: 120,
+          },
+        ]),
+      );
+    await renderScreen(<AutoFillRunScreen />, { api, params });
+    await pressText('Hours');
+    expect(await screen.findByText('2 h of overtime')).toBeOnTheScreen();
+  });
+
   it('says why a shift is left unfilled', async () => {
     const explanation = '2 qualified: 2 at their cap';
     const api = new FakeApiClient()

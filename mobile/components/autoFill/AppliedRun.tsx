@@ -13,35 +13,28 @@ import { useApiMutation, useAppNavigation } from '@/hooks';
 export function AppliedSummary({ run }: { run: AutoFillDetail }): ReactNode {
   const { navigate } = useAppNavigation();
   const { weekStart, locationIds, appliedCount, draftCount } = run;
-  return (
-    <>
-      <EmptyState
-        icon="check-circle"
-        title={`${describeCount(appliedCount, 'place')} filled`}
-        message={
-          draftCount > 0
-            ? `Nobody sees the ${describeCount(draftCount, 'draft')} until you publish, and until then you can undo.`
-            : 'Nothing from this plan is waiting to be published.'
+  const openAction =
+    locationIds.length === 1
+      ? {
+          label: 'Open the rota',
+          onPress: () =>
+            navigate('Rota', { weekStart, locationId: locationIds[0] }),
         }
-      />
-      {locationIds.length === 1 ? (
-        <Button
-          label="Open the rota"
-          variant="tinted"
-          className="self-center"
-          onPress={() =>
-            navigate('Rota', { weekStart, locationId: locationIds[0] })
-          }
-        />
-      ) : (
-        <Button
-          label="See the week"
-          variant="tinted"
-          className="self-center"
-          onPress={() => navigate('WeekOverview', { weekStart })}
-        />
-      )}
-    </>
+      : {
+          label: 'See the week',
+          onPress: () => navigate('WeekOverview', { weekStart }),
+        };
+  return (
+    <EmptyState
+      icon="check-circle"
+      title={`${describeCount(appliedCount, 'place')} filled`}
+      message={
+        draftCount > 0
+          ? `Nobody sees the ${describeCount(draftCount, 'draft')} until you publish, and until then you can undo.`
+          : 'Nothing from this plan is waiting to be published.'
+      }
+      action={{ ...openAction, variant: 'tinted' }}
+    />
   );
 }
 

@@ -35,7 +35,10 @@ export function PlanTotals({ totals }: { totals: AutoFillTotals }): ReactNode {
           <Text variant="figure" color="info">
             {formatCover(assignedMinutes + proposedMinutes)}
           </Text>
-          <Text color="muted">{`of hours covered, from ${formatCover(assignedMinutes)}`}</Text>
+          <Text color="muted">
+            of hours covered
+            {proposedMinutes > 0 && `, up from ${formatCover(assignedMinutes)}`}
+          </Text>
         </View>
         <StackedBar segments={segments} maxValue={requiredMinutes} />
         <Legend entries={segments} />

@@ -62,11 +62,15 @@ export function EndedRun({
   run: AutoFill;
   status: keyof typeof ENDED_STATES;
 }): ReactNode {
-  const { startAutoFill } = useStartAutoFill();
+  const { startAutoFill, isStarting } = useStartAutoFill();
   return (
     <EmptyState
       {...ENDED_STATES[status]}
-      action={{ label: 'Run again', onPress: () => startAutoFill(run) }}
+      action={{
+        label: 'Run again',
+        loading: isStarting,
+        onPress: () => startAutoFill(run),
+      }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { autoFillEndpoints } from '@rotaloom/core/contract/autoFills';
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
-import { Card, DetailRow, PagedList } from '@/components/common';
+import { DetailRow, PagedList, RowCard } from '@/components/common';
 import { usePagedQuery } from '@/hooks';
 import { formatInterval } from '@/utils/format';
 
@@ -21,7 +21,7 @@ export function UnfilledShiftList({
       header={header}
       getKey={({ shiftId }) => shiftId}
       renderItem={(shift) => (
-        <Card
+        <RowCard
           tone="accent"
           title={formatInterval(shift, shift.timeZone)}
           badge={{
@@ -34,12 +34,8 @@ export function UnfilledShiftList({
             text={`${shift.locationName} · ${shift.jobName}`}
           />
           <DetailRow icon="users" text={shift.explanation} />
-          <DetailRow
-            icon="arrow-right-circle"
-            tone="info"
-            text={shift.suggestion}
-          />
-        </Card>
+          <DetailRow icon="life-buoy" tone="accent" text={shift.suggestion} />
+        </RowCard>
       )}
       empty={{
         icon: 'check-circle',

@@ -36,11 +36,11 @@ function WorkloadBar({
     <View accessible className="gap-1 pb-3">
       <TrailingRow
         trailing={
-          <View className="flex-row items-baseline gap-2">
+          <View className="max-w-full flex-row flex-wrap items-baseline gap-x-1">
             <Text
               variant="caption"
               color="muted"
-            >{`+${formatHours(proposedMinutes / 60)}`}</Text>
+            >{`${formatHours(proposedMinutes / 60)} proposed, of`}</Text>
             <Text variant="label">
               {formatHours(getWeekMinutes(workload) / 60)}
             </Text>
@@ -49,6 +49,12 @@ function WorkloadBar({
       >
         <Text>{displayName}</Text>
       </TrailingRow>
+      {overtimeMinutes > 0 && (
+        <Text
+          variant="caption"
+          color="warning"
+        >{`${formatHours(overtimeMinutes / 60)} of overtime`}</Text>
+      )}
       <StackedBar
         maxValue={maxMinutes}
         segments={[
@@ -83,7 +89,7 @@ export function WorkloadList({
       header={
         <>
           {header}
-          <Legend entries={LEGEND_ENTRIES} />
+          {workloads.items.length > 0 && <Legend entries={LEGEND_ENTRIES} />}
         </>
       }
       getKey={({ memberId }) => memberId}
