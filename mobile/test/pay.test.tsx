@@ -353,6 +353,20 @@ test("shifts with no charge rate lead to repricing the run's period", async () =
   });
 });
 
+test('a new run says at once why its period is invalid', async () => {
+  await renderScreen(
+    <NewRunSheet
+      kind="pay"
+      initialPeriod={{ from: '2027-01-04', to: '2027-01-01' }}
+      onCreated={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  );
+  expect(
+    await screen.findByText('The last day cannot be before the first'),
+  ).toBeOnTheScreen();
+});
+
 test('Lock hours is disabled when there is nothing to pay', async () => {
   const api = new FakeApiClient()
     .stubResponse(payRunEndpoints.list, createPage([RUN]))

@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   DateField,
+  FormError,
   Grid,
   Notice,
   Pill,
@@ -60,9 +61,9 @@ export function NewRunSheet({
         .mutateAsync({ body: extendPeriod(chosenPeriod) })
         .then(({ id }) => onCreated(id)),
   });
-  const period = endpoints.create.body.safeParse(
+  const { data: period, error: periodError } = endpoints.create.body.safeParse(
     useWatch({ control: form.control }),
-  ).data;
+  );
   const backlog = useApiQuery(
     endpoints.preview,
     period ? { query: period } : null,
@@ -104,7 +105,7 @@ export function NewRunSheet({
       subtitle="A run cannot be undone."
       form={form}
       submitLabel="Lock hours"
-      submitDisabled={period && !previewQuery.data?.accountCount}
+      submitDisabled={!previewQuery.data?.accountCount}
       onClose={onClose}
     >
       <PillRow>
@@ -124,6 +125,7 @@ export function NewRunSheet({
         <DateField control={form.control} name="from" label="First day" />
         <DateField control={form.control} name="to" label="Last day" />
       </Grid>
+      <FormError message={periodError?.issues[0]?.message} />
       {backlog?.from && (
         <Switch
           label={`Include ${describeCount(backlog.count, 'earlier timesheet')}`}
