@@ -35,7 +35,7 @@ test('a date range that ends before it starts is not applied', async () => {
   await renderScreen(
     <DateRangePill from="2027-01-04" to="2027-01-01" onChange={onChange} />,
   );
-  await pressButton(/January/);
+  await pressButton('4 Jan 2027 – 1 Jan 2027');
   await pressButton('Apply');
   await screen.findAllByText('The last day cannot be before the first');
   expect(onChange).not.toHaveBeenCalled();
@@ -46,7 +46,7 @@ test('Clear removes both dates', async () => {
   await renderScreen(
     <DateRangePill from="2027-01-01" to="2027-01-04" onChange={onChange} />,
   );
-  await pressButton(/January/);
+  await pressButton('1 Jan 2027 – 4 Jan 2027');
   await pressButton('Clear');
   expect(onChange.mock.calls).toStrictEqual([
     [{ from: undefined, to: undefined }],

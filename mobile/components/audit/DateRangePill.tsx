@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { Button, ButtonRow, DateField, Pill } from '@/components/common';
 import { Sheet } from '@/components/modals';
 import { useApiForm, useDisclosure } from '@/hooks';
-import { formatDate, formatDateRange } from '@/utils/format';
+import { formatDate } from '@/utils/format';
 
 const rangeSchema = z
   .object({ from: allowBlank(dateSchema), to: allowBlank(dateSchema) })
@@ -19,9 +19,10 @@ interface DateRangeProps extends Partial<DateRange> {
 }
 
 function describeRange({ from, to }: Partial<DateRange>): string {
-  if (from && to) return formatDateRange(from, to);
-  if (from) return `From ${formatDate(from, 'dayMonthShort')}`;
-  return to ? `Until ${formatDate(to, 'dayMonthShort')}` : 'Dates';
+  if (from && to)
+    return `${formatDate(from, 'medium')} – ${formatDate(to, 'medium')}`;
+  if (from) return `From ${formatDate(from, 'medium')}`;
+  return to ? `Until ${formatDate(to, 'medium')}` : 'Dates';
 }
 
 function DateRangeSheet({
