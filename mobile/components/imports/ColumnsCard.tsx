@@ -15,6 +15,7 @@ import {
   TrailingRow,
 } from '@/components/common';
 import { useDisclosure, useIsWide } from '@/hooks';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { FieldPicker } from './FieldPicker';
 
 /** A phone lists only this many at first, so that the preview's questions stay in sight. */
@@ -38,6 +39,7 @@ function ColumnRow({
   fieldLabel: string | undefined;
   onPress: () => void;
 }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View>
       <Divider />
@@ -49,7 +51,11 @@ function ColumnRow({
         <TrailingRow
           className="flex-1"
           trailing={
-            <Text color={fieldLabel ? 'info' : 'muted'} weight="medium">
+            <Text
+              color={fieldLabel ? 'info' : 'muted'}
+              weight="medium"
+              className={isLargeText ? undefined : 'max-w-32 text-right'}
+            >
               {fieldLabel ?? 'Left out'}
             </Text>
           }

@@ -22,7 +22,7 @@ function SkippedNotice({ skipped }: Pick<BulkApproval, 'skipped'>): ReactNode {
     .slice(0, MAX_LISTED_SKIPS)
     .map(
       ({ displayName, date, detail }) =>
-        `${displayName}, ${formatDate(date, 'short')}: ${detail}`,
+        `• ${displayName}, ${formatDate(date, 'short')}: ${detail}`,
     );
   const unlistedCount = skipped.length - lines.length;
   if (unlistedCount > 0) lines.push(`and ${formatNumber(unlistedCount)} more`);
