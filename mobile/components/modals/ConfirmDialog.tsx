@@ -29,10 +29,16 @@ export function ConfirmDialog({
     isSubmitting: isPending,
     errorMessage: error ? describeError(error) : undefined,
   };
+
+  function requestClose(): void {
+    // Closing earlier would hide the request's error.
+    if (!isPending) onClose();
+  }
+
   return (
     <Dialog
       {...dialogProps}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <FormButtons
           form={form}

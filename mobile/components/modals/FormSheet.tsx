@@ -24,10 +24,7 @@ export function FormSheet({
   ...sheetProps
 }: FormSheetProps): ReactNode {
   const isLargeText = useIsLargeText();
-  const { requestClose, discardDialog } = useDiscardGuard(
-    form.isDirty,
-    onClose,
-  );
+  const { requestClose, discardDialog } = useDiscardGuard(form, onClose);
   return (
     <Sheet
       {...sheetProps}

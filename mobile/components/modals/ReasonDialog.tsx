@@ -39,10 +39,7 @@ export function ReasonDialog({
       onClose();
     },
   });
-  const { requestClose, discardDialog } = useDiscardGuard(
-    form.isDirty,
-    onClose,
-  );
+  const { requestClose, discardDialog } = useDiscardGuard(form, onClose);
 
   return (
     <Dialog
