@@ -3,6 +3,14 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import type { ServerHandle } from './agency';
 
+/** Resolves once another connection waits for a lock that `transaction` holds. */
+export async function waitUntilBlocking(transaction: Database): Promise<void> {
+  const blockedLocks = sql`select pid from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+  await expect
+    .poll(async () => (await blockedLocks.execute(transaction)).rows)
+    .not.toEqual([]);
+}
+
 /** Sends a request while `write` is uncommitted, and commits once the request is blocked on its locks. */
 export async function sendDuringWrite<Response>(
   { services }: ServerHandle,
@@ -14,10 +22,7 @@ export async function sendDuringWrite<Response>(
     .execute(async (transaction) => {
       await write(transaction);
       const response = sendRequest();
-      const blockedLocks = sql`select pid from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
-      await expect
-        .poll(async () => (await blockedLocks.execute(transaction)).rows)
-        .not.toEqual([]);
+      await waitUntilBlocking(transaction);
       return { response };
     });
   return response;

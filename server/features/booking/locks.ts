@@ -1,9 +1,11 @@
+import { removeDuplicates } from '@rotaloom/core/collections';
 import { sql, type RawBuilder } from 'kysely';
 import type { OrganisationContext } from '../../platform/actions/context';
 import {
   prepareOrganisationQuery,
   type QueryScope,
 } from '../../platform/actions/organisationQuery';
+import { RetryTransactionError } from '../../platform/actions/transaction';
 import { matchAnyId } from '../../platform/database/bulk';
 import type {
   Placeholders,
@@ -48,33 +50,61 @@ export async function lockMembersAndShifts(
     await lockRows(context, { memberIds, shiftIds });
 }
 
+/** Waiting for a lock out of order could deadlock, so the action restarts if another holds one. */
+async function lockOutOfOrder(
+  { db, orgId }: OrganisationContext,
+  table: 'members' | 'shifts',
+  ids: readonly string[],
+): Promise<void> {
+  const lockedRows = await db
+    .selectFrom(table)
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where(matchAnyId('id', ids))
+    .forNoKeyUpdate()
+    .skipLocked()
+    .execute();
+  if (lockedRows.length < new Set(ids).size)
+    throw new RetryTransactionError(
+      `An assignment appeared while locking, and its row in ${table} is locked`,
+    );
+}
+
 /**
- * Locks the members and shifts of the assignments that `query` selects, with
- * `extraTargets`, and returns those assignments as they are under the locks.
+ * Locks the members and shifts of the assignments that `query` selects, with `memberIds`
+ * and `shiftIds`, and returns those assignments as they are under the locks.
  */
 export async function lockAssignments(
   context: OrganisationContext,
   query: { execute(): Promise<AssignmentRow[]> },
-  extraTargets: LockTargets = {},
+  { memberIds = [], shiftIds = [] }: LockTargets = {},
 ): Promise<AssignmentRow[]> {
-  const unlockedRows = await query.execute();
-  const memberIds = new Set([
-    ...(extraTargets.memberIds ?? []),
-    ...unlockedRows.map((row) => row.memberId),
-  ]);
-  const shiftIds = new Set([
-    ...(extraTargets.shiftIds ?? []),
-    ...unlockedRows.map((row) => row.shiftId),
-  ]);
+  let rows = await query.execute();
   await lockMembersAndShifts(context, {
-    memberIds: [...memberIds],
-    shiftIds: [...shiftIds],
+    memberIds: removeDuplicates([
+      ...memberIds,
+      ...rows.map((row) => row.memberId),
+    ]),
+    shiftIds: removeDuplicates([
+      ...shiftIds,
+      ...rows.map((row) => row.shiftId),
+    ]),
   });
 
-  const rows = await query.execute();
-  const isFullyLocked = rows.every(
-    (row) => memberIds.has(row.memberId) && shiftIds.has(row.shiftId),
-  );
-  // A row that appeared meanwhile is locked out of order. If that deadlocks, the transaction is retried.
-  return isFullyLocked ? rows : lockAssignments(context, query, extraTargets);
+  for (;;) {
+    const lockedIds = new Set(rows.map((row) => row.id));
+    rows = await query.execute();
+    const newRows = rows.filter((row) => !lockedIds.has(row.id));
+    if (newRows.length === 0) return rows;
+    await lockOutOfOrder(
+      context,
+      'members',
+      newRows.map((row) => row.memberId),
+    );
+    await lockOutOfOrder(
+      context,
+      'shifts',
+      newRows.map((row) => row.shiftId),
+    );
+  }
 }
