@@ -98,15 +98,13 @@ export function sumCappedMinutes(
   );
 }
 
-/** The periods that end past the weekly cap, counting each week in time order. */
+/** The periods that end past the weekly cap, counting each week in the order of `periods`. */
 export function listPeriodsOverCap<Period extends BookedPeriod>(
   periods: readonly Period[],
   maxWeeklyMinutes: number,
 ): Period[] {
-  return periods.filter(({ startMs, weekIndex }) => {
-    const countedPeriods = periods.filter(
-      (period) => period.startMs <= startMs,
-    );
+  return periods.filter(({ weekIndex }, index) => {
+    const countedPeriods = periods.slice(0, index + 1);
     return sumCappedMinutes(countedPeriods, weekIndex) > maxWeeklyMinutes;
   });
 }

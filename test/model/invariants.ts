@@ -183,6 +183,12 @@ const VIOLATIONS: Record<
         (findMissingQualification(after, assignment) === reason),
     ),
 
+  'stale weekly cap flag': ({ after }, { member, shift, overWeeklyCap }) =>
+    overWeeklyCap &&
+    shift.end > after.now &&
+    sumWeekHours(after, member.id, shift.weekStart) <=
+      (member.maxWeeklyHours ?? Infinity),
+
   'clocked in outside its window': (_, { shift, timesheet }) =>
     timesheet !== undefined && !canClockIn(shift, timesheet.clockedInAt!),
 };

@@ -42,7 +42,14 @@ export async function readSnapshot({
       .execute(),
     db
       .selectFrom('assignments')
-      .select(['id', 'shiftId', 'memberId', 'status', 'unqualifiedReason'])
+      .select([
+        'id',
+        'shiftId',
+        'memberId',
+        'status',
+        'unqualifiedReason',
+        'overWeeklyCap',
+      ])
       .where('orgId', '=', orgId)
       .where('status', 'in', ['draft', 'offered', 'accepted'])
       .orderBy(selectIndexOf(shiftIds, 'shiftId'))

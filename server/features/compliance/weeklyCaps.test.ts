@@ -11,6 +11,7 @@ import { createLocation } from '@rotaloom/test/people';
 import {
   assignMember,
   createAcceptedAssignment,
+  createOfferedAssignment,
   createShift,
   getAssignment,
   getRota,
@@ -173,6 +174,17 @@ it("counts the previous week's hours past Sunday midnight", async () => {
   });
   await setCap(16);
   expect(await getFlag(wednesday)).toBe('hours');
+});
+
+it('flags only the offer when an accepted shift with the same start fits', async () => {
+  const options = { start: '2027-01-14T09:00:00.000Z' };
+  const offer = await createOfferedAssignment(agency, worker, options);
+  const accepted = await createAcceptedAssignment(agency, worker, options);
+  await setCap(24);
+  expect([await getFlag(accepted), await getFlag(offer)]).toEqual([
+    null,
+    'hours',
+  ]);
 });
 
 it('alerts nobody when the cap equals the booked hours', async () => {

@@ -1,3 +1,4 @@
+import type { Booking } from '@rotaloom/core/rules/eligibilityFacts';
 import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import { listPeriodsOverCap } from '@rotaloom/core/rules/workingTime';
 import { sql, type NotNull } from 'kysely';
@@ -13,6 +14,15 @@ import { notifyManagersOfRisks, type Risk } from './riskAlerts';
 
 /** Reaches the shift that ran over into the week of any assignment that has yet to end. */
 const LOOKBACK_MS = 10 * DAY_MS;
+
+/** Of two bookings with one start, the accepted one counts first. */
+function compareBookings(first: Booking, second: Booking): number {
+  return (
+    first.startMs - second.startMs ||
+    Number(second.isAccepted) - Number(first.isAccepted) ||
+    first.assignmentId.localeCompare(second.assignmentId)
+  );
+}
 
 async function listAssignmentIdsOverCap(
   context: OrganisationContext,
@@ -31,7 +41,7 @@ async function listAssignmentIdsOverCap(
   return members
     .flatMap(({ bookings, maxWeeklyHours }) =>
       listPeriodsOverCap(
-        bookings.map(toBooking),
+        bookings.map(toBooking).sort(compareBookings),
         Math.round(maxWeeklyHours * 60),
       ),
     )
