@@ -34,6 +34,7 @@ import {
 import { startTestServer } from '@rotaloom/test/testServer';
 import { approveTimeOff, createTimeOff } from '@rotaloom/test/timeOff';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { MAX_TRACKED_SHIFTS } from '../openShifts/announcements';
 
 const server = await startTestServer();
 const LATER_START = '2027-01-13T09:00:00.000Z';
@@ -313,6 +314,24 @@ describe('an "Open shifts" notification', () => {
     await createShift(agency, { open: 'first_come', start: LATER_START });
     await publishRota(agency, shift.rotaId);
     expect(await trackOpenShifts(() => claimShift(colleague, shift))).toEqual(
+      UNRESOLVED,
+    );
+  });
+
+  it('stays unread if it has too many shifts to track', async () => {
+    const shift = await createShift(agency, { open: 'first_come' });
+    const { rotaId, jobId, start, end, headcount, open } = shift;
+    await agency.admin.post(`/rotas/${rotaId}/add-shifts`, {
+      shifts: Array(MAX_TRACKED_SHIFTS).fill({
+        jobId,
+        start,
+        end,
+        headcount,
+        open,
+      }),
+    });
+    await publishRota(agency, rotaId);
+    expect(await trackOpenShifts(() => claimShift(worker, shift))).toEqual(
       UNRESOLVED,
     );
   });

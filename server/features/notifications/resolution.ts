@@ -92,10 +92,13 @@ function listPendingRules(now: SqlValue<Instant>): PendingRule[] {
       sql`not ${matchOwnAssignment(sql`shift_id = ref_id and responded_at > notifications.created_at`)}`,
     ],
     [['shift_declined'], matchTrackedRow('shifts', matchFillableShift(now))],
+    // An announcement of too many shifts to track stays unread.
     [
       ['shifts_opened'],
-      sql`${matchTrackedRow('shifts', sql`open <> 'no' and ${matchFillableShift(now)}`)}
-        and not ${matchTrackedRow('shifts', isClaimedByRecipient)}`,
+      sql`tracked_ids is null or (
+        ${matchTrackedRow('shifts', sql`open <> 'no' and ${matchFillableShift(now)}`)}
+        and not ${matchTrackedRow('shifts', isClaimedByRecipient)}
+      )`,
     ],
     // A first-come claim tracks nothing, and stays unread.
     [

@@ -14,6 +14,9 @@ import {
 import { evaluatePair } from '../eligibility/facts';
 import { matchOpenShift } from './vacancies';
 
+/** Every recipient's notification stores its tracked shifts, and every read of it checks them. */
+export const MAX_TRACKED_SHIFTS = 40;
+
 interface OpenShiftSummary extends ShiftSummary {
   /** Declined and cancelled assignments. */
   dropoutCount: number;
@@ -116,7 +119,10 @@ export async function announceOpenShifts(
       memberId,
       kind: 'shifts_opened',
       refId: firstShift.rotaId,
-      trackedIds: assignableShifts.map((shift) => shift.id),
+      trackedIds:
+        assignableShifts.length <= MAX_TRACKED_SHIFTS
+          ? assignableShifts.map((shift) => shift.id)
+          : undefined,
       text: describeOpenShifts(firstShift, assignableShifts),
     });
     notifiedCount++;
