@@ -1,4 +1,5 @@
 import { groupByKey, removeDuplicates } from '@rotaloom/core/collections';
+import { addMilliseconds, DAY_MS } from '@rotaloom/core/rules/time';
 import {
   describeCount,
   describeInterval,
@@ -108,4 +109,26 @@ export async function alertBookingRisks(
     risks,
     describeMissingTypes,
   );
+}
+
+/** Deletes the member's resolved alerts. Evaluating risks reads every job, so it is skipped if they have none. */
+export async function refreshExistingRiskAlerts(
+  context: OrganisationContext,
+  memberId: string,
+): Promise<void> {
+  const { db, orgId, now } = context;
+  const alert = await db
+    .selectFrom('assignments')
+    .innerJoin('bookingRiskAlerts as alerts', (join) =>
+      join
+        .on('alerts.orgId', '=', orgId)
+        .onRef('assignmentId', '=', 'assignments.id'),
+    )
+    .select('assignmentId')
+    .where('assignments.orgId', '=', orgId)
+    .where('memberId', '=', memberId)
+    .where('start', '>', addMilliseconds(now, -DAY_MS))
+    .limit(1)
+    .executeTakeFirst();
+  if (alert) await alertBookingRisks(context, memberId);
 }

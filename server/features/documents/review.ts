@@ -9,7 +9,10 @@ import {
 } from '../../platform/actions/context';
 import { assertNotRemoved } from '../../platform/actions/memberStatus';
 import { ConflictError, InvalidInputError } from '../../platform/errors';
-import { alertBookingRisks } from '../compliance/riskAlerts';
+import {
+  alertBookingRisks,
+  refreshExistingRiskAlerts,
+} from '../compliance/riskAlerts';
 import { enforceSelfApprovalRule } from '../managers/selfApproval';
 import { assertManagesOwner, getOwner, type DocumentOwner } from './access';
 import { lockDocument } from './locks';
@@ -121,8 +124,7 @@ export async function approveUpload(
     status: 'approved',
     expiresOn,
   });
-  // Deletes the alerts that this upload resolves.
-  await alertBookingRisks(context, owner.id);
+  await refreshExistingRiskAlerts(context, owner.id);
   return approvedUpload;
 }
 
