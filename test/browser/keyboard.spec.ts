@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { createAgency, generateEmail, type Agency } from '../support/agency';
-import { createShift } from '../support/scheduling';
+import { createOfferedAssignment, createShift } from '../support/scheduling';
 import { createAgreedSwap, createSwapFixture } from '../support/swaps';
 import { getVisibleText, openApp } from './appSession';
 import { test } from './fixtures';
@@ -163,6 +163,21 @@ test.describe('a modal sheet', () => {
       'rgb(255, 255, 255) 0px 0px 0px 4px inset',
     );
   });
+});
+
+test('a screen that scrolls but has no control is a tab stop', async ({
+  page,
+  server,
+}) => {
+  const agency = await createAgency(server);
+  const worker = await agency.addMember();
+  const { shiftId } = await createOfferedAssignment(agency, worker, {
+    notes: 'Use the side door.\n'.repeat(60),
+  });
+  await openApp(page, worker, `/app/shifts/${shiftId}`);
+  await focusWithTab(
+    page.locator('[tabindex="0"]', { hasText: 'Use the side door.' }),
+  );
 });
 
 test.describe('the panel beside the rota', () => {
