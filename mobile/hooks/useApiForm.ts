@@ -45,10 +45,10 @@ export function useApiForm<
     defaultValues,
   });
   const [errorMessage, setErrorMessage] = useState<string>();
-  const { isSubmitting, isDirty, errors } = form.formState;
-  const hasUnfocusableError = listUnfocusableFields(form.control).some((name) =>
-    get(errors, name),
-  );
+  const { isSubmitting, isDirty, isSubmitted, errors } = form.formState;
+  const hasUnfocusableError =
+    isSubmitted &&
+    listUnfocusableFields(form.control).some((name) => get(errors, name));
 
   function showSubmitError(error: unknown): void {
     const fieldErrors = Object.entries(

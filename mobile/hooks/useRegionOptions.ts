@@ -39,13 +39,15 @@ export function useRegionOptions({
         getDeviceTimeZone(),
         ...(data?.timeZones ?? [timeZone]),
       ]).map(toTimeZoneOption),
-      currencies: (
-        data?.currencies ?? [{ code: currency, name: currency }]
-      ).map(({ code, name }) => ({
-        value: code,
-        label: name,
-        description: code,
-      })),
+      currencies: [
+        ...(data?.currencies ?? [{ code: currency, name: currency }]),
+      ]
+        .sort((first, second) => first.name.localeCompare(second.name))
+        .map(({ code, name }) => ({
+          value: code,
+          label: name,
+          description: code,
+        })),
     }),
     [data, timeZone, currency],
   );

@@ -86,7 +86,7 @@ export function SyncStatus({ className }: { className: string }): ReactNode {
   return (
     // With large text the notices can be taller than the screen.
     <ScrollView
-      className="max-h-[45%] shrink-0 grow-0"
+      className="max-h-[55%] shrink-0 grow-0"
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
     >

@@ -16,6 +16,7 @@ import {
 } from '@/components/common';
 import { isAccessible } from '@/contexts/OrganisationsContext';
 import { useApiMutation } from '@/hooks';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useOpenOrganisation } from '@/hooks/useOpenOrganisation';
 import { formatDate } from '@/utils/format';
 
@@ -39,6 +40,7 @@ export function MembershipCard({
   isCurrent,
 }: MembershipCardProps): ReactNode {
   const { id, name, role, closedAt, timeZone } = membership;
+  const isLargeText = useIsLargeText();
   const openOrganisation = useOpenOrganisation();
   const activation = useApiMutation(
     closedAt ? organisationEndpoints.reopen : organisationEndpoints.join,
@@ -53,7 +55,7 @@ export function MembershipCard({
       tone={badge?.tone ?? 'info'}
       badge={badge}
       leading={<Avatar name={name} square />}
-      trailing={<Icon name="chevron-right" color="muted" />}
+      trailing={!isLargeText && <Icon name="chevron-right" color="muted" />}
       onPress={canOpen ? () => openOrganisation(id) : undefined}
       actions={
         !canOpen && (
