@@ -4,8 +4,10 @@ import {
   useEffect,
   useMemo,
   useState,
+  type Dispatch,
   type PropsWithChildren,
   type ReactNode,
+  type SetStateAction,
 } from 'react';
 import { Platform } from 'react-native';
 import type { Destination } from '@/app/navigation/routes';
@@ -15,7 +17,7 @@ export type StartRoute = { url: string } | { destination: Destination } | null;
 
 interface StartRouteState {
   startRoute: StartRoute;
-  setStartRoute: (startRoute: StartRoute) => void;
+  setStartRoute: Dispatch<SetStateAction<StartRoute>>;
 }
 
 const StartRouteContext = createContext<StartRouteState | null>(null);

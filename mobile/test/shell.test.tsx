@@ -83,6 +83,12 @@ describe('sign-in', () => {
     expect(await screen.findByText('Harbour Care')).toBeOnTheScreen();
   });
 
+  test('a link from mail selects its organisation after sign-in', async () => {
+    renderApp({ api: createApi() }, `open?organisationId=${membership.id}`);
+    await signIn(TEST_SESSION.email);
+    expect(await screen.findByText('Mark all read')).toBeOnTheScreen();
+  });
+
   test('a link opened while signed out continues after sign-in', async () => {
     renderApp({ api: createApi() }, 'notifications');
     await signIn(TEST_SESSION.email);
@@ -120,6 +126,23 @@ describe('organisations', () => {
     expect(await screen.findByText('Your access has ended')).toBeOnTheScreen();
   });
 
+  test('the currency picker is ordered by name', async () => {
+    const currencies = [
+      { code: 'EUR', name: 'Euro' },
+      { code: 'GBP', name: 'British Pound' },
+    ];
+    await openSignedIn('organisations/new', {
+      api: createApi().stubResponse(organisationEndpoints.getRegionOptions, {
+        timeZones: [],
+        currencies,
+      }),
+    });
+    await screen.findByText('British Pound');
+    await pressButton(/^Currency/);
+    const codes = await screen.findAllByText(/^(EUR|GBP)$/);
+    expect(codes.map((code) => code.props.children)).toEqual(['GBP', 'EUR']);
+  });
+
   test('the time zone picker shows an error when its options fail to load', async () => {
     await openSignedIn('organisations/new', {
       api: createApi().stubError(organisationEndpoints.getRegionOptions, {
@@ -128,6 +151,20 @@ describe('organisations', () => {
     });
     await pressButton(/^Time zone/);
     expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+  });
+
+  test("a link to someone else's organisation is not reported as lost access", async () => {
+    await openSignedIn('open?organisationId=unknown');
+    expect(
+      await screen.findByText('This is for another organisation'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a launch link that switches organisation opens its destination there', async () => {
+    await openSignedIn('open?organisationId=other', {
+      api: createApi([membership, { ...membership, id: 'other' }]),
+    });
+    expect(await screen.findByText('Mark all read')).toBeOnTheScreen();
   });
 
   test('the account rows are hidden while the memberships load', async () => {

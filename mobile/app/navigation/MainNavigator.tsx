@@ -52,7 +52,8 @@ export function MainNavigator(): ReactNode {
   const [initialState] = useState(() => getInitialState(startRoute, linking));
 
   function clearStartRoute(): void {
-    setStartRoute(null);
+    // The first screen may already have set a route for another organisation's navigator.
+    setStartRoute((current) => (current === startRoute ? null : current));
   }
 
   return (

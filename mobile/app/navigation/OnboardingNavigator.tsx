@@ -13,15 +13,18 @@ const Stack = createNativeStackNavigator();
 
 /** The screens for a signed-in user with no organisation selected. */
 export function OnboardingNavigator(): ReactNode {
-  const { selectOrganisation } = useOrganisations();
+  const { memberships, selectOrganisation } = useOrganisations();
   const { startRoute } = useStartRoute();
 
   // A link from mail names its organisation, so the user need not choose it.
   useEffect(() => {
     if (!startRoute || !('url' in startRoute)) return;
     const organisationId = parse(startRoute.url).queryParams?.organisationId;
-    if (typeof organisationId === 'string') selectOrganisation(organisationId);
-  }, [startRoute, selectOrganisation]);
+    const membership = memberships.data?.find(
+      ({ id }) => id === organisationId,
+    );
+    if (membership) selectOrganisation(membership.id);
+  }, [startRoute, memberships.data, selectOrganisation]);
 
   return (
     <ThemedContainer>
