@@ -136,6 +136,29 @@ test('clocking out early asks first', async () => {
   expect(api.listRequests(timesheetEndpoints.clockOut)).toEqual([]);
 });
 
+test.each([
+  { status: 'in_progress', warningCount: 0 },
+  { status: 'differing', warningCount: 1 },
+] as const)(
+  'a $status timesheet without a clock-out has $warningCount warnings',
+  async ({ status, warningCount }) => {
+    const api = new FakeApiClient().stubResponse(timesheetEndpoints.get, {
+      ...TIMESHEET,
+      status,
+      source: 'clocked',
+      clockedInAt: START,
+    });
+    await renderScreen(<TimesheetScreen />, {
+      api,
+      params: { timesheetId: TIMESHEET.id },
+    });
+    await screen.findByText('Ann Ash');
+    expect(screen.queryAllByText(/^There is no clock-out/)).toHaveLength(
+      warningCount,
+    );
+  },
+);
+
 test('a worker enters a break on their timesheet', async () => {
   const api = new FakeApiClient()
     .stubResponse(timesheetEndpoints.get, TIMESHEET)

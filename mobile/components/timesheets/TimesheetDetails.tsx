@@ -99,7 +99,9 @@ export function TimesheetDetails({
 }: {
   timesheet: Timesheet;
 }): ReactNode {
-  const { status, queryText, managerNote } = timesheet;
+  const { status, source, clockedOutAt, queryText, managerNote } = timesheet;
+  const lacksClockOut =
+    source === 'clocked' && !clockedOutAt && status !== 'in_progress';
   const badge = useIsManaged(timesheet)
     ? STATUS_BADGES[status]
     : getOwnBadge(timesheet);
@@ -137,7 +139,13 @@ export function TimesheetDetails({
           message="Nothing was clocked or entered, so these are the planned times."
         />
       )}
-      {timesheet.source === 'clocked' && !timesheet.clockedOutAt && (
+      {status === 'in_progress' && (
+        <Notice
+          tone="info"
+          message="This shift is still on, so the hours and pay assume its planned end."
+        />
+      )}
+      {lacksClockOut && (
         <Notice
           tone="warning"
           message="There is no clock-out, so the planned end is used."
