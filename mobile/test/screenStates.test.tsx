@@ -1,4 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createRegistry } from '@/app/navigation/registry';
 import { EmptyState } from '@/components/common';
 import { RegistryContext } from '@/contexts/RegistryContext';
@@ -17,6 +19,22 @@ function createEmptySample(endpoint: Parameters<typeof createSample>[0]) {
   return JSON.parse(JSON.stringify(createSample(endpoint)), (_key, value) =>
     Array.isArray(value) ? [] : value,
   );
+}
+
+function rejectWithServerError(): Promise<never> {
+  return Promise.reject(createApiError({ status: 500 }));
+}
+
+/** Large text can push the button of such a state off screen. An error state is an `EmptyState` too. */
+function listUnscrollableStateTitles(): string[] {
+  const scrollableStates = [
+    ...screen.UNSAFE_queryAllByType(ScrollView),
+    ...screen.UNSAFE_queryAllByType(FlashList),
+  ].flatMap((view) => within(view).UNSAFE_queryAllByType(EmptyState));
+  return screen
+    .UNSAFE_queryAllByType(EmptyState)
+    .filter((state) => state.props.action && !scrollableStates.includes(state))
+    .map((state) => state.props.title);
 }
 
 describe.each(SCREENS)(
@@ -53,14 +71,21 @@ describe.each(SCREENS)(
     });
 
     it('shows one Retry button in place of its spinners if its queries fail', async () => {
-      const respond = jest
-        .fn()
-        .mockRejectedValue(createApiError({ status: 500 }));
+      const respond = jest.fn(rejectWithServerError);
       await renderWithResponses(respond);
       const hasQueries = respond.mock.calls.length > 0;
 
       expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
       expect(screen.queryAllByText('Retry')).toHaveLength(hasQueries ? 1 : 0);
+    });
+
+    it.each([
+      { state: 'empty', respond: createEmptySample },
+      { state: 'error', respond: rejectWithServerError },
+    ])('can scroll to the button of its $state state', async ({ respond }) => {
+      await renderWithResponses(respond);
+
+      expect(listUnscrollableStateTitles()).toEqual([]);
     });
   },
 );

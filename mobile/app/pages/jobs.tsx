@@ -1,5 +1,6 @@
 import { jobEndpoints, type Job } from '@rotaloom/core/contract/jobs';
 import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { EmptyState, QueryView, Screen, SearchBox } from '@/components/common';
 import { TransferButton } from '@/components/exports/TransferButton';
 import { JobSheet } from '@/components/jobs/JobSheet';
@@ -18,12 +19,17 @@ export function JobsScreen(): ReactNode {
   function renderTree(): ReactNode {
     if (jobs.length === 0) {
       return (
-        <EmptyState
-          icon="briefcase"
-          title="No jobs yet"
-          message="Start with a broad job and its pay rate. Jobs you add under it use that rate unless they have their own."
-          action={{ label: 'Add your first job', onPress: () => setSheet({}) }}
-        />
+        <ScrollView>
+          <EmptyState
+            icon="briefcase"
+            title="No jobs yet"
+            message="Start with a broad job and its pay rate. Jobs you add under it use that rate unless they have their own."
+            action={{
+              label: 'Add your first job',
+              onPress: () => setSheet({}),
+            }}
+          />
+        </ScrollView>
       );
     }
     return (
@@ -50,7 +56,9 @@ export function JobsScreen(): ReactNode {
         )
       }
     >
-      <QueryView query={tree}>{renderTree}</QueryView>
+      <QueryView scrollsError query={tree}>
+        {renderTree}
+      </QueryView>
       {sheet && (
         <JobSheet jobs={jobs} {...sheet} onClose={() => setSheet(null)} />
       )}

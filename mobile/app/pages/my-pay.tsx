@@ -75,7 +75,7 @@ export function MyPayScreen(): ReactNode {
         />
       }
     >
-      <QueryView query={earnings}>
+      <QueryView scrollsError query={earnings}>
         {({ weeks }) => (
           <VirtualList
             items={weeks}

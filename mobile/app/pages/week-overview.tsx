@@ -4,7 +4,7 @@ import {
   type LocationWeek,
 } from '@rotaloom/core/contract/weekOverview';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   Checkbox,
   Figure,
@@ -64,7 +64,12 @@ export function WeekOverviewScreen(): ReactNode {
   );
 
   function renderWeeks(weeks: LocationWeek[]): ReactNode {
-    if (weeks.length === 0) return <NoLocationState />;
+    if (weeks.length === 0)
+      return (
+        <ScrollView>
+          <NoLocationState />
+        </ScrollView>
+      );
     return (
       <VirtualList
         items={weeks}

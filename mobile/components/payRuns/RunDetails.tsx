@@ -98,7 +98,7 @@ export function RunDetails({ kind, runId }: RunDetailsProps): ReactNode {
       width="narrow"
       scroll={false}
     >
-      <QueryView query={runQuery}>
+      <QueryView scrollsError query={runQuery}>
         {(totals) => (
           <PagedList
             query={accounts}
