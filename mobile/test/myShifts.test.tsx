@@ -10,11 +10,11 @@ import { swapEndpoints } from '@rotaloom/core/contract/swaps';
 import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { ShiftDetailScreen } from '@/app/pages/shift-detail';
 import { MyShiftsScreen } from '@/app/tabs/shifts';
 import { createPage, FakeApiClient } from './fakeApiClient';
 import { pressButton, renderScreen } from './renderScreen';
+import { setWindow } from './setWindow';
 import { buildAssignment, TEST_PAY } from './shiftFixtures';
 
 const offer = buildAssignment('offered');
@@ -45,6 +45,8 @@ function renderShiftDetail(api = createApi(booking)) {
     params: { shiftId: booking.shiftId },
   });
 }
+
+beforeEach(() => setWindow(360));
 
 describe('My shifts', () => {
   it('shows a shift and its pay under its day', async () => {
@@ -126,9 +128,7 @@ describe('My shifts', () => {
 });
 
 describe('My shifts in a wide window', () => {
-  const phoneWindow = Dimensions.get('window');
-  beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 1440 } }));
-  afterAll(() => Dimensions.set({ window: phoneWindow }));
+  beforeEach(() => setWindow(1440));
 
   it('clears the selected shift when the period changes', async () => {
     await renderMyShifts(
@@ -161,16 +161,29 @@ describe('Shift detail', () => {
     expect(screen.queryByText(/uplift/)).toBeNull();
   });
 
-  it('offers no Clock in while the clock state loads', async () => {
-    const shift = { ...booking.shift, start: new Date().toISOString() };
-    await renderShiftDetail(
-      createApi({ ...booking, shift }).stubHandler(
+  describe('while the clock state loads,', () => {
+    async function renderStartedShift() {
+      const shift = { ...booking.shift, start: new Date().toISOString() };
+      const api = createApi({ ...booking, shift }).stubHandler(
         timesheetEndpoints.listCurrent,
         () => new Promise(() => undefined),
-      ),
-    );
-    await screen.findByText('Use the side door');
-    expect(screen.queryByText('Clock in')).toBeNull();
+      );
+      await renderShiftDetail(api);
+      await screen.findByText('Use the side door');
+      return api;
+    }
+
+    it('offers no Clock in online', async () => {
+      await renderStartedShift();
+      expect(screen.queryByText('Clock in')).toBeNull();
+    });
+
+    it('offers Clock in offline', async () => {
+      const api = await renderStartedShift();
+      api.isOffline = true;
+      act(() => onlineManager.setOnline(false));
+      expect(await screen.findByText('Clock in')).toBeOnTheScreen();
+    });
   });
 
   it('warns that an offline decline does not reach the manager yet', async () => {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Card, DetailRow } from '@/components/common';
 import { useApiQuery, useAppNavigation, useNow, usePagedQuery } from '@/hooks';
 import { useFormatMoney } from '@/hooks/useFormatMoney';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatDuration, formatTimeRange } from '@/utils/format';
 import { ClockCard } from './ClockCard';
 import { describeSource, formatWorkPeriod, getOwnBadge } from './labels';
@@ -38,6 +39,7 @@ function AcceptedShiftHours({ assignment }: ShiftHoursProps): ReactNode {
   const formatAmount = useFormatMoney();
   const applyQueuedEvents = useQueuedClockEvents();
   const now = useNow();
+  const isOnline = useIsOnline();
   // The current list is the one that is stored offline. Older shifts are read singly.
   const current = usePagedQuery(timesheetEndpoints.listCurrent, {});
   const listed = current.items.find((item) => item.id === id);
@@ -53,7 +55,8 @@ function AcceptedShiftHours({ assignment }: ShiftHoursProps): ReactNode {
   const isFinished = clockedOutAt !== null || state.plannedEnd <= now;
 
   // The initial state would offer Clock in to someone who has already clocked in.
-  if (current.isPending) return null;
+  // Offline the request can last until its timeout, and a clock-in must not wait for that.
+  if (current.isPending && isOnline) return null;
 
   if (state.hasUnsentEvent && clockedInAt && clockedOutAt) {
     return (
