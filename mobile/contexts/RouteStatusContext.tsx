@@ -11,84 +11,84 @@ import {
 } from 'react';
 import { isServerError } from '@/services/apiErrors';
 
-/** What one query or error message says about its route. */
-interface Report {
+/** A query or a Retry button that is mounted on the route. */
+interface Entry {
   /** Absent or 0 without data. */
   updatedAtMs?: number;
   hasServerError?: boolean;
-  isErrorMessage?: boolean;
+  isRetryButton?: boolean;
 }
 
 interface RouteStatus {
   /** When the oldest data was fetched, in epoch milliseconds. */
   lastUpdatedMs: number | undefined;
-  /** A query's 5xx response that no error message on the route shows. After `refetch` it still has data. */
+  /** A query's 5xx response while the route shows no Retry button. With `refetch`, every failed query still has data. */
   silentFailure: 'firstFetch' | 'refetch' | undefined;
 }
 
-type ReportsById = Record<string, Report>;
+type EntriesById = Record<string, Entry>;
 
-const ReportsContext = createContext<ReportsById>({});
-const SetReportsContext = createContext<Dispatch<
-  SetStateAction<ReportsById>
+const EntriesContext = createContext<EntriesById>({});
+const SetEntriesContext = createContext<Dispatch<
+  SetStateAction<EntriesById>
 > | null>(null);
 
 /** Collects the state of one route's queries, for `<SyncStatus>`. */
 export function RouteStatusProvider({
   children,
 }: PropsWithChildren): ReactNode {
-  const [reports, setReports] = useState<ReportsById>({});
+  const [entries, setEntries] = useState<EntriesById>({});
   return (
-    <SetReportsContext value={setReports}>
-      <ReportsContext value={reports}>{children}</ReportsContext>
-    </SetReportsContext>
+    <SetEntriesContext value={setEntries}>
+      <EntriesContext value={entries}>{children}</EntriesContext>
+    </SetEntriesContext>
   );
 }
 
-function useReport({
+function useRegisterEntry({
   updatedAtMs,
   hasServerError,
-  isErrorMessage,
-}: Report): void {
-  const setReports = use(SetReportsContext);
+  isRetryButton,
+}: Entry): void {
+  const setEntries = use(SetEntriesContext);
   const id = useId();
   useEffect(() => {
-    const report = { updatedAtMs, hasServerError, isErrorMessage };
-    setReports?.((reports) => ({ ...reports, [id]: report }));
-    return () => setReports?.(({ [id]: removedReport, ...reports }) => reports);
-  }, [setReports, id, updatedAtMs, hasServerError, isErrorMessage]);
+    const entry = { updatedAtMs, hasServerError, isRetryButton };
+    setEntries?.((entries) => ({ ...entries, [id]: entry }));
+    return () => setEntries?.(({ [id]: removedEntry, ...entries }) => entries);
+  }, [setEntries, id, updatedAtMs, hasServerError, isRetryButton]);
 }
 
-export function useReportQuery(query: {
+export function useRegisterQuery(query: {
   dataUpdatedAt: number;
   error: Error | null;
 }): void {
-  useReport({
+  useRegisterEntry({
     updatedAtMs: query.dataUpdatedAt,
     hasServerError: isServerError(query.error),
   });
 }
 
 /** For a component that shows a failed read with Retry, so that `<SyncStatus>` does not repeat it. */
-export function useReportErrorMessage(): void {
-  useReport({ isErrorMessage: true });
+export function useRegisterRetryButton(): void {
+  useRegisterEntry({ isRetryButton: true });
 }
 
-function findSilentFailure(reports: Report[]): RouteStatus['silentFailure'] {
-  const failures = reports.filter((report) => report.hasServerError);
-  if (failures.length === 0 || reports.some((report) => report.isErrorMessage))
+function findSilentFailure(entries: Entry[]): RouteStatus['silentFailure'] {
+  const failures = entries.filter((entry) => entry.hasServerError);
+  if (failures.length === 0 || entries.some((entry) => entry.isRetryButton))
     return undefined;
-  return failures.some((report) => report.updatedAtMs)
+  return failures.every((entry) => entry.updatedAtMs)
     ? 'refetch'
     : 'firstFetch';
 }
 
 export function useRouteStatus(): RouteStatus {
-  const reports = Object.values(use(ReportsContext));
-  const updateTimes = reports.flatMap((report) => report.updatedAtMs || []);
+  const entries = Object.values(use(EntriesContext));
+  const updateTimes = entries.flatMap((entry) => entry.updatedAtMs || []);
   return {
     lastUpdatedMs:
       updateTimes.length > 0 ? Math.min(...updateTimes) : undefined,
-    silentFailure: findSilentFailure(reports),
+    silentFailure: findSilentFailure(entries),
   };
 }

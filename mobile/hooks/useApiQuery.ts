@@ -9,7 +9,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useReportQuery } from '@/contexts/RouteStatusContext';
+import { useRegisterQuery } from '@/contexts/RouteStatusContext';
 import type { ApiInput } from '@/services/apiClient';
 import { getQueryOptions } from '@/services/queryClient';
 import { useApi } from './useApi';
@@ -35,6 +35,6 @@ export function useApiQuery<E extends Endpoint>(
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     refetchInterval,
   });
-  useReportQuery(query);
+  useRegisterQuery(query);
   return query;
 }

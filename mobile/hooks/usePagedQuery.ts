@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { z } from 'zod';
-import { useReportQuery } from '@/contexts/RouteStatusContext';
+import { useRegisterQuery } from '@/contexts/RouteStatusContext';
 import type { ApiInput, RequestParts } from '@/services/apiClient';
 import { getQueryOptions } from '@/services/queryClient';
 import { useApi, type SessionApi } from './useApi';
@@ -76,7 +76,7 @@ export function usePagedQuery<E extends PagedEndpoint>(
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
-  useReportQuery(query);
+  useRegisterQuery(query);
   const pages = query.data?.pages;
   const items = useMemo(
     () => pages?.flatMap((page) => page.items) ?? [],
@@ -125,6 +125,6 @@ export function useAllPages<E extends PagedEndpoint>(
     queryFn: input ? ({ signal }) => fetchAllPages(input, signal) : skipToken,
     refetchInterval,
   });
-  useReportQuery(query);
+  useRegisterQuery(query);
   return query;
 }

@@ -56,6 +56,24 @@ describe('when a secondary query fails,', () => {
     expect(screen.queryByText(PARTIAL_FAILURE_TEXT)).toBeNull();
   });
 
+  test('an error state without Retry does not replace the notice', async () => {
+    await openWorkerHome(
+      createApi().stubError(assignmentEndpoints.list, { status: 404 }),
+    );
+    await screen.findByText('Not available');
+    expect(await screen.findByText(PARTIAL_FAILURE_TEXT)).toBeOnTheScreen();
+  });
+
+  test("another query's failed refetch does not replace the notice", async () => {
+    const api = createApi();
+    const { emitReconnect } = await openWorkerHome(api);
+    await screen.findByText(PARTIAL_FAILURE_TEXT);
+    api.stubError(assignmentEndpoints.list, SERVER_ERROR);
+    emitReconnect();
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.getByText(PARTIAL_FAILURE_TEXT)).toBeOnTheScreen();
+  });
+
   test("the Retry of another query's error state refetches it too", async () => {
     const api = createApi().stubError(assignmentEndpoints.list, SERVER_ERROR);
     await openWorkerHome(api);

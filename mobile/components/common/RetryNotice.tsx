@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useReportErrorMessage } from '@/contexts/RouteStatusContext';
+import { useRegisterRetryButton } from '@/contexts/RouteStatusContext';
 import { refetchFailedQueries } from '@/services/queryClient';
 import type { Action } from './Button';
 import { Notice } from './Notice';
@@ -18,6 +18,6 @@ export function useRetryAction(onRetry?: () => unknown): Action {
 /** A compact `<ErrorState>`, for a secondary query. */
 export function RetryNotice({ message }: { message: string }): ReactNode {
   const retryAction = useRetryAction();
-  useReportErrorMessage();
+  useRegisterRetryButton();
   return <Notice tone="warning" message={message} action={retryAction} />;
 }

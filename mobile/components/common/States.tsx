@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
-import { useReportErrorMessage } from '@/contexts/RouteStatusContext';
+import { useRegisterRetryButton } from '@/contexts/RouteStatusContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import {
   ConnectionError,
@@ -46,26 +46,34 @@ export function EmptyState({
   );
 }
 
-export function ErrorState({
-  error,
-  onRetry,
-}: {
+interface ErrorStateProps {
   error: unknown;
   onRetry: () => unknown;
-}): ReactNode {
+}
+
+function RetryState({ error, onRetry }: ErrorStateProps): ReactNode {
   const retryAction = useRetryAction(onRetry);
-  useReportErrorMessage();
-  const message = describeError(error);
-  if (isUnavailable(error))
-    return <EmptyState icon="slash" title="Not available" message={message} />;
+  useRegisterRetryButton();
   const isConnectionError = error instanceof ConnectionError;
   return (
     <EmptyState
       icon={isConnectionError ? 'wifi-off' : 'alert-circle'}
       title={isConnectionError ? 'Can’t reach Rotaloom' : 'Couldn’t load this'}
-      message={message}
+      message={describeError(error)}
       action={retryAction}
     />
+  );
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
+  return isUnavailable(error) ? (
+    <EmptyState
+      icon="slash"
+      title="Not available"
+      message={describeError(error)}
+    />
+  ) : (
+    <RetryState error={error} onRetry={onRetry} />
   );
 }
 
