@@ -25,6 +25,7 @@ import {
   SAMPLE_ID,
   SAMPLE_WEEK_START,
 } from './sampleData';
+import { setWindow } from './setWindow';
 
 // The cases come from the registry and the source tree, so a new screen or sheet cannot be left out.
 
@@ -122,21 +123,29 @@ async function listRenderErrors(
   }
 }
 
-test.each(REGISTERED_SCREENS)(
-  'the screen $name renders for the role $role',
-  async ({ component: ScreenComponent, role, params }) => {
-    expect(await listRenderErrors(<ScreenComponent />, role, params)).toEqual(
-      [],
-    );
-  },
-);
+describe.each([
+  { device: 'a phone', width: 390, fontScale: 1 },
+  { device: 'a phone with large text', width: 390, fontScale: 2 },
+  { device: 'a tablet', width: 1366, fontScale: 1 },
+])('on $device,', ({ width, fontScale }) => {
+  beforeEach(() => setWindow(width, fontScale));
 
-test.each(listSheets())(
-  '$name renders in a modal',
-  async ({ component: SheetComponent }) => {
-    expect(
-      await listRenderErrors(<SheetComponent {...SHEET_PROPS} />, 'admin'),
-    ).toEqual([]);
-    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(true);
-  },
-);
+  test.each(REGISTERED_SCREENS)(
+    'the screen $name renders for the role $role',
+    async ({ component: ScreenComponent, role, params }) => {
+      expect(await listRenderErrors(<ScreenComponent />, role, params)).toEqual(
+        [],
+      );
+    },
+  );
+
+  test.each(listSheets())(
+    '$name renders in a modal',
+    async ({ component: SheetComponent }) => {
+      expect(
+        await listRenderErrors(<SheetComponent {...SHEET_PROPS} />, 'admin'),
+      ).toEqual([]);
+      expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(true);
+    },
+  );
+});
