@@ -1,9 +1,9 @@
 import type { AutoFillTotals } from '@rotaloom/core/contract/autoFills';
 import { useState, type ReactNode } from 'react';
 import { PillTabs } from '@/components/common';
+import { NothingToFillState } from './NothingToFillState';
 import { PlanTotals } from './PlanTotals';
 import { ProposalList } from './ProposalList';
-import { NothingToFillState } from './ScopeSummary';
 import { UnfilledShiftList } from './UnfilledShiftList';
 import { WorkloadList } from './WorkloadList';
 

@@ -1,6 +1,7 @@
 import { describeCount } from '@rotaloom/core/text/messageFormat';
 import type { ReactNode } from 'react';
 import { Card, DetailRow, EmptyState } from '@/components/common';
+import { NothingToFillState } from './NothingToFillState';
 
 interface ScopeSummaryProps {
   hasShifts: boolean;
@@ -39,15 +40,5 @@ export function ScopeSummary({
         text="Nothing changes until you have seen the plan and applied it."
       />
     </Card>
-  );
-}
-
-export function NothingToFillState(): ReactNode {
-  return (
-    <EmptyState
-      icon="check-circle"
-      title="Nothing to fill"
-      message="Every shift that has not started yet is full."
-    />
   );
 }

@@ -47,7 +47,6 @@ export function ClaimCard({
               accessibilityLabel={`Reject ${displayName}`}
               variant="secondary"
               size="small"
-
               disabled={approveClaim.isPending}
               loading={rejectClaim.isPending}
               onPress={() => rejectClaim.mutate({ params: { id } })}
@@ -56,7 +55,6 @@ export function ClaimCard({
               label="Give shift"
               accessibilityLabel={`Give shift to ${displayName}`}
               size="small"
-
               disabled={reasons.length > 0 || rejectClaim.isPending}
               loading={approveClaim.isPending}
               onPress={() => approveClaim.mutate({ params: { id } })}

@@ -11,9 +11,7 @@ import { useOpenShift } from './useOpenShift';
 function ShiftClaims({ shiftId }: { shiftId: string }): ReactNode {
   const { data: claims, isPending } = useAllPages(
     openShiftEndpoints.listClaims,
-    {
-      query: { shiftId },
-    },
+    { query: { shiftId } },
   );
   if (isPending) return <LoadingState />;
   if (!claims) return <RetryNotice message="Couldn’t load who has asked" />;

@@ -99,12 +99,12 @@ export function BulkActions({ memberIds }: { memberIds: string[] }): ReactNode {
   // With large text, stacked buttons would leave room for one row of the list.
   const usesMenu = useIsLargeText();
   const disabled = memberIds.length === 0;
-  const actions: SheetAction[] = [
-    {
-      title: 'Add jobs or locations',
-      icon: 'briefcase',
-      onPress: workSheet.open,
-    },
+  const primaryAction: SheetAction = {
+    title: 'Add jobs or locations',
+    icon: 'briefcase',
+    onPress: workSheet.open,
+  };
+  const secondaryActions: SheetAction[] = [
     {
       title: 'Ask for document',
       icon: 'file-text',
@@ -112,42 +112,37 @@ export function BulkActions({ memberIds }: { memberIds: string[] }): ReactNode {
     },
   ];
   if (isAdmin)
-    actions.push({
+    secondaryActions.push({
       title: 'Activate',
       icon: 'user-check',
       onPress: activateDialog.open,
     });
-  const [primaryButton, ...secondaryButtons] = actions.map(
-    ({ title, onPress }, index) => (
-      <Button
-        key={title}
-        label={title}
-        variant={index === 0 ? 'primary' : 'secondary'}
-        size="small"
-        disabled={disabled}
-        onPress={onPress}
-      />
-    ),
-  );
   return (
     <>
-      {usesMenu ? (
-        <Button
-          label="Actions"
-          size="small"
-          disabled={disabled}
-          onPress={menu.open}
-        />
-      ) : (
-        <>
-          {primaryButton}
-          <ButtonRow>{secondaryButtons}</ButtonRow>
-        </>
+      <Button
+        label={usesMenu ? 'Actions' : primaryAction.title}
+        size="small"
+        disabled={disabled}
+        onPress={usesMenu ? menu.open : primaryAction.onPress}
+      />
+      {!usesMenu && (
+        <ButtonRow>
+          {secondaryActions.map(({ title, onPress }) => (
+            <Button
+              key={title}
+              label={title}
+              variant="secondary"
+              size="small"
+              disabled={disabled}
+              onPress={onPress}
+            />
+          ))}
+        </ButtonRow>
       )}
       {menu.isOpen && (
         <ActionSheet
           title={`${describePeople(memberIds.length)} selected`}
-          actions={actions}
+          actions={[primaryAction, ...secondaryActions]}
           onClose={menu.close}
         />
       )}

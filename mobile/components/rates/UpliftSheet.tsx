@@ -103,12 +103,7 @@ export function UpliftSheet({ uplift, onClose }: UpliftSheetProps): ReactNode {
         name="dates"
         label="Or on certain dates"
       />
-      <Switch
-        label="All day"
-
-        value={isAllDay}
-        onChange={setAllDay}
-      />
+      <Switch label="All day" value={isAllDay} onChange={setAllDay} />
       {!isAllDay && (
         <View className="gap-1.5">
           <Grid columns={2}>
