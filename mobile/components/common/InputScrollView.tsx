@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import {
   Keyboard,
   Platform,
@@ -22,14 +22,6 @@ function revealFocusedInput(scrollView: ScrollView, scrollY: number): void {
   );
 }
 
-/** Safari's keyboard can scroll only a region that has a tab stop. */
-function lacksTabStop(element: HTMLElement): boolean {
-  return (
-    element.scrollHeight > element.clientHeight &&
-    !element.querySelector('input, textarea, [tabindex="0"]')
-  );
-}
-
 /**
  * A `ScrollView` for content with text fields. `KeyboardAvoidingView` only shrinks it,
  * which can leave the focused field behind a footer, so this scrolls the field into view.
@@ -38,12 +30,6 @@ export function InputScrollView(props: ScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollY = useRef(0);
   const containsFocus = useRef(false);
-  const [isTabStop, setIsTabStop] = useState(false);
-
-  function updateTabStop(): void {
-    if (Platform.OS === 'web' && scrollViewRef.current)
-      setIsTabStop(lacksTabStop(scrollViewRef.current.getScrollableNode()));
-  }
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
@@ -57,9 +43,6 @@ export function InputScrollView(props: ScrollViewProps): ReactNode {
     <ScrollView
       {...props}
       ref={scrollViewRef}
-      tabIndex={isTabStop ? 0 : undefined}
-      onLayout={updateTabStop}
-      onContentSizeChange={updateTabStop}
       keyboardShouldPersistTaps="handled"
       // The number pads of iOS have no key that closes them.
       keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
