@@ -1,19 +1,7 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useRegisterRetryButton } from '@/contexts/RouteStatusContext';
-import { refetchFailedQueries } from '@/services/queryClient';
-import type { Action } from './Button';
 import { Notice } from './Notice';
-
-/** Calls `onRetry` and refetches every failed query in use, because one outage usually fails several. */
-export function useRetryAction(onRetry?: () => unknown): Action {
-  const queryClient = useQueryClient();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () =>
-      Promise.all([onRetry?.(), refetchFailedQueries(queryClient)]),
-  });
-  return { label: isPending ? 'Trying…' : 'Retry', onPress: mutate };
-}
+import { useRetryAction } from './useRetryAction';
 
 /** A compact `<ErrorState>`, for a secondary query. */
 export function RetryNotice({ message }: { message: string }): ReactNode {

@@ -9,8 +9,8 @@ import {
 } from '@/services/apiErrors';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { useRetryAction } from './RetryNotice';
 import { Text } from './Text';
+import { useRetryAction } from './useRetryAction';
 
 export interface EmptyStateProps {
   icon: IconName;

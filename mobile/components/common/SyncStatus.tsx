@@ -15,7 +15,7 @@ import { joinClasses } from '@/utils/classNames';
 import { formatDateTime, getDeviceTimeZone, getToday } from '@/utils/format';
 import { Button, ButtonRow } from './Button';
 import { Notice } from './Notice';
-import { useRetryAction } from './RetryNotice';
+import { useRetryAction } from './useRetryAction';
 
 const STALLED_MESSAGE =
   'The server keeps failing on this. Anything you did after it is waiting.';
