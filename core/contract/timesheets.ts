@@ -71,6 +71,8 @@ const workerTimesheetSchema = z.object({
   managerNote: z.string().nullable(),
   approvedAt: z.string().nullable(),
   payRunId: z.string().nullable(),
+  /** It changed after the run `payRunId`, so the next run pays the difference. */
+  adjustmentDue: z.boolean(),
   paidMinutes: z.number(),
   /** Without overtime and holiday pay. */
   pay: z.string(),

@@ -69,6 +69,7 @@ const TIMESHEET: Timesheet = {
   managerNote: null,
   approvedAt: null,
   payRunId: null,
+  adjustmentDue: false,
   paidMinutes: 480,
   pay: '96.00',
   lines: [
@@ -156,6 +157,25 @@ test.each([
     expect(screen.queryAllByText(/^There is no clock-out/)).toHaveLength(
       warningCount,
     );
+  },
+);
+
+test.each([
+  { adjustmentDue: false, expected: 'Sent to payroll' },
+  { adjustmentDue: true, expected: 'Adjustment due' },
+])(
+  'a paid timesheet shows $expected when adjustmentDue is $adjustmentDue',
+  async ({ adjustmentDue, expected }) => {
+    const api = new FakeApiClient().stubResponse(timesheetEndpoints.get, {
+      ...TIMESHEET,
+      payRunId: RUN.id,
+      adjustmentDue,
+    });
+    await renderScreen(<TimesheetScreen />, {
+      api,
+      params: { timesheetId: TIMESHEET.id },
+    });
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
   },
 );
 

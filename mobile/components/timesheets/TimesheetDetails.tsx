@@ -23,8 +23,8 @@ import {
   formatVariance,
   formatWorkPeriod,
   getOwnBadge,
+  getPayrollBadge,
   getPlannedPeriod,
-  PAID_BADGE,
   STATUS_BADGES,
 } from './labels';
 import { PayLines } from './PayLines';
@@ -73,9 +73,9 @@ function TimesCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
 
 function PayCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
   const formatAmount = useFormatMoney();
-  const { lines, pay, charge, margin, payRunId } = timesheet;
+  const { lines, pay, charge, margin } = timesheet;
   return (
-    <Card title="Pay" badge={payRunId ? PAID_BADGE : undefined}>
+    <Card title="Pay" badge={getPayrollBadge(timesheet)}>
       <View className="gap-2">
         <PayLines lines={lines} />
         <Divider />

@@ -40,6 +40,14 @@ export function getOwnBadge({ status }: Timesheet): BadgeProps {
     : STATUS_BADGES[status];
 }
 
+export function getPayrollBadge({
+  payRunId,
+  adjustmentDue,
+}: Timesheet): BadgeProps | undefined {
+  if (adjustmentDue) return { label: 'Adjustment due', tone: 'warning' };
+  return payRunId ? PAID_BADGE : undefined;
+}
+
 export function getPlannedPeriod(
   timesheet: Pick<
     Timesheet,

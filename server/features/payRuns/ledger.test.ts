@@ -3,6 +3,7 @@ import {
   payRunEndpoints,
 } from '@rotaloom/core/contract/payRuns';
 import { repricingEndpoints } from '@rotaloom/core/contract/repricing';
+import { timesheetEndpoints } from '@rotaloom/core/contract/timesheets';
 import { addDays, type PlainDate } from '@rotaloom/core/rules/time';
 import {
   createAgency,
@@ -84,6 +85,37 @@ test('the reversal of a no-show counts as an adjustment', async () => {
   await markNoShow(id);
   const run = await admin.call(payRunEndpoints.create, { body: NEXT_WEEK });
   expect(run.adjustments).toBe('-96.00');
+});
+
+describe("a timesheet's adjustmentDue", () => {
+  function correctBreak(id: string) {
+    return admin.call(timesheetEndpoints.update, {
+      params: { id },
+      body: { breakMinutes: 30, reason: 'Took a break' },
+    });
+  }
+
+  test('is false after a correction that precedes its first run', async () => {
+    const { id } = await createApprovedTimesheet(agency, worker);
+    expect(await correctBreak(id)).toMatchObject({ adjustmentDue: false });
+  });
+
+  test('is true after a correction that follows a run', async () => {
+    const { id } = await createApprovedTimesheet(agency, worker);
+    await admin.call(payRunEndpoints.create, { body: PAST_WEEK });
+    expect(await correctBreak(id)).toMatchObject({ adjustmentDue: true });
+  });
+
+  test('is false once the next run has paid the difference', async () => {
+    const { id } = await createApprovedTimesheet(agency, worker);
+    await admin.call(payRunEndpoints.create, { body: PAST_WEEK });
+    await correctBreak(id);
+    await admin.call(payRunEndpoints.create, { body: NEXT_WEEK });
+    const timesheet = await worker.call(timesheetEndpoints.get, {
+      params: { id },
+    });
+    expect(timesheet.adjustmentDue).toBe(false);
+  });
 });
 
 describe("a preview's backlog", () => {

@@ -44,6 +44,7 @@ function toTimesheet({ actor }: MemberContext, row: TimesheetRow): Timesheet {
   const timesheet = {
     ...row,
     assignmentId: row.id,
+    adjustmentDue: row.payRunId !== null && row.payDue === true,
     lines,
     paidMinutes,
     pay: total,

@@ -27,7 +27,9 @@ import type { DB } from '../../platform/database/schema.generated';
 type PricedFields = 'paidMinutes' | 'pay' | 'lines' | 'charge' | 'margin';
 
 export interface TimesheetRow
-  extends Omit<Timesheet, PricedFields | 'assignmentId'>, AssignmentSnapshot {
+  extends
+    Omit<Timesheet, PricedFields | 'assignmentId' | 'adjustmentDue'>,
+    AssignmentSnapshot {
   jobId: string;
   noShow: boolean;
   payDue: boolean | null;
