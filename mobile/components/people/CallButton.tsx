@@ -8,10 +8,10 @@ interface CallButtonProps {
   phone: string | null;
 }
 
-/** Renders nothing without `phone`. */
+/** Renders nothing unless `phone`, which is free text, has a digit. */
 export function CallButton({ displayName, phone }: CallButtonProps): ReactNode {
   const { showToast } = useToast();
-  if (!phone) return null;
+  if (!phone || !/\d/.test(phone)) return null;
   const url = `tel:${phone.replace(/[^\d+]/g, '')}`;
 
   function startCall(): void {
