@@ -15,7 +15,13 @@ import { PersonalDataScreen } from '@/app/pages/personal-data';
 import { pickFile } from '@/services/filePicker';
 import { emitImportProgress } from '@/services/importProgress';
 import { FakeApiClient } from './fakeApiClient';
-import { pressButton, renderScreen } from './renderScreen';
+import { renderApp } from './renderApp';
+import {
+  createMembership,
+  pressButton,
+  renderScreen,
+  seedSignedInDevice,
+} from './renderScreen';
 
 jest.mock('@/services/filePicker');
 
@@ -97,6 +103,23 @@ describe('Import', () => {
     expect(api.listRequests(importEndpoints.members).at(-1)).toMatchObject({
       body: { mapping: '{"Email":null,"Work address":"email"}' },
     });
+  });
+
+  test('asks before Back discards the column choices', async () => {
+    stubPickedFile();
+    const api = new FakeApiClient().stubResponse(
+      importEndpoints.members,
+      PREVIEW,
+    );
+    await seedSignedInDevice(api, createMembership());
+    renderApp({ api }, 'import?kind=members');
+    await pressButton('Choose file');
+    await pressButton('Column Work address: left out');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Email' }));
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('leaves adding an unknown name to the confirmed import', async () => {

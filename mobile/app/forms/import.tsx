@@ -17,6 +17,7 @@ import { ImportProgress } from '@/components/imports/ImportProgress';
 import { ImportStatus } from '@/components/imports/ImportStatus';
 import { ImportSummary } from '@/components/imports/ImportSummary';
 import { useImportSession } from '@/components/imports/useImportSession';
+import { LeaveGuard } from '@/components/modals';
 import { useAppNavigation, useRouteParams } from '@/hooks';
 
 const KIND_OPTIONS = IMPORT_KINDS.map((kind) => ({
@@ -129,6 +130,7 @@ export function ImportScreen(): ReactNode {
           </ImportPreview>
         </View>
       </View>
+      <LeaveGuard isDirty={Boolean(options.mapping || options.replacements)} />
     </Screen>
   );
 }

@@ -1,10 +1,5 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { DiscardDialog } from '@/components/modals/ConfirmDialog';
+import type { ReactNode } from 'react';
+import { LeaveGuard } from '@/components/modals/LeaveGuard';
 import type { FormStatus } from '@/hooks/useApiForm';
 import { Button } from './Button';
 import { FormError } from './Notice';
@@ -24,14 +19,6 @@ export function FormScreen({
   children,
   ...screenProps
 }: FormScreenProps): ReactNode {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-  usePreventRemove(form.isDirty && !form.isSubmitting, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-
   return (
     <Screen
       width="narrow"
@@ -49,12 +36,7 @@ export function FormScreen({
       }
     >
       {children}
-      {blockedAction && (
-        <DiscardDialog
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <LeaveGuard isDirty={form.isDirty && !form.isSubmitting} />
     </Screen>
   );
 }
