@@ -1,10 +1,22 @@
 import type { Endpoint } from '@rotaloom/core/contract/endpoint';
-import { useSyncExternalStore } from 'react';
-import { useQueue } from '@/contexts/QueueContext';
+import { use, useSyncExternalStore } from 'react';
+import { QueueContext, useQueue } from '@/contexts/QueueContext';
 import { useToast } from '@/contexts/ToastContext';
-import type { ActionSummary, QueuedAction } from '@/services/actionQueue';
+import type {
+  ActionQueue,
+  ActionSummary,
+  QueuedAction,
+} from '@/services/actionQueue';
 import type { ApiInput } from '@/services/apiClient';
 import { playHaptic } from '@/services/haptics';
+
+const NO_ACTIONS: readonly QueuedAction[] = [];
+
+/** Replaces the queue while no organisation is selected. */
+const EMPTY_QUEUE: Pick<ActionQueue, 'subscribe' | 'getActions'> = {
+  subscribe: () => () => undefined,
+  getActions: () => NO_ACTIONS,
+};
 
 /**
  * A write that works offline. The returned function stores the request and the queue sends it.
@@ -23,7 +35,7 @@ export function useQueuedAction<E extends Endpoint & { method: 'POST' }>(
 
 /** Every stored action, oldest first, including rejected ones. */
 export function useQueuedActions(): readonly QueuedAction[] {
-  const queue = useQueue();
+  const queue = use(QueueContext) ?? EMPTY_QUEUE;
   return useSyncExternalStore(queue.subscribe, queue.getActions);
 }
 

@@ -1,5 +1,7 @@
 import { assignmentEndpoints } from '@rotaloom/core/contract/assignments';
 import { documentEndpoints } from '@rotaloom/core/contract/documents';
+import { organisationEndpoints } from '@rotaloom/core/contract/organisations';
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPage, type FakeApiClient } from './fakeApiClient';
 import { renderApp } from './renderApp';
@@ -96,4 +98,30 @@ test('a failed refetch shows the age of the cached data', async () => {
   expect(
     await screen.findByText(/^Couldn’t refresh · last updated \d\d:\d\d$/),
   ).toBeOnTheScreen();
+});
+
+describe('with no organisation selected,', () => {
+  async function openOrganisations(api: FakeApiClient) {
+    api.stubResponse(organisationEndpoints.listMemberships, createPage([]));
+    await seedSignedInDevice(api, createMembership());
+    renderApp({ api });
+    await screen.findByText('Create organisation');
+  }
+
+  test('the offline notice shows the age of the list', async () => {
+    await openOrganisations(createSampleApi());
+    act(() => onlineManager.setOnline(false));
+    expect(screen.getByText(/^Offline · last updated/)).toBeOnTheScreen();
+  });
+
+  test('a failed secondary query has a notice', async () => {
+    await openOrganisations(
+      createSampleApi().stubError(
+        organisationEndpoints.getRegionOptions,
+        SERVER_ERROR,
+      ),
+    );
+    await pressButton('Create organisation');
+    expect(await screen.findByText(PARTIAL_FAILURE_TEXT)).toBeOnTheScreen();
+  });
 });

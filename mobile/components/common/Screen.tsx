@@ -2,7 +2,6 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { QueueContext } from '@/contexts/QueueContext';
 import { ScreenKindContext } from '@/contexts/ScreenKindContext';
 import { useIsWide } from '@/hooks/useIsWide';
 import { GUTTER } from '@/theme/tokens';
@@ -46,7 +45,6 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const kind = use(ScreenKindContext);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
-  const showsSyncStatus = use(QueueContext) !== null && kind !== 'pane';
 
   const floatingAction = isWide ? undefined : addAction;
   const headerAction =
@@ -85,7 +83,7 @@ export function Screen({
         className="flex-1"
       >
         <ScreenHeader width={width} action={headerAction} {...headerProps} />
-        {showsSyncStatus && <SyncStatus className={columnClassName} />}
+        {kind !== 'pane' && <SyncStatus className={columnClassName} />}
         {toolbar ? (
           <View className={joinClasses('gap-2 pb-1 pt-3', columnClassName)}>
             {toolbar}
