@@ -177,6 +177,22 @@ describe('organisations', () => {
     expect(screen.queryByText('Sign out')).toBeNull();
   });
 
+  test('Sign out stays while failed memberships are refetched', async () => {
+    const api = await openSignedIn('', {
+      api: createApi().stubError(organisationEndpoints.listMemberships, {
+        status: 500,
+      }),
+    });
+    await screen.findByText('Sign out');
+    api.stubHandler(
+      organisationEndpoints.listMemberships,
+      () => new Promise(() => undefined),
+    );
+    await pressButton('Retry');
+    await screen.findByLabelText('Loading');
+    expect(screen.getByText('Sign out')).toBeOnTheScreen();
+  });
+
   test('a closed organisation shows its deadline for reopening', async () => {
     await openSignedIn('', {
       api: createApi([

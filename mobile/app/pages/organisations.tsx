@@ -74,7 +74,7 @@ export function OrganisationsScreen(): ReactNode {
           )
         }
       </QueryView>
-      {!currentMembership && !memberships.isPending && (
+      {!currentMembership && memberships.isFetched && (
         <MenuGroup title="Account">
           <SignOutRow />
           {memberships.data && <DeleteAccountRow />}
