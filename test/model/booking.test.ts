@@ -5,7 +5,7 @@ import { startTestServer, TEST_START_TIME } from '../support/testServer';
 import { COMMANDS, type CommandName } from './commands';
 import { listViolations } from './invariants';
 import { createModel, type Model } from './model';
-import { RUN_COUNT, SEED, SEQUENCE_TIMEOUT_MS } from './settings';
+import { RUN_COUNT, sampleSequences, SEQUENCE_TIMEOUT_MS } from './sequences';
 import { readSnapshot, type Snapshot } from './snapshot';
 
 /** A run is one sequence with swap approval and one without. */
@@ -125,19 +125,10 @@ test(
   'no random sequence of commands breaks a booking invariant',
   { timeout: MAX_SEQUENCE_COUNT * SEQUENCE_TIMEOUT_MS },
   async () => {
-    // Sampled instead of asserted as a property, because a concurrent failure does not shrink reliably.
-    const sequences = fc.sample(
-      fc.noBias(
-        fc.array(stepArbitrary, {
-          minLength: STEP_COUNT,
-          maxLength: STEP_COUNT,
-        }),
-      ),
-      {
-        seed: SEED,
-        numRuns: MAX_SEQUENCE_COUNT,
-      },
-    );
+    const sequences = sampleSequences(stepArbitrary, {
+      stepCount: STEP_COUNT,
+      sequenceCount: MAX_SEQUENCE_COUNT,
+    });
     const unappliedNames = new Set(COMMAND_NAMES);
     for (const [index, steps] of sequences.entries()) {
       // Which commands apply depends on their interleaving, so a rare one can need more sequences.

@@ -14,7 +14,7 @@ import { createClient, createTimesheet, PAST_WEEK } from '../support/pay';
 import { addWorkers } from '../support/swaps';
 import { startTestServer } from '../support/testServer';
 import { readBody } from './responses';
-import { RUN_COUNT, SEED, SEQUENCE_TIMEOUT_MS } from './settings';
+import { RUN_COUNT, sampleSequences, SEQUENCE_TIMEOUT_MS } from './sequences';
 
 const SEQUENCE_COUNT = 2 * RUN_COUNT;
 const STEP_COUNT = 30;
@@ -187,15 +187,10 @@ test(
   'after any random sequence of commands, runs have paid and charged exactly the approved hours',
   { timeout: SEQUENCE_COUNT * SEQUENCE_TIMEOUT_MS },
   async () => {
-    const sequences = fc.sample(
-      fc.noBias(
-        fc.array(stepArbitrary, {
-          minLength: STEP_COUNT,
-          maxLength: STEP_COUNT,
-        }),
-      ),
-      { seed: SEED, numRuns: SEQUENCE_COUNT },
-    );
+    const sequences = sampleSequences(stepArbitrary, {
+      stepCount: STEP_COUNT,
+      sequenceCount: SEQUENCE_COUNT,
+    });
     for (const steps of sequences) {
       const model = await createModel();
       for (const { timesheetIndex, commands } of steps) {
